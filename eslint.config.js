@@ -1,0 +1,77 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const forbid = (...patterns) => ({'@typescript-eslint/no-restricted-imports': ['error', {patterns}]});
+
+const noServer = {regex: '(^@dailymenu|\\.\\.)/server(/|$)', message: 'Only the server imports the server.'};
+const noApp = {regex: '(^@dailymenu|\\.\\.)/app(/|$)', message: 'Only the app imports the app.'};
+const noPlatform = {regex: '^(node:|react|fastify|typeorm)', message: 'core runs on both sides: no React, no Node.'};
+const noClient = {
+    regex: '/services/api(/client)?$',
+    allowTypeImports: true,
+    message: 'A screen calls a query hook, which calls the client.',
+};
+const noTables = {regex: '(^typeorm|/tables)$', allowTypeImports: true, message: "A route calls its subject's logic."};
+
+export default defineConfig(
+    globalIgnores(['**/dist/', 'app/android/', 'app/ios/', 'test-results/', 'data/']),
+    js.configs.recommended,
+    typescript.configs.strict,
+    {
+        languageOptions: {globals: globals.node},
+        rules: {
+            curly: 'error',
+            eqeqeq: 'error',
+            '@typescript-eslint/consistent-type-imports': ['error', {disallowTypeAnnotations: false}],
+            '@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true, argsIgnorePattern: '^_'}],
+        },
+    },
+    {
+        files: ['*/src/**/*.{ts,tsx}', 'bench/**/*.ts'],
+        rules: {
+            '@typescript-eslint/explicit-function-return-type': [
+                'error',
+                {allowExpressions: true, allowHigherOrderFunctions: true},
+            ],
+        },
+    },
+    {files: ['core/src/**'], rules: forbid(noServer, noApp, noPlatform)},
+    {
+        files: ['server/src/**'],
+        ignores: ['server/src/clock.ts'],
+        rules: {
+            ...forbid(noApp),
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+                    message: 'Read the clock that is passed in.',
+                },
+            ],
+        },
+    },
+    {files: ['server/src/**/routes.ts'], rules: forbid(noApp, noTables)},
+    {
+        files: ['app/**'],
+        plugins: {'react-hooks': reactHooks},
+        languageOptions: {globals: {__DEV__: 'readonly'}},
+        rules: {
+            'react-hooks/rules-of-hooks': 'error',
+            'react-hooks/exhaustive-deps': 'error',
+            // Metro loads pictures and lazy screens through require.
+            '@typescript-eslint/no-require-imports': 'off',
+        },
+    },
+    {files: ['app/src/**'], rules: forbid(noServer)},
+    {files: ['app/src/{screens,components}/**'], rules: forbid(noServer, noClient)},
+    {files: ['app/web/**', 'e2e/**'], languageOptions: {globals: {...globals.browser, ...globals.serviceworker}}},
+    {
+        files: ['**/test/**', 'e2e/**'],
+        languageOptions: {globals: globals.jest},
+        rules: {'@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-explicit-any': 'off'},
+    },
+);

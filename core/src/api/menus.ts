@@ -1,0 +1,71 @@
+import {z} from 'zod';
+import {MAX_COURSES, MAX_LENGTH} from '../limits';
+import {because} from '../validation';
+import {COURSE_TYPES, DISH_TAGS} from '../vocabulary';
+import type {EndpointTable} from './endpoint';
+import {dateField, idField, idParams, priceField, setField, textField} from './fields';
+
+const courseSchema = z.object({type: z.enum(COURSE_TYPES), name: z.string(), dishTags: z.array(z.enum(DISH_TAGS))});
+export type Course = z.infer<typeof courseSchema>;
+
+export const menuSchema = z.object({
+    id: z.string(),
+    restaurantId: z.string(),
+    date: z.string(),
+    courses: z.array(courseSchema),
+    formulaPrice: z.number().nullable(),
+    price: z.number().nullable().describe('Null in a draft alone'),
+    status: z.enum(['draft', 'published', 'hidden']),
+    publishedAt: z.string().nullable(),
+    likeCount: z.number(),
+});
+export type Menu = z.infer<typeof menuSchema>;
+
+const courseInputSchema = z.object({
+    type: z.enum(COURSE_TYPES),
+    name: textField(1, MAX_LENGTH.courseName),
+    dishTags: setField(DISH_TAGS)
+        .refine(tags => !tags.includes('vegetarian') || tags.length === 1, because('validation.vegetarianClash'))
+        .default([]),
+});
+
+export const menuInputSchema = z
+    .object({
+        restaurantId: idField,
+        courses: z.array(courseInputSchema).max(MAX_COURSES).default([]),
+        price: priceField.nullable().default(null),
+        formulaPrice: priceField.nullable().default(null),
+        status: z.enum(['draft', 'published']),
+    })
+    .refine(menu => menu.status === 'draft' || menu.courses.some(course => course.type === 'main'), {
+        path: ['courses'],
+        ...because('validation.mainCourseNeeded'),
+    })
+    .refine(menu => menu.status === 'draft' || menu.price !== null, {
+        path: ['price'],
+        ...because('validation.priceNeeded'),
+    });
+export type MenuInput = z.infer<typeof menuInputSchema>;
+
+const likeCountSchema = z.object({likeCount: z.number()});
+
+export const menuEndpoints = {
+    'PUT /menus/:date': {
+        summary: "Save or publish a restaurant's menu for a day",
+        params: z.object({date: dateField}),
+        body: menuInputSchema,
+        response: menuSchema,
+    },
+    'POST /menus/:id/withdraw': {
+        summary: 'Turn a published menu back into a draft',
+        params: idParams,
+        response: menuSchema,
+    },
+    'GET /restaurants/:id/menus/:date': {
+        summary: "For the owner: a day's menu, and the latest earlier one to copy",
+        params: z.object({id: idField, date: dateField}),
+        response: z.object({menu: menuSchema.nullable(), previous: menuSchema.nullable()}),
+    },
+    'PUT /menus/:id/like': {summary: 'Like a menu', params: idParams, response: likeCountSchema},
+    'DELETE /menus/:id/like': {summary: 'Take a like back', params: idParams, response: likeCountSchema},
+} satisfies EndpointTable;

@@ -1,0 +1,120 @@
+import {z} from 'zod';
+import {MAX_LENGTH, RADIUS_KM} from '../limits';
+import {because} from '../validation';
+import {ATMOSPHERES, CUISINES, DISH_TAGS} from '../vocabulary';
+import type {EndpointTable} from './endpoint';
+import {
+    cursorField,
+    idField,
+    latField,
+    limitField,
+    listOf,
+    lonField,
+    priceField,
+    queryNumber,
+    setField,
+    textField,
+} from './fields';
+import {menuSchema} from './menus';
+import {restaurantSchema} from './restaurants';
+
+const filtersSchema = z
+    .strictObject({
+        cuisines: setField(CUISINES),
+        dishTags: setField(DISH_TAGS),
+        atmospheres: setField(ATMOSPHERES),
+        maxPrice: priceField.nullable(),
+        readyWithin: z.number().int().min(1).max(600).nullable(),
+        mainOnly: z.boolean(),
+        text: textField(0, MAX_LENGTH.wish),
+    })
+    .partial();
+export type Filters = z.infer<typeof filtersSchema>;
+
+const jsonField = z.string().transform((json, context): unknown => {
+    try {
+        return JSON.parse(json || '{}');
+    } catch {
+        context.issues.push({code: 'custom', input: json, message: because('validation.json').error});
+        return z.NEVER;
+    }
+});
+
+/** Where to look and what for: the part that the list, the map, Menu match and discovery share. */
+export const searchQuery = z.object({
+    lat: queryNumber(latField),
+    lon: queryNumber(lonField),
+    radiusKm: queryNumber(z.number().min(RADIUS_KM.min).max(RADIUS_KM.max)).default(RADIUS_KM.default),
+    filters: jsonField
+        .pipe(filtersSchema)
+        .default({})
+        .describe('JSON with any of cuisines, dishTags, atmospheres, maxPrice, readyWithin, mainOnly and text'),
+});
+export type Search = z.infer<typeof searchQuery>;
+
+export const nearbyItemSchema = z.object({
+    restaurant: restaurantSchema,
+    menu: menuSchema,
+    distanceM: z.number(),
+    walkMinutes: z.number(),
+});
+export type NearbyItem = z.infer<typeof nearbyItemSchema>;
+
+const countByValue = z.record(z.string(), z.number());
+const countsSchema = z
+    .object({cuisines: countByValue, dishTags: countByValue, atmospheres: countByValue, readyWithin: countByValue})
+    .describe('The total with that group set to that value alone; zeros are left out');
+export type Counts = z.infer<typeof countsSchema>;
+
+const nearbyPageSchema = listOf(nearbyItemSchema).extend({date: z.string(), total: z.number(), counts: countsSchema});
+export type NearbyPage = z.infer<typeof nearbyPageSchema>;
+
+const alternativesSchema = z.object({
+    date: z.string(),
+    radiusKm: countByValue.describe('The total at each radius on offer, under the same filters'),
+    maxPrice: countByValue.describe('The total at each budget on offer, under the other filters'),
+    without: countByValue.describe('For each filter group that is set, the total without it'),
+    unfiltered: z.number().describe('The total in this radius with no filter'),
+});
+export type Alternatives = z.infer<typeof alternativesSchema>;
+
+const pinSchema = z.object({
+    lat: z.number(),
+    lon: z.number(),
+    count: z.number(),
+    price: z.number().describe('The lowest, in a cluster'),
+    restaurantIds: z.array(z.string()).describe('Given for one menu, or for a cluster that no zoom splits'),
+    expansionZoom: z.number().nullable().describe('The zoom at which a cluster splits'),
+});
+export type Pin = z.infer<typeof pinSchema>;
+
+export const nearbyEndpoints = {
+    'GET /restaurants/nearby': {
+        summary: "Today's menus around a centre, nearest first",
+        query: searchQuery.extend({limit: limitField(30), cursor: cursorField}),
+        response: nearbyPageSchema,
+    },
+    'GET /restaurants/nearby/alternatives': {
+        summary: 'What another radius, another budget or one filter less would give',
+        query: searchQuery,
+        response: alternativesSchema,
+    },
+    'GET /restaurants/nearby/pins': {
+        summary: 'The whole matching set as map pins, clustered for a zoom level',
+        query: searchQuery.extend({
+            zoom: queryNumber(z.number().int().min(0).max(20)),
+            west: queryNumber(lonField).default(-180),
+            south: queryNumber(latField).default(-90),
+            east: queryNumber(lonField).default(180),
+            north: queryNumber(latField).default(90),
+        }),
+        response: listOf(pinSchema).extend({date: z.string(), total: z.number()}),
+    },
+    'GET /restaurants/nearby/match': {
+        summary: 'Up to five matching menus, drawn at random',
+        query: searchQuery.extend({
+            exclude: jsonField.pipe(z.array(idField).max(5)).default([]).describe('JSON: the ids of the previous draw'),
+        }),
+        response: listOf(nearbyItemSchema).extend({date: z.string(), total: z.number()}),
+    },
+} satisfies EndpointTable;

@@ -1,0 +1,42 @@
+export interface Position {
+    lat: number;
+    lon: number;
+}
+
+/** A position on the unit sphere. Made once per place, it lets a distance cost no sine or cosine. */
+export interface SpherePoint {
+    x: number;
+    y: number;
+    z: number;
+}
+
+export const EARTH_RADIUS_M = 6_371_008.8;
+export const WALK_METRES_PER_MINUTE = 80;
+
+const RADIANS = Math.PI / 180;
+
+export function onSphere({lat, lon}: Position): SpherePoint {
+    const ring = Math.cos(lat * RADIANS);
+    return {x: ring * Math.cos(lon * RADIANS), y: ring * Math.sin(lon * RADIANS), z: Math.sin(lat * RADIANS)};
+}
+
+/** The great-circle distance, in whole metres. */
+export function metresBetween(from: SpherePoint, to: SpherePoint): number {
+    const dx = from.x - to.x;
+    const dy = from.y - to.y;
+    const dz = from.z - to.z;
+    const halfChord = Math.sqrt(dx * dx + dy * dy + dz * dz) / 2;
+    return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, halfChord)));
+}
+
+export function distanceM(from: Position, to: Position): number {
+    return metresBetween(onSphere(from), onSphere(to));
+}
+
+export function walkMinutes(metres: number): number {
+    return Math.ceil(metres / WALK_METRES_PER_MINUTE);
+}
+
+export function radiusInMetres(radiusKm: number): number {
+    return Math.round(radiusKm * 1000);
+}

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DailyMenu</string>
+    <string name="app_name">Daily Menu</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Menu du jour</string>
+</resources>

@@ -1,0 +1,26 @@
+import type {EntityManager} from 'typeorm';
+
+type Reads = 'find' | 'findBy' | 'findOne' | 'findOneBy' | 'findOneByOrFail' | 'count' | 'countBy' | 'existsBy';
+type Writes = 'insert' | 'upsert' | 'update' | 'increment' | 'delete';
+
+/**
+ * What other parts of this process, and other processes, may hold in memory:
+ * - `restaurant`: a restaurant, its menus or their likes, by the restaurant's id;
+ * - `sign-ins`: the sign-ins of a user, some of which have ended;
+ * - `history`: what a user has opened, dismissed, favourited, liked or booked;
+ * - `notifications`: what waits to be delivered.
+ */
+export type ChangeKind = 'restaurant' | 'sign-ins' | 'history' | 'notifications';
+
+export interface Reader extends Pick<EntityManager, Reads | 'createQueryBuilder'> {
+    readonly now: Date;
+    /** The date in Paris. */
+    readonly today: string;
+    /** Runs SQL that both databases understand, with `:name` and `:...list` parameters. */
+    rows<Row>(sql: string, parameters?: Record<string, unknown>): Promise<Row[]>;
+}
+
+export interface Writer extends Reader, Pick<EntityManager, Writes> {
+    /** Records a change in this transaction, for the `ChangeFeed` of every server. */
+    changed(kind: ChangeKind, key: string): void;
+}

@@ -1,0 +1,63 @@
+import type {Database as SqliteConnection} from 'better-sqlite3';
+import {closeSync, mkdirSync, openSync} from 'node:fs';
+import {dirname} from 'node:path';
+import {DataSource, EntitySchema} from 'typeorm';
+import {migrations} from './migrations';
+import {allTables} from './allTables';
+
+export type DatabaseLocation = {file: string} | {url: string};
+
+const BUSY_TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_MS = 5000;
+
+/** Names a database for the operator, without its password. */
+export function describeLocation(location: DatabaseLocation): string {
+    if ('file' in location) {
+        return location.file === ':memory:' ? 'SQLite, in memory' : `SQLite, ${location.file}`;
+    }
+    const {host, pathname} = new URL(location.url);
+    return `PostgreSQL, ${host}${pathname}`;
+}
+
+/** The one column type that the two databases name differently. */
+function withByteaForBlob({options}: EntitySchema): EntitySchema {
+    const columns = Object.entries(options.columns).map(([name, column]) => [
+        name,
+        column?.type === 'blob' ? {...column, type: 'bytea'} : column,
+    ]);
+    return new EntitySchema({...options, columns: Object.fromEntries(columns)});
+}
+
+/** SQLite gives its journal the mode of the database file, so that one must be private from the start. */
+function createPrivately(file: string): void {
+    mkdirSync(dirname(file), {recursive: true, mode: 0o700});
+    closeSync(openSync(file, 'a', 0o600));
+}
+
+export function createDataSource(location: DatabaseLocation): DataSource {
+    if ('url' in location) {
+        return new DataSource({
+            type: 'postgres',
+            url: location.url,
+            connectTimeoutMS: CONNECT_TIMEOUT_MS,
+            installExtensions: false,
+            entities: allTables.map(withByteaForBlob),
+            migrations,
+        });
+    }
+    if (location.file !== ':memory:') {
+        createPrivately(location.file);
+    }
+    return new DataSource({
+        type: 'better-sqlite3',
+        database: location.file,
+        timeout: BUSY_TIMEOUT_MS,
+        prepareDatabase: (connection: SqliteConnection) => {
+            connection.pragma('journal_mode = WAL');
+            // WAL's usual NORMAL can lose acknowledged writes in a power cut.
+            connection.pragma('synchronous = FULL');
+        },
+        entities: allTables,
+        migrations,
+    });
+}

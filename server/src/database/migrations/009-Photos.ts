@@ -1,0 +1,3 @@
+import {sqlMigration} from './sqlMigration';
+
+export default sqlMigration(9, 'Photos', () => []);

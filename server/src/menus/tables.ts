@@ -1,0 +1,32 @@
+import type {Course} from '@dailymenu/core/api/menus';
+import {column, table} from '../database/table';
+
+export interface MenuRow {
+    id: string;
+    restaurantId: string;
+    date: string;
+    courses: Course[];
+    priceCents: number | null;
+    formulaPriceCents: number | null;
+    published: boolean;
+    /** By a moderator. Apart from `published`, so that nothing the owner does undoes it. */
+    hidden: boolean;
+    /** Of the first publication; a withdrawal keeps it. */
+    publishedAt: string | null;
+    likeCount: number;
+}
+
+export const Menus = table<MenuRow>('menus', {
+    id: column.key,
+    restaurantId: column.text,
+    date: column.text,
+    courses: column.json,
+    priceCents: column.integer,
+    formulaPriceCents: column.integer,
+    published: column.boolean,
+    hidden: column.boolean,
+    publishedAt: column.text,
+    likeCount: column.integer,
+});
+
+export const menuTables = [Menus];

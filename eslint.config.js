@@ -17,7 +17,7 @@ const noClient = {
 const noTables = {regex: '(^typeorm|/tables)$', allowTypeImports: true, message: "A route calls its subject's logic."};
 
 export default defineConfig(
-    globalIgnores(['**/dist/', 'app/android/', 'app/ios/', 'test-results/', 'data/']),
+    globalIgnores(['**/dist/', 'app/android/', 'app/ios/', 'test-results/', 'dailymenu-data/']),
     js.configs.recommended,
     typescript.configs.strict,
     {

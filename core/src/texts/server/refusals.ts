@@ -1,3 +1,44 @@
-export const en = {};
+export const en = {
+    internal: 'Something went wrong on our side. Try again.',
+    notFound: 'There is nothing at this address.',
+    unreadable: 'The request could not be read. Send JSON, with the type application/json.',
+    tooLarge: 'The request is too large.',
+    tooManyRequests: 'Too many requests. Wait a moment and try again.',
+    loopbackOnly: 'This server only answers its own machine.',
+    signInNeeded: 'Sign in to continue.',
+    wrongCode: 'This code is wrong or has expired.',
+    tooManyCodes: 'Several codes were just sent to this address. Use one of them, or try again in 10 minutes.',
+    mailUnavailable: 'The code could not be sent. Check the address, and try again in a moment.',
+    managerOnly: 'Only a restaurant manager can do this.',
+    moderatorOnly: 'Only a moderator can do this.',
+    ownerOnly: "Only this restaurant's manager can do this.",
+    restaurantNotFound: 'This restaurant is not available.',
+    menuNotFound: 'This menu is not available.',
+    addressUnknown: 'This address was not found. Pick a suggestion, or give its coordinates.',
+    menuInPast: 'A menu cannot be dated in the past.',
+    menuTooFarAhead: 'A menu can be dated a year ahead at most.',
+    draftOverPublished: 'This menu is published: publish your changes, or withdraw it first.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    internal: 'Un problème est survenu de notre côté. Réessayez.',
+    notFound: 'Il n’y a rien à cette adresse.',
+    unreadable: 'La requête est illisible. Envoyez du JSON, avec le type application/json.',
+    tooLarge: 'La requête est trop volumineuse.',
+    tooManyRequests: 'Trop de requêtes. Patientez un instant et réessayez.',
+    loopbackOnly: 'Ce serveur ne répond qu’à sa propre machine.',
+    signInNeeded: 'Connectez-vous pour continuer.',
+    wrongCode: 'Ce code est incorrect ou a expiré.',
+    tooManyCodes:
+        'Plusieurs codes viennent d’être envoyés à cette adresse. Utilisez-en un, ou réessayez dans 10 minutes.',
+    mailUnavailable: 'Le code n’a pas pu être envoyé. Vérifiez l’adresse et réessayez dans un instant.',
+    managerOnly: 'Cette action est réservée aux restaurateurs.',
+    moderatorOnly: 'Cette action est réservée aux modérateurs.',
+    ownerOnly: 'Cette action est réservée au responsable de ce restaurant.',
+    restaurantNotFound: 'Ce restaurant n’est pas disponible.',
+    menuNotFound: 'Ce menu n’est pas disponible.',
+    addressUnknown: 'Cette adresse est introuvable. Choisissez une suggestion, ou indiquez ses coordonnées.',
+    menuInPast: 'Un menu ne peut pas être daté dans le passé.',
+    menuTooFarAhead: 'Un menu peut être daté au plus un an à l’avance.',
+    draftOverPublished: 'Ce menu est publié : publiez vos modifications, ou retirez-le d’abord.',
+};

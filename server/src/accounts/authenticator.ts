@@ -1,0 +1,66 @@
+import {LRUCache} from 'lru-cache';
+import {HOUR_MS, type Clock} from '../clock';
+import type {Database} from '../database/database';
+import {digest} from '../tokens';
+
+export interface Caller {
+    userId: string;
+    sessionId: string;
+}
+
+interface Access extends Caller {
+    expiresAt: number;
+}
+
+const ACCESS_LIFE_MS = HOUR_MS;
+
+/** Tells who holds an access token, from memory after the first time, and forgets as soon as a sign-in ends. */
+export class Authenticator {
+    private readonly known = new LRUCache<string, Access>({max: 100_000});
+    private endings = 0;
+
+    constructor(
+        private readonly database: Database,
+        private readonly clock: Clock,
+    ) {
+        database.changes.on('sign-ins', userIds => this.forget(new Set(userIds)));
+    }
+
+    async identify(accessToken: string): Promise<Caller | null> {
+        const access = this.known.get(accessToken) ?? (await this.lookUp(accessToken));
+        return access && access.expiresAt > this.clock().getTime() ? access : null;
+    }
+
+    private async lookUp(accessToken: string): Promise<Access | null> {
+        const endingsBefore = this.endings;
+        const [found] = await this.database.read(db =>
+            db.rows<Caller & {createdAt: string}>(
+                `SELECT s."userId", t."sessionId", t."createdAt"
+                 FROM token_pairs t JOIN sessions s ON s.id = t."sessionId" WHERE t."accessHash" = :hash`,
+                {hash: digest(accessToken)},
+            ),
+        );
+        if (!found) {
+            return null;
+        }
+        const access = {
+            userId: found.userId,
+            sessionId: found.sessionId,
+            expiresAt: Date.parse(found.createdAt) + ACCESS_LIFE_MS,
+        };
+        // A sign-in that ended during the query may be this one.
+        if (this.endings === endingsBefore) {
+            this.known.set(accessToken, access);
+        }
+        return access;
+    }
+
+    private forget(userIds: Set<string>): void {
+        this.endings += 1;
+        for (const [token, {userId}] of this.known.entries()) {
+            if (userIds.has(userId)) {
+                this.known.delete(token);
+            }
+        }
+    }
+}

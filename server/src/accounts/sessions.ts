@@ -1,0 +1,72 @@
+import type {SignedIn} from '@dailymenu/core/api/accounts';
+import type {Language} from '@dailymenu/core/vocabulary';
+import {randomUUID} from 'node:crypto';
+import {LessThan} from 'typeorm';
+import {DAY_MS, timestampBefore} from '../clock';
+import type {Reader, Writer} from '../database/access';
+import {Refusal} from '../refusal';
+import {digest, newToken} from '../tokens';
+import {Sessions, TokenPairs, type SessionRow} from './tables';
+import {presentCaller} from './users';
+
+const IDLE_LIFE_MS = 365 * DAY_MS;
+
+async function issueTokens(db: Writer, session: SessionRow, parentHash: string | null): Promise<SignedIn> {
+    const [accessToken, refreshToken] = [newToken(), newToken()];
+    await db.insert(TokenPairs, {
+        refreshHash: digest(refreshToken),
+        accessHash: digest(accessToken),
+        parentHash,
+        sessionId: session.id,
+        createdAt: db.now.toISOString(),
+    });
+    return {accessToken, refreshToken, user: await presentCaller(db, {userId: session.userId, sessionId: session.id})};
+}
+
+async function findSession(db: Reader, refreshHash: string): Promise<SessionRow | null> {
+    const pair = await db.findOneBy(TokenPairs, {refreshHash});
+    return pair && db.findOneBy(Sessions, {id: pair.sessionId});
+}
+
+export async function startSession(db: Writer, userId: string, language: Language): Promise<SignedIn> {
+    const createdAt = db.now.toISOString();
+    const session: SessionRow = {
+        id: randomUUID(),
+        userId,
+        language,
+        pushEndpoint: null,
+        pushKeys: null,
+        createdAt,
+        refreshedAt: createdAt,
+    };
+    await db.insert(Sessions, session);
+    return issueTokens(db, session, null);
+}
+
+/** The token stays good until one of its successors is used, since the answer may be lost on the way. */
+export async function refreshSession(db: Writer, refreshToken: string): Promise<SignedIn> {
+    const hash = digest(refreshToken);
+    const session = await findSession(db, hash);
+    if (!session || session.refreshedAt < timestampBefore(db.now, IDLE_LIFE_MS)) {
+        throw new Refusal(401, 'refusals.signInNeeded');
+    }
+    await db.rows(
+        `DELETE FROM token_pairs
+         WHERE "sessionId" = :id AND "refreshHash" <> :hash AND coalesce("parentHash", '') <> :hash`,
+        {id: session.id, hash},
+    );
+    await db.update(Sessions, {id: session.id}, {refreshedAt: db.now.toISOString()});
+    return issueTokens(db, session, hash);
+}
+
+export async function endSession(db: Writer, refreshToken: string): Promise<void> {
+    const session = await findSession(db, digest(refreshToken));
+    if (session) {
+        await db.delete(Sessions, {id: session.id});
+        db.changed('sign-ins', session.userId);
+    }
+}
+
+export async function pruneSessions(db: Writer): Promise<void> {
+    await db.delete(Sessions, {refreshedAt: LessThan(timestampBefore(db.now, IDLE_LIFE_MS))});
+}

@@ -1,0 +1,60 @@
+import type {User, UserChanges} from '@dailymenu/core/api/accounts';
+import {ROLES, type Role} from '@dailymenu/core/vocabulary';
+import {randomUUID} from 'node:crypto';
+import type {Reader, Writer} from '../database/access';
+import {Refusal} from '../refusal';
+import type {Caller} from './authenticator';
+import {Sessions, Users, type UserRow} from './tables';
+
+export async function findOrCreateUser(db: Writer, email: string): Promise<UserRow> {
+    const known = await db.findOneBy(Users, {email});
+    if (known) {
+        return known;
+    }
+    const user: UserRow = {
+        id: randomUUID(),
+        email,
+        displayName: '',
+        roles: ['diner'],
+        notifyEnabled: true,
+        quietStart: null,
+        quietEnd: null,
+        createdAt: db.now.toISOString(),
+    };
+    await db.insert(Users, user);
+    return user;
+}
+
+/** The caller's account as it stands in the database, and no less than `role` if one is named. */
+export async function userOf(db: Reader, caller: Caller, role?: Exclude<Role, 'diner'>): Promise<UserRow> {
+    const user = await db.findOneBy(Users, {id: caller.userId});
+    if (!user) {
+        throw new Refusal(401, 'refusals.signInNeeded');
+    }
+    if (role && !user.roles.includes(role)) {
+        throw new Refusal(403, `refusals.${role}Only`);
+    }
+    return user;
+}
+
+export async function grantRole(db: Writer, user: UserRow, granted: Role): Promise<void> {
+    await db.update(Users, {id: user.id}, {roles: ROLES.filter(role => role === granted || user.roles.includes(role))});
+}
+
+export async function changeUser(db: Writer, caller: Caller, {roles: chosen, ...changes}: UserChanges): Promise<void> {
+    const user = await userOf(db, caller);
+    // Everyone is a diner, and only the operator makes a moderator.
+    const holds: Record<Role, boolean> = {
+        diner: true,
+        manager: (chosen ?? user.roles).includes('manager'),
+        moderator: user.roles.includes('moderator'),
+    };
+    await db.update(Users, {id: user.id}, {...changes, roles: ROLES.filter(role => holds[role])});
+}
+
+export async function presentCaller(db: Reader, caller: Caller): Promise<User> {
+    const {id, email, displayName, roles, notifyEnabled, quietStart, quietEnd, createdAt} = await userOf(db, caller);
+    const session = await db.findOneBy(Sessions, {id: caller.sessionId});
+    const pushEndpoint = session?.pushEndpoint ?? null;
+    return {id, authSubject: email, displayName, roles, pushEndpoint, notifyEnabled, quietStart, quietEnd, createdAt};
+}

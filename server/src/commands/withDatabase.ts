@@ -1,0 +1,32 @@
+import type {Command} from 'commander';
+import {existsSync} from 'node:fs';
+import {systemClock} from '../clock';
+import {Database} from '../database/database';
+import {describeLocation} from '../database/dataSource';
+import {readSettings, type CommandOptions} from '../settings';
+
+/** A subcommand with the options that choose its database. */
+export function databaseCommand(parent: Command, usage: string): Command {
+    return parent
+        .command(usage)
+        .option('--data <dir>', 'the data folder (default: DATA_DIR, or ./dailymenu-data)')
+        .option('--sample', "the sample's database, with invented restaurants");
+}
+
+export async function withDatabase(
+    options: CommandOptions,
+    whenAbsent: 'create' | 'refuse',
+    work: (database: Database) => Promise<void>,
+): Promise<void> {
+    const {database: location} = readSettings(process.env, options);
+    if (whenAbsent === 'refuse' && 'file' in location && !existsSync(location.file)) {
+        throw new Error(`There is no database at ${location.file}: check --data or DATA_DIR`);
+    }
+    const database = await Database.open(location, systemClock);
+    console.log(`Database: ${describeLocation(location)}`);
+    try {
+        await work(database);
+    } finally {
+        await database.close();
+    }
+}

@@ -1,0 +1,24 @@
+import {Authenticator} from './accounts/authenticator';
+import {systemClock, type Clock} from './clock';
+import {Database} from './database/database';
+import type {Settings} from './settings';
+
+/** What tests replace. */
+export interface Surroundings {
+    clock: Clock;
+    /** Writes a line for the operator. */
+    print: (line: string) => void;
+}
+
+/** Everything that routes share, built once from the settings. */
+export interface Context extends Surroundings {
+    settings: Settings;
+    database: Database;
+    authenticator: Authenticator;
+}
+
+export async function openContext(settings: Settings, overrides: Partial<Surroundings> = {}): Promise<Context> {
+    const {clock = systemClock, print = console.log} = overrides;
+    const database = await Database.open(settings.database, clock);
+    return {settings, clock, print, database, authenticator: new Authenticator(database, clock)};
+}

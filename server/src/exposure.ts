@@ -1,0 +1,27 @@
+import type {Settings} from './settings';
+
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i;
+
+export function isLoopback(hostname: string): boolean {
+    return LOOPBACK.test(hostname);
+}
+
+/** True when a guard is off, so that no request from another machine may be served, even through a proxy. */
+export function isUnguarded(settings: Settings): boolean {
+    return settings.mode === 'stand-in' || settings.RATE_LIMITS === 'off';
+}
+
+export function assertSafeToServe(settings: Settings, host: string): void {
+    if (settings.SMTP_URL && !settings.MAIL_FROM) {
+        throw new Error('SMTP_URL needs MAIL_FROM, the address that sign-in codes come from');
+    }
+    if (isLoopback(host) && (!settings.PUBLIC_URL || isLoopback(new URL(settings.PUBLIC_URL).hostname))) {
+        return;
+    }
+    if (isUnguarded(settings)) {
+        throw new Error('--stand-in and RATE_LIMITS=off are for loopback only: drop --host and PUBLIC_URL');
+    }
+    if (settings.mode === 'live' && !settings.SMTP_URL) {
+        throw new Error('Set SMTP_URL and MAIL_FROM to serve beyond this machine: nobody could get a sign-in code');
+    }
+}

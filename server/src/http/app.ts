@@ -1,0 +1,61 @@
+import accepts from '@fastify/accepts';
+import swagger from '@fastify/swagger';
+import Fastify, {type FastifyError, type FastifyInstance} from 'fastify';
+import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
+import type {ZodType} from 'zod';
+import {version} from '../../../package.json';
+import type {Context} from '../context';
+import {Refusal} from '../refusal';
+import {answerError} from './errors';
+import {addGuards} from './guards';
+import {subjects} from './subjects';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** An error's message and properties can quote a query, a token or an address; its kind and its frames cannot. */
+function withoutData(error: FastifyError): {type: string; message: string; stack: string} {
+    const frames = error.stack?.split('\n').filter(line => line.startsWith('    at ')) ?? [];
+    return {type: error.name, message: error.code ?? '', stack: frames.join('\n')};
+}
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+    const {settings, clock, print} = context;
+    const app = Fastify({
+        // Requests are not logged: their URLs hold positions and invitation tokens.
+        logger: {level: 'warn', serializers: {err: withoutData}, stream: {write: line => print(line.trimEnd())}},
+        bodyLimit: MAX_BODY_BYTES,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        pluginTimeout: 0,
+        trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
+    });
+    app.setValidatorCompiler<ZodType>(({schema}) => input => {
+        const {data, error} = schema.safeParse(input);
+        return error ? {error} : {value: data};
+    });
+    app.setSerializerCompiler(serializerCompiler);
+    app.setErrorHandler(answerError);
+    app.setNotFoundHandler(() => {
+        throw new Refusal(404, 'refusals.notFound');
+    });
+    app.addHook('onRequest', (_request, reply, done) => {
+        // Apps set their idea of today by this header.
+        reply.header('date', clock().toUTCString()).header('x-content-type-options', 'nosniff');
+        done();
+    });
+    await app.register(accepts);
+    await app.register(swagger, {
+        transform: jsonSchemaTransform,
+        openapi: {
+            openapi: '3.1.0',
+            info: {title: 'Daily Menu', version},
+            components: {securitySchemes: {accessToken: {type: 'http', scheme: 'bearer'}}},
+            security: [{accessToken: []}],
+        },
+    });
+    await addGuards(app, context);
+    for (const subject of subjects) {
+        await app.register(async scope => subject(scope, context));
+    }
+    return app;
+}

@@ -1,0 +1,32 @@
+import type {FastifyInstance} from 'fastify';
+import {setTimeout as sleep} from 'node:timers/promises';
+
+/** Runs a job while the server runs, with a pause between runs. Of a streak of failures, the first is logged. */
+export function repeat(app: FastifyInstance, name: string, pauseMs: number, job: () => Promise<unknown>): void {
+    const closing = new AbortController();
+    let running: Promise<void> | undefined;
+
+    async function loop(): Promise<void> {
+        let failing = false;
+        while (!closing.signal.aborted) {
+            try {
+                await job();
+                failing = false;
+            } catch (error) {
+                if (!failing) {
+                    app.log.error({err: error, job: name}, 'background job failed');
+                }
+                failing = true;
+            }
+            await sleep(pauseMs, undefined, {signal: closing.signal}).catch(() => undefined);
+        }
+    }
+
+    app.addHook('onReady', async () => {
+        running = loop();
+    });
+    app.addHook('onClose', async () => {
+        closing.abort();
+        await running;
+    });
+}

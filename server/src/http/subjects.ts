@@ -1,0 +1,42 @@
+import type {FastifyInstance} from 'fastify';
+import {accountRoutes} from '../accounts/routes';
+import {bookingRoutes} from '../bookings/routes';
+import type {Context} from '../context';
+import {discoveryRoutes} from '../discovery/routes';
+import {linkPageRoutes} from '../invitations/pageRoutes';
+import {invitationRoutes} from '../invitations/routes';
+import {menuRoutes} from '../menus/routes';
+import {moderationRoutes} from '../moderation/routes';
+import {nearbyRoutes} from '../nearby/routes';
+import {notificationRoutes} from '../notifications/routes';
+import {passkeyRoutes} from '../passkeys/routes';
+import {photoRoutes} from '../photos/routes';
+import {placeRoutes} from '../places/routes';
+import {restaurantRoutes} from '../restaurants/routes';
+import {keepSampleAlive} from '../sample/keepAlive';
+import {savedRoutes} from '../saved/routes';
+import {browserAppRoutes} from './browserApp';
+import {operationRoutes} from './operations';
+
+type Subject = (app: FastifyInstance, context: Context) => void | Promise<void>;
+
+/** Each gets a Fastify scope of its own, for its routes and its background work. */
+export const subjects: Subject[] = [
+    accountRoutes,
+    restaurantRoutes,
+    menuRoutes,
+    savedRoutes,
+    placeRoutes,
+    notificationRoutes,
+    bookingRoutes,
+    invitationRoutes,
+    discoveryRoutes,
+    moderationRoutes,
+    photoRoutes,
+    passkeyRoutes,
+    nearbyRoutes,
+    linkPageRoutes,
+    browserAppRoutes,
+    operationRoutes,
+    keepSampleAlive,
+];

@@ -1,0 +1,76 @@
+import type {MenuInput} from '@dailymenu/core/api/menus';
+import {MAX_MENU_DAYS_AHEAD} from '@dailymenu/core/limits';
+import {toCents} from '@dailymenu/core/money';
+import {addDays} from '@dailymenu/core/parisTime';
+import {randomUUID} from 'node:crypto';
+import {LessThan} from 'typeorm';
+import type {Caller} from '../accounts/authenticator';
+import {userOf} from '../accounts/users';
+import type {Reader, Writer} from '../database/access';
+import {Refusal} from '../refusal';
+import {updateRestaurant} from '../restaurants/editing';
+import {ownedRestaurant} from '../restaurants/lookUp';
+import type {RestaurantRow} from '../restaurants/tables';
+import {visibleMenu} from './lookUp';
+import {Menus, type MenuRow} from './tables';
+
+function assertPostable(db: Reader, date: string): void {
+    if (date < db.today) {
+        throw new Refusal(422, 'refusals.menuInPast', {field: 'date'});
+    }
+    if (date > addDays(db.today, MAX_MENU_DAYS_AHEAD)) {
+        throw new Refusal(422, 'refusals.menuTooFarAhead', {field: 'date'});
+    }
+}
+
+/** Creates or replaces the restaurant's one menu for that date. An edit keeps the id, the likes and any Hide. */
+export async function saveMenu(
+    db: Writer,
+    restaurant: RestaurantRow,
+    date: string,
+    input: MenuInput,
+): Promise<MenuRow> {
+    assertPostable(db, date);
+    const published = input.status === 'published';
+    const before = await db.findOneBy(Menus, {restaurantId: restaurant.id, date});
+    if (before?.published && !published) {
+        throw new Refusal(409, 'refusals.draftOverPublished');
+    }
+    const menu: MenuRow = {
+        ...(before ?? {id: randomUUID(), restaurantId: restaurant.id, date, hidden: false, likeCount: 0}),
+        courses: input.courses,
+        priceCents: input.price === null ? null : toCents(input.price),
+        formulaPriceCents: input.formulaPrice === null ? null : toCents(input.formulaPrice),
+        published,
+        publishedAt: before?.publishedAt ?? (published ? db.now.toISOString() : null),
+    };
+    await db.upsert(Menus, menu, ['id']);
+    db.changed('restaurant', restaurant.id);
+    if (!restaurant.claimed) {
+        await updateRestaurant(db, restaurant, {claimed: true});
+    }
+    return menu;
+}
+
+export async function withdrawMenu(db: Writer, caller: Caller, id: string): Promise<MenuRow> {
+    const {menu} = await visibleMenu(db, await userOf(db, caller), id);
+    await ownedRestaurant(db, caller, menu.restaurantId);
+    await db.update(Menus, {id}, {published: false});
+    db.changed('restaurant', menu.restaurantId);
+    return {...menu, published: false};
+}
+
+/** That day's menu, and the one that "copy yesterday" takes: the latest published before it. */
+export async function readForEditing(
+    db: Reader,
+    {id: restaurantId}: RestaurantRow,
+    date: string,
+): Promise<{menu: MenuRow | null; previous: MenuRow | null}> {
+    return {
+        menu: await db.findOneBy(Menus, {restaurantId, date}),
+        previous: await db.findOne(Menus, {
+            where: {restaurantId, date: LessThan(date), published: true, hidden: false},
+            order: {date: 'DESC'},
+        }),
+    };
+}

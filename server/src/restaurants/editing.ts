@@ -1,0 +1,83 @@
+import {
+    lunchEndsAfterItStarts,
+    type Restaurant,
+    type RestaurantChanges,
+    type RestaurantInput,
+} from '@dailymenu/core/api/restaurants';
+import type {Position} from '@dailymenu/core/distance';
+import {fold} from '@dailymenu/core/folding';
+import {randomUUID} from 'node:crypto';
+import type {Caller} from '../accounts/authenticator';
+import {userOf} from '../accounts/users';
+import type {Reader, Writer} from '../database/access';
+import {Refusal} from '../refusal';
+import {ownedRestaurant} from './lookUp';
+import {Restaurants, type RestaurantRow} from './tables';
+
+/** A restaurant as its manager creates it; an import or the sample then sets what differs. */
+export function newRestaurant(fields: RestaurantInput & Position, ownerId: string, now: Date): RestaurantRow {
+    return {
+        ...fields,
+        id: randomUUID(),
+        ownerId,
+        foldedName: fold(fields.name),
+        phone: fields.phone ?? null,
+        photoIds: [],
+        hidden: false,
+        closed: false,
+        claimed: true,
+        defaulted: [],
+        sourceKey: null,
+        createdAt: now.toISOString(),
+    };
+}
+
+export async function updateRestaurant(
+    db: Writer,
+    restaurant: RestaurantRow,
+    changes: Partial<RestaurantRow>,
+): Promise<RestaurantRow> {
+    await db.update(Restaurants, {id: restaurant.id}, changes);
+    db.changed('restaurant', restaurant.id);
+    return {...restaurant, ...changes};
+}
+
+async function locate(_db: Reader, _address: string, {lat, lon}: Partial<Position>): Promise<Position> {
+    if (lat === undefined || lon === undefined) {
+        throw new Refusal(422, 'refusals.addressUnknown', {field: 'address'});
+    }
+    return {lat, lon};
+}
+
+export async function createRestaurant(db: Writer, caller: Caller, input: RestaurantInput): Promise<RestaurantRow> {
+    const owner = await userOf(db, caller, 'manager');
+    const restaurant = newRestaurant({...input, ...(await locate(db, input.address, input))}, owner.id, db.now);
+    await db.insert(Restaurants, restaurant);
+    db.changed('restaurant', restaurant.id);
+    return restaurant;
+}
+
+function stillDefaulted({defaulted}: RestaurantRow, changes: RestaurantChanges): Restaurant['defaulted'] {
+    const given = {...changes, lunchHours: changes.lunchOpen ?? changes.lunchClose};
+    return defaulted.filter(field => given[field] === undefined);
+}
+
+export async function editRestaurant(
+    db: Writer,
+    caller: Caller,
+    id: string,
+    changes: RestaurantChanges,
+): Promise<RestaurantRow> {
+    const restaurant = await ownedRestaurant(db, caller, id);
+    const edited = {...restaurant, ...changes};
+    if (!lunchEndsAfterItStarts(edited)) {
+        throw new Refusal(422, 'validation.lunchHours', {field: 'lunchClose'});
+    }
+    return updateRestaurant(db, restaurant, {
+        ...changes,
+        ...(edited.address !== restaurant.address && (await locate(db, edited.address, changes))),
+        foldedName: fold(edited.name),
+        claimed: true,
+        defaulted: stillDefaulted(restaurant, changes),
+    });
+}

@@ -1,0 +1,27 @@
+import type {Caller} from '../accounts/authenticator';
+import {userOf} from '../accounts/users';
+import type {Reader} from '../database/access';
+import {Refusal} from '../refusal';
+import {Restaurants, type RestaurantRow} from './tables';
+import {maySee, type ANYONE, type Viewer} from './visibility';
+
+export async function visibleRestaurant(
+    db: Reader,
+    viewer: Viewer | typeof ANYONE,
+    id: string,
+): Promise<RestaurantRow> {
+    const restaurant = await db.findOneBy(Restaurants, {id});
+    if (!restaurant || !maySee(viewer, restaurant)) {
+        throw new Refusal(404, 'refusals.restaurantNotFound');
+    }
+    return restaurant;
+}
+
+export async function ownedRestaurant(db: Reader, caller: Caller, id: string): Promise<RestaurantRow> {
+    const user = await userOf(db, caller);
+    const restaurant = await visibleRestaurant(db, user, id);
+    if (restaurant.ownerId !== user.id || !user.roles.includes('manager')) {
+        throw new Refusal(403, 'refusals.ownerOnly');
+    }
+    return restaurant;
+}

@@ -1,0 +1,26 @@
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import type {RestaurantRow} from './tables';
+
+export function presentRestaurant(row: RestaurantRow): Restaurant {
+    return {
+        id: row.id,
+        ownerId: row.ownerId,
+        name: row.name,
+        address: row.address,
+        lat: row.lat,
+        lon: row.lon,
+        phone: row.phone,
+        cuisines: row.cuisines,
+        atmospheres: row.atmospheres,
+        priceBand: row.priceBand,
+        avgLunchMinutes: row.avgLunchMinutes,
+        lunchOpen: row.lunchOpen,
+        lunchClose: row.lunchClose,
+        photoUrls: row.photoIds.map(id => `/photos/${id}`),
+        status: row.hidden ? 'hidden' : 'active',
+        closed: row.closed,
+        claimed: row.claimed,
+        defaulted: row.defaulted,
+        createdAt: row.createdAt,
+    };
+}

@@ -1,0 +1,42 @@
+import type {AnswerOf} from '@dailymenu/core/api/endpoints';
+import type {Reader, Writer} from '../database/access';
+import {readPage, type PageRequest} from '../database/paging';
+import {readByIds} from '../database/readByIds';
+import {visibleRestaurant} from '../restaurants/lookUp';
+import {withMenus} from '../restaurants/reading';
+import {Restaurants} from '../restaurants/tables';
+import {ANYONE, maySee, type Viewer} from '../restaurants/visibility';
+import {Favourites} from './tables';
+
+export async function addFavourite(db: Writer, user: Viewer, restaurantId: string): Promise<void> {
+    await visibleRestaurant(db, user, restaurantId);
+    if (!(await db.existsBy(Favourites, {userId: user.id, restaurantId}))) {
+        await db.insert(Favourites, {userId: user.id, restaurantId, createdAt: db.now.toISOString()});
+        db.changed('history', user.id);
+    }
+}
+
+export async function removeFavourite(db: Writer, userId: string, restaurantId: string): Promise<void> {
+    await db.delete(Favourites, {userId, restaurantId});
+    db.changed('history', userId);
+}
+
+export async function favouriteIds(db: Reader, userId: string): Promise<string[]> {
+    return (await db.findBy(Favourites, {userId})).map(favourite => favourite.restaurantId);
+}
+
+export async function listFavourites(
+    db: Reader,
+    userId: string,
+    page: PageRequest,
+): Promise<AnswerOf<'GET /me/favourites'>> {
+    const query = db.createQueryBuilder(Favourites, 'favourite').where({userId});
+    const {items, nextCursor} = await readPage(query, {by: ['createdAt', 'restaurantId'], direction: 'DESC'}, page);
+    const restaurants = await readByIds(
+        db,
+        Restaurants,
+        items.map(favourite => favourite.restaurantId),
+    );
+    const visible = [...restaurants.values()].filter(restaurant => maySee(ANYONE, restaurant));
+    return {date: db.today, items: await withMenus(db, ANYONE, visible), nextCursor};
+}

@@ -1,0 +1,113 @@
+import {beforeAll, describe, expect, test} from 'vitest';
+import {Menus} from '../src/menus/tables';
+import {menuInput, newDiner, newManager, TODAY, TOMORROW} from './support/cast';
+import {useServer} from './support/useServer';
+
+const server = useServer();
+let manager, diner;
+
+beforeAll(async () => {
+    [manager, diner] = [await newManager(server), await newDiner(server)];
+});
+
+const detail = (viewer, restaurant) => viewer.ok('GET', `/restaurants/${restaurant.id}`);
+
+describe('publishing', () => {
+    test('publishing again is an edit that keeps the id, the likes and the time', async () => {
+        const {restaurant, menu} = await manager.openWithMenu();
+        await diner.ok('PUT', `/menus/${menu.id}/like`);
+        await server.setTime(`${TODAY}T10:30:00Z`);
+
+        const edited = await manager.publish(restaurant, {price: '15€90', formulaPrice: '12,50 €'});
+
+        expect(edited).toEqual({...menu, price: 15.9, formulaPrice: 12.5, likeCount: 1});
+        expect((await detail(diner, restaurant)).menu).toEqual(edited);
+    });
+
+    test('a draft may be incomplete, reaches its owner alone, and is replaced by publishing', async () => {
+        const restaurant = await manager.createRestaurant();
+        const draft = await manager.publish(restaurant, {status: 'draft', courses: [], price: null});
+
+        expect((await detail(manager, restaurant)).menu).toMatchObject({
+            status: 'draft',
+            price: null,
+            publishedAt: null,
+        });
+        expect((await detail(diner, restaurant)).menu).toBeNull();
+        expect((await diner.put(`/menus/${draft.id}/like`)).status).toBe(404);
+        expect(await manager.publish(restaurant)).toMatchObject({id: draft.id, status: 'published'});
+    });
+
+    test('a draft never replaces a published menu, but a withdrawal makes it one', async () => {
+        const {restaurant, menu} = await manager.openWithMenu();
+
+        expect((await manager.put(`/menus/${TODAY}`, menuInput(restaurant, {status: 'draft'}))).status).toBe(409);
+        expect(await manager.ok('POST', `/menus/${menu.id}/withdraw`)).toMatchObject({status: 'draft'});
+        expect((await detail(diner, restaurant)).menu).toBeNull();
+    });
+
+    test.each([
+        ['courses', {courses: [{type: 'dessert', name: 'Flan', dishTags: []}]}],
+        ['courses.0.dishTags', {courses: [{type: 'main', name: 'Quiche', dishTags: ['meat', 'vegetarian']}]}],
+        ['courses.0.name', {courses: [{type: 'main', name: 'x'.repeat(121), dishTags: []}]}],
+        ['courses.0.name', {courses: [{type: 'main', name: 'a\0b', dishTags: []}]}],
+        ['price', {price: null}],
+        ['price', {price: 500.01}],
+        ['price', {price: 12.345}],
+        ['formulaPrice', {formulaPrice: -1}],
+    ])('a bad %s is named, and nothing is stored', async (field, overrides) => {
+        const restaurant = await manager.createRestaurant();
+
+        const {status, body} = await manager.put(`/menus/${TODAY}`, menuInput(restaurant, overrides));
+
+        expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+        expect(body.message).toContain(field);
+        expect((await detail(manager, restaurant)).menu).toBeNull();
+    });
+
+    test('the past begins at midnight in Paris', async () => {
+        const restaurant = await manager.createRestaurant();
+        await server.setTime('2027-07-01T22:30:00Z');
+
+        expect((await manager.put('/menus/2027-07-01', menuInput(restaurant))).body.fields).toHaveProperty('date');
+        await manager.publish(restaurant, {date: '2027-07-02'});
+        expect(await detail(manager, restaurant)).toMatchObject({date: '2027-07-02', menu: {date: '2027-07-02'}});
+    });
+
+    test('twenty publishes at once make one menu', async () => {
+        const restaurant = await manager.createRestaurant();
+
+        const menus = await Promise.all(
+            Array.from({length: 20}, (_, index) => manager.publish(restaurant, {price: index})),
+        );
+
+        expect(new Set(menus.map(menu => menu.id + menu.publishedAt)).size).toBe(1);
+    });
+});
+
+describe('earlier menus', () => {
+    test('Detail has the seven latest that were published and are visible', async () => {
+        const restaurant = await manager.createRestaurant();
+        for (let day = 10; day <= 21; day++) {
+            await manager.publish(restaurant, {date: `2027-03-${day}`, status: day === 18 ? 'draft' : 'published'});
+        }
+        await server.database.write(db =>
+            db.update(Menus, {restaurantId: restaurant.id, date: '2027-03-16'}, {hidden: true}),
+        );
+        await server.setTime('2027-03-20T10:00:00Z');
+
+        const {pastMenus} = await detail(diner, restaurant);
+
+        expect(pastMenus.map(menu => Number(menu.date.slice(-2)))).toEqual([19, 17, 15, 14, 13, 12, 11]);
+    });
+
+    test('the menu to copy is the latest earlier one', async () => {
+        const {restaurant} = await manager.openWithMenu();
+        await manager.publish(restaurant, {date: TOMORROW});
+
+        expect(await manager.ok('GET', `/restaurants/${restaurant.id}/menus/2027-03-15`)).toMatchObject({
+            menu: null,
+            previous: {date: TOMORROW},
+        });
+    });
+});

@@ -1,0 +1,26 @@
+import {defineConfig} from 'vitest/config';
+
+const databases = process.env.TEST_DATABASE_URL ? ['sqlite', 'postgres'] : ['sqlite'];
+
+// A zone far from Paris shows up any use of the host's.
+const TZ = 'America/Los_Angeles';
+
+export default defineConfig({
+    test: {
+        globalSetup: 'server/test/support/buildOnce.ts',
+        projects: [
+            {test: {name: 'core', include: ['core/test/**/*.test.ts'], env: {TZ}}},
+            ...databases.map(name => ({
+                test: {
+                    name,
+                    include: ['server/test/**/*.test.ts'],
+                    // These touch no database, or choose their own.
+                    exclude: name === 'sqlite' ? [] : ['**/*.once.test.ts'],
+                    env: {TZ, TEST_DATABASE: name},
+                    testTimeout: 120_000,
+                    hookTimeout: 120_000,
+                },
+            })),
+        ],
+    },
+});

@@ -7,10 +7,15 @@ const {PACKAGES, assertExists, filesUnder, reactNative, read} = require('./tools
 const SCHEMA_READER = '@react-native/codegen/lib/cli/combine/combine-js-to-schema.js';
 const CODE_GENERATOR = 'react-native/scripts/codegen/generate-specs-cli-executor.js';
 
-const manifestOf = name => JSON.parse(read(path.join(PACKAGES, name, 'package.json')));
+const folderOf = name =>
+    require.resolve
+        .paths(name)
+        .map(modules => path.join(modules, name))
+        .find(fs.existsSync);
+const manifestOf = name => JSON.parse(read(path.join(folderOf(name), 'package.json')));
 const isNative = name =>
     name !== 'react-native' &&
-    fs.readdirSync(path.join(PACKAGES, name)).some(file => file === 'android' || file.endsWith('.podspec'));
+    fs.readdirSync(folderOf(name)).some(file => file === 'android' || file.endsWith('.podspec'));
 const nativeDependencies = () => Object.keys(dependencies).filter(isNative);
 
 function checkAutolinking() {
@@ -41,7 +46,7 @@ function checkCodegen(platform, scratch) {
     const libraries = nativeDependencies().filter(library => manifestOf(library).codegenConfig);
     for (const library of libraries) {
         const {name, type = 'all', jsSrcsDir} = manifestOf(library).codegenConfig;
-        const schema = combineSchemasInFileList([path.join(PACKAGES, library, jsSrcsDir)], platform);
+        const schema = combineSchemasInFileList([path.join(folderOf(library), jsSrcsDir)], platform);
         const output = path.join(scratch, name);
         assert(Object.keys(schema.modules).length > 0, `${library} has no specification in ${jsSrcsDir}`);
         generateSpecFromInMemorySchema(platform, schema, output, name, 'com.facebook.fbreact.specs', type);

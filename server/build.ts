@@ -1,5 +1,6 @@
 import {build} from 'esbuild';
 import manifest from '../package.json';
+import {buildTowns} from './buildTowns';
 
 await build({
     entryPoints: {dailymenu: 'src/commands/main.ts'},
@@ -11,3 +12,4 @@ await build({
     external: Object.keys(manifest.dependencies),
     banner: {js: '#!/usr/bin/env node'},
 });
+buildTowns();

@@ -1,3 +1,50 @@
+import {z} from 'zod';
+import {CUISINES} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
+import {cursorField, idField, limitField, listOf} from './fields';
+import {menuSchema} from './menus';
+import {nearbyItemSchema, searchQuery} from './nearby';
 
-export const discoveryEndpoints = {} satisfies EndpointTable;
+const reasonSchema = z.discriminatedUnion('kind', [
+    z
+        .object({kind: z.literal('cuisine'), cuisine: z.enum(CUISINES)})
+        .describe('The caller has favourited, liked or booked a place of this cuisine'),
+    z.object({kind: z.literal('new')}).describe('Its manager added it in the last seven days'),
+    z.object({kind: z.literal('mostLiked')}).describe('No other menu in the radius has as many likes today'),
+    z.object({kind: z.literal('different')}).describe('The caller likes some cuisines, and none of these'),
+    z.object({kind: z.literal('closeBy')}).describe("At most five minutes' walk away"),
+    z.object({kind: z.literal('unopened')}).describe('The caller has never opened it'),
+]);
+export type Reason = z.infer<typeof reasonSchema>;
+
+const suggestionSchema = nearbyItemSchema.extend({menu: menuSchema.nullable(), reason: reasonSchema});
+
+const discoveryPageSchema = listOf(suggestionSchema).extend({
+    date: z.string(),
+    total: z.number().describe('The suggestions on all pages, under the filters'),
+    progress: z.object({
+        places: z
+            .number()
+            .describe("Active restaurants in the radius, whatever the filters, but the caller's own and dismissed"),
+        discovered: z.number().describe('Those of them that the caller has opened or favourited'),
+    }),
+    widerRadiusKm: z
+        .number()
+        .nullable()
+        .describe('When `total` is 0, the nearest radius on offer that has suggestions'),
+});
+export type DiscoveryPage = z.infer<typeof discoveryPageSchema>;
+
+const oneRestaurant = z.object({restaurantId: idField});
+
+export const discoveryEndpoints = {
+    'GET /discover': {
+        summary: 'New for you: restaurants around a centre that the caller has never opened, best first',
+        query: searchQuery.extend({limit: limitField(10), cursor: cursorField}),
+        response: discoveryPageSchema,
+    },
+    'POST /views': {summary: "Record that a restaurant's Detail was displayed", body: oneRestaurant},
+    'PUT /dismissals/:restaurantId': {summary: 'Not interested: stop suggesting a restaurant', params: oneRestaurant},
+    'DELETE /dismissals/:restaurantId': {summary: 'Undo a dismissal', params: oneRestaurant},
+    'DELETE /me/discovery-history': {summary: 'Forget what the caller has opened and dismissed'},
+} satisfies EndpointTable;

@@ -1,1 +1,18 @@
-export function discoveryRoutes(): void {}
+import type {FastifyInstance} from 'fastify';
+import {userOf} from '../accounts/users';
+import type {Context} from '../context';
+import {route} from '../http/route';
+import {clearHistory, dismiss, recordView, undoDismissal} from './marks';
+
+export function discoveryRoutes(app: FastifyInstance, {database}: Context): void {
+    route(app, 'POST /views', ({caller, body}) =>
+        database.write(async db => recordView(db, await userOf(db, caller), body.restaurantId)),
+    );
+    route(app, 'PUT /dismissals/:restaurantId', ({caller, params}) =>
+        database.write(async db => dismiss(db, await userOf(db, caller), params.restaurantId)),
+    );
+    route(app, 'DELETE /dismissals/:restaurantId', ({caller, params}) =>
+        database.write(db => undoDismissal(db, caller.userId, params.restaurantId)),
+    );
+    route(app, 'DELETE /me/discovery-history', ({caller}) => database.write(db => clearHistory(db, caller.userId)));
+}

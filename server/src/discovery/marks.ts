@@ -1,0 +1,43 @@
+import type {Writer} from '../database/access';
+import {visibleRestaurant} from '../restaurants/lookUp';
+import type {Viewer} from '../restaurants/visibility';
+import {Dismissals, Views, ViewTallies} from './tables';
+
+async function tallyView(db: Writer, restaurantId: string): Promise<void> {
+    const tally = await db.findOneBy(ViewTallies, {restaurantId});
+    const total = tally?.total ?? 0;
+    const beforeLastDate = tally?.lastDate === db.today ? tally.beforeLastDate : total;
+    await db.upsert(ViewTallies, {restaurantId, total: total + 1, lastDate: db.today, beforeLastDate}, [
+        'restaurantId',
+    ]);
+}
+
+export async function recordView(db: Writer, user: Viewer, restaurantId: string): Promise<void> {
+    await visibleRestaurant(db, user, restaurantId);
+    const view = {userId: user.id, restaurantId};
+    if (!(await db.existsBy(Views, view))) {
+        await db.insert(Views, {...view, date: db.today, firstViewedAt: db.now.toISOString()});
+        await tallyView(db, restaurantId);
+        db.changed('history', user.id);
+    }
+}
+
+export async function dismiss(db: Writer, user: Viewer, restaurantId: string): Promise<void> {
+    await visibleRestaurant(db, user, restaurantId);
+    const dismissal = {userId: user.id, restaurantId};
+    if (!(await db.existsBy(Dismissals, dismissal))) {
+        await db.insert(Dismissals, {...dismissal, date: db.today});
+        db.changed('history', user.id);
+    }
+}
+
+export async function undoDismissal(db: Writer, userId: string, restaurantId: string): Promise<void> {
+    await db.delete(Dismissals, {userId, restaurantId});
+    db.changed('history', userId);
+}
+
+export async function clearHistory(db: Writer, userId: string): Promise<void> {
+    await db.delete(Views, {userId});
+    await db.delete(Dismissals, {userId});
+    db.changed('history', userId);
+}

@@ -1,0 +1,22 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, type ScrollViewProps} from 'react-native';
+import {KeyboardAvoidingView, KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+
+export interface KeyboardFrameProps extends ScrollViewProps {
+    footer: ReactNode;
+}
+
+/** Room for the footer, and for the message under the field. */
+const CLEARANCE = 112;
+
+/** Keeps the focused field and the footer above the keyboard. */
+export function KeyboardFrame({footer, ...scroll}: KeyboardFrameProps): ReactNode {
+    return (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.frame}>
+            <KeyboardAwareScrollView bottomOffset={CLEARANCE} keyboardShouldPersistTaps="handled" {...scroll} />
+            {footer}
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({frame: {flex: 1}});

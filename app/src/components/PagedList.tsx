@@ -1,0 +1,65 @@
+import type {Page} from '@dailymenu/core/api/fields';
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useMemo, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {messageOf} from '../services/apiError';
+import {isOnline} from '../services/online';
+import {showToast} from '../services/toast';
+import {Banner} from './Banner';
+import {QueryState} from './QueryState';
+import {Skeleton} from './Skeleton';
+
+interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
+    query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+    keyExtractor: (item: Item) => string;
+    empty: ReactElement;
+    ref?: Ref<FlashListRef<Item>>;
+}
+
+/** An endless list over an infinite query of `{items, nextCursor}` pages, with its states and pull to refresh. */
+export function PagedList<Item>({query, empty, ...list}: Props<Item>): ReactNode {
+    const {t} = useTranslation();
+    const [refreshing, setRefreshing] = useState(false);
+    const items = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+
+    async function refresh(): Promise<void> {
+        if (!isOnline()) {
+            showToast(t('common.offline'));
+            return;
+        }
+        setRefreshing(true);
+        const {error} = await query.refetch();
+        setRefreshing(false);
+        if (error) {
+            showToast(messageOf(error));
+        }
+    }
+
+    function loadMore(): void {
+        if (query.hasNextPage) {
+            void query.fetchNextPage({cancelRefetch: false});
+        }
+    }
+
+    const retry = {label: t('common.retry'), onPress: loadMore};
+    const footer = query.isFetchingNextPage ? (
+        <Skeleton rows={1} />
+    ) : query.isFetchNextPageError ? (
+        <Banner tone="warning" message={messageOf(query.error)} action={retry} />
+    ) : null;
+
+    return (
+        <FlashList
+            data={items}
+            refreshing={refreshing}
+            onRefresh={refresh}
+            onEndReached={loadMore}
+            onEndReachedThreshold={1}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+            ListFooterComponent={footer}
+            {...list}
+        />
+    );
+}

@@ -1,0 +1,58 @@
+import {useEffect, type ReactNode} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {hideToast, useToast} from '../services/toast';
+import {GUTTER, makeStyles, RADIUS} from '../styles/theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export function ToastHost(): ReactNode {
+    const styles = useStyles();
+    const {toast} = useToast();
+    useEffect(() => {
+        if (toast) {
+            AccessibilityInfo.announceForAccessibility(toast.message);
+        }
+    }, [toast]);
+
+    if (!toast) {
+        return null;
+    }
+    const {message, action} = toast;
+    return (
+        <View style={[styles.toast, !action && styles.passive]}>
+            <Text role="alert" variant="subtitle" color="background" style={styles.message}>
+                {message}
+            </Text>
+            {action && (
+                <Touchable
+                    feedback="dim"
+                    style={styles.action}
+                    onPress={() => {
+                        hideToast();
+                        action.onPress();
+                    }}>
+                    <Text variant="title" color="primaryTint">
+                        {action.label}
+                    </Text>
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    toast: {
+        position: 'absolute',
+        left: GUTTER,
+        right: GUTTER,
+        // Clear of a screen's footer button.
+        bottom: 84,
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderRadius: RADIUS,
+        backgroundColor: colors.text,
+    },
+    passive: {pointerEvents: 'none'},
+    message: {flex: 1, paddingHorizontal: GUTTER, paddingVertical: 14},
+    action: {justifyContent: 'center', paddingHorizontal: GUTTER},
+}));

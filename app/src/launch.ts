@@ -1,0 +1,52 @@
+import {navigator} from './navigation/navigator';
+import {isAwaitingCode, useCodeRequest} from './queries/account';
+import {dismissDialog} from './services/dialog';
+import {currentSession, useSession} from './services/session';
+import {startServices} from './services/startServices';
+import {hideToast} from './services/toast';
+import {signedInTasks} from './signedInTasks';
+
+type SignInStep = 'SignIn/Email' | 'SignIn/Code' | 'SignIn/Name';
+
+/** A step of signing in, or the id of the account whose tabs are shown. */
+let shown: string | undefined;
+let stopTasks: (() => void)[] = [];
+
+function signInStep(): SignInStep | undefined {
+    const user = currentSession()?.user;
+    if (!user) {
+        return isAwaitingCode() ? 'SignIn/Code' : 'SignIn/Email';
+    }
+    return user.displayName === '' ? 'SignIn/Name' : undefined;
+}
+
+/** The root follows the session: no screen navigates to or from sign-in. */
+async function showRoot(): Promise<void> {
+    const step = signInStep();
+    const wanted = step ?? currentSession()?.user.id;
+    if (wanted === shown) {
+        return;
+    }
+    shown = wanted;
+    stopTasks.splice(0).forEach(stop => stop());
+    dismissDialog();
+    hideToast();
+    if (step) {
+        navigator.showAlone(step);
+        return;
+    }
+    await navigator.showTabs();
+    if (shown === wanted) {
+        stopTasks = signedInTasks.map(start => start());
+    }
+}
+
+/** Every start goes through here. Android calls it again when it recreates the activity. */
+export async function launch(): Promise<void> {
+    shown = undefined;
+    navigator.showAlone('SignIn/Start');
+    await startServices();
+    useSession.subscribe(showRoot);
+    useCodeRequest.subscribe(showRoot);
+    await showRoot();
+}

@@ -1,0 +1,62 @@
+import type {SignedIn} from '@dailymenu/core/api/accounts';
+import type {AnswerOf, EndpointName, RequestTo} from '@dailymenu/core/api/endpoints';
+import {ApiError} from './apiError';
+import {send, type Call, type CallOptions} from './http';
+import {currentSession, endSession, loadSession, saveSession} from './session';
+import {vault} from './vault';
+
+type Arguments<Name extends EndpointName> = keyof RequestTo<Name> extends never
+    ? [call?: CallOptions]
+    : [call: RequestTo<Name> & CallOptions];
+
+const isRefusal = (error: unknown): boolean => error instanceof ApiError && error.status === 401;
+
+async function renewTokens({refreshToken}: SignedIn): Promise<void> {
+    const isCurrent = (): boolean => currentSession()?.refreshToken === refreshToken;
+    // Another call or another tab may have renewed them already, or signed out.
+    if (isCurrent() && (await vault.read())?.includes(refreshToken) === false) {
+        await loadSession();
+    }
+    if (!isCurrent()) {
+        return;
+    }
+    try {
+        const renewed = (await send('POST /auth/refresh', {body: {refreshToken}})) as SignedIn;
+        if (isCurrent()) {
+            await saveSession(renewed);
+        }
+    } catch (error) {
+        if (isRefusal(error) && isCurrent()) {
+            await endSession('expired');
+        }
+        throw error;
+    }
+}
+
+let renewal: Promise<void> | undefined;
+
+async function sendSignedIn(endpoint: string, call: Call): Promise<unknown> {
+    const session = currentSession();
+    try {
+        return await send(endpoint, call, session?.accessToken);
+    } catch (error) {
+        if (!session || !isRefusal(error)) {
+            throw error;
+        }
+        renewal ??= vault.exclusively(() => renewTokens(session)).finally(() => (renewal = undefined));
+        await renewal;
+        const renewed = currentSession();
+        // What one account asked for is never sent as another.
+        if (renewed?.user.id !== session.user.id) {
+            throw error;
+        }
+        return send(endpoint, call, renewed.accessToken);
+    }
+}
+
+/** Calls the server: `api('GET /restaurants/:id', {params: {id}, signal})`. Rejects with an ApiError. */
+export function api<Name extends EndpointName>(endpoint: Name, ...[call]: Arguments<Name>): Promise<AnswerOf<Name>> {
+    // Under /auth/, a 401 means a wrong code or passkey, not an expired token.
+    const sender = endpoint.includes(' /auth/') ? send : sendSignedIn;
+    return sender(endpoint, (call ?? {}) as Call) as Promise<AnswerOf<Name>>;
+}

@@ -1,0 +1,52 @@
+import {parisDate} from '@dailymenu/core/parisTime';
+import {focusManager} from '@tanstack/react-query';
+import {create} from 'zustand';
+import {deviceStore} from './stores';
+
+const MINUTE_MS = 60_000;
+/** A `Date` header counts whole seconds and takes time to arrive, so a smaller gap is noise. */
+const TOLERANCE_MS = 5000;
+
+const offset = deviceStore('clock', {ms: 0});
+
+/** The server's time, whatever the device's clock says. */
+export function serverNow(): Date {
+    return new Date(Date.now() + offset.getState().ms);
+}
+
+function readClock(): {now: Date; today: string} {
+    const now = serverNow();
+    return {now, today: parisDate(now)};
+}
+
+export const useClock = create(readClock);
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function tick(): void {
+    useClock.setState(readClock());
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (serverNow().getTime() % MINUTE_MS));
+}
+
+export function startClock(): void {
+    tick();
+    offset.subscribe(tick);
+    focusManager.subscribe(tick);
+}
+
+export function noteServerTime(dateHeader: string | null): void {
+    const ms = Date.parse(dateHeader ?? '') - Date.now();
+    if (Math.abs(ms - offset.getState().ms) > TOLERANCE_MS) {
+        offset.setState({ms});
+    }
+}
+
+/** The server's time, renewed every minute. */
+export function useNow(): Date {
+    return useClock(clock => clock.now);
+}
+
+/** The day in Paris, as YYYY-MM-DD. In a query's key, it makes the query start afresh at midnight. */
+export function useToday(): string {
+    return useClock(clock => clock.today);
+}

@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {AppState} from 'react-native';
+import {SERVER_URL} from './serverUrl';
+
+/** Feeds react-query's online and focus managers, which the rest of the app reads. */
+export function watchConnection(): void {
+    NetInfo.configure({
+        reachabilityUrl: `${SERVER_URL}/health`,
+        reachabilityTest: async response => response.ok,
+        useNativeReachability: false,
+    });
+    // Both are null until known, which is not offline.
+    NetInfo.addEventListener(({isConnected, isInternetReachable}) =>
+        onlineManager.setOnline(isConnected !== false && (isConnected === null || isInternetReachable !== false)),
+    );
+    AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+}

@@ -1,0 +1,24 @@
+import {appTexts} from '@dailymenu/core/texts/appTexts';
+import {createTranslator} from '@dailymenu/core/texts/translator';
+import {LANGUAGES, type Language} from '@dailymenu/core/vocabulary';
+import {useTranslation} from 'react-i18next';
+import {deviceLanguages} from './deviceLanguage';
+import {deviceStore} from './stores';
+
+/** The language chosen in Profile; null follows the device. */
+export const useLanguageChoice = deviceStore<{choice: Language | null}>('language', {choice: null});
+
+const isLanguage = (code: string): code is Language => LANGUAGES.some(language => language === code);
+
+function wantedLanguage(): Language {
+    return useLanguageChoice.getState().choice ?? deviceLanguages().find(isLanguage) ?? 'en';
+}
+
+/** For texts outside React. Components call `useTranslation()`. */
+export const translator = createTranslator(appTexts, wantedLanguage());
+
+useLanguageChoice.subscribe(() => void translator.changeLanguage(wantedLanguage()));
+
+export function useLanguage(): Language {
+    return useTranslation().i18n.language as Language;
+}

@@ -1,0 +1,47 @@
+import type {SignedIn, User} from '@dailymenu/core/api/accounts';
+import {useState} from 'react';
+import {create} from 'zustand';
+import {reportCrash} from './crashReports';
+import {vault} from './vault';
+
+export type Ending = 'chosen' | 'expired';
+
+/** The tokens and the cached user; once signed out, why. */
+export const useSession = create<{session: SignedIn | null; ending?: Ending}>(() => ({session: null}));
+
+export function currentSession(): SignedIn | null {
+    return useSession.getState().session;
+}
+
+/** The signed-in user, for screens behind sign-in. It outlasts a sign-out for as long as the screen does. */
+export function useUser(): User {
+    const user = useSession(state => state.session?.user);
+    const [first] = useState(user);
+    const known = user ?? first;
+    if (!known) {
+        throw new Error('This screen needs a signed-in user.');
+    }
+    return known;
+}
+
+export async function loadSession(): Promise<void> {
+    const secret = await vault.read();
+    useSession.setState({session: secret ? (JSON.parse(secret) as SignedIn) : null, ending: undefined});
+}
+
+export async function saveSession(session: SignedIn): Promise<void> {
+    useSession.setState({session, ending: undefined});
+    await vault.write(JSON.stringify(session)).catch(reportCrash);
+}
+
+export async function saveUser(user: User): Promise<void> {
+    const session = currentSession();
+    if (session?.user.id === user.id) {
+        await saveSession({...session, user});
+    }
+}
+
+export async function endSession(ending: Ending): Promise<void> {
+    useSession.setState({session: null, ending});
+    await vault.write(null).catch(reportCrash);
+}

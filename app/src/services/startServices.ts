@@ -1,0 +1,42 @@
+import {startClock} from './clock';
+import {watchConnection} from './connection';
+import {reportCrash} from './crashReports';
+import {openQueryCache} from './queryClient';
+import {currentSession, loadSession, useSession} from './session';
+import {loadStorage} from './storage';
+import {openAccountStores, openDeviceStores, wipeAccountStores} from './stores';
+import {vault} from './vault';
+
+let account: (ReturnType<typeof openQueryCache> & {id: string}) | undefined;
+
+/** Keeps the stores and the query cache on the account that is signed in. */
+function followAccount(): void {
+    const id = currentSession()?.user.id;
+    if (id === account?.id) {
+        return;
+    }
+    if (account && useSession.getState().ending === 'chosen') {
+        wipeAccountStores(account.id);
+    }
+    account?.close();
+    account = id ? {id, ...openQueryCache(id)} : undefined;
+    openAccountStores(id);
+}
+
+async function start(): Promise<void> {
+    watchConnection();
+    await Promise.all([loadStorage().catch(reportCrash), loadSession().catch(reportCrash)]);
+    openDeviceStores();
+    startClock();
+    followAccount();
+    useSession.subscribe(followAccount);
+    vault.watch(loadSession);
+    await account?.restored.catch(reportCrash);
+}
+
+let started: Promise<void> | undefined;
+
+/** Reads what the device remembers, with no request. Work that runs without a screen awaits it too. */
+export function startServices(): Promise<void> {
+    return (started ??= start());
+}

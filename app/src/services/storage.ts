@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {reportCrash} from './crashReports';
+
+/** Read whole at start-up, so that a screen's first render already has what was saved. */
+const saved = new Map<string, string | null>();
+
+export async function loadStorage(): Promise<void> {
+    const entries = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+    Object.entries(entries).forEach(([key, value]) => saved.set(key, value));
+}
+
+export const storage = {
+    keys: (): string[] => [...saved.keys()],
+    getItem: (key: string): string | null => saved.get(key) ?? null,
+    setItem(key: string, value: string): void {
+        if (saved.get(key) !== value) {
+            saved.set(key, value);
+            AsyncStorage.setItem(key, value).catch(reportCrash);
+        }
+    },
+    removeItem(key: string): void {
+        saved.delete(key);
+        AsyncStorage.removeItem(key).catch(reportCrash);
+    },
+};

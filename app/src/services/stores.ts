@@ -1,0 +1,52 @@
+import {create, type StoreApi, type UseBoundStore} from 'zustand';
+import {createJSONStorage, persist, type StateStorage} from 'zustand/middleware';
+import {storage} from './storage';
+
+type Store<State> = UseBoundStore<StoreApi<State>>;
+
+const reloaders = {device: [] as (() => unknown)[], account: [] as (() => unknown)[]};
+let accountId: string | undefined;
+
+const accountStorage: StateStorage = {
+    getItem: name => (accountId ? storage.getItem(`${accountId}/${name}`) : null),
+    setItem: (name, value) => accountId && storage.setItem(`${accountId}/${name}`, value),
+    removeItem: name => accountId && storage.removeItem(`${accountId}/${name}`),
+};
+
+function savedStore<State extends object>(scope: keyof typeof reloaders, name: string, initial: State): Store<State> {
+    const store = create<State>()(
+        persist(() => initial, {
+            name,
+            storage: createJSONStorage(() => (scope === 'device' ? storage : accountStorage)),
+            merge: saved => ({...initial, ...(saved as Partial<State> | undefined)}),
+        }),
+    );
+    reloaders[scope].push(store.persist.rehydrate);
+    return store;
+}
+
+/** A zustand store of JSON data that is remembered on this device, whoever is signed in. */
+export function deviceStore<State extends object>(name: string, initial: State): Store<State> {
+    return savedStore('device', name, initial);
+}
+
+/** The same for the signed-in account. Choosing to sign out wipes it; an expired sign-in keeps it. */
+export function accountStore<State extends object>(name: string, initial: State): Store<State> {
+    return savedStore('account', name, initial);
+}
+
+export function openDeviceStores(): void {
+    reloaders.device.forEach(reload => reload());
+}
+
+export function openAccountStores(id: string | undefined): void {
+    accountId = id;
+    reloaders.account.forEach(reload => reload());
+}
+
+export function wipeAccountStores(id: string): void {
+    storage
+        .keys()
+        .filter(key => key.startsWith(`${id}/`))
+        .forEach(storage.removeItem);
+}

@@ -1,0 +1,4 @@
+import {keepUserFresh} from './queries/account';
+
+/** Each starts once the tabs are shown, and returns the function that stops it at sign-out. */
+export const signedInTasks: (() => () => void)[] = [keepUserFresh];

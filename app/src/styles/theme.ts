@@ -1,0 +1,88 @@
+import type {Colors} from '@rneui/themed';
+// The package's index would bring every one of its components into the first bundle.
+import {createTheme, useTheme} from '@rneui/themed/dist/config/ThemeProvider';
+import type {TextStyle} from 'react-native';
+
+export {makeStyles} from '@rneui/themed/dist/config/makeStyles';
+
+const light = {
+    background: '#FFFFFF',
+    canvas: '#F1F2F5',
+    fill: '#ECEEF2',
+    divider: '#D9DCE2',
+    text: '#14171C',
+    muted: '#565E6B',
+    primary: '#0B57D0',
+    onPrimary: '#FFFFFF',
+    primaryTint: '#E3ECFC',
+    error: '#BA1A28',
+    errorTint: '#FCE8EA',
+    warning: '#7A4A00',
+    warningTint: '#FFF1CC',
+    info: '#08585F',
+    infoTint: '#D9F2F3',
+    success: '#17692F',
+    successTint: '#DFF3E4',
+    meat: '#A3391B',
+    fish: '#14609E',
+    vegetarian: '#17692F',
+};
+type Palette = typeof light;
+
+const dark: Palette = {
+    background: '#121417',
+    canvas: '#000000',
+    fill: '#262A31',
+    divider: '#30353D',
+    text: '#F2F4F7',
+    muted: '#A6AEBB',
+    primary: '#8AB4FF',
+    onPrimary: '#06214F',
+    primaryTint: '#1A2A47',
+    error: '#FF8F98',
+    errorTint: '#3D1418',
+    warning: '#FFCF70',
+    warningTint: '#392A06',
+    info: '#86DCE2',
+    infoTint: '#0A2F33',
+    success: '#86D99D',
+    successTint: '#10301A',
+    meat: '#F5A58C',
+    fish: '#8FC6F5',
+    vegetarian: '#86D99D',
+};
+
+declare module '@rneui/themed' {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface Colors extends Readonly<Palette> {}
+}
+
+export type ColorName = keyof Palette;
+/** The colours that have a tint to stand on. */
+export type Tone = 'primary' | 'error' | 'warning' | 'info' | 'success';
+
+export const palettes = {light, dark};
+
+export const themes = {
+    light: createTheme({mode: 'light', lightColors: light}),
+    dark: createTheme({mode: 'dark', darkColors: dark}),
+};
+
+export const typography = {
+    headline: {fontSize: 24, lineHeight: 30, fontWeight: '700'},
+    dish: {fontSize: 18, lineHeight: 24, fontWeight: '700', fontVariant: ['tabular-nums']},
+    title: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
+    body: {fontSize: 16, lineHeight: 22},
+    subtitle: {fontSize: 14, lineHeight: 20},
+    caption: {fontSize: 13, lineHeight: 18},
+} satisfies Record<string, TextStyle>;
+
+export const GUTTER = 16;
+export const RADIUS = 10;
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 44;
+export const COLUMN_WIDTH = 560;
+
+export function useColors(): Colors {
+    return useTheme().theme.colors;
+}

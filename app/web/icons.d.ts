@@ -1,0 +1,9 @@
+declare module 'virtual:icons' {
+    interface IconFont {
+        family: string;
+        url: string;
+        glyphs: Record<string, string>;
+    }
+    export const solid: IconFont;
+    export const regular: IconFont;
+}

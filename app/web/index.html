@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+        <meta name="color-scheme" content="light dark" />
+        <title>Daily Menu</title>
+        <link rel="icon" href="../assets/icon.svg" />
+        <link rel="apple-touch-icon" href="../assets/web/icon-192.png" />
+        <link rel="stylesheet" href="./page.css" />
+        <script type="module" src="./main.ts"></script>
+    </head>
+    <body>
+        <div id="app"></div>
+        <noscript>Daily Menu needs JavaScript. <span lang="fr">Daily Menu a besoin de JavaScript.</span></noscript>
+    </body>
+</html>

@@ -1,0 +1,39 @@
+body {
+    margin: 0;
+    font-family: system-ui, sans-serif;
+}
+
+#app,
+.screen {
+    position: absolute;
+    inset: 0;
+    display: flex;
+    flex-direction: column;
+    outline: none;
+}
+
+.screen[inert] {
+    visibility: hidden;
+    opacity: 0;
+}
+
+.picker {
+    box-sizing: border-box;
+    width: 100%;
+    min-height: 48px;
+    padding: 0 12px;
+    border: 1px solid;
+    font: inherit;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+    .shimmer {
+        animation: shimmer 0.8s ease-in-out infinite alternate;
+    }
+}
+
+@keyframes shimmer {
+    to {
+        opacity: 0.5;
+    }
+}

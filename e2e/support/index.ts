@@ -1,0 +1,81 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
+import {CENTRE, type Backend, type Member} from '../../server/test/support/cast';
+import {startChildServer} from '../../server/test/support/childServer';
+
+export * from '../../server/test/support/cast';
+export {expect};
+
+interface Visit extends BrowserContextOptions {
+    /** Opens signed in. The browser then holds this member's sign-in, as after typing the code. */
+    as?: Member;
+}
+
+interface Fixtures {
+    serverOptions: Parameters<typeof startChildServer>[0];
+    /** The real server, on a database of this test's own. */
+    server: Awaited<ReturnType<typeof startChildServer>>;
+    /** Opens a path or a URL in a browser of its own, which stands at CENTRE and may say so. */
+    open: (path: string, visit?: Visit) => Promise<Page>;
+}
+
+function storageOf({accessToken, refreshToken, user}: Member, origin: string) {
+    const localStorage = [{name: 'session', value: JSON.stringify({accessToken, refreshToken, user})}];
+    return {cookies: [], origins: [{origin, localStorage}]};
+}
+
+/** A test fails if one of its pages throws, crashes a screen or breaks the content security policy. */
+export const test = base.extend<Fixtures>({
+    serverOptions: [{}, {option: true}],
+    async server({serverOptions}, use) {
+        const server = await startChildServer(serverOptions);
+        await use(server);
+        await server.stop();
+    },
+    async open({browser, server}, use) {
+        const contexts: BrowserContext[] = [];
+        const faults: string[] = [];
+        await use(async (path, {as: member, ...options} = {}) => {
+            const context = await browser.newContext({
+                baseURL: server.url,
+                geolocation: {latitude: CENTRE.lat, longitude: CENTRE.lon},
+                permissions: ['geolocation'],
+                storageState: member && storageOf(member, server.url),
+                ...options,
+            });
+            contexts.push(context);
+            context.on('weberror', error => faults.push(String(error.error().stack)));
+            context.on('console', message => {
+                if (message.type() === 'error' && /Error:|Content Security Policy/.test(message.text())) {
+                    faults.push(message.text());
+                }
+            });
+            const page = await context.newPage();
+            await page.goto(path);
+            return page;
+        });
+        await Promise.all(contexts.map(context => context.close()));
+        expect(faults).toEqual([]);
+    },
+});
+
+/** The screen on top. Covered screens stay in the page, where `getByText` would find them too. */
+export const visible = (page: Page) => page.locator('.screen:not([inert])');
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
+
+export const openTab = (page: Page, name: string) => page.getByRole('navigation').getByRole('button', {name}).click();
+
+export async function expectAccessible(page: Page) {
+    const {violations} = await new AxeBuilder({page}).analyze();
+    expect(violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`))).toEqual([]);
+}
+
+/** From the first screen to the end of the code step. */
+export async function signInOnScreen(page: Page, server: Backend, email: string) {
+    await page.getByLabel('E-mail address').fill(email);
+    await button(page, 'Continue').click();
+    await page.getByLabel('6-digit code').waitFor();
+    await page.getByLabel('6-digit code').fill(await server.codeFor(email));
+    await button(page, 'Sign in').click();
+}

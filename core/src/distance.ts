@@ -13,7 +13,7 @@ export interface SpherePoint {
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const WALK_METRES_PER_MINUTE = 80;
 
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 export function onSphere({lat, lon}: Position): SpherePoint {
     const ring = Math.cos(lat * RADIANS);

@@ -6,7 +6,7 @@ import {fold, foldedWords} from './folding';
 import {toCents} from './money';
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from './vocabulary';
 
-/** The filter groups, one bit each. */
+/** The filter groups, one bit each, in rising order. */
 export const GROUP = {cuisines: 1, atmospheres: 2, dishTags: 4, maxPrice: 8, readyWithin: 16, text: 32} as const;
 
 /** What matching needs of a restaurant and its menu. Sets are bit masks over their vocabulary. */
@@ -71,6 +71,18 @@ export function prepareFilter(filters: Filters): PreparedFilter {
         readyWithin: filters.readyWithin ?? NO_LIMIT,
         words: filters.text ? foldedWords(filters.text).map(word => ` ${word}`) : [],
     };
+}
+
+/** The groups that the filter restricts, as `GROUP` bits. */
+export function groupsSet(filter: PreparedFilter): number {
+    return (
+        (filter.cuisines && GROUP.cuisines) |
+        (filter.atmospheres && GROUP.atmospheres) |
+        (filter.dishTags && GROUP.dishTags) |
+        (filter.maxPriceCents === NO_LIMIT ? 0 : GROUP.maxPrice) |
+        (filter.readyWithin === NO_LIMIT ? 0 : GROUP.readyWithin) |
+        (filter.words.length && GROUP.text)
+    );
 }
 
 /** The dish tags that the filter looks at. */

@@ -1,6 +1,7 @@
 import {Authenticator} from './accounts/authenticator';
 import {systemClock, type Clock} from './clock';
 import {Database} from './database/database';
+import {NearbyIndex} from './nearby/nearbyIndex';
 import type {Settings} from './settings';
 
 /** What tests replace. */
@@ -15,10 +16,18 @@ export interface Context extends Surroundings {
     settings: Settings;
     database: Database;
     authenticator: Authenticator;
+    nearby: NearbyIndex;
 }
 
 export async function openContext(settings: Settings, overrides: Partial<Surroundings> = {}): Promise<Context> {
     const {clock = systemClock, print = console.log} = overrides;
     const database = await Database.open(settings.database, clock);
-    return {settings, clock, print, database, authenticator: new Authenticator(database, clock)};
+    return {
+        settings,
+        clock,
+        print,
+        database,
+        authenticator: new Authenticator(database, clock),
+        nearby: new NearbyIndex(database, clock),
+    };
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {MAX_LENGTH, RADIUS_KM} from '../limits';
+import {MAX_MAP_ZOOM, MENU_MATCH_CARDS} from '../searchChoices';
 import {because} from '../validation';
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
@@ -60,6 +61,7 @@ export const nearbyItemSchema = z.object({
 });
 export type NearbyItem = z.infer<typeof nearbyItemSchema>;
 
+/** Zeros are left out. */
 const countByValue = z.record(z.string(), z.number());
 const countsSchema = z
     .object({cuisines: countByValue, dishTags: countByValue, atmospheres: countByValue, readyWithin: countByValue})
@@ -90,7 +92,7 @@ export type Pin = z.infer<typeof pinSchema>;
 
 export const nearbyEndpoints = {
     'GET /restaurants/nearby': {
-        summary: "Today's menus around a centre, nearest first",
+        summary: "Today's menus around a centre, nearest first; a cursor from another day gets 409",
         query: searchQuery.extend({limit: limitField(30), cursor: cursorField}),
         response: nearbyPageSchema,
     },
@@ -102,7 +104,7 @@ export const nearbyEndpoints = {
     'GET /restaurants/nearby/pins': {
         summary: 'The whole matching set as map pins, clustered for a zoom level',
         query: searchQuery.extend({
-            zoom: queryNumber(z.number().int().min(0).max(20)),
+            zoom: queryNumber(z.number().int().min(0).max(MAX_MAP_ZOOM)),
             west: queryNumber(lonField).default(-180),
             south: queryNumber(latField).default(-90),
             east: queryNumber(lonField).default(180),
@@ -113,7 +115,10 @@ export const nearbyEndpoints = {
     'GET /restaurants/nearby/match': {
         summary: 'Up to five matching menus, drawn at random',
         query: searchQuery.extend({
-            exclude: jsonField.pipe(z.array(idField).max(5)).default([]).describe('JSON: the ids of the previous draw'),
+            exclude: jsonField
+                .pipe(z.array(idField).max(MENU_MATCH_CARDS))
+                .default([])
+                .describe('JSON: the ids of the previous draw'),
         }),
         response: listOf(nearbyItemSchema).extend({date: z.string(), total: z.number()}),
     },

@@ -1,0 +1,97 @@
+import {addDays, parisDate} from '@dailymenu/core/parisTime';
+import {setImmediate as letRequestsThrough} from 'node:timers/promises';
+import type {Clock} from '../clock';
+import {inBatches} from '../database/batches';
+import type {Database} from '../database/database';
+import {Day} from './day';
+import {toEntry, toPlace} from './entries';
+import {Layer} from './layer';
+import {readIdsAfter, readListings} from './reading';
+
+/** Few enough restaurants to read in some milliseconds, during which no request is answered. */
+const SLICE = 100;
+
+/**
+ * The visible restaurants and their menus, in memory and in step with the database. Tomorrow's menus are held beside
+ * today's, so that midnight costs nothing.
+ */
+export class NearbyIndex {
+    private readonly restaurants = new Layer();
+    private readonly days = new Map<string, {day: Day; loaded: Promise<void>}>();
+    private current: Day | undefined;
+
+    constructor(
+        private readonly database: Database,
+        private readonly clock: Clock,
+    ) {
+        database.changes.on('restaurant', async ids => {
+            for (const slice of inBatches(ids, SLICE)) {
+                await this.refresh(slice);
+            }
+        });
+    }
+
+    /** Today's restaurants and menus. Use it at once: it is no longer kept up when its day has passed. */
+    async today(): Promise<Day> {
+        while (!this.current?.includes(this.clock())) {
+            const day = await this.hold(parisDate(this.clock()));
+            this.current = this.days.get(day.date)?.day === day ? day : undefined;
+        }
+        return this.current;
+    }
+
+    /** Loads today and tomorrow if need be, and lets the other days go. */
+    async lookAhead(): Promise<void> {
+        const {date} = await this.today();
+        const tomorrow = addDays(date, 1);
+        for (const held of this.days.keys()) {
+            if (held !== date && held !== tomorrow) {
+                this.days.delete(held);
+            }
+        }
+        await this.hold(tomorrow);
+    }
+
+    private async hold(date: string): Promise<Day> {
+        let held = this.days.get(date);
+        if (!held) {
+            // The first day to be held brings every restaurant with it; later ones need only those with a menu.
+            const loaded = this.load(this.days.size > 0 ? date : undefined).catch((error: unknown) => {
+                this.days.delete(date);
+                throw error;
+            });
+            held = {day: new Day(date, this.restaurants), loaded};
+            this.days.set(date, held);
+        }
+        await held.loaded;
+        return held.day;
+    }
+
+    private async load(withMenuOn?: string): Promise<void> {
+        let after = '';
+        for (;;) {
+            const ids = await this.database.read(db => readIdsAfter(db, after, SLICE, withMenuOn));
+            if (ids.length === 0) {
+                return;
+            }
+            await this.database.changes.exclusively(() => this.refresh(ids));
+            after = ids.at(-1) as string;
+        }
+    }
+
+    private async refresh(ids: string[]): Promise<void> {
+        const days = [...this.days.values()].map(held => held.day);
+        const dates = days.map(day => day.date);
+        const listings = await this.database.read(db => readListings(db, ids, dates));
+        for (const id of ids) {
+            const listing = listings.get(id);
+            const place = listing && toPlace(listing.restaurant);
+            this.restaurants.set(id, place && toEntry(place, listing.restaurant));
+            for (const day of days) {
+                const menu = listing?.menus.find(({date}) => date === day.date);
+                day.menus.set(id, listing && place && menu && toEntry(place, listing.restaurant, menu));
+            }
+        }
+        await letRequestsThrough();
+    }
+}

@@ -1,0 +1,134 @@
+import type {AnswerOf, InputOf} from '@dailymenu/core/api/endpoints';
+import type {Pin} from '@dailymenu/core/api/nearby';
+import {RADIANS, type Position} from '@dailymenu/core/distance';
+import {toEuros} from '@dailymenu/core/money';
+import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
+import type {Day} from './day';
+import type {Entry} from './entries';
+
+type PinsQuery = InputOf<'GET /restaurants/nearby/pins'>['query'];
+
+/** A pin needs a square of 64 pixels, and the world is 256 pixels wide at zoom 0. */
+const SQUARES_AT_ZOOM_0 = 256 / 64;
+const MERCATOR_MAX_LAT = 85.0511;
+
+/** The menus of one square of the map; `x` and `y` are their mean position, in squares. */
+interface Cluster extends Position {
+    x: number;
+    y: number;
+    entries: Entry[];
+}
+
+/** Web Mercator, from 0 to 1. */
+function mapX(lon: number): number {
+    return lon / 360 + 0.5;
+}
+
+function mapY(lat: number): number {
+    const sine = Math.sin(Math.max(-MERCATOR_MAX_LAT, Math.min(MERCATOR_MAX_LAT, lat)) * RADIANS);
+    return 0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI);
+}
+
+function isInView({lat, lon}: Position, {west, south, east, north}: PinsQuery): boolean {
+    const inLongitude = west <= east ? west <= lon && lon <= east : west <= lon || lon <= east;
+    return inLongitude && south <= lat && lat <= north;
+}
+
+/** Values by square of the map. */
+class Squares<Value> {
+    private readonly rows = new Map<number, Map<number, Value>>();
+
+    get(x: number, y: number): Value | undefined {
+        return this.rows.get(y | 0)?.get(x | 0);
+    }
+
+    set(x: number, y: number, value: Value): void {
+        this.rows.set(y | 0, (this.rows.get(y | 0) ?? new Map<number, Value>()).set(x | 0, value));
+    }
+}
+
+function groupBySquare(entries: Entry[], scale: number): Cluster[] {
+    const squares = new Squares<Entry[]>();
+    const groups: Entry[][] = [];
+    for (const entry of entries) {
+        const x = mapX(entry.place.lon) * scale;
+        const y = mapY(entry.place.lat) * scale;
+        const group = squares.get(x, y);
+        if (group) {
+            group.push(entry);
+        } else {
+            const started = [entry];
+            squares.set(x, y, started);
+            groups.push(started);
+        }
+    }
+    return groups.map(group => {
+        const lat = group.reduce((sum, {place}) => sum + place.lat, 0) / group.length;
+        const lon = group.reduce((sum, {place}) => sum + place.lon, 0) / group.length;
+        return {lat, lon, x: mapX(lon) * scale, y: mapY(lat) * scale, entries: group};
+    });
+}
+
+function overlapped(placed: Squares<Cluster>, {x, y}: Cluster): Cluster | undefined {
+    for (let row = y - 1; row < y + 1.5; row++) {
+        for (let column = x - 1; column < x + 1.5; column++) {
+            const other = placed.get(column, row);
+            if (other && Math.abs(other.x - x) < 1 && Math.abs(other.y - y) < 1) {
+                return other;
+            }
+        }
+    }
+    return undefined;
+}
+
+/** Neighbouring squares can have their pins side by side: the larger takes the smaller in. */
+function mergeOverlapping(clusters: Cluster[]): Cluster[] {
+    const placed = new Squares<Cluster>();
+    return clusters
+        .sort((a, b) => b.entries.length - a.entries.length)
+        .filter(cluster => {
+            const other = overlapped(placed, cluster);
+            if (other) {
+                other.entries = other.entries.concat(cluster.entries);
+            } else {
+                placed.set(cluster.x, cluster.y, cluster);
+            }
+            return !other;
+        });
+}
+
+function toPin({lat, lon, entries}: Cluster, zoom: number): Pin {
+    let [south, north, west, east, priceCents] = [Infinity, -Infinity, Infinity, -Infinity, Infinity];
+    for (const entry of entries) {
+        south = Math.min(south, entry.place.lat);
+        north = Math.max(north, entry.place.lat);
+        west = Math.min(west, entry.place.lon);
+        east = Math.max(east, entry.place.lon);
+        priceCents = Math.min(priceCents, entry.priceCents);
+    }
+    const span = Math.max(mapX(east) - mapX(west), mapY(south) - mapY(north)) * SQUARES_AT_ZOOM_0;
+    const spreadAt = Math.max(zoom + 1, Math.ceil(-Math.log2(span)));
+    const splits = spreadAt <= MAX_MAP_ZOOM;
+    return {
+        lat,
+        lon,
+        count: entries.length,
+        price: toEuros(priceCents),
+        restaurantIds: splits ? [] : entries.map(entry => entry.place.id),
+        expansionZoom: splits ? spreadAt : null,
+    };
+}
+
+/** Clusters for the one zoom asked for. supercluster would build every level first, at many times the cost. */
+export function listPins(day: Day, query: PinsQuery): AnswerOf<'GET /restaurants/nearby/pins'> {
+    const inView: Entry[] = [];
+    let total = 0;
+    day.matchingMenus(query, entry => {
+        total++;
+        if (isInView(entry.place, query)) {
+            inView.push(entry);
+        }
+    });
+    const clusters = mergeOverlapping(groupBySquare(inView, SQUARES_AT_ZOOM_0 * 2 ** query.zoom));
+    return {date: day.date, total, items: clusters.map(cluster => toPin(cluster, query.zoom))};
+}

@@ -7,6 +7,7 @@ import {LessThan} from 'typeorm';
 import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
+import {announceMenu} from '../notifications/outbox';
 import {Refusal} from '../refusal';
 import {updateRestaurant} from '../restaurants/editing';
 import {ownedRestaurant} from '../restaurants/lookUp';
@@ -46,6 +47,9 @@ export async function saveMenu(
     };
     await db.upsert(Menus, menu, ['id']);
     db.changed('restaurant', restaurant.id);
+    if (published && !before?.publishedAt) {
+        await announceMenu(db, restaurant, menu);
+    }
     if (!restaurant.claimed) {
         await updateRestaurant(db, restaurant, {claimed: true});
     }

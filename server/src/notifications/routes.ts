@@ -1,1 +1,65 @@
-export function notificationRoutes(): void {}
+import type {FastifyInstance} from 'fastify';
+import {setMaxListeners} from 'node:events';
+import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {HOUR_MS} from '../clock';
+import type {Context} from '../context';
+import {repeat} from '../http/repeat';
+import {route} from '../http/route';
+import {setEndpoint, vapidKeys} from './endpoints';
+import {fanOutBatch} from './fanOut';
+import {Inbox} from './inbox';
+import {pruneBatch} from './pruning';
+import {Pusher} from './pusher';
+
+const OUTBOX_POLL_MS = 200;
+
+function deliverInBackground(app: FastifyInstance, context: Context, closing: AbortSignal): void {
+    const untilDone = (batch: () => Promise<boolean>) => async (): Promise<void> => {
+        while (!closing.aborted && (await batch())) {
+            await letOthersRun();
+        }
+    };
+    const pusher = new Pusher(context);
+    // These hooks run last to first: the pusher closes once the jobs have ended.
+    app.addHook('onClose', () => pusher.close());
+    const jobs = [
+        ['tell favouriters', OUTBOX_POLL_MS, () => fanOutBatch(context.database)],
+        ['send pushes', OUTBOX_POLL_MS, () => pusher.sendBatch()],
+        ['prune notifications', HOUR_MS, () => pruneBatch(context.database)],
+    ] as const;
+    for (const [name, pauseMs, batch] of jobs) {
+        repeat(app, name, pauseMs, untilDone(batch));
+    }
+}
+
+export function notificationRoutes(app: FastifyInstance, context: Context): void {
+    const {database, settings} = context;
+    const inbox = new Inbox(database);
+    const closing = new AbortController();
+    setMaxListeners(0, closing.signal);
+    app.addHook('preClose', async () => closing.abort());
+    deliverInBackground(app, context, closing.signal);
+
+    route(app, 'GET /me/notifications', async ({caller, query}, reply) => {
+        const waiting = new AbortController();
+        const stop = (): void => waiting.abort();
+        const timer = setTimeout(stop, closing.signal.aborted ? 0 : query.waitSeconds * 1000);
+        closing.signal.addEventListener('abort', stop);
+        reply.raw.once('close', stop);
+        try {
+            return {items: await inbox.fetch(caller.sessionId, query.after, waiting.signal)};
+        } finally {
+            stop();
+            clearTimeout(timer);
+            closing.signal.removeEventListener('abort', stop);
+            if (closing.signal.aborted) {
+                // A connection kept alive would hold the shutdown up.
+                reply.header('connection', 'close');
+            }
+        }
+    });
+    route(app, 'PUT /me/push-endpoint', ({caller, body}) =>
+        database.write(db => setEndpoint(db, caller.sessionId, body, settings)),
+    );
+    route(app, 'GET /push-key', async () => ({publicKey: (await vapidKeys(database)).publicKey}));
+}

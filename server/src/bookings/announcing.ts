@@ -1,0 +1,21 @@
+import type {Writer} from '../database/access';
+import {notify} from '../notifications/outbox';
+import type {RestaurantRow} from '../restaurants/tables';
+import type {BookingRow} from './tables';
+
+/** The diner hears of each change; the manager, of a new or a cancelled request. */
+export async function announceBooking(db: Writer, booking: BookingRow, restaurant: RestaurantRow): Promise<void> {
+    const {userId, status, date, time, partySize} = booking;
+    const about = {kind: 'booking', restaurant, date, time, values: {partySize}} as const;
+    if (status !== 'pending') {
+        await notify(db, [userId], {...about, text: `bookingMessages.toDiner.${status}`, link: '/bookings'});
+    }
+    if (restaurant.ownerId && (status === 'pending' || status === 'cancelled')) {
+        await notify(db, [restaurant.ownerId], {
+            ...about,
+            text: `bookingMessages.toManager.${status}`,
+            personId: userId,
+            link: '/manager/bookings',
+        });
+    }
+}

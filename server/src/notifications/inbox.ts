@@ -1,0 +1,58 @@
+import type {Notification} from '@dailymenu/core/api/notifications';
+import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
+import {EventEmitter, once} from 'node:events';
+import {In, MoreThan} from 'typeorm';
+import type {Database} from '../database/database';
+import {asId} from './ids';
+import {prepareDeliveries} from './rendering';
+import {Notifications} from './tables';
+
+/** Notifications for the devices that come to fetch them. */
+export class Inbox {
+    /** Its events are the ids of sessions. */
+    private readonly arrivals = new EventEmitter().setMaxListeners(0);
+
+    constructor(private readonly database: Database) {
+        database.changes.on('notifications', firstIds => this.wake(firstIds));
+    }
+
+    /** What came after that id. If nothing did, waits for something until the signal aborts. */
+    async fetch(sessionId: string, after: string | undefined, signal: AbortSignal): Promise<Notification[]> {
+        for (;;) {
+            // Listening starts before the read, so that nothing can arrive between the two unnoticed.
+            const arrived = once(this.arrivals, sessionId, {signal}).then(
+                () => true,
+                () => false,
+            );
+            const {items, dropped} = await this.read(sessionId, asId(after ?? 0));
+            if (items.length > 0 || (dropped === 0 && !(await arrived))) {
+                return items;
+            }
+        }
+    }
+
+    private async read(sessionId: string, after: string): Promise<{items: Notification[]; dropped: number}> {
+        const where = {sessionId, id: MoreThan(after)};
+        const {deliveries, withheldIds} = await this.database.read(async db =>
+            prepareDeliveries(db, await db.find(Notifications, {where, order: {id: 'ASC'}, take: MAX_PAGE_SIZE})),
+        );
+        if (withheldIds.length > 0) {
+            await this.database.write(db => db.delete(Notifications, {id: In(withheldIds)}));
+        }
+        return {items: deliveries.map(delivery => delivery.notification), dropped: withheldIds.length};
+    }
+
+    private async wake(firstIds: string[]): Promise<void> {
+        if (this.arrivals.eventNames().length === 0) {
+            return;
+        }
+        const rows = await this.database.read(db =>
+            db.rows<{sessionId: string}>('SELECT "sessionId" FROM notifications WHERE id >= :first', {
+                first: firstIds.sort()[0],
+            }),
+        );
+        for (const {sessionId} of rows) {
+            this.arrivals.emit(sessionId);
+        }
+    }
+}

@@ -1,0 +1,105 @@
+import {parisInstant, parisTime} from '@dailymenu/core/parisTime';
+import {isQuietAt} from '@dailymenu/core/quietHours';
+import type {ParseKeys} from 'i18next';
+import {randomUUID} from 'node:crypto';
+import type {UserRow} from '../accounts/tables';
+import type {Writer} from '../database/access';
+import {inBatches} from '../database/batches';
+import type {MenuRow} from '../menus/tables';
+import type {RestaurantRow} from '../restaurants/tables';
+import {ANYONE, maySee} from '../restaurants/visibility';
+import {Favourites} from '../saved/tables';
+import {asId, nextIdNumber} from './ids';
+import {Notices, Notifications, type NoticeRow} from './tables';
+
+export interface Message {
+    kind: NoticeRow['kind'];
+    /** Its name is the title. */
+    restaurant: RestaurantRow;
+    /** The body, which may use `{{date}}`, `{{time}}`, `{{name}}` and its own `values`. */
+    text: ParseKeys;
+    values?: NoticeRow['textValues'];
+    /** The account whose display name is `{{name}}`. Never put that name in `values`, where it would outlive it. */
+    personId?: string;
+    /** The lunch after which the message is dropped. */
+    date: string;
+    time?: string;
+    /** What a tap opens. */
+    link: string;
+}
+
+type Preferences = Pick<UserRow, 'notifyEnabled' | 'quietStart' | 'quietEnd'>;
+type Device = Preferences & {id: string; pushEndpoint: string | null; createdAt: string};
+
+export function wantsNotifying(user: Preferences, timeInParis: string): boolean {
+    return user.notifyEnabled && !isQuietAt(user, timeInParis);
+}
+
+function newNotice(db: Writer, {kind, restaurant, text, values, personId, date, time, link}: Message): NoticeRow {
+    const lunchEnd = time && time > restaurant.lunchClose ? time : restaurant.lunchClose;
+    return {
+        id: randomUUID(),
+        kind,
+        restaurantId: restaurant.id,
+        menuId: null,
+        personId: personId ?? null,
+        text,
+        textValues: {...(time && {time}), ...values},
+        link,
+        date,
+        fanOutAfter: null,
+        createdAt: db.now.toISOString(),
+        expiresAt: parisInstant(date, lunchEnd).toISOString(),
+    };
+}
+
+/** Gives a notice to each device of those users that was signed in, and willing, when it was written. */
+export async function address(db: Writer, notice: NoticeRow, userIds: string[]): Promise<void> {
+    const time = parisTime(new Date(notice.createdAt));
+    for (const batch of inBatches(userIds)) {
+        const devices = await db.rows<Device>(
+            `SELECT s.id, s."pushEndpoint", s."createdAt", u."notifyEnabled", u."quietStart", u."quietEnd"
+             FROM users u JOIN sessions s ON s."userId" = u.id WHERE u.id IN (:...batch)`,
+            {batch},
+        );
+        const signedInSince = (device: Device): boolean =>
+            notice.fanOutAfter !== null && device.createdAt > notice.createdAt;
+        for (const some of inBatches(devices.filter(each => wantsNotifying(each, time) && !signedInSince(each)))) {
+            const first = await nextIdNumber(db);
+            await db.insert(
+                Notifications,
+                some.map((device, index) => ({
+                    id: asId(first + index),
+                    noticeId: notice.id,
+                    sessionId: device.id,
+                    pushAt: device.pushEndpoint ? db.now.toISOString() : null,
+                    pushTries: 0,
+                })),
+            );
+            db.changed('notifications', asId(first));
+        }
+    }
+}
+
+/** Notifies a few users, in the transaction that gives the cause. */
+export async function notify(db: Writer, userIds: string[], message: Message): Promise<void> {
+    if (userIds.length > 0) {
+        const notice = newNotice(db, message);
+        await db.insert(Notices, notice);
+        await address(db, notice, [...new Set(userIds)]);
+    }
+}
+
+/** One row, however many favouriters there are: they are told afterwards. */
+export async function announceMenu(db: Writer, restaurant: RestaurantRow, menu: MenuRow): Promise<void> {
+    if (maySee(ANYONE, restaurant, menu) && (await db.existsBy(Favourites, {restaurantId: restaurant.id}))) {
+        const notice = newNotice(db, {
+            kind: 'menu',
+            restaurant,
+            text: 'notificationMessages.menuLater',
+            date: menu.date,
+            link: `/r/${restaurant.id}`,
+        });
+        await db.insert(Notices, {...notice, menuId: menu.id, fanOutAfter: ''});
+    }
+}

@@ -1,0 +1,100 @@
+import type {Notification} from '@dailymenu/core/api/notifications';
+import {formatDate, formatPrice} from '@dailymenu/core/format';
+import {toEuros} from '@dailymenu/core/money';
+import {parisTime} from '@dailymenu/core/parisTime';
+import type {Language} from '@dailymenu/core/vocabulary';
+import type {ParseKeys} from 'i18next';
+import type {EntitySchema} from 'typeorm';
+import {Sessions, Users, type SessionRow, type UserRow} from '../accounts/tables';
+import type {Reader} from '../database/access';
+import {readByIds} from '../database/readByIds';
+import {Menus, type MenuRow} from '../menus/tables';
+import {Restaurants} from '../restaurants/tables';
+import {ANYONE, maySee} from '../restaurants/visibility';
+import {textsIn} from '../texts';
+import {wantsNotifying} from './outbox';
+import {Notices, type NoticeRow, type NotificationRow} from './tables';
+
+/** At 6 bytes a character in the worst case, this leaves room for the rest in Web Push's 3,993 bytes. */
+const MAX_BODY_CHARACTERS = 400;
+
+export interface Delivery {
+    row: NotificationRow;
+    session: SessionRow;
+    expiresAt: string;
+    notification: Notification;
+}
+
+interface Prepared {
+    deliveries: Delivery[];
+    /** To be deleted: kept, what quiet hours hold back would come out when they end. */
+    withheldIds: string[];
+}
+
+function menuBody(db: Reader, menu: MenuRow, language: Language): string {
+    const mains = menu.courses.filter(course => course.type === 'main');
+    return textsIn[language](`notificationMessages.${menu.date === db.today ? 'menuToday' : 'menuLater'}`, {
+        date: formatDate(menu.date, language),
+        price: formatPrice(toEuros(Number(menu.priceCents)), language),
+        dishes: mains.map(course => course.name).join(' · '),
+    });
+}
+
+function noticeBody(notice: NoticeRow, person: UserRow | undefined, language: Language): string {
+    const t = textsIn[language];
+    return t(notice.text as ParseKeys, {
+        name: person?.displayName || t('notificationMessages.someone'),
+        date: formatDate(notice.date, language),
+        ...notice.textValues,
+    }) as string;
+}
+
+function shorten(body: string): string {
+    const characters = [...body];
+    return characters.length > MAX_BODY_CHARACTERS ? `${characters.slice(0, MAX_BODY_CHARACTERS).join('')}…` : body;
+}
+
+/** The rows that others refer to, by id. */
+function referredTo<Row extends {id: string}, Column extends string>(
+    db: Reader,
+    table: EntitySchema<Row>,
+    by: Iterable<Record<Column, string | null>>,
+    column: Column,
+): Promise<Map<string | null, Row>> {
+    const ids = [...by].flatMap(row => row[column] ?? []);
+    return readByIds(db, table, ids);
+}
+
+/** What may go out at this moment, in its device's language: the one gate for pushed and fetched alike. */
+export async function prepareDeliveries(db: Reader, rows: NotificationRow[]): Promise<Prepared> {
+    const notices = await referredTo(db, Notices, rows, 'noticeId');
+    const sessions = await referredTo(db, Sessions, rows, 'sessionId');
+    const users = await referredTo(db, Users, sessions.values(), 'userId');
+    const restaurants = await referredTo(db, Restaurants, notices.values(), 'restaurantId');
+    const menus = await referredTo(db, Menus, notices.values(), 'menuId');
+    const people = await referredTo(db, Users, notices.values(), 'personId');
+    const [now, time] = [db.now.toISOString(), parisTime(db.now)];
+
+    const deliveries = rows.flatMap(row => {
+        const [notice, session] = [notices.get(row.noticeId), sessions.get(row.sessionId)];
+        const user = session && users.get(session.userId);
+        const restaurant = notice && restaurants.get(notice.restaurantId);
+        if (!notice || !session || !user || !restaurant) {
+            return [];
+        }
+        const {kind, restaurantId, link, expiresAt} = notice;
+        const menu = menus.get(notice.menuId);
+        // A manager still hears of the bookings at a restaurant that diners no longer see.
+        const viewer = kind === 'booking' && user.id === restaurant.ownerId ? user : ANYONE;
+        if (expiresAt <= now || !wantsNotifying(user, time) || !maySee(viewer, restaurant, menu)) {
+            return [];
+        }
+        const body = menu
+            ? menuBody(db, menu, session.language)
+            : noticeBody(notice, people.get(notice.personId), session.language);
+        const notification = {id: row.id, kind, restaurantId, title: restaurant.name, body: shorten(body), link};
+        return [{row, session, expiresAt, notification}];
+    });
+    const passed = new Set(deliveries.map(delivery => delivery.row));
+    return {deliveries, withheldIds: rows.filter(row => !passed.has(row)).map(row => row.id)};
+}

@@ -1,3 +1,62 @@
-import type {Command} from 'commander';
+import {emailField} from '@dailymenu/core/api/accounts';
+import {InvalidArgumentError, Option, type Command} from 'commander';
+import {withProgress} from '../imports/progress';
+import {closestTownFinder} from '../places/closestTown';
+import {locatedTowns} from '../places/towns';
+import {parseMinutes, parsePriceBand} from '../restaurants/import/details';
+import {parseLunchHours, type LunchHours} from '../restaurants/import/lunchHours';
+import {planImport} from '../restaurants/import/plan';
+import {storeCandidates} from '../restaurants/import/storing';
+import type {CommandOptions} from '../settings';
+import {databaseCommand, withDatabase} from './withDatabase';
 
-export function addImportRestaurantsCommand(_parent: Command): void {}
+interface ImportOptions extends CommandOptions {
+    owner: string;
+    lunchHours: LunchHours;
+    lunchMinutes: number;
+    priceBand: number;
+    allRows?: boolean;
+}
+
+function checked<Value>(parse: (typed: string) => Value | undefined, advice: string): (typed: string) => Value {
+    return typed => {
+        const value = parse(typed);
+        if (value === undefined) {
+            throw new InvalidArgumentError(advice);
+        }
+        return value;
+    };
+}
+
+async function importRestaurants(path: string, options: ImportOptions): Promise<void> {
+    const {owner, lunchHours, lunchMinutes, priceBand, allRows = false} = options;
+    const defaults = {lunchHours, avgLunchMinutes: lunchMinutes, priceBand};
+    const towns = locatedTowns();
+    const {candidates, report} = await withProgress('Checking', onProgress =>
+        planImport(path, {defaults, towns, listsAllRows: allRows}, onProgress),
+    );
+    await withDatabase(options, 'create', async database => {
+        const destination = {database, ownerEmail: owner, closestTown: closestTownFinder(towns)};
+        await withProgress('Adding', onProgress => storeCandidates(candidates, destination, report, onProgress));
+        console.log(report.describe());
+    });
+}
+
+export function addImportRestaurantsCommand(parent: Command): void {
+    databaseCommand(parent, 'restaurants <file>')
+        .description('add the restaurants of a CSV or GeoJSON file')
+        .requiredOption(
+            '--owner <email>',
+            'the manager who holds them until they are claimed',
+            checked(typed => emailField.safeParse(typed).data, 'Use an e-mail address.'),
+        )
+        .addOption(
+            new Option('--lunch-hours <from-to>', 'for rows without lunch hours')
+                .argParser(checked(parseLunchHours, 'Use a start and a later end, such as 12:00-14:00.'))
+                .default({lunchOpen: '12:00', lunchClose: '14:00'}, '12:00-14:00'),
+        )
+        .option('--lunch-minutes <minutes>', 'for rows without a duration', checked(parseMinutes, 'Use 5 to 240.'), 45)
+        .option('--price-band <1-4>', 'for rows without a price band', checked(parsePriceBand, 'Use 1 to 4.'), 2)
+        .option('--all-rows', 'list every row in the report, not the first ten for each reason')
+        .action(importRestaurants);
+}

@@ -1,0 +1,76 @@
+import {fold} from '@dailymenu/core/folding';
+import {centroid} from '@turf/centroid';
+import type {Geometry} from 'geojson';
+import {z} from 'zod';
+import type {CsvRecord} from '../../imports/csvFile';
+import {unreadable} from '../../imports/textFile';
+import {COLUMNS, type Cells, type Column} from './columns';
+
+const collectionSchema = z.union([
+    z.object({features: z.array(z.unknown())}).transform(({features}) => features),
+    z.looseObject({type: z.literal('Feature')}).transform(feature => [feature]),
+]);
+
+const FOLDED_COLUMNS = Object.entries(COLUMNS).map(([column, names]) => [column, names.map(fold)] as const);
+
+function entriesOf(value: unknown): [string, unknown][] {
+    return typeof value === 'object' && value !== null ? Object.entries(value) : [];
+}
+
+/** GDAL packs the tags that have no column into one text: `"cuisine"=>"pizza","phone"=>"…"`. */
+function unpackTags(packed: unknown): [string, unknown][] {
+    const pairs = typeof packed === 'string' ? packed.matchAll(/"([^"]+)"=>"((?:[^"\\]|\\.)*)"/g) : [];
+    return [...pairs].map(([, key = '', value]) => [key, value]);
+}
+
+function asText(value: unknown): string {
+    const scalars = [value].flat().filter(each => each !== undefined && typeof each !== 'object');
+    return scalars.join(';').trim();
+}
+
+function centreOf(geometry: unknown): Partial<Cells> {
+    try {
+        const [lon, lat] = centroid(geometry as Geometry).geometry.coordinates.map(value => value.toFixed(7));
+        return {lat, lon};
+    } catch {
+        // No geometry, or a broken one: the properties may still place it.
+        return {};
+    }
+}
+
+function parseFeatures(path: string, text: string): unknown[] {
+    let json: unknown;
+    try {
+        json = JSON.parse(text);
+    } catch (error) {
+        throw unreadable(path, `it is not valid JSON (${(error as Error).message.replace(/\p{Cc}/gu, ' ')})`);
+    }
+    const features = collectionSchema.safeParse(json).data;
+    if (!features) {
+        throw unreadable(path, 'it is JSON, but not a GeoJSON FeatureCollection');
+    }
+    return features;
+}
+
+/** Each feature as the row that a spreadsheet would hold, numbered from 1. */
+export function* readFeatures(path: string, text: string): Generator<CsvRecord<Column>> {
+    const foldedKeys = new Map<string, string>();
+    for (const [index, feature] of parseFeatures(path, text).entries()) {
+        const {id, geometry, properties} = Object.fromEntries(entriesOf(feature));
+        const {tags, other_tags: packed} = Object.fromEntries(entriesOf(properties));
+        const values = new Map([['id', asText(id)]]);
+        for (const [key, value] of [...entriesOf(properties), ...entriesOf(tags), ...unpackTags(packed)]) {
+            const folded = foldedKeys.get(key) ?? fold(key);
+            foldedKeys.set(key, folded);
+            // A feature's own id gives way only to one that says more, such as "node/123" over 123.
+            if (folded !== 'id' || !/^[a-z]+\/?\d+$/.test(values.get('id') ?? '')) {
+                values.set(folded, asText(value));
+            }
+        }
+        const cells = FOLDED_COLUMNS.map(([column, names]) => [
+            column,
+            names.map(name => values.get(name)).find(Boolean) ?? '',
+        ]);
+        yield {line: index + 1, cells: {...Object.fromEntries(cells), ...centreOf(geometry)}, overflows: false};
+    }
+}

@@ -1,0 +1,43 @@
+import {formatCount, Tally} from '../../imports/tally';
+import type {Candidate} from './candidates';
+import type {Defaults} from './details';
+
+/** What became of each row of a file. */
+export class Report {
+    added = 0;
+    readonly skipped: Tally;
+    private readonly defaulted: Tally;
+    private readonly dropped: Tally;
+    private readonly defaultLabels: Record<keyof Defaults, string>;
+
+    constructor(unit: string, {lunchHours, avgLunchMinutes, priceBand}: Defaults, listsAllRows: boolean) {
+        const newTally = (): Tally => new Tally(unit, listsAllRows ? Infinity : undefined);
+        this.skipped = newTally();
+        this.defaulted = newTally();
+        this.dropped = newTally();
+        this.defaultLabels = {
+            lunchHours: `lunch hours ${lunchHours.lunchOpen}-${lunchHours.lunchClose}`,
+            avgLunchMinutes: `lunch duration ${avgLunchMinutes} min`,
+            priceBand: `price band ${priceBand}`,
+        };
+    }
+
+    noteAdded({line, address, defaulted, dropped}: Candidate): void {
+        this.added++;
+        defaulted.forEach(field => this.defaulted.add(this.defaultLabels[field], line));
+        dropped.forEach(field => this.dropped.add(field, line));
+        if (!address) {
+            this.defaulted.add('address "Near" the closest town', line);
+        }
+    }
+
+    describe(): string {
+        const section = (title: string, tally: Tally): string[] => (tally.total ? [title, ...tally.describe()] : []);
+        return [
+            `Added ${formatCount(this.added)}, skipped ${formatCount(this.skipped.total)}.`,
+            ...section('Skipped:', this.skipped),
+            ...section('Added with a default:', this.defaulted),
+            ...section('Added without a value that was not understood:', this.dropped),
+        ].join('\n');
+    }
+}

@@ -1,0 +1,103 @@
+import type {Position} from '@dailymenu/core/distance';
+import {fold} from '@dailymenu/core/folding';
+import {addressNear} from '@dailymenu/core/texts/address';
+import {setTimeout} from 'node:timers/promises';
+import {findOrCreateUser, grantRole} from '../../accounts/users';
+import type {Writer} from '../../database/access';
+import {inBatches} from '../../database/batches';
+import type {Database} from '../../database/database';
+import type {OnProgress} from '../../imports/textFile';
+import {newRestaurant} from '../editing';
+import {Restaurants, type RestaurantRow} from '../tables';
+import {TwinIndex} from '../twins';
+import type {Candidate} from './candidates';
+import type {Report} from './report';
+
+export interface Destination {
+    database: Database;
+    ownerEmail: string;
+    closestTown: (position: Position) => {name: string};
+}
+
+type Placed = Candidate & Position & {foldedName: string};
+
+/** SQLite has no queue for its write lock: a running server retries at least this often at first. */
+const PAUSE_MS = 25;
+
+/** Settled from the file alone, so that a second run leaves out the same rows whatever was edited since. */
+function withoutRepeats(candidates: Candidate[], report: Report): Placed[] {
+    const keys = new Set<string>();
+    const earlier = new TwinIndex();
+    return candidates.flatMap(candidate => {
+        if (!candidate.position) {
+            report.skipped.add('no position, and the address is not among the imported addresses', candidate.line);
+            return [];
+        }
+        const placed = {...candidate, ...candidate.position, foldedName: fold(candidate.name)};
+        if (keys.has(placed.sourceKey) || earlier.hasTwinOf(placed)) {
+            report.skipped.add('repeats an earlier row (same id, or same name within 100 m)', placed.line);
+            return [];
+        }
+        keys.add(placed.sourceKey);
+        earlier.add(placed);
+        return [placed];
+    });
+}
+
+async function withoutKnown(db: Writer, batch: Placed[], stored: TwinIndex, report: Report): Promise<Placed[]> {
+    const known = await db.rows<{sourceKey: string}>(
+        'SELECT "sourceKey" FROM restaurants WHERE "sourceKey" IN (:...keys)',
+        {keys: batch.map(({sourceKey}) => sourceKey)},
+    );
+    const keys = new Set(known.map(({sourceKey}) => sourceKey));
+    return batch.filter(placed => {
+        const reason = keys.has(placed.sourceKey)
+            ? 'already imported'
+            : stored.hasTwinOf(placed) && 'a restaurant of that name already stands within 100 m';
+        if (reason) {
+            report.skipped.add(reason, placed.line);
+        }
+        return !reason;
+    });
+}
+
+async function insert(db: Writer, batch: Placed[], {ownerEmail, closestTown}: Destination): Promise<void> {
+    const owner = await findOrCreateUser(db, ownerEmail);
+    await grantRole(db, owner, 'manager');
+    const rows = batch.map(({fields, name, address, lat, lon, defaulted, sourceKey}): RestaurantRow => {
+        const input = {...fields, name, lat, lon, address: address ?? addressNear(closestTown({lat, lon}).name)};
+        return {...newRestaurant(input, owner.id, db.now), claimed: false, defaulted, sourceKey};
+    });
+    await db.insert(Restaurants, rows);
+    rows.forEach(({id}) => db.changed('restaurant', id));
+}
+
+/** Adds the restaurants that are new, in short transactions. It never changes a stored one. */
+export async function storeCandidates(
+    candidates: Candidate[],
+    destination: Destination,
+    report: Report,
+    onProgress: OnProgress,
+): Promise<void> {
+    const {database} = destination;
+    const distinct = withoutRepeats(candidates, report);
+    const stored = await database.read(db =>
+        TwinIndex.ofNamesakes(
+            db,
+            distinct.map(({foldedName}) => foldedName),
+        ),
+    );
+    let done = 0;
+    for (const batch of inBatches(distinct)) {
+        await database.write(async db => {
+            const fresh = await withoutKnown(db, batch, stored, report);
+            if (fresh.length > 0) {
+                await insert(db, fresh, destination);
+                fresh.forEach(placed => report.noteAdded(placed));
+            }
+        });
+        done += batch.length;
+        onProgress(done / distinct.length);
+        await setTimeout(PAUSE_MS);
+    }
+}

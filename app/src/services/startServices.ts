@@ -16,7 +16,7 @@ function followAccount(): void {
         return;
     }
     if (account && useSession.getState().ending === 'chosen') {
-        wipeAccountStores(account.id);
+        wipeAccountStores(account.id).catch(reportCrash);
     }
     account?.close();
     account = id ? {id, ...openQueryCache(id)} : undefined;

@@ -10,7 +10,6 @@ export async function loadStorage(): Promise<void> {
 }
 
 export const storage = {
-    keys: (): string[] => [...saved.keys()],
     getItem: (key: string): string | null => saved.get(key) ?? null,
     setItem(key: string, value: string): void {
         if (saved.get(key) !== value) {
@@ -23,3 +22,10 @@ export const storage = {
         AsyncStorage.removeItem(key).catch(reportCrash);
     },
 };
+
+export async function wipeStorage(prefix: string): Promise<void> {
+    const remove = (keys: string[]): void => keys.filter(key => key.startsWith(prefix)).forEach(storage.removeItem);
+    remove([...saved.keys()]);
+    // Another browser tab may have saved more.
+    remove(await AsyncStorage.getAllKeys());
+}

@@ -1,6 +1,6 @@
 import {create, type StoreApi, type UseBoundStore} from 'zustand';
 import {createJSONStorage, persist, type StateStorage} from 'zustand/middleware';
-import {storage} from './storage';
+import {storage, wipeStorage} from './storage';
 
 type Store<State> = UseBoundStore<StoreApi<State>>;
 
@@ -44,9 +44,6 @@ export function openAccountStores(id: string | undefined): void {
     reloaders.account.forEach(reload => reload());
 }
 
-export function wipeAccountStores(id: string): void {
-    storage
-        .keys()
-        .filter(key => key.startsWith(`${id}/`))
-        .forEach(storage.removeItem);
+export function wipeAccountStores(id: string): Promise<void> {
+    return wipeStorage(`${id}/`);
 }

@@ -11,6 +11,8 @@ interface Options<Values, Parsed> {
     initialValues: Values;
     /** Turns what the fields hold into what the schema takes, where they differ. */
     toInput?: (values: Values) => unknown;
+    /** For refusals that name no field, the field to show them beside, by error code. */
+    fieldOf?: Record<string, string>;
     /** If it rejects, the form shows why and keeps what was typed. */
     onSubmit: (parsed: Parsed) => unknown;
 }
@@ -22,10 +24,16 @@ export interface Form<Values = FormikValues> extends FormikProps<Values> {
     failure?: unknown;
 }
 
+function blamedFields({code, message, fields}: ApiError, fieldOf: Record<string, string>): FieldMessages {
+    const field = fieldOf[code];
+    return field ? {[field]: message} : fields;
+}
+
 export function useForm<Values extends FormikValues, Parsed>({
     schema,
     initialValues,
     toInput = values => values,
+    fieldOf = {},
     onSubmit,
 }: Options<Values, Parsed>): Form<Values> {
     const {t} = useTranslation();
@@ -46,7 +54,7 @@ export function useForm<Values extends FormikValues, Parsed>({
         },
     });
 
-    const refused = Object.entries(failed?.error instanceof ApiError ? failed.error.fields : {});
+    const refused = Object.entries(failed?.error instanceof ApiError ? blamedFields(failed.error, fieldOf) : {});
     const stillRefused = refused.filter(([path]) => getIn(formik.values, path) === getIn(failed?.values, path));
     return {
         ...formik,

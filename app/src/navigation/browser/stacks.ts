@@ -1,5 +1,6 @@
 import {navigate} from 'wouter/use-browser-location';
 import {create} from 'zustand';
+import {useSession} from '../../services/session';
 import {definitionOf, type Route} from '../screens';
 import {TABS, type Tab} from '../tabs';
 import type {Entry, Navigator} from '../types';
@@ -69,8 +70,8 @@ function inTurn<Arguments extends unknown[]>(command: (...given: Arguments) => v
 
 export const commands: Omit<Navigator, 'start'> = {
     showAlone(name) {
-        // Before the tabs, the address bar is left alone: it says where to go after signing in.
-        if (Object.keys(useShown.getState().stacks).length > 0) {
+        // The address bar says where to go after signing in, unless the user chose to leave that place.
+        if (useSession.getState().ending === 'chosen') {
             navigate(urlOf(rootOf('nearby')), {replace: true});
         }
         useShown.setState({alone: entryFor({name, params: {}}, true), stacks: {}});

@@ -19,7 +19,12 @@ export default function Code(): ReactNode {
     const {t} = useTranslation();
     const [{email}] = useState(useCodeRequest.getState);
     const source = useCodeSource();
-    const form = useForm({schema, initialValues: {code: ''}, onSubmit: ({code}) => signInWithCode(email, code)});
+    const form = useForm({
+        schema,
+        initialValues: {code: ''},
+        fieldOf: {wrongCode: 'code'},
+        onSubmit: ({code}) => signInWithCode(email, code),
+    });
     const resend = useMutation({mutationFn: () => requestCode(email), onSuccess: () => showToast(t('signIn.resent'))});
     return (
         <FormScreen form={form} submitLabel={t('signIn.title')}>

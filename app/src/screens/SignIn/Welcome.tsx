@@ -61,7 +61,7 @@ const useStyles = makeStyles(({colors}) => ({
         backgroundColor: colors.primaryTint,
     },
     brand: {flexDirection: 'row', alignItems: 'center', gap: 8},
-    promise: {fontSize: 32, lineHeight: 38},
+    promise: {maxWidth: 330, fontSize: 32, lineHeight: 38},
     bill: {gap: 14, marginTop: 8, padding: GUTTER, borderRadius: RADIUS, backgroundColor: colors.background},
     date: {fontWeight: '600', letterSpacing: 1, textTransform: 'uppercase'},
     line: {flexDirection: 'row', alignItems: 'center', gap: 8},

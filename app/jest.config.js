@@ -1,0 +1,15 @@
+const {transform} = require('@react-native/jest-preset');
+
+/** The packages that ship code which Node cannot run as it is. */
+const TRANSFORMED = ['@?react-native', '@rneui', '@notifee', '@shopify', 'react-error-boundary'];
+
+module.exports = {
+    preset: '@react-native/jest-preset',
+    roots: ['<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    // Named, so that it also applies to core and to the server's test support.
+    transform: {...transform, '^.+\\.(js|ts|tsx)$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}]},
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    testTimeout: 120_000,
+};

@@ -1,0 +1,10 @@
+import {controls, provide} from './device';
+
+/** A test fails if it ends with a crash left in `recorded`. */
+export const crashlytics = controls(() => ({configured: true, recorded: [] as Error[]}));
+
+provide('@react-native-firebase/app', {getApps: () => (crashlytics.configured ? [{}] : [])});
+provide('@react-native-firebase/crashlytics', {
+    getCrashlytics: () => ({}),
+    recordError: (_crashlytics, error) => crashlytics.recorded.push(error),
+});

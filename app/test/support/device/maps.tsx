@@ -1,0 +1,24 @@
+import {Component} from 'react';
+import {provide} from './device';
+
+const host = (testID: string) => {
+    const Host: any = 'View';
+    return props => <Host testID={testID} {...props} />;
+};
+const MapHost = host('map');
+
+/** Fire a map's or a marker's events on the views with the test ids 'map' and 'marker'. */
+class MapView extends Component {
+    animateToRegion = jest.fn();
+    fitToCoordinates = jest.fn();
+    override render() {
+        return <MapHost {...this.props} />;
+    }
+}
+
+provide('react-native-maps', {
+    default: MapView,
+    Marker: host('marker'),
+    Circle: host('circle'),
+    UrlTile: host('tiles'),
+});

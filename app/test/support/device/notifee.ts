@@ -1,0 +1,33 @@
+import * as shipped from '@notifee/react-native/jest-mock';
+import {controls, listeners, provide} from './device';
+
+const {AuthorizationStatus, EventType} = shipped;
+const foreground = listeners();
+const background = listeners();
+const press = notification => ({type: EventType.PRESS, detail: {notification, pressAction: {id: 'default'}}});
+
+export const notifications = controls(() => ({
+    allowed: true,
+    shown: [] as any[],
+    /** The notification whose tap starts the app. */
+    initial: null as any,
+    tap: notification => foreground.emit(press(notification)),
+    tapInBackground: notification => background.emit(press(notification)),
+}));
+
+const settings = async () => ({
+    authorizationStatus: notifications.allowed ? AuthorizationStatus.AUTHORIZED : AuthorizationStatus.DENIED,
+});
+
+provide('@notifee/react-native', {
+    ...shipped,
+    default: {
+        ...shipped.default,
+        requestPermission: settings,
+        getNotificationSettings: settings,
+        displayNotification: async notification => void notifications.shown.push(notification),
+        getInitialNotification: async () => notifications.initial && press(notifications.initial).detail,
+        onForegroundEvent: foreground.add,
+        onBackgroundEvent: background.add,
+    },
+});

@@ -14,4 +14,5 @@ export const MAX_LENGTH = {
     courseName: 120,
     wish: 80,
     note: 200,
+    reason: 500,
 } as const;

@@ -1,3 +1,7 @@
-export const en = {};
+export const en = {
+    reportNotFound: 'There is no such report.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    reportNotFound: 'Ce signalement n’existe pas.',
+};

@@ -1,1 +1,71 @@
-export function photoRoutes(): void {}
+import {idField} from '@dailymenu/core/api/fields';
+import {PHOTO_LIMITS} from '@dailymenu/core/limits';
+import multipart from '@fastify/multipart';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import pLimit from 'p-limit';
+import {z} from 'zod';
+import {MINUTE_MS} from '../clock';
+import type {Context} from '../context';
+import {route} from '../http/route';
+import {Refusal} from '../refusal';
+import {ownedRestaurant} from '../restaurants/lookUp';
+import {presentRestaurant} from '../restaurants/present';
+import {encodePhoto} from './encode';
+import {addPhoto, readPhoto, removePhoto, restaurantWithRoom} from './photos';
+
+const photoRequest = {
+    summary: 'A photo, as JPEG',
+    security: [],
+    params: z.object({name: idField}),
+    querystring: z.object({size: z.enum(['card', 'full']).default('full')}),
+};
+
+async function receiveUpload(request: FastifyRequest): Promise<Buffer> {
+    const file = await request.file().catch(() => undefined);
+    const bytes = await file?.toBuffer().catch(() => undefined);
+    if (file?.file.truncated) {
+        throw new Refusal(413, 'photoMessages.photoTooLarge');
+    }
+    if (!bytes?.length) {
+        throw new Refusal(422, 'photoMessages.photoUnreadable', {field: 'photo'});
+    }
+    return bytes;
+}
+
+export async function photoRoutes(app: FastifyInstance, {database}: Context): Promise<void> {
+    await app.register(multipart, {limits: {fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 5, fieldSize: 1000}});
+    // A large photo takes 200 MB while it is decoded.
+    const oneAtATime = pLimit(1);
+
+    route(
+        app,
+        'POST /restaurants/:id/photos',
+        async request => {
+            const {caller, params} = request;
+            await database.read(db => restaurantWithRoom(db, caller, params.id));
+            const sizes = await oneAtATime(encodePhoto, await receiveUpload(request));
+            return presentRestaurant(
+                await database.write(async db => addPhoto(db, await restaurantWithRoom(db, caller, params.id), sizes)),
+            );
+        },
+        {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}},
+    );
+
+    route(app, 'DELETE /restaurants/:id/photos/:name', async ({caller, params}) =>
+        presentRestaurant(
+            await database.write(async db =>
+                removePhoto(db, await ownedRestaurant(db, caller, params.id), params.name),
+            ),
+        ),
+    );
+
+    app.get<{Params: z.infer<typeof photoRequest.params>; Querystring: z.infer<typeof photoRequest.querystring>}>(
+        '/photos/:name',
+        {config: {public: true}, schema: photoRequest},
+        async ({params, query}, reply) => {
+            const picture = await database.read(db => readPhoto(db, params.name, query.size));
+            // Private, so that no shared cache goes on serving a photo after a Hide.
+            return reply.type('image/jpeg').header('cache-control', 'private, max-age=604800, immutable').send(picture);
+        },
+    );
+}

@@ -1,4 +1,5 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {photoUrlsOf} from '../photos/names';
 import type {RestaurantRow} from './tables';
 
 export function presentRestaurant(row: RestaurantRow): Restaurant {
@@ -16,7 +17,7 @@ export function presentRestaurant(row: RestaurantRow): Restaurant {
         avgLunchMinutes: row.avgLunchMinutes,
         lunchOpen: row.lunchOpen,
         lunchClose: row.lunchClose,
-        photoUrls: row.photoIds.map(id => `/photos/${id}`),
+        photoUrls: photoUrlsOf(row),
         status: row.hidden ? 'hidden' : 'active',
         closed: row.closed,
         claimed: row.claimed,

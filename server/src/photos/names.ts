@@ -1,0 +1,16 @@
+import type {RestaurantRow} from '../restaurants/tables';
+import {ANYONE, maySee} from '../restaurants/visibility';
+import {digest} from '../tokens';
+
+/**
+ * A picture is fetched with no token, so its URL is its permission. The public name works while the restaurant is
+ * visible. The id, which cannot be worked out from it, always works, and is given only with a hidden or closed
+ * restaurant: to its owner and the moderators.
+ */
+export function publicNameOf(photoId: string): string {
+    return digest(photoId);
+}
+
+export function photoUrlsOf(restaurant: RestaurantRow): string[] {
+    return restaurant.photoIds.map(id => `/photos/${maySee(ANYONE, restaurant) ? publicNameOf(id) : id}`);
+}

@@ -1,0 +1,48 @@
+import {PHOTO_LIMITS} from '@dailymenu/core/limits';
+import type {Caller} from '../accounts/authenticator';
+import type {Reader, Writer} from '../database/access';
+import {Refusal} from '../refusal';
+import {updateRestaurant} from '../restaurants/editing';
+import {ownedRestaurant, visibleRestaurant} from '../restaurants/lookUp';
+import type {RestaurantRow} from '../restaurants/tables';
+import {ANYONE} from '../restaurants/visibility';
+import {newToken} from '../tokens';
+import {publicNameOf} from './names';
+import {Photos, type PhotoSizes} from './tables';
+
+export async function restaurantWithRoom(db: Reader, caller: Caller, id: string): Promise<RestaurantRow> {
+    const restaurant = await ownedRestaurant(db, caller, id);
+    if (restaurant.photoIds.length >= PHOTO_LIMITS.count) {
+        throw new Refusal(422, 'photoMessages.tooManyPhotos', {field: 'photo', values: {count: PHOTO_LIMITS.count}});
+    }
+    return restaurant;
+}
+
+export async function addPhoto(db: Writer, restaurant: RestaurantRow, sizes: PhotoSizes): Promise<RestaurantRow> {
+    const id = newToken();
+    await db.insert(Photos, {publicName: publicNameOf(id), restaurantId: restaurant.id, ...sizes});
+    return updateRestaurant(db, restaurant, {photoIds: [...restaurant.photoIds, id], claimed: true});
+}
+
+export async function removePhoto(db: Writer, restaurant: RestaurantRow, name: string): Promise<RestaurantRow> {
+    const removed = restaurant.photoIds.find(id => name === id || name === publicNameOf(id));
+    if (!removed) {
+        return restaurant;
+    }
+    await db.delete(Photos, {publicName: publicNameOf(removed)});
+    return updateRestaurant(db, restaurant, {photoIds: restaurant.photoIds.filter(id => id !== removed)});
+}
+
+export async function readPhoto(db: Reader, name: string, size: keyof PhotoSizes): Promise<Buffer> {
+    const photo = await db.findOne(Photos, {
+        select: {publicName: true, restaurantId: true, [size]: true},
+        where: [{publicName: name}, {publicName: publicNameOf(name)}],
+    });
+    if (!photo) {
+        throw new Refusal(404, 'refusals.notFound');
+    }
+    if (photo.publicName === name) {
+        await visibleRestaurant(db, ANYONE, photo.restaurantId);
+    }
+    return photo[size];
+}

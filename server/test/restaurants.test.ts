@@ -1,0 +1,85 @@
+import {expect, test} from 'vitest';
+import {CENTRE, newDiner, newManager, northOf, restaurantInput} from './support/cast';
+import {useServer} from './support/useServer';
+
+const server = useServer();
+
+test.each([
+    ['name', {name: 'Q'}],
+    ['name', {name: 'x'.repeat(81)}],
+    ['phone', {phone: '12345'}],
+    ['cuisines.0', {cuisines: ['martian']}],
+    ['priceBand', {priceBand: 5}],
+    ['lunchClose', {lunchClose: '11:00'}],
+    ['lat', {lat: 91}],
+    ['lat', {lon: undefined}],
+    ['address', {address: 'Lyon', lat: undefined, lon: undefined}],
+])('a bad %s is named, and nothing is stored', async (field, overrides) => {
+    const manager = await newManager(server);
+
+    const {status, body} = await manager.post('/restaurants', restaurantInput(overrides));
+
+    expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+    expect(body.message).toContain(field);
+    expect((await manager.ok('GET', '/me/restaurants')).total).toBe(0);
+});
+
+test('a refusal is in the language asked for', async () => {
+    const manager = await newManager(server);
+    manager.headers['accept-language'] = 'fr';
+
+    expect((await manager.post('/restaurants', restaurantInput({name: 'Q'}))).body.fields).toEqual({
+        name: 'Au moins 2 caractères.',
+    });
+});
+
+test('an edit changes what it names and nothing else', async () => {
+    const manager = await newManager(server);
+    const restaurant = await manager.createRestaurant();
+    const edit = changes => manager.patch(`/restaurants/${restaurant.id}`, changes);
+
+    expect((await edit({name: 'Chez Nous', ownerId: 'someone'})).body).toEqual({...restaurant, name: 'Chez Nous'});
+    expect((await edit({phone: ''})).body.phone).toBeNull();
+    expect((await edit({lunchOpen: '15:00'})).status).toBe(422);
+    expect((await edit({address: 'somewhere else'})).body.fields).toHaveProperty('address');
+});
+
+test('a closed restaurant is left to its owner until it reopens', async () => {
+    const [manager, diner] = [await newManager(server), await newDiner(server)];
+    const path = `/restaurants/${(await manager.createRestaurant()).id}`;
+
+    await manager.ok('PATCH', path, {closed: true});
+    expect([(await diner.get(path)).status, (await manager.get(path)).status]).toEqual([404, 200]);
+    await manager.ok('PATCH', path, {closed: false});
+    expect((await diner.get(path)).status).toBe(200);
+});
+
+test('a twin is pointed out within 100 m, whatever its case and accents', async () => {
+    const manager = await newManager(server);
+    const {id} = await manager.createRestaurant({name: 'Café Crème', ...CENTRE});
+    const twinsAt = async metres =>
+        (
+            await manager.ok(
+                'GET',
+                `/restaurants/twins?${new URLSearchParams({name: 'CAFE creme', ...northOf(CENTRE, metres)})}`,
+            )
+        ).items;
+
+    expect(await twinsAt(100)).toMatchObject([{id}]);
+    expect(await twinsAt(101)).toEqual([]);
+});
+
+test("a manager's restaurants come by name, page by page, and can be searched", async () => {
+    const manager = await newManager(server);
+    for (const name of ['Zinc', 'Étoile', 'abri']) {
+        await manager.createRestaurant({name});
+    }
+    const list = query => manager.ok('GET', `/me/restaurants?${query}`);
+    const names = page => page.items.map(item => item.restaurant.name);
+
+    const first = await list('limit=2');
+
+    expect([names(first), names(await list(`cursor=${first.nextCursor}`))]).toEqual([['abri', 'Étoile'], ['Zinc']]);
+    expect(names(await list('text=ETO'))).toEqual(['Étoile']);
+    expect((await manager.get('/me/restaurants?cursor=nonsense')).status).toBe(422);
+});

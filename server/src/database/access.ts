@@ -8,9 +8,10 @@ type Writes = 'insert' | 'upsert' | 'update' | 'increment' | 'delete';
  * - `restaurant`: a restaurant, its menus or their likes, by the restaurant's id;
  * - `sign-ins`: the sign-ins of a user, some of which have ended;
  * - `history`: what a user has opened, dismissed, favourited, liked or booked;
- * - `notifications`: what waits to be delivered.
+ * - `notifications`: what waits to be delivered;
+ * - `addresses`: the imported streets of a town.
  */
-export type ChangeKind = 'restaurant' | 'sign-ins' | 'history' | 'notifications';
+export type ChangeKind = 'restaurant' | 'sign-ins' | 'history' | 'notifications' | 'addresses';
 
 export interface Reader extends Pick<EntityManager, Reads | 'createQueryBuilder'> {
     readonly now: Date;

@@ -39,6 +39,7 @@ export default sqlMigration(2, 'Restaurants', ({byteOrderedText}) => [
         "likeCount" integer NOT NULL,
         UNIQUE ("restaurantId", date)
     )`,
+    'CREATE INDEX menus_by_date ON menus (date, "restaurantId")',
     `CREATE TABLE favourites (
         "userId" text NOT NULL REFERENCES users ON DELETE CASCADE,
         "restaurantId" text NOT NULL REFERENCES restaurants ON DELETE CASCADE,

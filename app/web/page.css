@@ -10,6 +10,13 @@ body {
     display: flex;
     flex-direction: column;
     outline: none;
+    /* As on a phone, only `selectable` text can be selected: a double tap would otherwise select the next screen. */
+    user-select: none;
+}
+
+input,
+textarea {
+    user-select: text;
 }
 
 .screen[inert] {

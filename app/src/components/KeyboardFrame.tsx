@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, type ScrollViewProps} from 'react-native';
+import {Platform, StyleSheet, type ScrollViewProps} from 'react-native';
 import {KeyboardAvoidingView, KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
 export interface KeyboardFrameProps extends ScrollViewProps {
@@ -9,10 +9,10 @@ export interface KeyboardFrameProps extends ScrollViewProps {
 /** Room for the footer, and for the message under the field. */
 const CLEARANCE = 112;
 
-/** Keeps the focused field and the footer above the keyboard. */
+/** Keeps the focused field and the footer above the keyboard. On Android the navigator shrinks the screen. */
 export function KeyboardFrame({footer, ...scroll}: KeyboardFrameProps): ReactNode {
     return (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.frame}>
+        <KeyboardAvoidingView behavior="padding" automaticOffset enabled={Platform.OS === 'ios'} style={styles.frame}>
             <KeyboardAwareScrollView bottomOffset={CLEARANCE} keyboardShouldPersistTaps="handled" {...scroll} />
             {footer}
         </KeyboardAvoidingView>

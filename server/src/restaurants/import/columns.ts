@@ -37,6 +37,7 @@ export const COLUMNS = {
     amenity: ['amenity'],
     osmId: ['full_id', 'osm_url', 'meta_osm_url', 'osm_id', 'id'],
     osmType: ['osm_type', 'type'],
+    osmWayId: ['osm_way_id'],
 } as const;
 
 export type Column = keyof typeof COLUMNS;

@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+import {existsSync, truncateSync} from 'node:fs';
+import {join} from 'node:path';
+import {expect, test, vi} from 'vitest';
+import {Users} from '../../src/accounts/tables';
+import {locatedTowns} from '../../src/places/towns';
+import {planImport} from '../../src/restaurants/import/plan';
+import {storeCandidates} from '../../src/restaurants/import/storing';
+import {Restaurants} from '../../src/restaurants/tables';
+import {CENTRE, newManager, northOf, signIn} from '../support/cast';
+import {dailymenu} from '../support/commands';
+import {useServer} from '../support/useServer';
+import {collection, point, useScratchFiles} from './scratch';
+
+const server = useServer();
+const file = useScratchFiles();
+
+const run = (path, owner, ...flags) =>
+    dailymenu(['import', 'restaurants', path, '--owner', owner, ...flags], server.env);
+const row = (name, metres, rest = '') => `${name};${northOf(CENTRE, metres).lat};${CENTRE.lon};${rest}\n`;
+const owned = async manager => (await manager.ok('GET', '/me/restaurants')).items.map(item => item.restaurant);
+const countRestaurants = () => server.database.read(db => db.count(Restaurants));
+
+test('a running server gets unclaimed restaurants, and the report tells what became of each row', async () => {
+    await (await newManager(server)).createRestaurant({name: 'Déjà Là', ...northOf(CENTRE, 3000)});
+    const rows = [
+        row('Café Terreaux', 0, 'pas de téléphone'),
+        row('CAFE TERREAUX', 100),
+        row('Café Terreaux', 101, '04 65 71 12 34'),
+        row('', 500),
+        row('deja la', 3090),
+    ];
+    const path = file(`Restaurants de Lyon\n\nNom;Latitude;Longitude;Téléphone\n${rows.join('')}`);
+    const {code, stdout} = await run(path, ' Ville@Example.com', '--lunch-hours', '11h30-14h', '--price-band', '3');
+
+    expect(code).toBe(0);
+    for (const line of [
+        'Added 2, skipped 3.',
+        'same name within 100 m): 1 (line 5)',
+        'no name: 1 (line 7)',
+        'already stands within 100 m: 1 (line 8)',
+        'lunch hours 11:30-14:00: 2 (lines 4, 6)',
+        'phone: 1 (line 4)',
+    ]) {
+        expect(stdout).toContain(line);
+    }
+    const owner = await signIn(server, 'ville@example.com');
+    expect(owner.user.roles).toEqual(['diner', 'manager']);
+    const restaurants = await owned(owner);
+    expect(restaurants).toContainEqual(
+        expect.objectContaining({
+            name: 'Café Terreaux',
+            address: 'Near Lyon 1er',
+            phone: null,
+            priceBand: 3,
+            lunchOpen: '11:30',
+            claimed: false,
+            defaulted: ['priceBand', 'avgLunchMinutes', 'lunchHours'],
+        }),
+    );
+    await vi.waitUntil(async () => (await server.context.nearby.today()).entry(restaurants[0].id), {timeout: 20_000});
+});
+
+test('a second run adds nothing, and undoes no edit, transfer or Hide', async () => {
+    const path = file(`name;lat;lon\n${row('Uno', 5000)}${row('Uno', 5020)}${row('Due', 5500)}`);
+    await run(path, 'twice@example.com');
+    const owner = await signIn(server, 'twice@example.com');
+    const heir = await newManager(server);
+    const [due, uno] = await owned(owner);
+    await owner.ok('PATCH', `/restaurants/${uno.id}`, {name: 'Primo', ...northOf(CENTRE, 7000)});
+    await server.database.write(db => db.update(Restaurants, {id: due.id}, {ownerId: heir.user.id, hidden: true}));
+    const everything = () => server.database.read(db => db.find(Restaurants, {order: {id: 'ASC'}}));
+    const before = await everything();
+
+    const {stdout} = await run(path, 'twice@example.com', '--price-band', '4');
+    expect(stdout).toContain('Added 0, skipped 3.');
+    expect(stdout).toContain('already imported: 2 (lines 2, 4)');
+    expect(await everything()).toEqual(before);
+});
+
+test('two imports of one file at once add each row once', async () => {
+    const path = file(`name;lat;lon\n${Array.from({length: 1200}, (_, n) => row(`Table ${n}`, 9000 + n)).join('')}`);
+    const before = await countRestaurants();
+    const runs = await Promise.all([run(path, 'race@example.com'), run(path, 'race@example.com')]);
+    expect(runs.map(({code}) => code)).toEqual([0, 0]);
+    expect(await countRestaurants()).toBe(before + 1200);
+});
+
+function hugeFile() {
+    const path = file('name;lat;lon\n');
+    truncateSync(path, 201_000_000);
+    return path;
+}
+
+test.each([
+    ['no such file or directory', () => `${file('')}.missing`],
+    ['line 3 has a quotation mark', () => file(`name;lat;lon\n${row('Uno', 0)}"Due;45;4`)],
+    ['not valid JSON', () => file('{"features": [\n{"type"')],
+    ['no row is usable: latitude and longitude are swapped', () => file('name;lat;lon\nUno;4.83;45.76')],
+    ['more than 500,000 rows', () => file(`name;lat;lon\n${'a;1;2\n'.repeat(500_001)}`)],
+    ['larger than 200 MB', hugeFile],
+])('a refused file creates no database and no owner: %s', async (cause, write) => {
+    const path = write();
+    const data = join(`${path}.folder`, 'data');
+    const {code, stdout, stderr} = await run(path, 'nobody@example.com', '--data', data);
+    expect({code, stdout}).toEqual({code: 1, stdout: ''});
+    expect(stderr).toMatch(/^dailymenu: Cannot read .*\n$/);
+    expect(stderr).toContain(cause);
+    expect(existsSync(data)).toBe(false);
+    expect(await server.database.read(db => db.existsBy(Users, {email: 'nobody@example.com'}))).toBe(false);
+});
+
+test('a damaged file is refused with its cause, or every row that is reported added is stored', async () => {
+    const options = {
+        defaults: {lunchHours: {lunchOpen: '12:00', lunchClose: '14:00'}, avgLunchMinutes: 45, priceBand: 2},
+        towns: locatedTowns(),
+        listsAllRows: false,
+    };
+    const destination = {
+        database: server.database,
+        ownerEmail: 'fuzz@example.com',
+        closestTown: () => ({name: 'Brest'}),
+    };
+    const damage = fc.array(
+        fc.tuple(fc.nat(400), fc.nat(3), fc.oneof(fc.constantFrom(...'";,\n\r\0{['), fc.uint8Array({maxLength: 4}))),
+        {minLength: 1, maxLength: 3},
+    );
+    const feature = fc.record({
+        id: fc.jsonValue(),
+        properties: fc.dictionary(fc.constantFrom('name', 'tags', 'phone', 'addr:street', '__proto__'), fc.jsonValue()),
+        geometry: fc.oneof(
+            fc.jsonValue(),
+            fc.record({type: fc.constantFrom('Point', 'Polygon'), coordinates: fc.jsonValue()}),
+        ),
+    });
+    const outcomes = {refused: 0, added: 0};
+    let serial = 0;
+    await fc.assert(
+        fc.asyncProperty(fc.boolean(), feature, damage, async (isCsv, odd, cuts) => {
+            const name = `Crêperie ${++serial}`;
+            let bytes = Buffer.from(
+                isCsv
+                    ? `nom;lat;lon;adresse;tél;horaires\n${name};48,39;-4,48;"2 rue de Siam";0261911234;12h-14h\n`.padEnd(
+                          400,
+                      )
+                    : collection({properties: {name}, geometry: point(-4.48, 48.39)}, odd),
+            );
+            for (const [at, length, insert] of cuts.slice(serial % 3 ? 0 : 3)) {
+                bytes = Buffer.concat([bytes.subarray(0, at), Buffer.from(insert as any), bytes.subarray(at + length)]);
+            }
+            const plan = await planImport(file(bytes), options, () => undefined).catch(error => error as Error);
+            if (plan instanceof Error) {
+                outcomes.refused++;
+                expect(plan.message).toMatch(/^Cannot read .*$/);
+                return;
+            }
+            const before = await countRestaurants();
+            await storeCandidates(plan.candidates, destination, plan.report, () => undefined);
+            expect(await countRestaurants()).toBe(before + plan.report.added);
+            outcomes.added += plan.report.added;
+        }),
+        {seed: 2027, numRuns: 120},
+    );
+    expect(Math.min(outcomes.refused, outcomes.added)).toBeGreaterThan(10);
+});

@@ -1,0 +1,71 @@
+// Installs the package as a stranger would, from `npm pack`'s file and from a git URL, and runs the main job.
+import assert from 'node:assert/strict';
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdirSync, mkdtempSync, readdirSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {createInterface} from 'node:readline';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {pathToFileURL} from 'node:url';
+import {lastCodeIn, newDiner, newManager} from '../server/test/support/cast';
+
+const scratch = mkdtempSync(join(tmpdir(), 'dailymenu-install-'));
+const npm = (cwd: string, ...args: string[]): unknown => execFileSync('npm', args, {cwd, stdio: 'inherit'});
+
+async function runMainJob(url: string, printed: string[]): Promise<void> {
+    const backend = {url, codeFor: (email: string) => sleep(500).then(() => String(lastCodeIn(printed, email)))};
+    const [manager, diner] = [await newManager(backend), await newDiner(backend)];
+    const {restaurant} = await manager.openWithMenu({}, {date: (await diner.nearby()).date});
+    assert.equal((await diner.nearby()).items[0].restaurant.id, restaurant.id);
+    assert.equal((await diner.ok('GET', '/geocode?q=nantes')).items[0].city, 'Nantes');
+
+    const script = /src="([^"]+\.js)"/.exec(await diner.ok('GET', '/app/'))?.[1];
+    const preview = /"og:image" content="([^"]+)"/.exec(await diner.ok('GET', `/r/${restaurant.id}`))?.[1];
+    for (const address of [script, preview]) {
+        assert.equal((await fetch(new URL(String(address), url))).status, 200, address);
+    }
+}
+
+async function check(name: string, source: string): Promise<void> {
+    const folder = join(scratch, name);
+    mkdirSync(folder);
+    writeFileSync(join(folder, 'package.json'), '{}');
+    npm(folder, 'install', source);
+    assert.deepEqual(
+        readdirSync(join(folder, 'node_modules')).filter(entry => entry.includes('react')),
+        [],
+    );
+
+    // A group of its own, so that the signal reaches the server and not only npx.
+    const server = spawn('npx', ['--no', 'dailymenu', 'serve', '--port', '0'], {
+        cwd: folder,
+        detached: true,
+        stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    const printed: string[] = [];
+    const url = await new Promise<string>((resolve, reject) => {
+        server.on('close', () => reject(new Error('The server did not start')));
+        createInterface({input: server.stdout}).on('line', line => {
+            printed.push(line);
+            const address = /open (http\S+)\/app\//.exec(line)?.[1];
+            return address && resolve(address);
+        });
+    });
+    try {
+        await runMainJob(url, printed);
+        assert.equal(statSync(join(folder, 'dailymenu-data')).mode & 0o077, 0, 'The data folder is not private');
+    } finally {
+        process.kill(-Number(server.pid));
+        await once(server, 'close');
+    }
+    console.log(`Installed from ${name}: the main job runs.`);
+}
+
+try {
+    npm('.', 'pack', '--pack-destination', scratch);
+    await check('tarball', join(scratch, String(readdirSync(scratch)[0])));
+    await check('git', `git+${pathToFileURL('.').href}`);
+} finally {
+    rmSync(scratch, {recursive: true});
+}

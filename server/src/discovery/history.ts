@@ -1,0 +1,48 @@
+/** Something that a diner did about a restaurant. */
+export type Deed = {
+    restaurantId: string;
+    /** Of the main courses on the menu that it concerned, as a mask. */
+    dishTags: number;
+} & ({kind: 'opening' | 'dismissal'; date: string} | {kind: 'favourite' | 'like' | 'booking'; atMs: number});
+
+/** What a diner's deeds make of a restaurant, one bit each. */
+export const STANDING = {
+    discovered: 1,
+    dismissed: 2,
+    /** Left out before ranking. The rest are left out after it, so that their going moves nothing. */
+    unranked: 4,
+} as const;
+
+export interface History {
+    standings: Map<string, number>;
+    /** The deeds that teach taste. */
+    lessons: Deed[];
+    /** When the latest favourite, like or booking among them was made. */
+    latestMs: number;
+}
+
+const STANDING_AFTER: Record<Deed['kind'], number> = {
+    opening: STANDING.discovered,
+    favourite: STANDING.discovered,
+    dismissal: STANDING.dismissed,
+    like: 0,
+    booking: 0,
+};
+
+/** Openings and dismissals bear on the order from the next day; the other deeds do unless they came after `asOfMs`. */
+export function recall(deeds: Deed[], today: string, asOfMs = Infinity): History {
+    const history: History = {standings: new Map(), lessons: [], latestMs: 0};
+    for (const deed of deeds) {
+        const counts = 'date' in deed ? deed.date < today : deed.atMs <= asOfMs;
+        const standing = STANDING_AFTER[deed.kind];
+        if (standing !== 0) {
+            const earlier = history.standings.get(deed.restaurantId) ?? 0;
+            history.standings.set(deed.restaurantId, earlier | standing | (counts ? STANDING.unranked : 0));
+        }
+        if (counts) {
+            history.lessons.push(deed);
+            history.latestMs = Math.max(history.latestMs, 'atMs' in deed ? deed.atMs : 0);
+        }
+    }
+    return history;
+}

@@ -1,0 +1,132 @@
+import {addDays, parisInstant} from '@dailymenu/core/parisTime';
+import {CUISINES} from '@dailymenu/core/vocabulary';
+import FlatQueue from 'flatqueue';
+import type {Entry, Place} from '../nearby/entries';
+import type {Neighbour} from './exposure';
+import {bestLiked, likingFor, priceBandMask, type Taste} from './taste';
+
+/** What each signal adds to a score at its strongest. */
+const WEIGHT = {
+    cuisine: 3,
+    atmosphere: 0.4,
+    dish: 0.5,
+    price: 0.7,
+    walk: 1,
+    likes: 0.4,
+    arrival: 0.4,
+    littleSeen: 1,
+    luck: 1.5,
+};
+
+/** A cuisine that has just had a card loses this much, and wins some of it back with each card that follows. */
+const REPEAT_PENALTY = 0.8;
+const PENALTY_KEPT = 0.7;
+
+/** The fourth card of every five is kept for a cuisine outside the diner's habits. */
+const WILD_CARD = {every: 5, position: 3};
+
+/** All that the order depends on, besides the restaurants. */
+export interface Outlook {
+    taste: Taste;
+    radiusM: number;
+    /** The ids of the best-liked menus' restaurants, first to last. */
+    podium: string[];
+    /** A restaurant added since then is new. */
+    newSinceMs: number;
+    /** The mean over the candidates. */
+    usualOpenings: number;
+    /** Differs by diner and by day. */
+    seed: number;
+    /** A menu published later than this ranks as none. */
+    asOfMs: number;
+}
+
+/** A restaurant is new on the day that it is added, and for six more. */
+export function newSince(date: string): number {
+    return parisInstant(addDays(date, -6), '00:00').getTime();
+}
+
+export function isNew(place: Place, {newSinceMs}: Outlook): boolean {
+    return !place.imported && place.createdAtMs >= newSinceMs;
+}
+
+/** From 0 to 1, evenly, and always the same for a ticket and a seed. */
+function luck(ticket: number, seed: number): number {
+    const stirred = Math.imul(ticket ^ seed, 0x9e3779b1);
+    return (Math.imul(stirred ^ (stirred >>> 15), 0x85ebca6b) >>> 0) / 2 ** 32;
+}
+
+function score({entry, distanceM, exposure}: Neighbour, hasMenu: boolean, outlook: Outlook): number {
+    const {taste, radiusM, podium, usualOpenings, seed} = outlook;
+    const {place} = entry;
+    const step = podium.indexOf(place.id);
+    return (
+        WEIGHT.cuisine * likingFor(taste.cuisines, entry.cuisines) +
+        WEIGHT.atmosphere * likingFor(taste.atmospheres, entry.atmospheres) +
+        WEIGHT.dish * likingFor(taste.dishTags, hasMenu ? entry.mainDishTags : 0) +
+        WEIGHT.price * likingFor(taste.priceBands, priceBandMask(place)) +
+        WEIGHT.walk * (1 - distanceM / radiusM) +
+        WEIGHT.likes * (step < 0 ? 0 : 1 / (1 + step)) +
+        WEIGHT.arrival * Number(isNew(place, outlook)) +
+        WEIGHT.littleSeen / (1 + exposure.openings / (1 + usualOpenings)) +
+        WEIGHT.luck * luck(exposure.ticket, seed)
+    );
+}
+
+/** The cuisine that a restaurant stands for in this diner's eyes, by position; -1 when it names none. */
+export function leadCuisine({cuisines}: Entry, taste: Taste): number {
+    return bestLiked(taste.cuisines, cuisines & taste.habits || cuisines);
+}
+
+/** The restaurants of one cuisine, best on top. */
+interface Pile {
+    queue: FlatQueue<Neighbour>;
+    outsideHabits: boolean;
+    penalty: number;
+}
+
+function bestPile(piles: Pile[]): Pile | undefined {
+    // The queue gives its lowest priority first, so it holds negated scores.
+    const cost = ({queue, penalty}: Pile): number => (queue.peekValue() ?? Infinity) + penalty;
+    let best: Pile | undefined;
+    for (const pile of piles) {
+        best = cost(pile) < (best ? cost(best) : Infinity) ? pile : best;
+    }
+    return best;
+}
+
+function* deal(neighbours: Neighbour[], haveMenus: boolean, outlook: Outlook): Generator<Neighbour> {
+    const {habits} = outlook.taste;
+    const piles = Array.from({length: 1 + CUISINES.length}, (_, index) => ({
+        queue: new FlatQueue<Neighbour>(),
+        outsideHabits: habits !== 0 && index > 0 && (habits & (1 << (index - 1))) === 0,
+        penalty: 0,
+    }));
+    for (const neighbour of neighbours) {
+        const pile = piles[1 + leadCuisine(neighbour.entry, outlook.taste)];
+        pile?.queue.push(neighbour, -score(neighbour, haveMenus, outlook));
+    }
+    const unusual = piles.filter(pile => pile.outsideHabits);
+    for (let position = 0; ; position++) {
+        const pile = (position % WILD_CARD.every === WILD_CARD.position && bestPile(unusual)) || bestPile(piles);
+        const card = pile?.queue.pop();
+        if (!pile || !card) {
+            return;
+        }
+        for (const each of piles) {
+            each.penalty *= PENALTY_KEPT;
+        }
+        pile.penalty += REPEAT_PENALTY;
+        yield card;
+    }
+}
+
+/** Every candidate once, those with a menu first. It works out no more of the order than is asked for. */
+export function* rank(candidates: Neighbour[], outlook: Outlook): Generator<Neighbour> {
+    for (const haveMenus of [true, false]) {
+        const tier = candidates.filter(
+            ({entry}) => (entry.publishedAtMs > 0 && entry.publishedAtMs <= outlook.asOfMs) === haveMenus,
+        );
+        yield* deal(tier, haveMenus, outlook);
+    }
+}

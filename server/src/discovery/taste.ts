@@ -1,0 +1,85 @@
+import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
+import type {Day} from '../nearby/day';
+import type {Place} from '../nearby/entries';
+import type {Deed} from './history';
+
+const LESSON_WEIGHT: Record<Deed['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
+
+/** Evidence that every value starts against, so that one opening is not taken for a passion. */
+const DOUBT = 2;
+
+const PRICE_BANDS = 4;
+
+/** For each value of a vocabulary, by its position, a liking between -1 and 1. */
+type Likings = number[];
+
+export interface Taste {
+    cuisines: Likings;
+    atmospheres: Likings;
+    dishTags: Likings;
+    priceBands: Likings;
+    /** The cuisines of places that the diner has favourited, liked or booked, as a mask. */
+    habits: number;
+}
+
+function lowestBit(mask: number): number {
+    return 31 - Math.clz32(mask & -mask);
+}
+
+/** An unknown band, 0, is the empty mask. */
+export function priceBandMask({priceBand}: Place): number {
+    return (1 << priceBand) >> 1;
+}
+
+function credit(evidence: number[], mask: number, weight: number): void {
+    for (let rest = mask; rest !== 0; rest &= rest - 1) {
+        const value = lowestBit(rest);
+        evidence[value] = (evidence[value] ?? 0) + weight;
+    }
+}
+
+function likingsFrom(evidence: number[]): Likings {
+    const strongest = Math.max(...evidence.map(Math.abs));
+    return evidence.map(weight => weight / (strongest + DOUBT));
+}
+
+export function learnTaste(userId: string, lessons: Deed[], day: Pick<Day, 'entry'>): Taste {
+    const noEvidence = (values: number): number[] => new Array<number>(values).fill(0);
+    const cuisines = noEvidence(CUISINES.length);
+    const atmospheres = noEvidence(ATMOSPHERES.length);
+    const dishTags = noEvidence(DISH_TAGS.length);
+    const priceBands = noEvidence(PRICE_BANDS);
+    let habits = 0;
+    for (const lesson of lessons) {
+        const entry = day.entry(lesson.restaurantId);
+        if (entry && entry.place.ownerId !== userId) {
+            const weight = LESSON_WEIGHT[lesson.kind];
+            credit(cuisines, entry.cuisines, weight);
+            credit(atmospheres, entry.atmospheres, weight);
+            credit(dishTags, lesson.dishTags, weight);
+            credit(priceBands, priceBandMask(entry.place), weight);
+            habits |= 'atMs' in lesson ? entry.cuisines : 0;
+        }
+    }
+    return {
+        cuisines: likingsFrom(cuisines),
+        atmospheres: likingsFrom(atmospheres),
+        dishTags: likingsFrom(dishTags),
+        priceBands: likingsFrom(priceBands),
+        habits,
+    };
+}
+
+/** The position of the best-liked value in the mask, or -1 when it is empty. */
+export function bestLiked(likings: Likings, mask: number): number {
+    let best = lowestBit(mask);
+    for (let rest = mask & (mask - 1); rest !== 0; rest &= rest - 1) {
+        const value = lowestBit(rest);
+        best = (likings[value] ?? 0) > (likings[best] ?? 0) ? value : best;
+    }
+    return best;
+}
+
+export function likingFor(likings: Likings, mask: number): number {
+    return mask === 0 ? 0 : (likings[bestLiked(likings, mask)] ?? 0);
+}

@@ -35,7 +35,7 @@ export async function discover(memory: DayMemory, userId: string, query: Search 
     const {date} = day;
     const after = query.cursor ? decodeCursor(query.cursor, cursorSchema) : undefined;
     if (after && after.date !== date) {
-        throw new Refusal(409, 'validation.cursor', {field: 'cursor'});
+        throw new Refusal(409, 'refusals.dayChanged');
     }
     const history = await memory.historyOf(userId, after?.asOfMs);
     const filter = prepareFilter(query.filters);

@@ -2,7 +2,7 @@ import {restaurantFields} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import type {CsvRecord} from '../../imports/csvFile';
-import type {Column} from './columns';
+import {isBlank, type Column} from './columns';
 import {oneLine, readDetails, type Defaults, type Details} from './details';
 import type {positionReader} from './position';
 import {sourceKeyOf} from './sourceKey';
@@ -29,7 +29,7 @@ export function toCandidate(
     if (!SERVES_FOOD.test(cells.amenity)) {
         return 'not a place to eat';
     }
-    if (cells.name === '') {
+    if (isBlank(cells.name)) {
         return 'no name';
     }
     const name = restaurantFields.shape.name.safeParse(oneLine(cells.name)).data;

@@ -43,6 +43,11 @@ export const COLUMNS = {
 export type Column = keyof typeof COLUMNS;
 export type Cells = Record<Column, string>;
 
+/** Empty, or one of the ways to write that nothing is known. */
+export function isBlank(cell: string): boolean {
+    return /^(-*|#?n\/a|n\.?c\.?|null|nan)$/i.test(cell);
+}
+
 export const CSV_LAYOUT: CsvLayout<Column> = {
     columns: COLUMNS,
     needs: [

@@ -1,7 +1,7 @@
 import {restaurantFields, type Restaurant, type RestaurantInput} from '@dailymenu/core/api/restaurants';
-import {fold} from '@dailymenu/core/folding';
+import {toE164} from '@dailymenu/core/phone';
 import {parseDecimal} from '../../imports/decimal';
-import type {Cells} from './columns';
+import {isBlank, type Cells} from './columns';
 import {atmospheresIn, cuisinesIn, hasTerrace} from './labels';
 import {lunchBetween, lunchInOpeningHours, parseLunchHours, type LunchHours} from './lunchHours';
 
@@ -21,9 +21,9 @@ export interface Details {
 }
 
 const {shape} = restaurantFields;
-const NO_VALUE = /^(-*|n\/?a|n\.?c\.?|null|#n\/a)$/i;
 
-export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+/** Fixed-width exports pad with NUL. */
+export const oneLine = (text: string): string => text.replace(/[\s\0]+/g, ' ').trim();
 
 /** 1 to 4, or as many euro signs. */
 export function parsePriceBand(typed: string): number | undefined {
@@ -40,7 +40,7 @@ export function parseMinutes(typed: string): number | undefined {
 function parsePhone(cell: string): string | undefined {
     const numbers = [cell.replace(/^'|(?<=^\d{9,})[.,]0+$/g, ''), ...cell.split(/[;,/]| ou /, 5)];
     for (const number of numbers) {
-        const phone = shape.phone.safeParse(number).data;
+        const phone = toE164(number);
         if (phone) {
             return phone;
         }
@@ -53,7 +53,7 @@ function joinAddress({address, houseNumber, street, postcode, town}: Cells): str
         address.replace(/\s*\n\s*/g, ', ') || (street && (/^\d/.test(street) ? street : `${houseNumber} ${street}`));
     // A spreadsheet drops the zero of 06000.
     const code = postcode.replace(/^\d{4}$/, '0$&');
-    const isComplete = code ? start.includes(code) : fold(start).match(/\d{5}/) !== null;
+    const isComplete = code ? start.includes(code) : start.endsWith(`, ${town}`) || /\d{5}/.test(start);
     return [start, isComplete ? '' : `${code} ${town}`].map(oneLine).filter(Boolean).join(', ');
 }
 
@@ -61,7 +61,7 @@ function joinAddress({address, houseNumber, street, postcode, town}: Cells): str
 export function readDetails(cells: Cells, defaults: Defaults): Details {
     const dropped: string[] = [];
     function read<Value>(field: string, cell: string, parse: (cell: string) => Value | undefined): Value | undefined {
-        if (NO_VALUE.test(cell)) {
+        if (isBlank(cell)) {
             return undefined;
         }
         const value = parse(cell);

@@ -1,7 +1,7 @@
 import {latField, lonField} from '@dailymenu/core/api/fields';
 import type {Position} from '@dailymenu/core/distance';
 import {parseDecimal} from '../../imports/decimal';
-import type {Cells} from './columns';
+import {isBlank, type Cells} from './columns';
 
 /** With its neighbours, a cell reaches some 20 to 50 km beyond a town. */
 const CELL_DEGREES = 0.25;
@@ -21,7 +21,7 @@ export function positionReader(towns: Position[]): (cells: Cells) => Position | 
     }
     return cells => {
         const coordinates = coordinatesIn(cells);
-        if (coordinates.length === 0) {
+        if (coordinates.every(isBlank)) {
             return undefined;
         }
         const [lat, lon, extra] = coordinates.map(text => parseDecimal(text.replace(/°$/, '')));

@@ -6,6 +6,7 @@ import {findOrCreateUser, grantRole} from '../../accounts/users';
 import type {Writer} from '../../database/access';
 import {inBatches} from '../../database/batches';
 import type {Database} from '../../database/database';
+import {bulkInsert} from '../../imports/bulkInsert';
 import type {OnProgress} from '../../imports/textFile';
 import {newRestaurant} from '../editing';
 import {Restaurants, type RestaurantRow} from '../tables';
@@ -68,7 +69,7 @@ async function insert(db: Writer, batch: Placed[], {ownerEmail, closestTown}: De
         const input = {...fields, name, lat, lon, address: address ?? addressNear(closestTown({lat, lon}).name)};
         return {...newRestaurant(input, owner.id, db.now), claimed: false, defaulted, sourceKey};
     });
-    await db.insert(Restaurants, rows);
+    await bulkInsert(db, Restaurants, rows);
     rows.forEach(({id}) => db.changed('restaurant', id));
 }
 

@@ -32,7 +32,7 @@ interface Entry {
     spot?: Spot;
 }
 
-const STRAY_M = 20_000;
+const STRAY_M = 32_000;
 
 const require = createRequire(import.meta.url);
 const official = <Item>(name: string): Item[] => require(`@etalab/decoupage-administratif/data/${name}.json`);

@@ -2,6 +2,7 @@ import {Authenticator} from './accounts/authenticator';
 import {systemClock, type Clock} from './clock';
 import {Database} from './database/database';
 import {NearbyIndex} from './nearby/nearbyIndex';
+import {Geocoder} from './places/geocoder';
 import type {Settings} from './settings';
 
 /** What tests replace. */
@@ -17,6 +18,7 @@ export interface Context extends Surroundings {
     database: Database;
     authenticator: Authenticator;
     nearby: NearbyIndex;
+    geocoder: Geocoder;
 }
 
 export async function openContext(settings: Settings, overrides: Partial<Surroundings> = {}): Promise<Context> {
@@ -29,5 +31,6 @@ export async function openContext(settings: Settings, overrides: Partial<Surroun
         database,
         authenticator: new Authenticator(database, clock),
         nearby: new NearbyIndex(database, clock),
+        geocoder: await Geocoder.open(database),
     };
 }

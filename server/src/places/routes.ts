@@ -1,1 +1,9 @@
-export function placeRoutes(): void {}
+import type {FastifyInstance} from 'fastify';
+import type {Context} from '../context';
+import {route} from '../http/route';
+
+export function placeRoutes(app: FastifyInstance, {geocoder}: Context): void {
+    route(app, 'GET /geocode', async ({query: {q, lat, lon}}) => ({
+        items: await geocoder.suggest(q, lat === undefined || lon === undefined ? undefined : {lat, lon}),
+    }));
+}

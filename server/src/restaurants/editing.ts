@@ -10,6 +10,7 @@ import {randomUUID} from 'node:crypto';
 import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
+import type {Geocoder} from '../places/geocoder';
 import {Refusal} from '../refusal';
 import {ownedRestaurant} from './lookUp';
 import {Restaurants, type RestaurantRow} from './tables';
@@ -42,16 +43,31 @@ export async function updateRestaurant(
     return {...restaurant, ...changes};
 }
 
-async function locate(_db: Reader, _address: string, {lat, lon}: Partial<Position>): Promise<Position> {
-    if (lat === undefined || lon === undefined) {
+async function locate(
+    db: Reader,
+    geocoder: Geocoder,
+    address: string,
+    {lat, lon}: Partial<Position>,
+): Promise<Position> {
+    const position = lat === undefined || lon === undefined ? await geocoder.resolve(db, address) : {lat, lon};
+    if (!position) {
         throw new Refusal(422, 'refusals.addressUnknown', {field: 'address'});
     }
-    return {lat, lon};
+    return position;
 }
 
-export async function createRestaurant(db: Writer, caller: Caller, input: RestaurantInput): Promise<RestaurantRow> {
+export async function createRestaurant(
+    db: Writer,
+    geocoder: Geocoder,
+    caller: Caller,
+    input: RestaurantInput,
+): Promise<RestaurantRow> {
     const owner = await userOf(db, caller, 'manager');
-    const restaurant = newRestaurant({...input, ...(await locate(db, input.address, input))}, owner.id, db.now);
+    const restaurant = newRestaurant(
+        {...input, ...(await locate(db, geocoder, input.address, input))},
+        owner.id,
+        db.now,
+    );
     await db.insert(Restaurants, restaurant);
     db.changed('restaurant', restaurant.id);
     return restaurant;
@@ -64,6 +80,7 @@ function stillDefaulted({defaulted}: RestaurantRow, changes: RestaurantChanges):
 
 export async function editRestaurant(
     db: Writer,
+    geocoder: Geocoder,
     caller: Caller,
     id: string,
     changes: RestaurantChanges,
@@ -75,7 +92,7 @@ export async function editRestaurant(
     }
     return updateRestaurant(db, restaurant, {
         ...changes,
-        ...(edited.address !== restaurant.address && (await locate(db, edited.address, changes))),
+        ...(edited.address !== restaurant.address && (await locate(db, geocoder, edited.address, changes))),
         foldedName: fold(edited.name),
         claimed: true,
         defaulted: stillDefaulted(restaurant, changes),

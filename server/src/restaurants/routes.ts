@@ -8,12 +8,12 @@ import {listOwned, readDetail} from './reading';
 import {findTwins} from './twins';
 import {ANYONE, maySee} from './visibility';
 
-export function restaurantRoutes(app: FastifyInstance, {database}: Context): void {
+export function restaurantRoutes(app: FastifyInstance, {database, geocoder}: Context): void {
     route(app, 'POST /restaurants', async ({caller, body}) =>
-        presentRestaurant(await database.write(db => createRestaurant(db, caller, body))),
+        presentRestaurant(await database.write(db => createRestaurant(db, geocoder, caller, body))),
     );
     route(app, 'PATCH /restaurants/:id', async ({caller, params, body}) =>
-        presentRestaurant(await database.write(db => editRestaurant(db, caller, params.id, body))),
+        presentRestaurant(await database.write(db => editRestaurant(db, geocoder, caller, params.id, body))),
     );
     route(app, 'GET /restaurants/:id', ({caller, params}) =>
         database.read(async db => readDetail(db, await userOf(db, caller), params.id)),

@@ -1,0 +1,90 @@
+import type {Place} from '@dailymenu/core/api/places';
+import type {Position} from '@dailymenu/core/distance';
+import type {Reader} from '../database/access';
+import type {Database} from '../database/database';
+import {readByIds} from '../database/readByIds';
+import {AddressBook} from './addressBook';
+import {AddressSearch} from './addressSearch';
+import {queryReader, type Reading} from './query';
+import {AddressTowns} from './tables';
+import {readGazetteer} from './towns';
+import {keepBest, TownSearch, type TownMatch, type TownWish} from './townSearch';
+
+const SUGGESTIONS = 8;
+/** Costs closer than this are equal. */
+const TIE = 0.01;
+
+/** Turns what people type into places: the built-in towns, and the imported streets and addresses. */
+export class Geocoder {
+    private readonly readingsOf: (text: string) => Reading[];
+    private readonly towns: TownSearch;
+    private readonly book: AddressBook;
+    private readonly addresses: AddressSearch;
+
+    private constructor(private readonly database: Database) {
+        const {towns, departments} = readGazetteer();
+        this.readingsOf = queryReader(departments);
+        this.towns = new TownSearch(towns);
+        this.book = new AddressBook(this.towns);
+        this.addresses = new AddressSearch(this.towns, this.book);
+    }
+
+    static async open(database: Database): Promise<Geocoder> {
+        const geocoder = new Geocoder(database);
+        database.changes.on('addresses', async codes => {
+            const rows = await database.read(db => readByIds(db, AddressTowns, codes));
+            geocoder.book.update([...rows.values()]);
+        });
+        await database.changes.exclusively(async () =>
+            geocoder.book.update(await database.read(db => db.find(AddressTowns))),
+        );
+        return geocoder;
+    }
+
+    /** Best first. Misspellings are looked for only when the text names nothing as it stands. */
+    async suggest(text: string, near?: Position): Promise<Place[]> {
+        const readings = this.readingsOf(text);
+        const towns = this.findTowns(readings, {limit: SUGGESTIONS, near});
+        let addresses: Place[] = [];
+        if (!towns.some(({fit}) => fit === 'whole')) {
+            addresses = towns.length < SUGGESTIONS ? await this.findAddresses(readings, near, false) : [];
+            if (addresses[0]?.kind !== 'address') {
+                this.findTowns(readings, {limit: SUGGESTIONS, near, typos: true}, towns);
+            }
+            if (towns.length + addresses.length === 0) {
+                addresses = await this.findAddresses(readings, near, true);
+            }
+        }
+        return [...towns.map(({town}) => this.towns.present(town, readings[0]?.area)), ...addresses].slice(
+            0,
+            SUGGESTIONS,
+        );
+    }
+
+    /** The position of the one address, or street if it has no number, that the text names beyond doubt. */
+    async resolve(db: Reader, text: string): Promise<Position | undefined> {
+        const readings = this.readingsOf(text);
+        if (this.findTowns(readings, {limit: SUGGESTIONS}).some(({fit}) => fit === 'whole')) {
+            return undefined;
+        }
+        const sure = (await this.addresses.find(db, readings, {typos: false})).filter(match => match.sure);
+        const leastCost = Math.min(...sure.map(({cost}) => cost));
+        const [only, another] = sure.filter(({cost, complete}) => cost < leastCost + TIE && complete);
+        return only && !another ? {lat: only.place.lat, lon: only.place.lon} : undefined;
+    }
+
+    private findTowns(readings: Reading[], wish: TownWish, best: TownMatch[] = []): TownMatch[] {
+        for (const match of readings.flatMap(reading => this.towns.find(reading, wish))) {
+            keepBest(best, match, wish.limit);
+        }
+        return best;
+    }
+
+    private async findAddresses(readings: Reading[], near: Position | undefined, typos: boolean): Promise<Place[]> {
+        if (this.book.covered.size === 0) {
+            return [];
+        }
+        const matches = await this.database.read(db => this.addresses.find(db, readings, {near, typos}));
+        return matches.map(({place}) => place);
+    }
+}

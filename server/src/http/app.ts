@@ -6,6 +6,7 @@ import type {ZodType} from 'zod';
 import {version} from '../../../package.json';
 import type {Context} from '../context';
 import {Refusal} from '../refusal';
+import {addCompression} from './compression';
 import {answerError} from './errors';
 import {addGuards} from './guards';
 import {subjects} from './subjects';
@@ -44,6 +45,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
         done();
     });
     await app.register(accepts);
+    await addCompression(app);
     await app.register(swagger, {
         transform: jsonSchemaTransform,
         openapi: {

@@ -30,7 +30,7 @@ function keepIfNear(nearest: Found[], size: number, entry: Entry, distanceM: num
 export function listNearby(day: Day, {limit, cursor, ...search}: Search & PageRequest): Buffer {
     const [date, afterM, afterId] = cursor ? decodeCursor(cursor, cursorSchema) : [day.date, -1, ''];
     if (date !== day.date) {
-        throw new Refusal(409, 'validation.cursor', {field: 'cursor'});
+        throw new Refusal(409, 'refusals.dayChanged');
     }
     const tally = new CountsTally(search.filters);
     const nearest: Found[] = [];

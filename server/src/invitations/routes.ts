@@ -1,1 +1,92 @@
-export function invitationRoutes(): void {}
+import type {Invitation} from '@dailymenu/core/api/invitations';
+import cookie from '@fastify/cookie';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {Caller} from '../accounts/authenticator';
+import {MINUTE_MS} from '../clock';
+import type {Context} from '../context';
+import type {Writer} from '../database/access';
+import {repeat} from '../http/repeat';
+import {languageOf, publicUrlFor} from '../http/request';
+import {route} from '../http/route';
+import {eraseExpiredInvitations} from './expiry';
+import {guestKeyOf} from './guestCookie';
+import {bookHeadcount, cancelInvitation, changeInvitation, createInvitation, removeReply} from './hosting';
+import {readLunch, type Lunch} from './lunch';
+import {asMember, presentInvitation} from './present';
+import {adoptReplies, replyAsMember} from './replying';
+import {readComingLunches} from './upcoming';
+
+type SignedIn = FastifyRequest & {caller: Caller};
+
+/** For the calls that can notify someone. */
+const SPARINGLY = {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}};
+
+export async function invitationRoutes(app: FastifyInstance, {database, settings}: Context): Promise<void> {
+    await app.register(cookie);
+
+    const present = (request: SignedIn, lunch: Lunch): Invitation =>
+        presentInvitation(lunch, asMember(lunch, request.caller.userId), publicUrlFor(request, settings));
+
+    const writeThenPresent = (
+        request: SignedIn & {params: {token: string}},
+        work: (db: Writer, token: string) => Promise<void>,
+    ): Promise<Invitation> =>
+        database.write(async db => {
+            await work(db, request.params.token);
+            return present(request, await readLunch(db, request.params.token));
+        });
+
+    route(
+        app,
+        'POST /invitations',
+        request =>
+            database.write(async db => {
+                const token = await createInvitation(db, request.caller, request.body, languageOf(request));
+                return present(request, await readLunch(db, token));
+            }),
+        SPARINGLY,
+    );
+    route(app, 'GET /invitations/:token', request =>
+        database.read(async db => present(request, await readLunch(db, request.params.token))),
+    );
+    route(
+        app,
+        'PATCH /invitations/:token',
+        request =>
+            writeThenPresent(request, (db, token) =>
+                changeInvitation(db, request.caller, token, request.body, settings.mode),
+            ),
+        SPARINGLY,
+    );
+    route(app, 'DELETE /invitations/:token', ({caller, params, query}) =>
+        database.write(db => cancelInvitation(db, caller, params.token, query.booking)),
+    );
+    route(
+        app,
+        'PUT /invitations/:token/reply',
+        request =>
+            writeThenPresent(request, async (db, token) => {
+                await adoptReplies(db, request.caller.userId, guestKeyOf(request));
+                await replyAsMember(db, token, request.caller.userId, request.body.answer);
+            }),
+        SPARINGLY,
+    );
+    route(app, 'DELETE /invitations/:token/replies/:id', request =>
+        writeThenPresent(request, (db, token) => removeReply(db, request.caller, token, request.params.id)),
+    );
+    route(
+        app,
+        'PUT /invitations/:token/booking',
+        request => writeThenPresent(request, (db, token) => bookHeadcount(db, request.caller, token, settings.mode)),
+        SPARINGLY,
+    );
+    route(app, 'GET /me/invitations', async request => {
+        const lunches = await database.read(db => readComingLunches(db, request.caller.userId));
+        return {items: lunches.map(lunch => present(request, lunch))};
+    });
+    route(app, 'POST /me/invitations/adopt', async request => ({
+        adopted: await database.write(db => adoptReplies(db, request.caller.userId, guestKeyOf(request))),
+    }));
+
+    repeat(app, 'erase expired invitations', 10 * MINUTE_MS, () => database.write(eraseExpiredInvitations));
+}

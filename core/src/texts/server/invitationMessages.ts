@@ -1,3 +1,42 @@
-export const en = {};
+export const en = {
+    invitationNotFound: 'This invitation was not found. Ask for the link again.',
+    invitationExpired: 'This invitation has expired.',
+    lunchPast: 'This lunch is over.',
+    lunchCancelled: 'This lunch was cancelled.',
+    hostOnly: 'Only the person who invited can do this.',
+    hostIsIn: "You are the host. If you can't make it, cancel or move the lunch.",
+    invitationFull: 'This invitation already has {{max}} replies, and takes no more.',
+    tooManyInvitations: 'You already have {{max}} lunches coming. Cancel one first.',
+    lunchInPast: 'Choose a time that is still to come.',
+    lunchTooFarAhead: 'A lunch can be planned {{max}} days ahead at most.',
+    partyTooLarge: 'You are {{headcount}}, and a request takes {{max}} people at most. Call the restaurant to book.',
+    firstNameNeeded: 'Enter your first name.',
+    notAnAddress: 'A first name is enough: leave out your e-mail address.',
+    when: '{{day}} at {{time}}',
+    replyIn: '{{name}} is in for {{date}} at {{time}}. That makes {{headcount}}.',
+    replyOut: "{{name}} can't make it on {{date}} at {{time}}.",
+    moved: 'Lunch has moved to {{date}} at {{time}}.',
+    cancelled: 'Lunch on {{date}} at {{time}} is cancelled.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    invitationNotFound: 'Cette invitation est introuvable. Redemandez le lien.',
+    invitationExpired: 'Cette invitation a expiré.',
+    lunchPast: 'Ce déjeuner est passé.',
+    lunchCancelled: 'Ce déjeuner a été annulé.',
+    hostOnly: 'Seule la personne qui invite peut faire cela.',
+    hostIsIn: 'C’est vous qui invitez. En cas d’empêchement, annulez ou déplacez le déjeuner.',
+    invitationFull: 'Cette invitation a déjà {{max}} réponses et n’en accepte plus.',
+    tooManyInvitations: 'Vous avez déjà {{max}} déjeuners à venir. Annulez-en un d’abord.',
+    lunchInPast: 'Choisissez un horaire à venir.',
+    lunchTooFarAhead: 'Un déjeuner peut être prévu au plus {{max}} jours à l’avance.',
+    partyTooLarge:
+        'Vous êtes {{headcount}} et une demande est limitée à {{max}} personnes. Appelez le restaurant pour réserver.',
+    firstNameNeeded: 'Indiquez votre prénom.',
+    notAnAddress: 'Un prénom suffit : n’indiquez pas votre adresse e-mail.',
+    when: '{{day}} à {{time}}',
+    replyIn: '{{name}} sera là {{date}} à {{time}}. Vous êtes {{headcount}}.',
+    replyOut: '{{name}} ne pourra pas venir {{date}} à {{time}}.',
+    moved: 'Le déjeuner est déplacé au {{date}} à {{time}}.',
+    cancelled: 'Le déjeuner du {{date}} à {{time}} est annulé.',
+};

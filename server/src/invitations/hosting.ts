@@ -1,0 +1,160 @@
+import type {InvitationChanges, InvitationInput} from '@dailymenu/core/api/invitations';
+import {BOOKING_DAYS_AHEAD, bookingDates, isComing, PARTY_SIZE} from '@dailymenu/core/bookings';
+import type {Language} from '@dailymenu/core/vocabulary';
+import {randomBytes, randomUUID} from 'node:crypto';
+import {IsNull, MoreThanOrEqual, type FindOptionsWhere} from 'typeorm';
+import type {Caller} from '../accounts/authenticator';
+import {userOf} from '../accounts/users';
+import {cancelIfLive} from '../bookings/changing';
+import {requestBooking} from '../bookings/requesting';
+import {Bookings} from '../bookings/tables';
+import type {Reader, Writer} from '../database/access';
+import {Refusal} from '../refusal';
+import {visibleRestaurant} from '../restaurants/lookUp';
+import {ANYONE} from '../restaurants/visibility';
+import type {Settings} from '../settings';
+import {assertOpen, headcountOf, liveBookingOf, readLunch, type Lunch} from './lunch';
+import {tellGuests} from './notices';
+import {Invitations, Replies, type InvitationRow} from './tables';
+
+const MAX_COMING = 100;
+const TOKEN_BYTES = 16;
+
+function hostedFromToday(db: Reader, hostId: string): FindOptionsWhere<InvitationRow> {
+    return {hostId, date: MoreThanOrEqual(db.today), cancelledAt: IsNull()};
+}
+
+function assertPlannable(db: Reader, slot: {date: string; time: string}): void {
+    if (!isComing(slot, db.now)) {
+        throw new Refusal(422, 'invitationMessages.lunchInPast', {field: slot.date < db.today ? 'date' : 'time'});
+    }
+    if (!bookingDates(db.now).includes(slot.date)) {
+        throw new Refusal(422, 'invitationMessages.lunchTooFarAhead', {
+            field: 'date',
+            values: {max: BOOKING_DAYS_AHEAD},
+        });
+    }
+}
+
+async function hostedLunch(db: Reader, caller: Caller, token: string): Promise<Lunch> {
+    const lunch = await readLunch(db, token);
+    if (lunch.hostId !== caller.userId) {
+        throw new Refusal(403, 'invitationMessages.hostOnly');
+    }
+    return lunch;
+}
+
+async function cancelBookingOf(db: Writer, {booking}: Lunch): Promise<void> {
+    if (booking) {
+        await cancelIfLive(db, await db.findOneByOrFail(Bookings, {id: booking.id}));
+    }
+}
+
+/** Gives the new invitation's token. */
+export async function createInvitation(
+    db: Writer,
+    caller: Caller,
+    {restaurantId, date, time, note}: InvitationInput,
+    language: Language,
+): Promise<string> {
+    const host = await userOf(db, caller);
+    await visibleRestaurant(db, ANYONE, restaurantId);
+    assertPlannable(db, {date, time});
+    if ((await db.countBy(Invitations, hostedFromToday(db, host.id))) >= MAX_COMING) {
+        throw new Refusal(409, 'invitationMessages.tooManyInvitations', {values: {max: MAX_COMING}});
+    }
+    // Hexadecimal, because chats take a "_" for formatting and leave a final "-" out of the link.
+    const token = randomBytes(TOKEN_BYTES).toString('hex');
+    await db.insert(Invitations, {
+        id: randomUUID(),
+        token,
+        restaurantId,
+        hostId: host.id,
+        date,
+        time,
+        note: note ?? '',
+        language,
+        revision: 0,
+        createdAt: db.now.toISOString(),
+    });
+    return token;
+}
+
+/** Leaves one live booking that agrees with the invitation. If the new request is refused, the old one stands. */
+export async function bookHeadcount(db: Writer, caller: Caller, token: string, mode: Settings['mode']): Promise<void> {
+    const lunch = await hostedLunch(db, caller, token);
+    assertOpen(lunch);
+    const live = liveBookingOf(lunch);
+    if (live && !live.sizeDiffers && !live.timeDiffers) {
+        return;
+    }
+    const {restaurantId, date, time} = lunch;
+    const headcount = headcountOf(lunch);
+    if (headcount > PARTY_SIZE.max) {
+        throw new Refusal(422, 'invitationMessages.partyTooLarge', {values: {headcount, max: PARTY_SIZE.max}});
+    }
+    await cancelBookingOf(db, lunch);
+    const booking = await requestBooking(db, caller, {restaurantId, date, time, partySize: headcount}, mode);
+    await db.update(Invitations, {id: lunch.id}, {bookingId: booking.id});
+}
+
+export async function changeInvitation(
+    db: Writer,
+    caller: Caller,
+    token: string,
+    changes: InvitationChanges,
+    mode: Settings['mode'],
+): Promise<void> {
+    const lunch = await hostedLunch(db, caller, token);
+    assertOpen(lunch);
+    const {date = lunch.date, time = lunch.time, note = lunch.note} = changes;
+    await db.update(Invitations, {id: lunch.id}, {date, time, note: note ?? '', revision: lunch.revision + 1});
+    if (date !== lunch.date || time !== lunch.time) {
+        assertPlannable(db, {date, time});
+        await tellGuests(db, {...lunch, date, time}, 'moved');
+    }
+    if (changes.booking === 'cancel') {
+        await cancelBookingOf(db, lunch);
+    } else if (changes.booking === 'move' && liveBookingOf(lunch)) {
+        await bookHeadcount(db, caller, token, mode);
+    }
+}
+
+async function callOff(db: Writer, lunch: Lunch): Promise<void> {
+    await db.update(Invitations, {id: lunch.id}, {cancelledAt: db.now.toISOString(), revision: lunch.revision + 1});
+    await tellGuests(db, lunch, 'cancelled');
+}
+
+export async function cancelInvitation(
+    db: Writer,
+    caller: Caller,
+    token: string,
+    booking: 'keep' | 'cancel',
+): Promise<void> {
+    const lunch = await hostedLunch(db, caller, token);
+    if (lunch.status === 'past') {
+        throw new Refusal(409, 'invitationMessages.lunchPast');
+    }
+    if (lunch.status !== 'cancelled') {
+        await callOff(db, lunch);
+    }
+    if (booking === 'cancel') {
+        await cancelBookingOf(db, lunch);
+    }
+}
+
+export async function removeReply(db: Writer, caller: Caller, token: string, replyId: string): Promise<void> {
+    const lunch = await hostedLunch(db, caller, token);
+    await db.delete(Replies, {id: replyId, invitationId: lunch.id});
+}
+
+/** Before an account goes: calls off its lunches with notice, and erases its notes. Its replies go with its row. */
+export async function cancelComingInvitations(db: Writer, userId: string): Promise<void> {
+    for (const {token} of await db.findBy(Invitations, hostedFromToday(db, userId))) {
+        const lunch = await readLunch(db, token);
+        if (lunch.status !== 'past') {
+            await callOff(db, lunch);
+        }
+    }
+    await db.update(Invitations, {hostId: userId}, {note: ''});
+}

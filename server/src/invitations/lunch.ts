@@ -1,0 +1,115 @@
+import type {Invitation} from '@dailymenu/core/api/invitations';
+import {shownStatus} from '@dailymenu/core/bookings';
+import {addDays, parisInstant} from '@dailymenu/core/parisTime';
+import type {BookingRow} from '../bookings/tables';
+import {HOUR_MS} from '../clock';
+import type {Reader} from '../database/access';
+import {Refusal} from '../refusal';
+import type {InvitationRow, ReplyRow} from './tables';
+import {readVenue, type Venue} from './venue';
+
+export const DAYS_KEPT = 7;
+
+/** Someone who runs late still needs the page. */
+const OPEN_AFTER_START_MS = HOUR_MS;
+
+export type Reply = Pick<ReplyRow, 'id' | 'userId' | 'answer'> & {name: string};
+
+type LatestBooking = Pick<BookingRow, 'id' | 'status' | 'date' | 'time' | 'partySize'>;
+
+/** An invitation with all that belongs to it, before anyone's right to see it is weighed. */
+export interface Gathering extends InvitationRow {
+    hostName: string | null;
+    replies: Reply[];
+    booking: LatestBooking | null;
+}
+
+export type OpenLunch = Gathering & {status: 'open'; venue: Venue};
+export type Lunch = OpenLunch | (Gathering & {status: Exclude<Invitation['status'], 'open'>; venue: Venue | null});
+
+/** Some people give their e-mail address as their name. */
+function withoutAddress(displayName: string): string {
+    return displayName.replace(/@.*/s, '').trim() || '?';
+}
+
+export function firstName(displayName: string): string {
+    return withoutAddress(displayName).replace(/\s.*/s, '');
+}
+
+async function readReplies(db: Reader, invitationId: string): Promise<Reply[]> {
+    const rows = await db.rows<Reply>(
+        `SELECT r.id, r."userId", r.answer, coalesce(r."guestName", u."displayName") AS name
+         FROM replies r LEFT JOIN users u ON u.id = r."userId"
+         WHERE r."invitationId" = :invitationId ORDER BY r."createdAt", r.id`,
+        {invitationId},
+    );
+    return rows.map(reply => (reply.userId ? {...reply, name: firstName(reply.name)} : reply));
+}
+
+export async function readGathering(db: Reader, token: string): Promise<Gathering> {
+    const [found] = await db.rows<InvitationRow & Pick<Gathering, 'hostName'>>(
+        `SELECT i.*, u."displayName" AS "hostName"
+         FROM invitations i LEFT JOIN users u ON u.id = i."hostId" WHERE i.token = :token`,
+        {token},
+    );
+    if (!found) {
+        throw new Refusal(404, 'invitationMessages.invitationNotFound');
+    }
+    const [booking = null] = found.bookingId
+        ? await db.rows<LatestBooking>('SELECT id, status, date, time, "partySize" FROM bookings WHERE id = :id', {
+              id: found.bookingId,
+          })
+        : [];
+    const hostName = found.hostName === null ? null : withoutAddress(found.hostName);
+    const isLapsed = booking && shownStatus(booking, db.now) === 'notConfirmed';
+    return {...found, hostName, booking: isLapsed ? null : booking, replies: await readReplies(db, found.id)};
+}
+
+/** An expired lunch holds nothing, whether or not its rows have been erased yet. */
+export function asLunch(gathering: Gathering, venue: Venue | null, now: Date): Lunch {
+    const {date, time, cancelledAt} = gathering;
+    const isPast = now.getTime() >= parisInstant(date, time).getTime() + OPEN_AFTER_START_MS;
+    if (isPast && now >= parisInstant(addDays(date, DAYS_KEPT), time)) {
+        const erased = {hostId: null, hostName: null, note: '', replies: [], booking: null};
+        return {...gathering, ...erased, status: 'expired', venue: null};
+    }
+    if (cancelledAt || !venue) {
+        return {...gathering, status: cancelledAt ? 'cancelled' : 'hidden', venue};
+    }
+    return isPast ? {...gathering, status: 'past', venue} : {...gathering, status: 'open', venue};
+}
+
+export async function readLunch(db: Reader, token: string): Promise<Lunch> {
+    const gathering = await readGathering(db, token);
+    return asLunch(gathering, await readVenue(db, gathering.restaurantId, gathering.date), db.now);
+}
+
+const CLOSED_BECAUSE = {
+    past: 'invitationMessages.lunchPast',
+    cancelled: 'invitationMessages.lunchCancelled',
+    expired: 'invitationMessages.invitationExpired',
+    hidden: 'refusals.restaurantNotFound',
+} as const;
+
+export function assertOpen(lunch: Lunch): asserts lunch is OpenLunch {
+    if (lunch.status !== 'open') {
+        throw new Refusal(lunch.status === 'hidden' ? 404 : 409, CLOSED_BECAUSE[lunch.status]);
+    }
+}
+
+export function headcountOf({replies}: Lunch): number {
+    return 1 + replies.filter(({answer}) => answer === 'in').length;
+}
+
+export function liveBookingOf(lunch: Lunch): Invitation['booking'] {
+    const {booking} = lunch;
+    if (booking?.status !== 'pending' && booking?.status !== 'accepted') {
+        return null;
+    }
+    return {
+        ...booking,
+        status: booking.status,
+        sizeDiffers: booking.partySize !== headcountOf(lunch),
+        timeDiffers: booking.date !== lunch.date || booking.time !== lunch.time,
+    };
+}

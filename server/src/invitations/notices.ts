@@ -1,0 +1,34 @@
+import {linkPath} from '@dailymenu/core/links';
+import type {Writer} from '../database/access';
+import {notify, type Message} from '../notifications/outbox';
+import {Restaurants} from '../restaurants/tables';
+import {headcountOf, type Lunch} from './lunch';
+
+async function tell(
+    db: Writer,
+    userIds: string[],
+    {restaurantId, date, time, token}: Lunch,
+    wording: Pick<Message, 'text' | 'values' | 'personId'>,
+): Promise<void> {
+    const restaurant = await db.findOneByOrFail(Restaurants, {id: restaurantId});
+    const link = linkPath({kind: 'invitation', token});
+    await notify(db, userIds, {kind: 'invitation', restaurant, date, time, link, ...wording});
+}
+
+export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string): Promise<void> {
+    const reply = lunch.replies.find(({id}) => id === replyId);
+    if (reply && lunch.hostId) {
+        await tell(db, [lunch.hostId], lunch, {
+            text: reply.answer === 'in' ? 'invitationMessages.replyIn' : 'invitationMessages.replyOut',
+            personId: reply.userId ?? undefined,
+            values: {headcount: headcountOf(lunch), ...(!reply.userId && {name: reply.name})},
+        });
+    }
+}
+
+/** A new time may suit someone who could not make it; a cancellation concerns only those who were in. */
+export async function tellGuests(db: Writer, lunch: Lunch, news: 'moved' | 'cancelled'): Promise<void> {
+    const concerned = lunch.replies.filter(({answer}) => news === 'moved' || answer === 'in');
+    const userIds = concerned.flatMap(({userId}) => userId ?? []);
+    await tell(db, userIds, lunch, {text: `invitationMessages.${news}`});
+}

@@ -1,0 +1,31 @@
+import {linkPath} from '@dailymenu/core/links';
+import {textsIn} from '../../texts';
+import type {Lunch} from '../lunch';
+import {describeWhen} from '../wording';
+import {render, type Page, type Visit} from './templates';
+
+const NOTICES = {
+    past: {status: 200, icon: 'clock'},
+    cancelled: {status: 200, icon: 'cancelled'},
+    expired: {status: 410, icon: 'clock'},
+    hidden: {status: 404, icon: 'brand'},
+    unknown: {status: 404, icon: 'warning'},
+};
+
+export function noticePage(kind: keyof typeof NOTICES, visit: Visit, lunch?: Lunch): Page {
+    const t = textsIn[visit.language];
+    const {status, icon} = NOTICES[kind];
+    const restaurant = lunch?.venue?.restaurant;
+    const html = render('notice', visit, {
+        icon,
+        title: t(`linkPages.${kind}Title`),
+        description: t(`linkPages.${kind}Body`, {when: lunch && describeWhen(lunch, visit.language)}),
+        restaurant: restaurant && {name: restaurant.name, path: linkPath({kind: 'restaurant', id: restaurant.id})},
+    });
+    return {status, html};
+}
+
+export function failurePage(status: number, description: string, visit: Visit): Page {
+    const title = textsIn[visit.language]('linkPages.failedTitle');
+    return {status, html: render('notice', visit, {icon: 'warning', title, description})};
+}

@@ -1,0 +1,38 @@
+import * as linkPages from '@dailymenu/core/texts/server/linkPages';
+import type {Language} from '@dailymenu/core/vocabulary';
+import {Eta} from 'eta';
+import {hash} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import {packageFile} from '../../packageFile';
+
+export type MapsApp = 'android' | 'apple' | 'other';
+
+/** What a page depends on besides its subject. */
+export interface Visit {
+    language: Language;
+    publicUrl: string;
+    mapsApp: MapsApp;
+    isSample: boolean;
+}
+
+export interface Page {
+    status: number;
+    html: string;
+}
+
+const eta = new Eta({views: packageFile('server/assets/pages'), cache: true, autoEscape: true});
+
+const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(/\s+/g, ' ');
+
+export const CONTENT_SECURITY_POLICY = [
+    "default-src 'none'",
+    `style-src 'sha256-${hash('sha256', css, 'base64')}'`,
+    "img-src 'self'",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+].join('; ');
+
+export function render(template: string, {language, isSample}: Visit, values: object): string {
+    return eta.render(template, {language, isSample, css, words: linkPages[language], ...values});
+}

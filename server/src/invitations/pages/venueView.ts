@@ -1,0 +1,61 @@
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {formatDate, formatPrice} from '@dailymenu/core/format';
+import {formatPhone} from '@dailymenu/core/phone';
+import {formatAddress} from '@dailymenu/core/texts/address';
+import {COURSE_TYPES} from '@dailymenu/core/vocabulary';
+import {textsIn} from '../../texts';
+import type {Venue} from '../venue';
+import {render, type MapsApp, type Visit} from './templates';
+
+export interface VenueView {
+    name: string;
+    photoUrl: string | undefined;
+    traits: string;
+    /** The menu and how to get there. */
+    html: string;
+}
+
+const DIRECTIONS: Record<MapsApp, (position: string) => string> = {
+    android: position => `geo:0,0?q=${position}`,
+    apple: position => `https://maps.apple.com/?daddr=${position}&dirflg=w`,
+    other: position => `https://www.openstreetmap.org/directions?to=${position}`,
+};
+
+function traitsOf({cuisines, atmospheres, priceBand, defaulted}: Restaurant, {language}: Visit): string {
+    const t = textsIn[language];
+    return [
+        ...cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
+        ...atmospheres.map(atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
+        ...(defaulted.includes('priceBand') ? [] : ['€'.repeat(priceBand)]),
+    ].join(' · ');
+}
+
+export function venueView({restaurant, menu}: Venue, date: string, visit: Visit): VenueView {
+    const {language, mapsApp} = visit;
+    const t = textsIn[language];
+    const {name, photoUrls, phone, lat, lon, lunchOpen, lunchClose} = restaurant;
+    const courses = COURSE_TYPES.flatMap(type => menu?.courses.filter(course => course.type === type) ?? []);
+    const prices = [
+        {label: t('linkPages.formulaPrice'), euros: menu?.formulaPrice ?? null},
+        {label: t('linkPages.menuPrice'), euros: menu?.price ?? null},
+    ];
+    const html = render('venue', visit, {
+        menuTitle: t('linkPages.menuOf', {day: formatDate(date, language)}),
+        courses: courses.map(course => ({
+            ...course,
+            label: t(`vocabulary.course.${course.type}`),
+            tags: course.dishTags.map(key => ({key, label: t(`vocabulary.dishTag.${key}`)})),
+        })),
+        prices: prices.flatMap(({label, euros}) =>
+            euros === null ? [] : {label, amount: formatPrice(euros, language)},
+        ),
+        noMenu: t(restaurant.claimed ? 'linkPages.notPosted' : 'linkPages.noMenuHere'),
+        address: formatAddress(restaurant.address, language),
+        hours:
+            !restaurant.defaulted.includes('lunchHours') &&
+            t('linkPages.lunchHours', {open: lunchOpen, close: lunchClose}),
+        phone: phone && {e164: phone, shown: formatPhone(phone)},
+        directions: DIRECTIONS[mapsApp](`${lat.toFixed(6)},${lon.toFixed(6)}`),
+    });
+    return {name, photoUrl: photoUrls[0], traits: traitsOf(restaurant, visit), html};
+}

@@ -1,0 +1,22 @@
+import type {Reader} from '../database/access';
+import {readLunch, type Lunch} from './lunch';
+
+const MAX_LISTED = 200;
+
+/** The lunches from today on that a user hosts or is in for, cancelled ones aside, soonest first. */
+export async function readComingLunches(db: Reader, userId: string): Promise<Lunch[]> {
+    const found = await db.rows<{token: string}>(
+        `SELECT token FROM (
+             SELECT * FROM invitations WHERE "hostId" = :userId
+             UNION ALL
+             SELECT i.* FROM replies r JOIN invitations i ON i.id = r."invitationId"
+             WHERE r."userId" = :userId AND r.answer = 'in'
+         ) mine WHERE date >= :today AND "cancelledAt" IS NULL ORDER BY date, time, id LIMIT ${MAX_LISTED}`,
+        {userId, today: db.today},
+    );
+    const lunches: Lunch[] = [];
+    for (const {token} of found) {
+        lunches.push(await readLunch(db, token));
+    }
+    return lunches.filter(({status}) => status !== 'past');
+}

@@ -1,0 +1,26 @@
+import type {Menu} from '@dailymenu/core/api/menus';
+import {formatDate, formatPrice} from '@dailymenu/core/format';
+import {formatAddress} from '@dailymenu/core/texts/address';
+import type {Language} from '@dailymenu/core/vocabulary';
+import {textsIn} from '../texts';
+import type {Venue} from './venue';
+
+/** Chats and notification trays keep a text for days, so it names the date and never says "today". */
+export function describeWhen({date, time}: {date: string; time: string}, language: Language): string {
+    return textsIn[language]('invitationMessages.when', {day: formatDate(date, language), time});
+}
+
+export function capitalised(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function mainCourses(menu: Menu): string {
+    return menu.courses.flatMap(({type, name}) => (type === 'main' ? [name] : [])).join(' · ');
+}
+
+/** What a preview says under the restaurant's name: the dish and its price, or else where it is. */
+export function teaserOf({restaurant, menu}: Venue, language: Language): {line: string; price: string} {
+    return !menu || menu.price === null
+        ? {line: formatAddress(restaurant.address, language), price: ''}
+        : {line: mainCourses(menu), price: formatPrice(menu.price, language)};
+}

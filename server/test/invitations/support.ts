@@ -1,0 +1,50 @@
+import {newDiner, newManager, TODAY, Visitor} from '../support/cast';
+
+export async function plannedLunch(server, {restaurant: fields = {}, menu: dishes = {}, ...lunch}: any = {}) {
+    const [manager, host] = [await newManager(server), await newDiner(server, 'Hélène Roux')];
+    const {restaurant, menu} = await manager.openWithMenu(fields, dishes);
+    const invitation = await host.ok('POST', '/invitations', {
+        restaurantId: restaurant.id,
+        date: TODAY,
+        time: '12:30',
+        ...lunch,
+    });
+    const {token} = invitation;
+    return {manager, host, restaurant, menu, invitation, token, api: `/invitations/${token}`, page: `/i/${token}`};
+}
+
+/** A browser with no account: it keeps its cookie, and posts forms as a page without a referrer does. */
+export class Guest extends Visitor {
+    async answer(page: string, fields: Record<string, string>) {
+        this.headers.origin = 'null';
+        const answer = await this.post(page, new URLSearchParams({answer: 'in', ...fields}));
+        const [cookie] = answer.headers.getSetCookie();
+        if (cookie) {
+            this.headers.cookie = cookie.split(';')[0];
+        }
+        return answer;
+    }
+
+    /** The page, with apostrophes as they read. */
+    async read(page: string): Promise<string> {
+        return (await this.get(page)).body.replaceAll('&#39;', "'");
+    }
+}
+
+export async function guestsAnswer(server, page: string, count: number) {
+    const names = Array.from({length: count}, (_, index) => `Guest ${index}`);
+    return Promise.all(names.map(name => new Guest(server).answer(page, {name})));
+}
+
+export async function invitationNotices(member): Promise<string[]> {
+    const {items} = await member.ok('GET', '/me/notifications');
+    return items.filter(({kind}) => kind === 'invitation').map(({body}) => body);
+}
+
+export function metaOf(html: string, property: string) {
+    return new RegExp(`property="${property}" content="([^"]*)"`).exec(html)![1];
+}
+
+export function picturePathOf(html: string) {
+    return new URL(metaOf(html, 'og:image')).pathname;
+}

@@ -1,5 +1,5 @@
 import type {ServerConfig} from '@dailymenu/core/api/accounts';
-import {join, resolve} from 'node:path';
+import {join, resolve, sep} from 'node:path';
 import {z} from 'zod';
 import type {DatabaseLocation} from './database/dataSource';
 
@@ -27,6 +27,11 @@ const environmentSchema = z.object({
     TRUST_PROXY: commaList.pipe(
         z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')),
     ),
+    METRICS_PORT: z
+        .string()
+        .refine(port => /^[1-9]\d*$/.test(port) && Number(port) <= 65_535, 'must be a port, from 1 to 65535')
+        .transform(Number)
+        .optional(),
     PUSH_ALLOWED_HOSTS: commaList,
     IOS_APP_ID: z
         .string()
@@ -58,10 +63,13 @@ function locateDatabase(mode: Settings['mode'], folder: string, url: string | un
     if (mode === 'stand-in') {
         return {file: ':memory:'};
     }
-    if (mode === 'sample') {
-        return {file: join(folder, 'sample.sqlite')};
+    if (url) {
+        return {url};
     }
-    return url ? {url} : {file: join(folder, 'dailymenu.sqlite')};
+    if (folder.split(sep).includes('node_modules')) {
+        throw new Error(`The next npm install would erase ${folder}: choose a data folder outside node_modules`);
+    }
+    return {file: join(folder, mode === 'sample' ? 'sample.sqlite' : 'dailymenu.sqlite')};
 }
 
 export function readSettings(environment: NodeJS.ProcessEnv, options: CommandOptions): Settings {

@@ -6,10 +6,8 @@ import {addImportRestaurantsCommand} from './importRestaurants';
 import {addPowerCommands} from './powers';
 import {addServeCommand} from './serve';
 
-/** A failed connection to a name with several addresses has its causes inside, and no message of its own. */
 function oneLine(error: unknown): string {
-    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
-    return (cause instanceof Error ? cause.message : String(cause)).replace(/\s*\n\s*/g, ' ');
+    return (error instanceof Error ? error.message : String(error)).replace(/\s*\n\s*/g, ' ');
 }
 
 const program = new Command('dailymenu').description("Today's lunch menus near you").version(version);

@@ -15,7 +15,7 @@ async function serve({host, port, ...options}: CommandOptions & {host: string; p
     const settings = readSettings(process.env, options);
     const server = await startServer(settings, {host, port});
     for (const signal of ['SIGTERM', 'SIGINT']) {
-        process.once(signal, () => void server.stop());
+        process.on(signal, () => void server.stop());
     }
     console.log(`Database: ${describeLocation(settings.database)}`);
     console.log(`Daily Menu is running: open ${server.url}/app/`);

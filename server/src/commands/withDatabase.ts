@@ -1,5 +1,4 @@
 import type {Command} from 'commander';
-import {existsSync} from 'node:fs';
 import {systemClock} from '../clock';
 import {Database} from '../database/database';
 import {describeLocation} from '../database/dataSource';
@@ -19,10 +18,7 @@ export async function withDatabase(
     work: (database: Database) => Promise<void>,
 ): Promise<void> {
     const {database: location} = readSettings(process.env, options);
-    if (whenAbsent === 'refuse' && 'file' in location && !existsSync(location.file)) {
-        throw new Error(`There is no database at ${location.file}: check --data or DATA_DIR`);
-    }
-    const database = await Database.open(location, systemClock);
+    const database = await Database.open(location, systemClock, {whenAbsent, patient: true});
     console.log(`Database: ${describeLocation(location)}`);
     try {
         await work(database);

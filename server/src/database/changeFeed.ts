@@ -37,6 +37,7 @@ export class ChangeFeed {
     private readonly listeners: {kind: ChangeKind; listener: Listener}[] = [];
     private readonly turn = new Mutex();
     private lastId = 0;
+    private nextCatchUp: Promise<void> | undefined;
 
     constructor(private readonly database: {read<Result>(work: (db: Reader) => Promise<Result>): Promise<Result>}) {}
 
@@ -57,13 +58,16 @@ export class ChangeFeed {
         return this.turn.runExclusive(work);
     }
 
+    /** Applies all that was committed before the call. Callers who wait for a turn share one. */
     catchUp(): Promise<void> {
-        return this.exclusively(async () => {
+        this.nextCatchUp ??= this.exclusively(async () => {
+            this.nextCatchUp = undefined;
             let mayBeMore = this.listeners.length > 0;
             while (mayBeMore) {
                 mayBeMore = (await this.applyNext()) === READ_AT_ONCE;
             }
         });
+        return this.nextCatchUp;
     }
 
     private async applyNext(): Promise<number> {

@@ -1,13 +1,13 @@
 import type {Database as SqliteConnection} from 'better-sqlite3';
-import {closeSync, mkdirSync, openSync} from 'node:fs';
+import {closeSync, existsSync, mkdirSync, openSync} from 'node:fs';
 import {dirname} from 'node:path';
 import {DataSource, EntitySchema} from 'typeorm';
-import {migrations} from './migrations';
 import {allTables} from './allTables';
+import {SQLITE_BUSY_TIMEOUT_MS} from './engines';
+import {migrations} from './migrations';
 
 export type DatabaseLocation = {file: string} | {url: string};
 
-const BUSY_TIMEOUT_MS = 10_000;
 const CONNECT_TIMEOUT_MS = 5000;
 
 /** Names a database for the operator, without its password. */
@@ -30,8 +30,11 @@ function withByteaForBlob({options}: EntitySchema): EntitySchema {
 
 /** SQLite gives its journal the mode of the database file, so that one must be private from the start. */
 function createPrivately(file: string): void {
-    mkdirSync(dirname(file), {recursive: true, mode: 0o700});
-    closeSync(openSync(file, 'a', 0o600));
+    // Closing a file drops every lock that this process holds on it, SQLite's included.
+    if (!existsSync(file)) {
+        mkdirSync(dirname(file), {recursive: true, mode: 0o700});
+        closeSync(openSync(file, 'a', 0o600));
+    }
 }
 
 export function createDataSource(location: DatabaseLocation): DataSource {
@@ -51,7 +54,7 @@ export function createDataSource(location: DatabaseLocation): DataSource {
     return new DataSource({
         type: 'better-sqlite3',
         database: location.file,
-        timeout: BUSY_TIMEOUT_MS,
+        timeout: SQLITE_BUSY_TIMEOUT_MS,
         prepareDatabase: (connection: SqliteConnection) => {
             connection.pragma('journal_mode = WAL');
             // WAL's usual NORMAL can lose acknowledged writes in a power cut.
@@ -60,4 +63,17 @@ export function createDataSource(location: DatabaseLocation): DataSource {
         entities: allTables,
         migrations,
     });
+}
+
+/** For a look at a database that must be left exactly as it is. Null where there is none. */
+export function createInspectionSource(location: DatabaseLocation): DataSource | null {
+    if ('url' in location) {
+        return createDataSource(location);
+    }
+    if (!existsSync(location.file)) {
+        return null;
+    }
+    // A writable connection folds a leftover journal into the file; a read-only one would leave a new journal behind.
+    const readonly = existsSync(`${location.file}-wal`);
+    return new DataSource({type: 'better-sqlite3', database: location.file, timeout: SQLITE_BUSY_TIMEOUT_MS, readonly});
 }

@@ -4,14 +4,38 @@ import type {DataSource, EntityManager, QueryRunner} from 'typeorm';
 import type {Clock} from '../clock';
 import type {Reader, Writer} from './access';
 import {ChangeFeed, recordChanges, type Change} from './changeFeed';
-import {createDataSource, type DatabaseLocation} from './dataSource';
-import {migrate} from './migrate';
+import {createDataSource, describeLocation, type DatabaseLocation} from './dataSource';
+import {postgres, sqlite, type Engine} from './engines';
+import {DatabaseUnavailable, faultCode} from './faults';
+import {countApplied, migrate} from './migrate';
+import {migrations} from './migrations';
 
-const WRITE_LOCK = 12_001_400;
+type Work<Access, Result> = (access: Access) => Promise<Result>;
+
+interface OpenOptions {
+    whenAbsent?: 'create' | 'refuse';
+    /** A command waits for as long as it takes; a server owes its callers an answer. */
+    patient?: boolean;
+}
+
+const SERVER_PATIENCE_MS = 8000;
+const ENDLESS = 0;
+
+async function commitOrRollBack<Result>(runner: QueryRunner, work: () => Promise<Result>): Promise<Result> {
+    try {
+        const result = await work();
+        await runner.query('COMMIT');
+        return result;
+    } catch (error) {
+        // After a lost connection or a full disk there is nothing left to roll back.
+        await runner.query('ROLLBACK').catch(() => undefined);
+        throw error;
+    }
+}
 
 /**
  * The single way to reach the database. Routes and commands open a `read` or a `write`, and hand what they get to
- * the logic; opening one inside another would wait forever.
+ * the logic; opening one inside another would wait forever. Either throws `DatabaseUnavailable` during an outage.
  *
  * Writes take turns, across processes and on both databases. So what a write has checked still holds when it commits,
  * and changes are committed in the order of their ids.
@@ -19,19 +43,30 @@ const WRITE_LOCK = 12_001_400;
 export class Database {
     readonly changes = new ChangeFeed(this);
     private readonly turn = new Mutex();
-    private readonly isSqlite: boolean;
+    private latestOutage: {error: DatabaseUnavailable; at: number} | undefined;
 
     private constructor(
         private readonly source: DataSource,
+        private readonly engine: Engine,
         private readonly clock: Clock,
-    ) {
-        this.isSqlite = source.options.type !== 'postgres';
-    }
+        private readonly patienceMs: number,
+    ) {}
 
-    static async open(location: DatabaseLocation, clock: Clock): Promise<Database> {
-        const database = new Database(await createDataSource(location).initialize(), clock);
+    static async open(location: DatabaseLocation, clock: Clock, options: OpenOptions = {}): Promise<Database> {
+        const applied = await countApplied(location);
+        if (applied === 0 && options.whenAbsent === 'refuse') {
+            const settings = 'url' in location ? 'DATABASE_URL' : '--data or DATA_DIR';
+            throw new Error(
+                `There is no database of dailymenu here (${describeLocation(location)}): check ${settings}`,
+            );
+        }
+        const source = await createDataSource(location).initialize();
+        const patienceMs = options.patient ? ENDLESS : SERVER_PATIENCE_MS;
+        const database = new Database(source, 'url' in location ? postgres : sqlite, clock, patienceMs);
         try {
-            await database.transact(migrate);
+            if (applied < migrations.length) {
+                await database.transact(ENDLESS, migrate);
+            }
             await database.changes.skipToEnd();
             return database;
         } catch (error) {
@@ -40,17 +75,25 @@ export class Database {
         }
     }
 
-    read<Result>(work: (db: Reader) => Promise<Result>): Promise<Result> {
-        const run = (): Promise<Result> => work(this.equip(this.source.createEntityManager()));
-        // SQLite has one connection, where a read would see a write's uncommitted rows.
-        return this.isSqlite ? this.turn.runExclusive(run) : run();
+    read<Result>(work: Work<Reader, Result>): Promise<Result> {
+        return this.reading(runner => work(this.equip(runner)));
+    }
+
+    /** A read that sees a single moment, however long it lasts, while other processes go on writing. */
+    snapshot<Result>(work: Work<Reader, Result>): Promise<Result> {
+        return this.reading(runner =>
+            commitOrRollBack(runner, async () => {
+                await this.engine.beginSnapshot(runner);
+                return work(this.equip(runner));
+            }),
+        );
     }
 
     /** One transaction. This process has applied its changes by the time that it resolves. */
-    async write<Result>(work: (db: Writer) => Promise<Result>): Promise<Result> {
+    async write<Result>(work: Work<Writer, Result>): Promise<Result> {
         const changes: Change[] = [];
-        const result = await this.transact(async runner => {
-            const db = Object.assign(this.equip(this.source.createEntityManager(runner)), {
+        const result = await this.transact(this.patienceMs, async runner => {
+            const db = Object.assign(this.equip(runner), {
                 changed: (kind: Change['kind'], key: string): void => void changes.push({kind, key}),
             });
             const outcome = await work(db);
@@ -68,41 +111,55 @@ export class Database {
         return this.turn.runExclusive(() => this.source.destroy());
     }
 
-    private transact<Result>(work: (runner: QueryRunner) => Promise<Result>): Promise<Result> {
-        return this.turn.runExclusive(async () => {
-            const runner = this.source.createQueryRunner();
-            try {
-                await runner.query(
-                    this.isSqlite ? 'BEGIN IMMEDIATE' : `BEGIN; SELECT pg_advisory_xact_lock(${WRITE_LOCK})`,
-                );
-                const result = await work(runner);
-                await runner.query('COMMIT');
-                return result;
-            } catch (error) {
-                // After a lost connection or a full disk there is nothing left to roll back.
-                await runner.query('ROLLBACK').catch(() => undefined);
-                throw error;
-            } finally {
-                await runner.release();
+    private reading<Result>(work: Work<QueryRunner, Result>): Promise<Result> {
+        const run = (): Promise<Result> => this.connected(this.patienceMs, work);
+        // SQLite has one connection, where a read would see a write's uncommitted rows.
+        return this.engine === sqlite ? this.turn.runExclusive(run) : run();
+    }
+
+    private transact<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
+        const queuedAt = performance.now();
+        return this.turn.runExclusive(() => {
+            // Each write in the queue would take as long again to find out the same.
+            if (this.latestOutage && this.latestOutage.at > queuedAt) {
+                throw this.latestOutage.error;
             }
+            return this.connected(patienceMs, runner =>
+                commitOrRollBack(runner, async () => {
+                    await this.engine.beginWrite(runner, patienceMs);
+                    return work(runner);
+                }),
+            );
         });
     }
 
-    private equip(manager: EntityManager): EntityManager & Reader {
+    private async connected<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
+        const runner = this.source.createQueryRunner();
+        let stopWatching: (() => void) | undefined;
+        try {
+            stopWatching = await this.engine.watch(runner, patienceMs);
+            return await work(runner);
+        } catch (error) {
+            // TypeORM releases a runner by itself when its connection breaks.
+            if (!stopWatching || runner.isReleased || faultCode(error)) {
+                this.latestOutage = {error: new DatabaseUnavailable(error), at: performance.now()};
+                throw this.latestOutage.error;
+            }
+            throw error;
+        } finally {
+            stopWatching?.();
+            await runner.release();
+        }
+    }
+
+    private equip(runner: QueryRunner): EntityManager & Reader {
         const now = this.clock();
-        return Object.assign(manager, {
+        return Object.assign(this.source.createEntityManager(runner), {
             now,
             today: parisDate(now),
             rows: async <Row>(sql: string, parameters = {}): Promise<Row[]> => {
-                const runner = manager.queryRunner ?? this.source.createQueryRunner();
-                try {
-                    const [text, values] = this.source.driver.escapeQueryWithParameters(sql, parameters);
-                    return (await runner.query(text, values, true)).records;
-                } finally {
-                    if (runner !== manager.queryRunner) {
-                        await runner.release();
-                    }
-                }
+                const [text, values] = this.source.driver.escapeQueryWithParameters(sql, parameters);
+                return (await runner.query(text, values, true)).records;
             },
         });
     }

@@ -3,6 +3,7 @@ import {fieldMessages, type FieldMessages} from '@dailymenu/core/validation';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import type {ParseKeys, TFunction} from 'i18next';
 import {ZodError} from 'zod';
+import {DatabaseUnavailable} from '../database/faults';
 import {Refusal} from '../refusal';
 import {textsIn} from '../texts';
 import {languageOf} from './request';
@@ -29,6 +30,9 @@ export function asRefusal(error: FastifyError): Refusal | null {
     if (error instanceof Refusal) {
         return error;
     }
+    if (error instanceof DatabaseUnavailable) {
+        return new Refusal(503, 'refusals.unavailable');
+    }
     if (error.statusCode === 413) {
         return new Refusal(413, 'refusals.tooLarge');
     }
@@ -43,6 +47,9 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
     if (error instanceof ZodError) {
         reply.code(422).send(invalidBody(error, t));
         return;
+    }
+    if (error instanceof DatabaseUnavailable) {
+        request.log.warn({cause: error.code, route: request.routeOptions.url}, 'the database is unavailable');
     }
     const refusal = asRefusal(error);
     if (refusal) {

@@ -1,3 +1,40 @@
 import type {Command} from 'commander';
+import {existsSync} from 'node:fs';
+import {dirname} from 'node:path';
+import {countRows, restoreBackup} from '../backup/restoring';
+import {writeBackup} from '../backup/writing';
+import {formatCount} from '../imports/tally';
+import type {CommandOptions} from '../settings';
+import {databaseCommand, withDatabase} from './withDatabase';
 
-export function addBackupCommands(_parent: Command): void {}
+async function backup(path: string, options: CommandOptions): Promise<void> {
+    if (existsSync(path)) {
+        throw new Error(`${path} already exists, and a backup overwrites nothing: choose another name`);
+    }
+    if (!existsSync(dirname(path))) {
+        throw new Error(`There is no folder ${dirname(path)}`);
+    }
+    await withDatabase(options, 'refuse', async database => {
+        const interrupted = new AbortController();
+        for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+            process.once(signal, () => interrupted.abort());
+        }
+        const count = await writeBackup(database, path, interrupted.signal).catch((error: Error) => {
+            throw new Error(`No backup was written to ${path}: ${error.message}`);
+        });
+        console.log(`Saved ${formatCount(count)} rows to ${path}.`);
+    });
+}
+
+async function restore(path: string, options: CommandOptions): Promise<void> {
+    const count = await countRows(path);
+    await withDatabase(options, 'create', async database => {
+        await database.write(db => restoreBackup(db, path));
+        console.log(`Restored ${formatCount(count)} rows. A backup holds no address files: import those again.`);
+    });
+}
+
+export function addBackupCommands(program: Command): void {
+    databaseCommand(program, 'backup <file>').description('save the database to a new file').action(backup);
+    databaseCommand(program, 'restore <file>').description('fill an empty database from a backup').action(restore);
+}

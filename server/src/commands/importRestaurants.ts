@@ -4,6 +4,7 @@ import {withProgress} from '../imports/progress';
 import {closestTownFinder} from '../places/closestTown';
 import {locatedTowns} from '../places/towns';
 import {parseMinutes, parsePriceBand} from '../restaurants/import/details';
+import {placeByAddress} from '../restaurants/import/geocoding';
 import {parseLunchHours, type LunchHours} from '../restaurants/import/lunchHours';
 import {planImport} from '../restaurants/import/plan';
 import {storeCandidates} from '../restaurants/import/storing';
@@ -36,6 +37,7 @@ async function importRestaurants(path: string, options: ImportOptions): Promise<
         planImport(path, {defaults, towns, listsAllRows: allRows}, onProgress),
     );
     await withDatabase(options, 'create', async database => {
+        await withProgress('Placing addresses', onProgress => placeByAddress(database, candidates, onProgress));
         const destination = {database, ownerEmail: owner, closestTown: closestTownFinder(towns)};
         await withProgress('Adding', onProgress => storeCandidates(candidates, destination, report, onProgress));
         console.log(report.describe());

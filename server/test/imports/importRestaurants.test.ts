@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {existsSync, truncateSync} from 'node:fs';
 import {join} from 'node:path';
+import {gzipSync} from 'node:zlib';
 import {expect, test, vi} from 'vitest';
 import {Users} from '../../src/accounts/tables';
 import {locatedTowns} from '../../src/places/towns';
@@ -86,6 +87,22 @@ test('two imports of one file at once add each row once', async () => {
     expect(await countRestaurants()).toBe(before + 1200);
 });
 
+test("a row without a position is placed by its address, and never at a town's centre", async () => {
+    const addresses = 'numero;nom_voie;code_postal;code_insee;lon;lat\n3;Rue Kéréon;29000;29232;-4.1041;47.9956\n';
+    expect((await dailymenu(['import', 'addresses', file(addresses)], server.env)).code).toBe(0);
+    const rows = [
+        'Ar Billig;3 rue Kéréon;29000;Quimper',
+        'Ty Coz;;29000;Quimper',
+        'Le Stéir;8 rue Absente;29000;Quimper',
+    ];
+    const {stdout} = await run(file(`Nom;Adresse;CP;Ville\n${rows.join('\n')}`), 'quimper@example.com');
+
+    expect(stdout).toContain('not among the imported addresses: 2 (lines 3, 4)');
+    expect(await owned(await signIn(server, 'quimper@example.com'))).toMatchObject([
+        {name: 'Ar Billig', lat: 47.9956, lon: -4.1041},
+    ]);
+});
+
 function hugeFile() {
     const path = file('name;lat;lon\n');
     truncateSync(path, 201_000_000);
@@ -99,6 +116,7 @@ test.each([
     ['no row is usable: latitude and longitude are swapped', () => file('name;lat;lon\nUno;4.83;45.76')],
     ['more than 500,000 rows', () => file(`name;lat;lon\n${'a;1;2\n'.repeat(500_001)}`)],
     ['larger than 200 MB', hugeFile],
+    ['larger than 200 MB', () => file(Buffer.concat(Array(201).fill(gzipSync('a'.repeat(1e6)))), 'csv.gz')],
 ])('a refused file creates no database and no owner: %s', async (cause, write) => {
     const path = write();
     const data = join(`${path}.folder`, 'data');

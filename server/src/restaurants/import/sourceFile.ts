@@ -7,6 +7,8 @@ import {readFeatures} from './geoJson';
 
 const MAX_ROWS = 500_000;
 const MAX_MEGABYTES = 200;
+/** Far beyond any valid value. It bounds the time that a cell takes to match. */
+const MAX_CELL_LENGTH = 1000;
 
 export interface SourceFile {
     /** What the report calls a row. */
@@ -20,18 +22,24 @@ function checkSize(path: string, bytes: number): void {
     }
 }
 
-/** The whole text, if it starts as JSON does. */
-async function readJsonText(path: string): Promise<string | undefined> {
+/** The whole text if it starts as JSON does. Any file is read through, since it may unpack to more than the limit. */
+async function readJsonText(path: string): Promise<string> {
     checkSize(path, (await stat(path).catch(() => undefined))?.size ?? 0);
+    let isJson: boolean | undefined;
+    let length = 0;
     let text = '';
     for await (const piece of readText(path)) {
-        if (text === '' && !/^\s*(\{|\[\s*[{\]])/.test(piece)) {
-            return undefined;
-        }
-        text += piece;
-        checkSize(path, text.length);
+        isJson ??= /^\s*(\{|\[\s*[{\]])/.test(piece);
+        checkSize(path, (length += piece.length));
+        text += isJson ? piece : '';
     }
-    return text || undefined;
+    return text;
+}
+
+function clip({cells}: CsvRecord<Column>): void {
+    for (const column of Object.keys(cells) as Column[]) {
+        cells[column] = cells[column].slice(0, MAX_CELL_LENGTH);
+    }
 }
 
 /** Every row of a GeoJSON or CSV file, told apart by their content. */
@@ -40,6 +48,7 @@ export async function readSourceFile(path: string): Promise<SourceFile> {
     const records: CsvRecord<Column>[] = [];
     for await (const batch of json ? [readFeatures(path, json)] : readCsv(path, CSV_LAYOUT)) {
         for (const record of batch) {
+            clip(record);
             if (records.push(record) > MAX_ROWS) {
                 throw unreadable(path, `it has more than ${formatCount(MAX_ROWS)} rows: split it`);
             }

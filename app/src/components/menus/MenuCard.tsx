@@ -1,0 +1,80 @@
+import type {Filters, NearbyItem} from '@dailymenu/core/api/nearby';
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {useFormat} from '../useFormat';
+import {BillOfFare} from './BillOfFare';
+import {CuisineArtwork} from './CuisineArtwork';
+import {Highlighted} from './Highlighted';
+import {FavouriteButton, LikeButton} from './SaveButtons';
+import {ServiceNotice} from './ServiceNotice';
+
+interface Props {
+    /** A list without a centre leaves the distance out. */
+    item: Pick<NearbyItem, 'restaurant' | 'menu'> & Partial<NearbyItem>;
+    /** The card marks what these asked for. */
+    filters?: Filters;
+    onOpen: (restaurantId: string) => void;
+}
+
+/** A menu in a list. Keep its props the same from one render to the next, and it renders once. */
+export const MenuCard = memo(function MenuCard({item, filters, onOpen}: Props): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const styles = useStyles();
+    const {restaurant, menu, distanceM, walkMinutes} = item;
+    const tags = [
+        distanceM !== undefined && format.distance(distanceM),
+        ...restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
+        ...restaurant.atmospheres.map(atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
+    ];
+    const times = [
+        walkMinutes !== undefined && t('nearby.card.walk', {minutes: walkMinutes}),
+        !restaurant.defaulted.includes('avgLunchMinutes') &&
+            t('nearby.card.lunch', {minutes: restaurant.avgLunchMinutes}),
+    ];
+
+    return (
+        <View testID="menu-card" style={styles.card}>
+            <Touchable onPress={() => onOpen(restaurant.id)} style={styles.body}>
+                <BillOfFare menu={menu} filters={filters} />
+                <View style={styles.place}>
+                    <CuisineArtwork restaurant={restaurant} size={40} />
+                    <View style={styles.names}>
+                        <Text variant="title">
+                            <Highlighted text={restaurant.name} wish={filters?.text} />
+                        </Text>
+                        <Text variant="caption" color="muted">
+                            {tags.filter(Boolean).join(' · ')}
+                        </Text>
+                    </View>
+                </View>
+                <View style={styles.times}>
+                    <Text variant="caption" color="muted">
+                        {times.filter(Boolean).join(' + ')}
+                    </Text>
+                    <ServiceNotice restaurant={restaurant} date={menu.date} walkMinutes={walkMinutes} />
+                </View>
+            </Touchable>
+            {/* Over the body, not in it: a button inside a button is out of a screen reader's reach. */}
+            <View style={styles.actions}>
+                <LikeButton menu={menu} restaurant={restaurant} />
+                <FavouriteButton restaurant={restaurant} />
+            </View>
+        </View>
+    );
+});
+
+const ACTIONS_WIDTH = 3 * TARGET + 12;
+
+const useStyles = makeStyles(({colors}) => ({
+    card: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
+    body: {paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4},
+    place: {flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 12},
+    names: {flex: 1},
+    times: {justifyContent: 'center', minHeight: TARGET, paddingVertical: 4, marginRight: ACTIONS_WIDTH},
+    actions: {position: 'absolute', right: 4, bottom: 4, flexDirection: 'row'},
+}));

@@ -1,0 +1,46 @@
+import type {Filters, Search} from '@dailymenu/core/api/nearby';
+import {RADIUS_KM} from '@dailymenu/core/limits';
+import {useMemo} from 'react';
+import {useCentre} from '../services/centre';
+import {useClock, useToday} from '../services/clock';
+import {accountStore} from '../services/stores';
+
+/** What the diner is looking for, wherever they are. */
+export type Wishes = Pick<Search, 'radiusKm' | 'filters'>;
+
+export const NO_WISHES: Wishes = {radiusKm: RADIUS_KM.default, filters: {}};
+
+const useSavedWishes = accountStore('wishes', {...NO_WISHES, date: ''});
+
+/** Leaves out what restricts nothing, so that equal searches look alike. */
+export function tidy({text, mainOnly, ...groups}: Filters): Filters {
+    const all = {...groups, text: text?.trim(), mainOnly: Boolean(mainOnly && groups.dishTags?.length)};
+    return Object.fromEntries(
+        Object.entries(all).filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value || value === 0)),
+    );
+}
+
+/** A budget and a diet outlast the day; a craving does not. */
+function lasting({maxPrice, dishTags, mainOnly}: Filters): Filters {
+    return tidy({maxPrice, dishTags: dishTags?.filter(tag => tag === 'vegetarian'), mainOnly});
+}
+
+export function useWishes(): Wishes {
+    const {radiusKm, filters, date} = useSavedWishes();
+    const today = useToday();
+    return useMemo(
+        () => ({radiusKm, filters: date === today ? filters : lasting(filters)}),
+        [radiusKm, filters, date, today],
+    );
+}
+
+export function setWishes({radiusKm, filters}: Wishes): void {
+    useSavedWishes.setState({radiusKm, filters: tidy(filters), date: useClock.getState().today});
+}
+
+/** The query that the list, the map, Menu match and discovery share. Null until there is a centre. */
+export function useSearch(): Search | null {
+    const {lat, lon} = useCentre() ?? {};
+    const wishes = useWishes();
+    return useMemo(() => (lat === undefined || lon === undefined ? null : {lat, lon, ...wishes}), [lat, lon, wishes]);
+}

@@ -1,6 +1,7 @@
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {Menus} from '../src/menus/tables';
 import {fanOutBatch} from '../src/notifications/fanOut';
+import {Inbox} from '../src/notifications/inbox';
 import {pruneBatch} from '../src/notifications/pruning';
 import {Notices, Notifications} from '../src/notifications/tables';
 import {Restaurants} from '../src/restaurants/tables';
@@ -90,19 +91,18 @@ test('a draft tells nobody; twenty publishes at once, an edit and a republicatio
     expect([fan.pushed().length, (await fetched(fan)).length]).toEqual([1, 1]);
 });
 
-test("a later day's menu names its day, in each device's language", async () => {
+test("a later day's menu names its day, in the language that each device has switched to", async () => {
     const {fan, publish} = await scene();
-    const email = fan.user.authSubject;
-    const french = await signIn(server, email);
-    await french.ok('POST', '/auth/otp/request', {email});
+    const french = await signIn(server, fan.user.authSubject);
     french.headers['accept-language'] = 'fr';
-    french.hold(await french.ok('POST', '/auth/otp/verify', {email, code: await server.codeFor(email)}));
     const laptop = await register(french);
 
     await publish({date: TOMORROW});
 
     expect(fan.pushed()).toMatchObject([{body: 'Menu for Wednesday 10 March, €14.50: Bœuf bourguignon'}]);
     expect(laptop.pushed()).toMatchObject([{body: 'Menu du mercredi 10 mars à 14,50\u00a0€\u00a0: Bœuf bourguignon'}]);
+    fan.headers['accept-language'] = 'fr';
+    expect(await fetched(fan)).toMatchObject([{body: laptop.pushed()[0].body}]);
 });
 
 test.each([
@@ -158,6 +158,19 @@ test('a waiting fetch ends with the first notification, or empty when its time i
     for (const query of ['waitSeconds=61', 'after=x']) {
         expect((await fan.get(`/me/notifications?${query}`)).status).toBe(422);
     }
+});
+
+test('a waiting fetch ends when its client leaves', async () => {
+    const {headers} = await newDiner(server);
+    const waits = vi.spyOn(Inbox.prototype, 'fetch');
+    const client = new AbortController();
+    const request = fetch(`${server.url}/me/notifications?waitSeconds=60`, {headers, signal: client.signal});
+    await until(() => waits.mock.calls.length === 1);
+
+    client.abort();
+
+    await expect(request).rejects.toThrow();
+    await expect.poll(() => waits.mock.settledResults, {timeout: 30_000}).toEqual([{type: 'fulfilled', value: []}]);
 });
 
 test('pruning keeps what is to come, and ids go on growing once all is gone', async () => {

@@ -1,7 +1,7 @@
 import type {PushEndpointInput} from '@dailymenu/core/api/notifications';
 import {isIP} from 'node:net';
 import {encrypt, generateVAPIDKeys, type VapidKeys} from 'web-push';
-import {Sessions} from '../accounts/tables';
+import {Sessions, type SessionRow} from '../accounts/tables';
 import type {Reader, Writer} from '../database/access';
 import type {Database} from '../database/database';
 import {isLoopback} from '../exposure';
@@ -35,7 +35,7 @@ export async function forgetEndpoint(db: Writer, pushEndpoint: string): Promise<
 
 export async function setEndpoint(
     db: Writer,
-    sessionId: string,
+    {id, language}: Pick<SessionRow, 'id' | 'language'>,
     {endpoint, keys}: PushEndpointInput,
     settings: Settings,
 ): Promise<void> {
@@ -48,7 +48,7 @@ export async function setEndpoint(
         // A browser keeps its endpoint when somebody else signs in on it.
         await forgetEndpoint(db, endpoint);
     }
-    await db.update(Sessions, {id: sessionId}, {pushEndpoint: endpoint, pushKeys});
+    await db.update(Sessions, {id}, {pushEndpoint: endpoint, pushKeys, language});
 }
 
 async function storedKeys(db: Reader): Promise<VapidKeys | undefined> {

@@ -1,11 +1,18 @@
 import type {Notification} from '@dailymenu/core/api/notifications';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
+import type {Language} from '@dailymenu/core/vocabulary';
 import {EventEmitter, once} from 'node:events';
 import {In, MoreThan} from 'typeorm';
 import type {Database} from '../database/database';
 import {asId} from './ids';
 import {prepareDeliveries} from './rendering';
 import {Notifications} from './tables';
+
+interface InboxRequest {
+    sessionId: string;
+    language: Language;
+    after?: string;
+}
 
 /** Notifications for the devices that come to fetch them. */
 export class Inbox {
@@ -17,25 +24,26 @@ export class Inbox {
     }
 
     /** What came after that id. If nothing did, waits for something until the signal aborts. */
-    async fetch(sessionId: string, after: string | undefined, signal: AbortSignal): Promise<Notification[]> {
+    async fetch(request: InboxRequest, signal: AbortSignal): Promise<Notification[]> {
         for (;;) {
             // Listening starts before the read, so that nothing can arrive between the two unnoticed.
-            const arrived = once(this.arrivals, sessionId, {signal}).then(
+            const arrived = once(this.arrivals, request.sessionId, {signal}).then(
                 () => true,
                 () => false,
             );
-            const {items, dropped} = await this.read(sessionId, asId(after ?? 0));
+            const {items, dropped} = await this.read(request);
             if (items.length > 0 || (dropped === 0 && !(await arrived))) {
                 return items;
             }
         }
     }
 
-    private async read(sessionId: string, after: string): Promise<{items: Notification[]; dropped: number}> {
-        const where = {sessionId, id: MoreThan(after)};
-        const {deliveries, withheldIds} = await this.database.read(async db =>
-            prepareDeliveries(db, await db.find(Notifications, {where, order: {id: 'ASC'}, take: MAX_PAGE_SIZE})),
-        );
+    private async read(request: InboxRequest): Promise<{items: Notification[]; dropped: number}> {
+        const where = {sessionId: request.sessionId, id: MoreThan(asId(request.after ?? 0))};
+        const {deliveries, withheldIds} = await this.database.read(async db => {
+            const rows = await db.find(Notifications, {where, order: {id: 'ASC'}, take: MAX_PAGE_SIZE});
+            return prepareDeliveries(db, rows, request.language);
+        });
         if (withheldIds.length > 0) {
             await this.database.write(db => db.delete(Notifications, {id: In(withheldIds)}));
         }

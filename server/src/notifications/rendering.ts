@@ -65,8 +65,8 @@ function referredTo<Row extends {id: string}, Column extends string>(
     return readByIds(db, table, ids);
 }
 
-/** What may go out at this moment, in its device's language: the one gate for pushed and fetched alike. */
-export async function prepareDeliveries(db: Reader, rows: NotificationRow[]): Promise<Prepared> {
+/** What may go out now, in the language asked for or else its device's: the one gate for pushed and fetched alike. */
+export async function prepareDeliveries(db: Reader, rows: NotificationRow[], asked?: Language): Promise<Prepared> {
     const notices = await referredTo(db, Notices, rows, 'noticeId');
     const sessions = await referredTo(db, Sessions, rows, 'sessionId');
     const users = await referredTo(db, Users, sessions.values(), 'userId');
@@ -89,9 +89,8 @@ export async function prepareDeliveries(db: Reader, rows: NotificationRow[]): Pr
         if (expiresAt <= now || !wantsNotifying(user, time) || !maySee(viewer, restaurant, menu)) {
             return [];
         }
-        const body = menu
-            ? menuBody(db, menu, session.language)
-            : noticeBody(notice, people.get(notice.personId), session.language);
+        const language = asked ?? session.language;
+        const body = menu ? menuBody(db, menu, language) : noticeBody(notice, people.get(notice.personId), language);
         const notification = {id: row.id, kind, restaurantId, title: restaurant.name, body: shorten(body), link};
         return [{row, session, expiresAt, notification}];
     });

@@ -4,6 +4,7 @@ import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {HOUR_MS} from '../clock';
 import type {Context} from '../context';
 import {repeat} from '../http/repeat';
+import {languageOf} from '../http/request';
 import {route} from '../http/route';
 import {setEndpoint, vapidKeys} from './endpoints';
 import {fanOutBatch} from './fanOut';
@@ -40,14 +41,16 @@ export function notificationRoutes(app: FastifyInstance, context: Context): void
     app.addHook('preClose', async () => closing.abort());
     deliverInBackground(app, context, closing.signal);
 
-    route(app, 'GET /me/notifications', async ({caller, query}, reply) => {
+    route(app, 'GET /me/notifications', async (request, reply) => {
+        const {caller, query} = request;
+        const wanted = {sessionId: caller.sessionId, language: languageOf(request), after: query.after};
         const waiting = new AbortController();
         const stop = (): void => waiting.abort();
         const timer = setTimeout(stop, closing.signal.aborted ? 0 : query.waitSeconds * 1000);
         closing.signal.addEventListener('abort', stop);
         reply.raw.once('close', stop);
         try {
-            return {items: await inbox.fetch(caller.sessionId, query.after, waiting.signal)};
+            return {items: await inbox.fetch(wanted, waiting.signal)};
         } finally {
             stop();
             clearTimeout(timer);
@@ -58,8 +61,9 @@ export function notificationRoutes(app: FastifyInstance, context: Context): void
             }
         }
     });
-    route(app, 'PUT /me/push-endpoint', ({caller, body}) =>
-        database.write(db => setEndpoint(db, caller.sessionId, body, settings)),
-    );
+    route(app, 'PUT /me/push-endpoint', request => {
+        const device = {id: request.caller.sessionId, language: languageOf(request)};
+        return database.write(db => setEndpoint(db, device, request.body, settings));
+    });
     route(app, 'GET /push-key', async () => ({publicKey: (await vapidKeys(database)).publicKey}));
 }

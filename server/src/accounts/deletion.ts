@@ -1,0 +1,28 @@
+import {cancelComingBookings} from '../bookings/changing';
+import type {Writer} from '../database/access';
+import {cancelComingInvitations} from '../invitations/hosting';
+import {Restaurants} from '../restaurants/tables';
+import {likedMenuIds, recountLikes} from '../saved/likes';
+import {SignInCodes, Users, type UserRow} from './tables';
+
+async function unclaimRestaurants(db: Writer, ownerId: string): Promise<void> {
+    for (const {id} of await db.find(Restaurants, {select: {id: true}, where: {ownerId}})) {
+        db.changed('restaurant', id);
+    }
+    await db.update(Restaurants, {ownerId}, {ownerId: null, claimed: false});
+}
+
+/** Tells those who were counting on the user, then erases the row, which takes all that is theirs with it. */
+export async function deleteAccount(db: Writer, {id, email}: UserRow): Promise<void> {
+    await cancelComingInvitations(db, id);
+    await cancelComingBookings(db, id);
+    await unclaimRestaurants(db, id);
+    const liked = await likedMenuIds(db, id);
+    await db.delete(SignInCodes, {email});
+    await db.delete(Users, {id});
+    for (const menuId of liked) {
+        await recountLikes(db, menuId);
+    }
+    db.changed('sign-ins', id);
+    db.changed('history', id);
+}

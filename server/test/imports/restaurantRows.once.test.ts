@@ -12,7 +12,8 @@ const plan = content => planImport(file(content), {defaults, towns, listsAllRows
 async function rowWith(cells: Record<string, string>) {
     const all = Object.entries({nom: 'Chez Paul', lat: '45,7675', lon: '4,8335', ...cells});
     const {candidates} = await plan([0, 1].map(side => all.map(pair => `"${pair[side]}"`).join(';')).join('\n'));
-    return {...candidates[0]!, ...candidates[0]!.fields};
+    const {details, ...candidate} = candidates[0]!;
+    return {...candidate, ...details, ...details.fields};
 }
 
 const hours = (lunchOpen, lunchClose) => ({lunchOpen, lunchClose, defaulted: ['priceBand', 'avgLunchMinutes']});
@@ -109,7 +110,12 @@ describe('GeoJSON', () => {
         ['GDAL', {properties: {osm_way_id: '123456', name: 'Uno', other_tags: '"cuisine"=>"pizza"'}, geometry}],
     ])('from %s gives the same restaurant', async (_, feature) => {
         expect((await plan(collection(feature))).candidates).toMatchObject([
-            {name: 'Uno', position: {lat: 45.761, lon: 4.831}, fields: {cuisines: ['pizza']}, sourceKey: 'osm:w123456'},
+            {
+                name: 'Uno',
+                position: {lat: 45.761, lon: 4.831},
+                details: {fields: {cuisines: ['pizza']}},
+                sourceKey: 'osm:w123456',
+            },
         ]);
     });
 

@@ -8,7 +8,8 @@ import type {positionReader} from './position';
 import {sourceKeyOf} from './sourceKey';
 
 /** A row that makes a restaurant. It has a position, an address, or both. */
-export interface Candidate extends Details {
+export interface Candidate {
+    details: Details;
     line: number;
     name: string;
     position: Position | undefined;
@@ -17,12 +18,18 @@ export interface Candidate extends Details {
 
 const SERVES_FOOD = /^$|restaurant|fast_food|food_court|cafe|bar\b|pub\b|biergarten|canteen/i;
 
+/** Far beyond any valid value. It bounds the time that a cell takes to match. */
+const MAX_CELL_LENGTH = 1000;
+
 /** The row's restaurant, or the reason to skip it. */
 export function toCandidate(
     {line, cells, overflows}: CsvRecord<Column>,
     readPosition: ReturnType<typeof positionReader>,
     defaults: Defaults,
 ): Candidate | string {
+    for (const column of Object.keys(cells) as Column[]) {
+        cells[column] = cells[column].slice(0, MAX_CELL_LENGTH);
+    }
     if (overflows) {
         return 'more values than the header has columns (put quotation marks around a value with a separator in it)';
     }
@@ -42,5 +49,5 @@ export function toCandidate(
     }
     const details = readDetails(cells, defaults);
     const place = position ?? details.address;
-    return place ? {...details, line, name, position, sourceKey: sourceKeyOf(cells, place)} : 'no position or address';
+    return place ? {details, line, name, position, sourceKey: sourceKeyOf(cells, place)} : 'no position or address';
 }

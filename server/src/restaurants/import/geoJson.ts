@@ -38,7 +38,7 @@ function centreOf(geometry: unknown): Partial<Cells> {
     }
 }
 
-function parseFeatures(path: string, text: string): unknown[] {
+export function parseFeatures(path: string, text: string): unknown[] {
     let json: unknown;
     try {
         json = JSON.parse(text);
@@ -53,9 +53,9 @@ function parseFeatures(path: string, text: string): unknown[] {
 }
 
 /** Each feature as the row that a spreadsheet would hold, numbered from 1. */
-export function* readFeatures(path: string, text: string): Generator<CsvRecord<Column>> {
+export function* recordsOf(features: unknown[]): Generator<CsvRecord<Column>> {
     const foldedKeys = new Map<string, string>();
-    for (const [index, feature] of parseFeatures(path, text).entries()) {
+    for (const [index, feature] of features.entries()) {
         const {id, geometry, properties} = Object.fromEntries(entriesOf(feature));
         const {tags, other_tags: packed} = Object.fromEntries(entriesOf(properties));
         const values = new Map([['id', asText(id)]]);

@@ -15,7 +15,7 @@ export async function placeByAddress(
     }
     const geocoder = await Geocoder.open(database);
     for (const [index, candidate] of unplaced.entries()) {
-        candidate.position = await database.read(db => geocoder.resolve(db, candidate.address ?? ''));
+        candidate.position = await database.read(db => geocoder.resolve(db, candidate.details.address ?? ''));
         onProgress(index / unplaced.length);
     }
 }

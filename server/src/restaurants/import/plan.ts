@@ -4,9 +4,9 @@ import {toCandidate, type Candidate} from './candidates';
 import type {Defaults} from './details';
 import {positionReader} from './position';
 import {Report} from './report';
-import {readSourceFile} from './sourceFile';
+import {openSourceFile} from './sourceFile';
 
-export interface PlanOptions {
+interface PlanOptions {
     defaults: Defaults;
     towns: Position[];
     listsAllRows: boolean;
@@ -18,18 +18,21 @@ export async function planImport(
     {defaults, towns, listsAllRows}: PlanOptions,
     onProgress: OnProgress,
 ): Promise<{candidates: Candidate[]; report: Report}> {
-    const {unit, records} = await readSourceFile(path);
+    const {unit, count, batches} = await openSourceFile(path);
     const report = new Report(unit, defaults, listsAllRows);
     const readPosition = positionReader(towns);
-    const candidates = records.flatMap((record, index) => {
-        onProgress(index / records.length);
-        const candidate = toCandidate(record, readPosition, defaults);
-        if (typeof candidate === 'string') {
-            report.skipped.add(candidate, record.line);
-            return [];
+    const candidates: Candidate[] = [];
+    for await (const batch of batches) {
+        for (const record of batch) {
+            const candidate = toCandidate(record, readPosition, defaults);
+            if (typeof candidate === 'string') {
+                report.skipped.add(candidate, record.line);
+            } else {
+                candidates.push(candidate);
+            }
+            onProgress((candidates.length + report.skipped.total) / count);
         }
-        return [candidate];
-    });
+    }
     if (candidates.length === 0) {
         const reasons = report.skipped.describe().map(line => line.trim());
         throw unreadable(path, reasons.length > 0 ? `no row is usable: ${reasons.join('; ')}` : 'it has no rows');

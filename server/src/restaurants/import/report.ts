@@ -22,7 +22,7 @@ export class Report {
         };
     }
 
-    noteAdded({line, address, defaulted, dropped}: Candidate): void {
+    noteAdded({line, details: {address, defaulted, dropped}}: Candidate): void {
         this.added++;
         defaulted.forEach(field => this.defaulted.add(this.defaultLabels[field], line));
         dropped.forEach(field => this.dropped.add(field, line));

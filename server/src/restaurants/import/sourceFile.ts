@@ -3,22 +3,29 @@ import {readCsv, type CsvRecord} from '../../imports/csvFile';
 import {formatCount} from '../../imports/tally';
 import {readText, unreadable} from '../../imports/textFile';
 import {CSV_LAYOUT, type Column} from './columns';
-import {readFeatures} from './geoJson';
+import {parseFeatures, recordsOf} from './geoJson';
 
 const MAX_ROWS = 500_000;
 const MAX_MEGABYTES = 200;
-/** Far beyond any valid value. It bounds the time that a cell takes to match. */
-const MAX_CELL_LENGTH = 1000;
 
-export interface SourceFile {
+type Batch = Iterable<CsvRecord<Column>>;
+
+interface SourceFile {
     /** What the report calls a row. */
     unit: 'line' | 'feature';
-    records: CsvRecord<Column>[];
+    count: number;
+    batches: Batch[] | AsyncIterable<Batch>;
 }
 
 function checkSize(path: string, bytes: number): void {
     if (bytes > MAX_MEGABYTES * 1_000_000) {
         throw unreadable(path, `it is larger than ${MAX_MEGABYTES} MB: split it`);
+    }
+}
+
+function checkCount(path: string, rows: number): void {
+    if (rows > MAX_ROWS) {
+        throw unreadable(path, `it has more than ${formatCount(MAX_ROWS)} rows: split it`);
     }
 }
 
@@ -36,23 +43,17 @@ async function readJsonText(path: string): Promise<string> {
     return text;
 }
 
-function clip({cells}: CsvRecord<Column>): void {
-    for (const column of Object.keys(cells) as Column[]) {
-        cells[column] = cells[column].slice(0, MAX_CELL_LENGTH);
-    }
-}
-
-/** Every row of a GeoJSON or CSV file, told apart by their content. */
-export async function readSourceFile(path: string): Promise<SourceFile> {
+/** A GeoJSON or CSV file, told apart by its content. Its limits and syntax are checked before any row is given. */
+export async function openSourceFile(path: string): Promise<SourceFile> {
     const json = await readJsonText(path);
-    const records: CsvRecord<Column>[] = [];
-    for await (const batch of json ? [readFeatures(path, json)] : readCsv(path, CSV_LAYOUT)) {
-        for (const record of batch) {
-            clip(record);
-            if (records.push(record) > MAX_ROWS) {
-                throw unreadable(path, `it has more than ${formatCount(MAX_ROWS)} rows: split it`);
-            }
-        }
+    if (json) {
+        const features = parseFeatures(path, json);
+        checkCount(path, features.length);
+        return {unit: 'feature', count: features.length, batches: [recordsOf(features)]};
     }
-    return {unit: json ? 'feature' : 'line', records};
+    let count = 0;
+    for await (const batch of readCsv(path, CSV_LAYOUT)) {
+        checkCount(path, (count += batch.length));
+    }
+    return {unit: 'line', count, batches: readCsv(path, CSV_LAYOUT)};
 }

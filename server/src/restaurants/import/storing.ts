@@ -14,7 +14,7 @@ import {TwinIndex} from '../twins';
 import type {Candidate} from './candidates';
 import type {Report} from './report';
 
-export interface Destination {
+interface Destination {
     database: Database;
     ownerEmail: string;
     closestTown: (position: Position) => {name: string};
@@ -34,7 +34,7 @@ function withoutRepeats(candidates: Candidate[], report: Report): Placed[] {
             report.skipped.add('no position, and the address is not among the imported addresses', candidate.line);
             return [];
         }
-        const placed = {...candidate, ...candidate.position, foldedName: fold(candidate.name)};
+        const placed = Object.assign(candidate, candidate.position, {foldedName: fold(candidate.name)});
         if (keys.has(placed.sourceKey) || earlier.hasTwinOf(placed)) {
             report.skipped.add('repeats an earlier row (same id, or same name within 100 m)', placed.line);
             return [];
@@ -65,7 +65,7 @@ async function withoutKnown(db: Writer, batch: Placed[], stored: TwinIndex, repo
 async function insert(db: Writer, batch: Placed[], {ownerEmail, closestTown}: Destination): Promise<void> {
     const owner = await findOrCreateUser(db, ownerEmail);
     await grantRole(db, owner, 'manager');
-    const rows = batch.map(({fields, name, address, lat, lon, defaulted, sourceKey}): RestaurantRow => {
+    const rows = batch.map(({name, lat, lon, sourceKey, details: {fields, address, defaulted}}): RestaurantRow => {
         const input = {...fields, name, lat, lon, address: address ?? addressNear(closestTown({lat, lon}).name)};
         return {...newRestaurant(input, owner.id, db.now), claimed: false, defaulted, sourceKey};
     });

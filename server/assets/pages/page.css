@@ -67,13 +67,10 @@ header {
     border-bottom: 1px solid var(--divider);
     font-weight: 600;
 }
-header svg {
+header img {
     width: 28px;
     height: 28px;
-    padding: 5px;
     border-radius: 7px;
-    background: var(--primary);
-    color: var(--on-primary);
 }
 svg {
     flex: none;
@@ -145,6 +142,7 @@ small,
     background: var(--fill);
     font-size: 1.5rem;
     text-align: center;
+    text-wrap: balance;
 }
 .leaf small {
     display: block;
@@ -269,6 +267,26 @@ summary {
     font-size: 1.125rem;
     font-weight: 700;
 }
+.teaser {
+    display: flex;
+    justify-content: space-between;
+    gap: 16px;
+    font-size: 1.125rem;
+    font-weight: 700;
+}
+.teaser span:first-child {
+    display: -webkit-box;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+}
+.teaser span + span {
+    flex: none;
+}
+.booking {
+    background: none;
+    font-size: 0.875rem;
+}
 .meat {
     color: var(--meat);
 }
@@ -329,6 +347,7 @@ summary {
     justify-items: center;
     padding: 56px 24px 48px;
     text-align: center;
+    text-wrap: balance;
 }
 .notice svg {
     width: 72px;
@@ -341,4 +360,5 @@ summary {
 footer.block {
     padding: 24px 16px 40px;
     text-align: center;
+    text-wrap: balance;
 }

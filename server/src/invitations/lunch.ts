@@ -5,6 +5,7 @@ import type {BookingRow} from '../bookings/tables';
 import {HOUR_MS} from '../clock';
 import type {Reader} from '../database/access';
 import {Refusal} from '../refusal';
+import {digest} from '../tokens';
 import type {InvitationRow, ReplyRow} from './tables';
 import {readVenue, type Venue} from './venue';
 
@@ -13,7 +14,11 @@ export const DAYS_KEPT = 7;
 /** Someone who runs late still needs the page. */
 const OPEN_AFTER_START_MS = HOUR_MS;
 
-export type Reply = Pick<ReplyRow, 'id' | 'userId' | 'answer'> & {name: string};
+export type Reply = Pick<ReplyRow, 'id' | 'userId' | 'answer'> & {
+    name: string;
+    /** Set when the browser that is asking speaks for it. */
+    browser: string | null;
+};
 
 type LatestBooking = Pick<BookingRow, 'id' | 'status' | 'date' | 'time' | 'partySize'>;
 
@@ -36,33 +41,39 @@ export function firstName(displayName: string): string {
     return withoutAddress(displayName).replace(/\s.*/s, '');
 }
 
-async function readReplies(db: Reader, invitationId: string): Promise<Reply[]> {
+async function readReplies(db: Reader, invitationId: string, guestKey: string | undefined): Promise<Reply[]> {
     const rows = await db.rows<Reply>(
-        `SELECT r.id, r."userId", r.answer, coalesce(r."guestName", u."displayName") AS name
+        `SELECT r.id, r."userId", r.answer, coalesce(r."guestName", u."displayName") AS name, b.browser
          FROM replies r LEFT JOIN users u ON u.id = r."userId"
+         LEFT JOIN reply_browsers b ON b."replyId" = r.id AND b.browser = :browser
          WHERE r."invitationId" = :invitationId ORDER BY r."createdAt", r.id`,
-        {invitationId},
+        {invitationId, browser: guestKey ? digest(guestKey) : ''},
     );
     return rows.map(reply => (reply.userId ? {...reply, name: firstName(reply.name)} : reply));
 }
 
-export async function readGathering(db: Reader, token: string): Promise<Gathering> {
-    const [found] = await db.rows<InvitationRow & Pick<Gathering, 'hostName'>>(
-        `SELECT i.*, u."displayName" AS "hostName"
-         FROM invitations i LEFT JOIN users u ON u.id = i."hostId" WHERE i.token = :token`,
+type Joined = InvitationRow & {hostName: string | null} & Pick<BookingRow, 'status' | 'partySize'> &
+    Record<'bookedDate' | 'bookedTime', string>;
+
+/** With a guest's key, the reply that their browser speaks for is marked. */
+export async function readGathering(db: Reader, token: string, guestKey?: string): Promise<Gathering> {
+    const [found] = await db.rows<Joined>(
+        `SELECT i.*, u."displayName" AS "hostName", b.status, b."partySize", b.date AS "bookedDate", b.time AS "bookedTime"
+         FROM invitations i LEFT JOIN users u ON u.id = i."hostId" LEFT JOIN bookings b ON b.id = i."bookingId"
+         WHERE i.token = :token`,
         {token},
     );
     if (!found) {
         throw new Refusal(404, 'invitationMessages.invitationNotFound');
     }
-    const [booking = null] = found.bookingId
-        ? await db.rows<LatestBooking>('SELECT id, status, date, time, "partySize" FROM bookings WHERE id = :id', {
-              id: found.bookingId,
-          })
-        : [];
-    const hostName = found.hostName === null ? null : withoutAddress(found.hostName);
-    const isLapsed = booking && shownStatus(booking, db.now) === 'notConfirmed';
-    return {...found, hostName, booking: isLapsed ? null : booking, replies: await readReplies(db, found.id)};
+    const {hostName, status, partySize, bookedDate: date, bookedTime: time, ...invitation} = found;
+    const booking = found.bookingId ? {id: found.bookingId, status, partySize, date, time} : null;
+    return {
+        ...invitation,
+        hostName: hostName === null ? null : withoutAddress(hostName),
+        booking: booking && shownStatus(booking, db.now) !== 'notConfirmed' ? booking : null,
+        replies: await readReplies(db, found.id, guestKey),
+    };
 }
 
 /** An expired lunch holds nothing, whether or not its rows have been erased yet. */
@@ -79,8 +90,8 @@ export function asLunch(gathering: Gathering, venue: Venue | null, now: Date): L
     return isPast ? {...gathering, status: 'past', venue} : {...gathering, status: 'open', venue};
 }
 
-export async function readLunch(db: Reader, token: string): Promise<Lunch> {
-    const gathering = await readGathering(db, token);
+export async function readLunch(db: Reader, token: string, guestKey?: string): Promise<Lunch> {
+    const gathering = await readGathering(db, token, guestKey);
     return asLunch(gathering, await readVenue(db, gathering.restaurantId, gathering.date), db.now);
 }
 
@@ -112,4 +123,8 @@ export function liveBookingOf(lunch: Lunch): Invitation['booking'] {
         sizeDiffers: booking.partySize !== headcountOf(lunch),
         timeDiffers: booking.date !== lunch.date || booking.time !== lunch.time,
     };
+}
+
+export function replyOfBrowser({replies}: Lunch): Reply | undefined {
+    return replies.find(({browser}) => browser);
 }

@@ -1,6 +1,5 @@
 import {idField} from '@dailymenu/core/api/fields';
 import {LINK_PREFIXES, linkPath} from '@dailymenu/core/links';
-import {parisDate} from '@dailymenu/core/parisTime';
 import {LANGUAGES} from '@dailymenu/core/vocabulary';
 import cookie from '@fastify/cookie';
 import formbody from '@fastify/formbody';
@@ -16,15 +15,16 @@ import {associationRoutes} from './association';
 import {CALENDAR_ROUTE, calendarFile} from './calendar';
 import {guestKeyOf, rememberGuest} from './guestCookie';
 import {asLunch, readGathering, type Lunch} from './lunch';
-import {LinkPages} from './pages/linkPages';
+import {invitationPage} from './pages/invitationPage';
 import {failurePage, noticePage} from './pages/noticePage';
 import {replyFormSchema, type Attempt} from './pages/replyForm';
+import {restaurantPage} from './pages/restaurantPage';
 import {CONTENT_SECURITY_POLICY, type Page} from './pages/templates';
-import {VenueCache} from './pages/venueCache';
 import {explain, keyInPath, visitOf} from './pages/visits';
 import {previewOf} from './previews/content';
 import {previewPainter} from './previews/picture';
-import {replyAsGuest, replyOfBrowser} from './replying';
+import {replyAsGuest} from './replying';
+import {readVenue, venueOn} from './venue';
 
 const HEADERS = {
     'content-security-policy': CONTENT_SECURITY_POLICY,
@@ -48,25 +48,27 @@ function send(reply: FastifyReply, {status, html}: Page): FastifyReply {
 }
 
 /** All that a shared link gives without signing in. */
-export async function linkPageRoutes(app: FastifyInstance, {database, settings, clock}: Context): Promise<void> {
+export async function linkPageRoutes(app: FastifyInstance, context: Context): Promise<void> {
+    const {database, nearby, settings, clock} = context;
     await app.register(cookie);
     await app.register(formbody);
-    const venues = new VenueCache(database);
-    const pages = new LinkPages();
     const paint = previewPainter();
     const restaurantRoute = `${LINK_PREFIXES.restaurant}*`;
     const invitationRoute = `${LINK_PREFIXES.invitation}*`;
 
-    async function lunchAt(token: string): Promise<Lunch> {
-        const gathering = await database.read(db => readGathering(db, token));
-        return asLunch(gathering, await venues.get(gathering.restaurantId, gathering.date), clock());
+    async function lunchAt(token: string, guestKey?: string): Promise<Lunch> {
+        const day = await nearby.today();
+        return database.read(async db => {
+            const gathering = await readGathering(db, token, guestKey);
+            const {restaurantId, date} = gathering;
+            const venue = date === day.date ? venueOn(day, restaurantId) : await readVenue(db, restaurantId, date);
+            return asLunch(gathering, venue, db.now);
+        });
     }
 
-    async function invitationPage(request: FastifyRequest, attempt?: Attempt): Promise<Page> {
-        const lunch = await lunchAt(keyInPath(request));
-        const guestKey = guestKeyOf(request);
-        const own = guestKey ? await database.read(db => replyOfBrowser(db, lunch, guestKey)) : undefined;
-        return pages.invitation(lunch, own, visitOf(request, settings, lunch.language), attempt);
+    async function invitationFor(request: FastifyRequest, attempt?: Attempt): Promise<Page> {
+        const lunch = await lunchAt(keyInPath(request), guestKeyOf(request));
+        return invitationPage(lunch, visitOf(request, settings, lunch.language), attempt);
     }
 
     /** A refused reply comes back in its form, with what was typed. */
@@ -76,7 +78,7 @@ export async function linkPageRoutes(app: FastifyInstance, {database, settings, 
             throw error;
         }
         const attempt = {...typedName.parse(request.body), [fault.isAboutName ? 'nameError' : 'error']: fault.message};
-        await send(reply, {...(await invitationPage(request, attempt)), status: fault.status});
+        await send(reply, {...(await invitationFor(request, attempt)), status: fault.status});
     }
 
     app.addHook('onRequest', (request, reply, done) => {
@@ -99,12 +101,11 @@ export async function linkPageRoutes(app: FastifyInstance, {database, settings, 
     });
 
     app.get(restaurantRoute, open(), async (request, reply) => {
-        const today = parisDate(clock());
-        const venue = await venues.get(keyInPath(request), today);
-        return send(reply, pages.restaurant(venue, today, visitOf(request, settings)));
+        const day = await nearby.today();
+        return send(reply, restaurantPage(venueOn(day, keyInPath(request)), day.date, visitOf(request, settings)));
     });
 
-    app.get(invitationRoute, open(), async (request, reply) => send(reply, await invitationPage(request)));
+    app.get(invitationRoute, open(), async (request, reply) => send(reply, await invitationFor(request)));
 
     app.post(invitationRoute, {...open(REPLY_LIMIT), errorHandler: showRefusedReply}, async (request, reply) => {
         // `Origin` is no use here: a page without a referrer posts it as "null".
@@ -119,7 +120,7 @@ export async function linkPageRoutes(app: FastifyInstance, {database, settings, 
         );
         rememberGuest(reply, guestKey, publicUrlFor(request, settings));
         return namesake
-            ? send(reply, await invitationPage(request, {name, question: {namesake, answer}}))
+            ? send(reply, await invitationFor(request, {name, question: {namesake, answer}}))
             : reply.redirect(linkPath({kind: 'invitation', token}), 303);
     });
 
@@ -133,12 +134,12 @@ export async function linkPageRoutes(app: FastifyInstance, {database, settings, 
     app.get('/previews/:language/:kind/:key.png', open(PICTURE_LIMIT), async (request, reply) => {
         const {language, kind, key} = pictureParams.parse(request.params);
         const lunch = kind === 'i' ? await lunchAt(key) : undefined;
-        const at = lunch ?? {date: parisDate(clock())};
-        const venue = lunch ? lunch.status === 'open' && lunch.venue : await venues.get(key, at.date);
+        const day = await nearby.today();
+        const venue = lunch ? lunch.status === 'open' && lunch.venue : venueOn(day, key);
         if (!venue) {
             throw new Refusal(404, 'refusals.notFound');
         }
-        const picture = await paint(previewOf(venue, at, {...visitOf(request, settings), language}));
+        const picture = await paint(previewOf(venue, lunch ?? day, {...visitOf(request, settings), language}));
         return reply.type('image/png').send(picture);
     });
 

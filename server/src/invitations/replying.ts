@@ -1,10 +1,10 @@
 import type {Answer} from '@dailymenu/core/api/invitations';
 import {fold} from '@dailymenu/core/folding';
 import {randomUUID} from 'node:crypto';
-import type {Reader, Writer} from '../database/access';
+import type {Writer} from '../database/access';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
-import {assertOpen, firstName, readLunch, type Lunch, type OpenLunch, type Reply} from './lunch';
+import {assertOpen, firstName, readLunch, replyOfBrowser, type OpenLunch, type Reply} from './lunch';
 import {tellHostOfReply} from './notices';
 import {asMember} from './present';
 import {Replies, ReplyBrowsers, type ReplyRow} from './tables';
@@ -46,17 +46,7 @@ export async function replyAsMember(db: Writer, token: string, userId: string, a
     }
 }
 
-export async function replyOfBrowser(db: Reader, lunch: Lunch, guestKey: string): Promise<Reply | undefined> {
-    const spokenFor = await db.rows<{replyId: string}>(
-        'SELECT "replyId" FROM reply_browsers WHERE browser = :browser',
-        {
-            browser: digest(guestKey),
-        },
-    );
-    return lunch.replies.find(({id}) => spokenFor.some(({replyId}) => replyId === id));
-}
-
-export interface GuestReply {
+interface GuestReply {
     /** May be empty from a browser that has replied already. */
     name: string;
     answer: Answer;
@@ -74,9 +64,9 @@ export async function replyAsGuest(
     guestKey: string,
     {name: typed, answer, isSamePerson}: GuestReply,
 ): Promise<Namesake | null> {
-    const lunch = await readLunch(db, token);
+    const lunch = await readLunch(db, token, guestKey);
     assertOpen(lunch);
-    const own = await replyOfBrowser(db, lunch, guestKey);
+    const own = replyOfBrowser(lunch);
     if (own?.userId) {
         await record(db, lunch, own, {userId: own.userId, guestName: null, answer});
         return null;
@@ -124,6 +114,7 @@ export async function adoptReplies(db: Writer, userId: string, guestKey: string 
         }
         const own = await db.findOneBy(Replies, {invitationId: guest.invitationId, userId});
         if (own) {
+            await db.update(ReplyBrowsers, {replyId: own.id}, {replyId: guest.id});
             await db.delete(Replies, {id: own.id});
         }
         const {answer, answeredAt} = own && own.answeredAt > guest.answeredAt ? own : guest;

@@ -1,5 +1,6 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Reader} from '../database/access';
+import type {Day} from '../nearby/day';
 import {withMenus} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
 import {ANYONE, maySee} from '../restaurants/visibility';
@@ -11,4 +12,11 @@ export async function readVenue(db: Reader, restaurantId: string, date: string):
     const restaurant = await db.findOneBy(Restaurants, {id: restaurantId});
     const [venue] = restaurant && maySee(ANYONE, restaurant) ? await withMenus(db, ANYONE, [restaurant], date) : [];
     return venue ?? null;
+}
+
+/** The same without a query, for the day that Nearby holds in memory. */
+export function venueOn(day: Day, restaurantId: string): Venue | null {
+    const entry = day.entry(restaurantId);
+    const jsonBytes = entry && `{"restaurant":${entry.place.json},"menu":${entry.menuJson}}`;
+    return jsonBytes ? JSON.parse(Buffer.from(jsonBytes, 'latin1').toString()) : null;
 }

@@ -8,7 +8,7 @@ const NOTICES = {
     past: {status: 200, icon: 'clock'},
     cancelled: {status: 200, icon: 'cancelled'},
     expired: {status: 410, icon: 'clock'},
-    hidden: {status: 404, icon: 'brand'},
+    hidden: {status: 404, icon: 'cutlery'},
     unknown: {status: 404, icon: 'warning'},
 };
 

@@ -24,15 +24,17 @@ const eta = new Eta({views: packageFile('server/assets/pages'), cache: true, aut
 
 const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(/\s+/g, ' ');
 
+const logo = `data:image/svg+xml;base64,${readFileSync(packageFile('server/assets/pages/logo.svg'), 'base64')}`;
+
 export const CONTENT_SECURITY_POLICY = [
     "default-src 'none'",
     `style-src 'sha256-${hash('sha256', css, 'base64')}'`,
-    "img-src 'self'",
+    "img-src 'self' data:",
     "form-action 'self'",
     "base-uri 'none'",
     "frame-ancestors 'none'",
 ].join('; ');
 
 export function render(template: string, {language, isSample}: Visit, values: object): string {
-    return eta.render(template, {language, isSample, css, words: linkPages[language], ...values});
+    return eta.render(template, {language, isSample, css, logo, words: linkPages[language], ...values});
 }

@@ -2,6 +2,8 @@ import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {formatDate, formatPrice} from '@dailymenu/core/format';
 import {formatPhone} from '@dailymenu/core/phone';
 import {formatAddress} from '@dailymenu/core/texts/address';
+import * as linkPages from '@dailymenu/core/texts/server/linkPages';
+import * as vocabulary from '@dailymenu/core/texts/vocabulary';
 import {COURSE_TYPES} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
 import type {Venue} from '../venue';
@@ -22,10 +24,10 @@ const DIRECTIONS: Record<MapsApp, (position: string) => string> = {
 };
 
 function traitsOf({cuisines, atmospheres, priceBand, defaulted}: Restaurant, {language}: Visit): string {
-    const t = textsIn[language];
+    const labels = vocabulary[language];
     return [
-        ...cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
-        ...atmospheres.map(atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
+        ...cuisines.map(cuisine => labels.cuisine[cuisine]),
+        ...atmospheres.map(atmosphere => labels.atmosphere[atmosphere]),
         ...(defaulted.includes('priceBand') ? [] : ['€'.repeat(priceBand)]),
     ].join(' · ');
 }
@@ -33,23 +35,25 @@ function traitsOf({cuisines, atmospheres, priceBand, defaulted}: Restaurant, {la
 export function venueView({restaurant, menu}: Venue, date: string, visit: Visit): VenueView {
     const {language, mapsApp} = visit;
     const t = textsIn[language];
+    // Fixed texts are read directly: a translator's look-up would be most of the page's time.
+    const [words, labels] = [linkPages[language], vocabulary[language]];
     const {name, photoUrls, phone, lat, lon, lunchOpen, lunchClose} = restaurant;
     const courses = COURSE_TYPES.flatMap(type => menu?.courses.filter(course => course.type === type) ?? []);
     const prices = [
-        {label: t('linkPages.formulaPrice'), euros: menu?.formulaPrice ?? null},
-        {label: t('linkPages.menuPrice'), euros: menu?.price ?? null},
+        {label: words.formulaPrice, euros: menu?.formulaPrice ?? null},
+        {label: words.menuPrice, euros: menu?.price ?? null},
     ];
     const html = render('venue', visit, {
         menuTitle: t('linkPages.menuOf', {day: formatDate(date, language)}),
         courses: courses.map(course => ({
             ...course,
-            label: t(`vocabulary.course.${course.type}`),
-            tags: course.dishTags.map(key => ({key, label: t(`vocabulary.dishTag.${key}`)})),
+            label: labels.course[course.type],
+            tags: course.dishTags.map(key => ({key, label: labels.dishTag[key]})),
         })),
         prices: prices.flatMap(({label, euros}) =>
             euros === null ? [] : {label, amount: formatPrice(euros, language)},
         ),
-        noMenu: t(restaurant.claimed ? 'linkPages.notPosted' : 'linkPages.noMenuHere'),
+        noMenu: restaurant.claimed ? words.notPosted : words.noMenuHere,
         address: formatAddress(restaurant.address, language),
         hours:
             !restaurant.defaulted.includes('lunchHours') &&

@@ -33,7 +33,7 @@ function text(style: Style, words: string): Box {
 
 function layOut({when, name, line, price, sampleTag, fallbackName}: Preview): Box {
     const title = drawable(name) || fallbackName;
-    const titleSize = title.length > 48 ? 54 : title.length > 22 ? 68 : 88;
+    const titleSize = title.length > 44 ? 54 : title.length > 22 ? 68 : 88;
     const band = {alignItems: 'center', justifyContent: 'space-between', height: 136, padding: '0 72px'};
     return box({...PICTURE_SIZE, flexDirection: 'column', background: COLOURS.background, color: COLOURS.text}, [
         box({...band, background: COLOURS.primary, color: COLOURS.background}, [

@@ -1,0 +1,54 @@
+import type {Invitation} from '@dailymenu/core/api/invitations';
+import {formatDate} from '@dailymenu/core/format';
+import type {Language} from '@dailymenu/core/vocabulary';
+import {textsIn} from '../../texts';
+import {CALENDAR_ROUTE} from '../calendar';
+import {replyOfBrowser, type Lunch} from '../lunch';
+import {presentInvitation} from '../present';
+import {capitalised, describeWhen} from '../wording';
+import {noticePage} from './noticePage';
+import {replyFormView, type Attempt} from './replyForm';
+import {sharedParts} from './restaurantPage';
+import {render, type Page, type Visit} from './templates';
+
+function bookingView(booking: NonNullable<Invitation['booking']>, language: Language): {text: string; tone: string} {
+    const t = textsIn[language];
+    const mismatches = [
+        ...(booking.timeDiffers ? [t('linkPages.timeDiffers', {when: describeWhen(booking, language)})] : []),
+        ...(booking.sizeDiffers ? [t('linkPages.sizeDiffers')] : []),
+    ];
+    return {
+        text: [`${t(`linkPages.${booking.status}`, {partySize: booking.partySize})}.`, ...mismatches].join(' '),
+        tone: mismatches.length > 0 ? 'warning' : booking.status === 'accepted' ? 'success' : 'muted',
+    };
+}
+
+export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): Page {
+    if (lunch.status !== 'open') {
+        return noticePage(lunch.status, visit, lunch);
+    }
+    const {language, publicUrl} = visit;
+    const t = textsIn[language];
+    const own = replyOfBrowser(lunch);
+    const seen = presentInvitation(lunch, {isHost: false, reply: own}, publicUrl);
+    const {token, date, time, hostName, replies} = seen;
+    const parts = sharedParts({kind: 'invitation', token}, lunch.venue, {date, time}, visit);
+    const invites = t('linkPages.invites', {host: hostName});
+    const day = capitalised(formatDate(date, language));
+    const guests = replies.map(({name, isYou}) => (isYou ? `${name} (${t('linkPages.you')})` : name));
+    const html = render('invitation', visit, {
+        ...parts,
+        title: `${invites} · ${parts.title}`,
+        invites,
+        day,
+        time,
+        leaf: {weekday: day.slice(0, 3), day: Number(date.slice(-2))},
+        note: seen.note,
+        headcount: t('linkPages.headcount', {count: seen.headcount}),
+        people: own ? [hostName, ...guests] : [],
+        booking: seen.booking && bookingView(seen.booking, language),
+        form: replyFormView(token, own, t, attempt),
+        calendarPath: CALENDAR_ROUTE.replace(':token', token),
+    });
+    return {status: 200, html};
+}

@@ -1,61 +1,47 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
-import {idField} from '@dailymenu/core/api/fields';
 import type {Search} from '@dailymenu/core/api/nearby';
-import {radiusInMetres} from '@dailymenu/core/distance';
 import {prepareFilter} from '@dailymenu/core/matching';
 import {RADIUS_CHOICES_KM} from '@dailymenu/core/searchChoices';
 import {z} from 'zod';
 import {decodeCursor, encodeCursor, type PageRequest} from '../database/paging';
-import type {Day} from '../nearby/day';
 import {listAnswer} from '../nearby/entries';
 import {Refusal} from '../refusal';
 import type {DayMemory} from './memory';
-import {isSuggestible, PODIUM_SIZE, suggest, type Seeker} from './suggest';
+import {suggest} from './suggest';
+import {PODIUM_SIZE, survey, type Seeker} from './survey';
 
 const cursorSchema = z.object({
     date: z.string(),
     offset: z.number().int().min(0),
     asOfMs: z.number(),
-    podium: z.array(idField).max(PODIUM_SIZE),
+    podium: z.array(z.number()).max(PODIUM_SIZE),
 });
 
-function widerRadiusKm(day: Day, search: Search, seeker: Seeker): number | null {
-    const hasMore = (radiusKm: number): boolean => {
-        let found = false;
-        day.restaurantsWithin({...search, radiusKm}, (entry, distanceM) => {
-            found ||= isSuggestible(entry, distanceM, seeker);
-        });
-        return found;
-    };
-    return RADIUS_CHOICES_KM.find(radiusKm => radiusKm > search.radiusKm && hasMore(radiusKm)) ?? null;
+async function widerRadiusKm(memory: DayMemory, seeker: Seeker): Promise<number | null> {
+    for (const radiusKm of RADIUS_CHOICES_KM.filter(choice => choice > seeker.circle.radiusKm)) {
+        const circle = {...seeker.circle, radiusKm};
+        if (survey(await memory.covering(circle), {...seeker, circle}).total > 0) {
+            return radiusKm;
+        }
+    }
+    return null;
 }
 
 export async function discover(memory: DayMemory, userId: string, query: Search & PageRequest): Promise<Buffer> {
-    const {day, newSinceMs} = memory;
-    const {date} = day;
+    const {date} = memory.day;
     const after = query.cursor ? decodeCursor(query.cursor, cursorSchema) : undefined;
     if (after && after.date !== date) {
         throw new Refusal(409, 'refusals.dayChanged');
     }
     const history = await memory.historyOf(userId, after?.asOfMs);
-    const filter = prepareFilter(query.filters);
-    const {cards, total, progress, next} = suggest({
-        userId,
-        history,
-        filter,
-        day,
-        newSinceMs,
-        radiusM: radiusInMetres(query.radiusKm),
-        neighbours: await memory.neighbours(query),
-        limit: query.limit,
-        after,
-    });
+    const seeker = {userId, history, circle: query, filter: prepareFilter(query.filters)};
+    const {cards, total, progress, next} = suggest(await memory.covering(query), seeker, query.limit, after);
     return listAnswer<Omit<DiscoveryPage, 'items'>>(
         {
             date,
             total,
             progress,
-            widerRadiusKm: total === 0 ? widerRadiusKm(day, query, {userId, history, filter}) : null,
+            widerRadiusKm: total === 0 ? await widerRadiusKm(memory, seeker) : null,
             nextCursor: next && encodeCursor({date, ...next}),
         },
         cards,

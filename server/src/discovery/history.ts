@@ -1,3 +1,5 @@
+import {ticketOf} from './ticket';
+
 /** Something that a diner did about a restaurant. */
 export type Deed = {
     restaurantId: string;
@@ -15,6 +17,8 @@ export const STANDING = {
 
 export interface History {
     standings: Map<string, number>;
+    /** Of the restaurants that have a standing: a quick first check. */
+    tickets: Set<number>;
     /** The deeds that teach taste. */
     lessons: Deed[];
     /** When the latest favourite, like or booking among them was made. */
@@ -31,12 +35,13 @@ const STANDING_AFTER: Record<Deed['kind'], number> = {
 
 /** Openings and dismissals bear on the order from the next day; the other deeds do unless they came after `asOfMs`. */
 export function recall(deeds: Deed[], today: string, asOfMs = Infinity): History {
-    const history: History = {standings: new Map(), lessons: [], latestMs: 0};
+    const history: History = {standings: new Map(), tickets: new Set(), lessons: [], latestMs: 0};
     for (const deed of deeds) {
         const counts = 'date' in deed ? deed.date < today : deed.atMs <= asOfMs;
         const standing = STANDING_AFTER[deed.kind];
         if (standing !== 0) {
             const earlier = history.standings.get(deed.restaurantId) ?? 0;
+            history.tickets.add(ticketOf(deed.restaurantId));
             history.standings.set(deed.restaurantId, earlier | standing | (counts ? STANDING.unranked : 0));
         }
         if (counts) {

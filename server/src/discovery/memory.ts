@@ -1,27 +1,30 @@
 import {LRUCache} from 'lru-cache';
+import {setImmediate as letRequestsThrough} from 'node:timers/promises';
 import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
 import type {Day} from '../nearby/day';
 import type {Circle} from '../nearby/layer';
-import {ticketOf, type Exposure, type Neighbour} from './exposure';
+import {Catalogue} from './catalogue';
 import {recall, type Deed, type History} from './history';
-import {newSince} from './ranking';
 import {readDeeds, readOpeningsBefore} from './reading';
 
-/** About 30 MB. */
-const DEEDS_HELD = 150_000;
+const DEEDS_HELD = 100_000;
 /** What a user with no deeds costs, in deeds. */
 const DEEDS_PER_USER = 5;
+
+/** The catalogue is filled around the nearest point of this grid, which is never further off than the margin. */
+const GRID_DEGREES = 0.02;
+const GRID_MARGIN_KM = 1.6;
 
 interface Recalled {
     deeds: Deed[];
     history: History;
 }
 
-/** What discovery has read from the database for one day. Any other server would read the same. */
+/** What discovery holds for one day, read when first asked for. Any other server would read the same. */
 export class DayMemory {
-    readonly newSinceMs: number;
-    private readonly exposures = new Map<string, Exposure>();
+    private readonly catalogue: Catalogue;
+    private readonly covered = new LRUCache<string, Promise<void>>({max: 20_000});
     private readonly users = new LRUCache<string, Recalled>({
         maxSize: DEEDS_HELD,
         sizeCalculation: ({deeds}) => deeds.length + DEEDS_PER_USER,
@@ -32,7 +35,7 @@ export class DayMemory {
         private readonly database: Database,
         readonly day: Day,
     ) {
-        this.newSinceMs = newSince(day.date);
+        this.catalogue = new Catalogue(day.date);
     }
 
     forget(userIds: string[]): void {
@@ -45,31 +48,46 @@ export class DayMemory {
         return history.latestMs <= asOfMs ? history : recall(deeds, this.day.date, asOfMs);
     }
 
-    async neighbours(circle: Circle): Promise<Neighbour[]> {
-        const neighbours: Neighbour[] = [];
-        const unread: string[] = [];
-        this.day.restaurantsWithin(circle, (entry, distanceM) => {
-            const exposure = this.exposures.get(entry.place.id);
-            if (exposure) {
-                neighbours.push({entry, distanceM, exposure});
-            } else {
-                unread.push(entry.place.id);
-            }
-        });
-        if (unread.length === 0) {
-            return neighbours;
-        }
-        for (const ids of inBatches(unread)) {
+    /** Brings these restaurants into step with the index. */
+    async refresh(restaurantIds: string[]): Promise<void> {
+        for (const ids of inBatches(restaurantIds)) {
             for (const [id, openings] of await this.database.read(db => readOpeningsBefore(db, this.day.date, ids))) {
-                this.exposures.set(id, {openings, ticket: ticketOf(id)});
+                const entry = this.day.entry(id);
+                this.catalogue.remove(id);
+                if (entry) {
+                    this.catalogue.add(entry, openings);
+                }
             }
+            await letRequestsThrough();
         }
-        return this.neighbours(circle);
+    }
+
+    /** The catalogue, once it holds every restaurant in the circle. */
+    async covering({lat, lon, radiusKm}: Circle): Promise<Catalogue> {
+        const onGrid = (degrees: number): number => Math.round(degrees / GRID_DEGREES) * GRID_DEGREES;
+        const area = {lat: onGrid(lat), lon: onGrid(lon), radiusKm: Math.ceil(radiusKm) + GRID_MARGIN_KM};
+        const key = Object.values(area).join();
+        let filled = this.covered.get(key);
+        if (!filled) {
+            const ids: string[] = [];
+            this.day.restaurantsWithin(area, entry => ids.push(entry.place.id));
+            filled = this.fill(ids);
+            this.covered.set(key, filled);
+            filled.catch(() => this.covered.delete(key));
+        }
+        await filled;
+        return this.catalogue;
+    }
+
+    private fill(restaurantIds: string[]): Promise<void> {
+        return this.refresh([...new Set(restaurantIds.filter(id => !this.catalogue.get(id)))]);
     }
 
     private async readUser(userId: string): Promise<Recalled> {
         const forgettingsBefore = this.forgettings;
         const deeds = await this.database.read(db => readDeeds(db, userId));
+        // The places that teach taste can be anywhere.
+        await this.fill(deeds.map(deed => deed.restaurantId));
         const recalled = {deeds, history: recall(deeds, this.day.date)};
         // A history that changed during the query may be this one.
         if (this.forgettings === forgettingsBefore) {

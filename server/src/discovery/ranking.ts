@@ -1,9 +1,8 @@
-import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import {CUISINES} from '@dailymenu/core/vocabulary';
 import FlatQueue from 'flatqueue';
-import type {Entry, Place} from '../nearby/entries';
-import type {Neighbour} from './exposure';
-import {bestLiked, likingFor, priceBandMask, type Taste} from './taste';
+import type {Entry} from '../nearby/entries';
+import type {Candidate} from './survey';
+import {bestLiked, likingFor, type Taste} from './taste';
 
 /** What each signal adds to a score at its strongest. */
 const WEIGHT = {
@@ -26,28 +25,15 @@ const PENALTY_KEPT = 0.7;
 const WILD_CARD = {every: 5, position: 3};
 
 /** All that the order depends on, besides the restaurants. */
-export interface Outlook {
+interface Outlook {
     taste: Taste;
     radiusM: number;
-    /** The ids of the best-liked menus' restaurants, first to last. */
-    podium: string[];
-    /** A restaurant added since then is new. */
-    newSinceMs: number;
+    /** The tickets of the best-liked menus' restaurants, first to last. */
+    podium: number[];
     /** The mean over the candidates. */
     usualOpenings: number;
     /** Differs by diner and by day. */
     seed: number;
-    /** A menu published later than this ranks as none. */
-    asOfMs: number;
-}
-
-/** A restaurant is new on the day that it is added, and for six more. */
-export function newSince(date: string): number {
-    return parisInstant(addDays(date, -6), '00:00').getTime();
-}
-
-export function isNew(place: Place, {newSinceMs}: Outlook): boolean {
-    return !place.imported && place.createdAtMs >= newSinceMs;
 }
 
 /** From 0 to 1, evenly, and always the same for a ticket and a seed. */
@@ -56,20 +42,20 @@ function luck(ticket: number, seed: number): number {
     return (Math.imul(stirred ^ (stirred >>> 15), 0x85ebca6b) >>> 0) / 2 ** 32;
 }
 
-function score({entry, distanceM, exposure}: Neighbour, hasMenu: boolean, outlook: Outlook): number {
+function score({spot, distanceM}: Candidate, hasMenu: boolean, outlook: Outlook): number {
     const {taste, radiusM, podium, usualOpenings, seed} = outlook;
-    const {place} = entry;
-    const step = podium.indexOf(place.id);
+    const {entry} = spot;
+    const step = podium.indexOf(spot.ticket);
     return (
         WEIGHT.cuisine * likingFor(taste.cuisines, entry.cuisines) +
         WEIGHT.atmosphere * likingFor(taste.atmospheres, entry.atmospheres) +
         WEIGHT.dish * likingFor(taste.dishTags, hasMenu ? entry.mainDishTags : 0) +
-        WEIGHT.price * likingFor(taste.priceBands, priceBandMask(place)) +
+        WEIGHT.price * likingFor(taste.priceBands, spot.priceBand) +
         WEIGHT.walk * (1 - distanceM / radiusM) +
         WEIGHT.likes * (step < 0 ? 0 : 1 / (1 + step)) +
-        WEIGHT.arrival * Number(isNew(place, outlook)) +
-        WEIGHT.littleSeen / (1 + exposure.openings / (1 + usualOpenings)) +
-        WEIGHT.luck * luck(exposure.ticket, seed)
+        WEIGHT.arrival * Number(spot.isNew) +
+        WEIGHT.littleSeen / (1 + spot.openings / (1 + usualOpenings)) +
+        WEIGHT.luck * luck(spot.ticket, seed)
     );
 }
 
@@ -80,7 +66,7 @@ export function leadCuisine({cuisines}: Entry, taste: Taste): number {
 
 /** The restaurants of one cuisine, best on top. */
 interface Pile {
-    queue: FlatQueue<Neighbour>;
+    queue: FlatQueue<Candidate>;
     outsideHabits: boolean;
     penalty: number;
 }
@@ -95,16 +81,16 @@ function bestPile(piles: Pile[]): Pile | undefined {
     return best;
 }
 
-function* deal(neighbours: Neighbour[], haveMenus: boolean, outlook: Outlook): Generator<Neighbour> {
+function* deal(candidates: Candidate[], haveMenus: boolean, outlook: Outlook): Generator<Candidate> {
     const {habits} = outlook.taste;
     const piles = Array.from({length: 1 + CUISINES.length}, (_, index) => ({
-        queue: new FlatQueue<Neighbour>(),
+        queue: new FlatQueue<Candidate>(),
         outsideHabits: habits !== 0 && index > 0 && (habits & (1 << (index - 1))) === 0,
         penalty: 0,
     }));
-    for (const neighbour of neighbours) {
-        const pile = piles[1 + leadCuisine(neighbour.entry, outlook.taste)];
-        pile?.queue.push(neighbour, -score(neighbour, haveMenus, outlook));
+    for (const candidate of candidates) {
+        const pile = piles[1 + leadCuisine(candidate.spot.entry, outlook.taste)];
+        pile?.queue.push(candidate, -score(candidate, haveMenus, outlook));
     }
     const unusual = piles.filter(pile => pile.outsideHabits);
     for (let position = 0; ; position++) {
@@ -122,11 +108,10 @@ function* deal(neighbours: Neighbour[], haveMenus: boolean, outlook: Outlook): G
 }
 
 /** Every candidate once, those with a menu first. It works out no more of the order than is asked for. */
-export function* rank(candidates: Neighbour[], outlook: Outlook): Generator<Neighbour> {
-    for (const haveMenus of [true, false]) {
-        const tier = candidates.filter(
-            ({entry}) => (entry.publishedAtMs > 0 && entry.publishedAtMs <= outlook.asOfMs) === haveMenus,
-        );
-        yield* deal(tier, haveMenus, outlook);
-    }
+export function* rank(
+    candidates: Record<'withMenu' | 'withoutMenu', Candidate[]>,
+    outlook: Outlook,
+): Generator<Candidate> {
+    yield* deal(candidates.withMenu, true, outlook);
+    yield* deal(candidates.withoutMenu, false, outlook);
 }

@@ -1,19 +1,21 @@
 import type {Reason} from '@dailymenu/core/api/discovery';
 import {walkMinutes} from '@dailymenu/core/distance';
 import {CUISINES} from '@dailymenu/core/vocabulary';
-import type {Entry, Found} from '../nearby/entries';
-import {isNew, leadCuisine, type Outlook} from './ranking';
+import type {Spot} from './catalogue';
+import {leadCuisine} from './ranking';
+import type {Candidate} from './survey';
+import type {Taste} from './taste';
 
 const CLOSE_BY_MINUTES = 5;
 
 /** The rarest thing that is true of a card. */
-export function reasonFor({entry, distanceM}: Found, outlook: Outlook, mostLiked: Entry | undefined): Reason {
-    const {taste} = outlook;
+export function reasonFor({spot, distanceM}: Candidate, taste: Taste, mostLiked: Spot | undefined): Reason {
+    const {entry} = spot;
     const cuisine = CUISINES[leadCuisine(entry, taste)];
-    if (entry === mostLiked) {
+    if (spot === mostLiked) {
         return {kind: 'mostLiked'};
     }
-    if (isNew(entry.place, outlook)) {
+    if (spot.isNew) {
         return {kind: 'new'};
     }
     if (cuisine && taste.habits !== 0) {

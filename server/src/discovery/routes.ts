@@ -1,6 +1,8 @@
 import type {FastifyInstance} from 'fastify';
 import {userOf} from '../accounts/users';
+import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
+import {repeat} from '../http/repeat';
 import {route} from '../http/route';
 import {discover} from './discover';
 import {clearHistory, dismiss, recordView, undoDismissal} from './marks';
@@ -8,15 +10,16 @@ import {DayMemory} from './memory';
 
 export function discoveryRoutes(app: FastifyInstance, {database, nearby}: Context): void {
     let memory: DayMemory | undefined;
-    database.changes.on('history', userIds => memory?.forget(userIds));
-
-    route(app, 'GET /discover', async ({caller, query}) => {
+    async function todaysMemory(): Promise<DayMemory> {
         const day = await nearby.today();
-        if (memory?.day !== day) {
-            memory = new DayMemory(database, day);
-        }
-        return discover(memory, caller.userId, query);
-    });
+        return (memory = memory?.day === day ? memory : new DayMemory(database, day));
+    }
+    database.changes.on('history', userIds => memory?.forget(userIds));
+    // The index listens since before any route existed, so it has heard of these by now.
+    database.changes.on('restaurant', restaurantIds => memory?.refresh(restaurantIds));
+    repeat(app, "let go of yesterday's suggestions", MINUTE_MS, async () => void (await todaysMemory()));
+
+    route(app, 'GET /discover', async ({caller, query}) => discover(await todaysMemory(), caller.userId, query));
     route(app, 'POST /views', ({caller, body}) =>
         database.write(async db => recordView(db, await userOf(db, caller), body.restaurantId)),
     );

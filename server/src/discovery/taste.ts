@@ -1,6 +1,5 @@
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
-import type {Day} from '../nearby/day';
-import type {Place} from '../nearby/entries';
+import type {Catalogue} from './catalogue';
 import type {Deed} from './history';
 
 const LESSON_WEIGHT: Record<Deed['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
@@ -26,11 +25,6 @@ function lowestBit(mask: number): number {
     return 31 - Math.clz32(mask & -mask);
 }
 
-/** An unknown band, 0, is the empty mask. */
-export function priceBandMask({priceBand}: Place): number {
-    return (1 << priceBand) >> 1;
-}
-
 function credit(evidence: number[], mask: number, weight: number): void {
     for (let rest = mask; rest !== 0; rest &= rest - 1) {
         const value = lowestBit(rest);
@@ -43,7 +37,7 @@ function likingsFrom(evidence: number[]): Likings {
     return evidence.map(weight => weight / (strongest + DOUBT));
 }
 
-export function learnTaste(userId: string, lessons: Deed[], day: Pick<Day, 'entry'>): Taste {
+export function learnTaste(userId: string, lessons: Deed[], catalogue: Catalogue): Taste {
     const noEvidence = (values: number): number[] => new Array<number>(values).fill(0);
     const cuisines = noEvidence(CUISINES.length);
     const atmospheres = noEvidence(ATMOSPHERES.length);
@@ -51,13 +45,14 @@ export function learnTaste(userId: string, lessons: Deed[], day: Pick<Day, 'entr
     const priceBands = noEvidence(PRICE_BANDS);
     let habits = 0;
     for (const lesson of lessons) {
-        const entry = day.entry(lesson.restaurantId);
-        if (entry && entry.place.ownerId !== userId) {
+        const spot = catalogue.get(lesson.restaurantId);
+        if (spot && spot.entry.place.ownerId !== userId) {
+            const {entry} = spot;
             const weight = LESSON_WEIGHT[lesson.kind];
             credit(cuisines, entry.cuisines, weight);
             credit(atmospheres, entry.atmospheres, weight);
             credit(dishTags, lesson.dishTags, weight);
-            credit(priceBands, priceBandMask(entry.place), weight);
+            credit(priceBands, spot.priceBand, weight);
             habits |= 'atMs' in lesson ? entry.cuisines : 0;
         }
     }

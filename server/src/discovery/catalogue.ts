@@ -1,0 +1,65 @@
+import {radiusInMetres} from '@dailymenu/core/distance';
+import {addDays, parisInstant} from '@dailymenu/core/parisTime';
+import {Bands, type Visit} from '../nearby/bands';
+import type {Entry} from '../nearby/entries';
+import type {Circle} from '../nearby/layer';
+import {ticketOf} from './ticket';
+
+const NEW_FOR_DAYS = 7;
+
+/** An entry of the index, with what the ranking reads of it laid out flat. */
+export interface Spot {
+    entry: Entry;
+    /** Of its id. Also its number in the daily draw. */
+    ticket: number;
+    ownerTicket: number;
+    /** As a mask; empty when an import only guessed it. */
+    priceBand: number;
+    isNew: boolean;
+    /** How many diners had opened it when the day began. */
+    openings: number;
+}
+
+/** One day's restaurants, with or without a menu, found by id or by position. */
+export class Catalogue {
+    /** When the latest of its restaurants was added, or of its menus published. */
+    latestMs = 0;
+    private readonly byId = new Map<string, Spot>();
+    private readonly bands = new Bands<Spot>();
+    private readonly newSinceMs: number;
+
+    constructor(readonly date: string) {
+        this.newSinceMs = parisInstant(addDays(date, 1 - NEW_FOR_DAYS), '00:00').getTime();
+    }
+
+    get(restaurantId: string): Spot | undefined {
+        return this.byId.get(restaurantId);
+    }
+
+    add(entry: Entry, openings: number): void {
+        const {place} = entry;
+        const spot = {
+            entry,
+            ticket: ticketOf(place.id),
+            ownerTicket: ticketOf(place.ownerId ?? ''),
+            priceBand: (1 << place.priceBand) >> 1,
+            isNew: !place.imported && place.createdAtMs >= this.newSinceMs,
+            openings,
+        };
+        this.byId.set(place.id, spot);
+        this.bands.add(spot, place);
+        this.latestMs = Math.max(this.latestMs, place.createdAtMs, entry.publishedAtMs);
+    }
+
+    remove(restaurantId: string): void {
+        const spot = this.get(restaurantId);
+        if (spot) {
+            this.byId.delete(restaurantId);
+            this.bands.remove(spot, spot.entry.place);
+        }
+    }
+
+    within(circle: Circle, visit: Visit<Spot>): void {
+        this.bands.within(circle, radiusInMetres(circle.radiusKm), visit);
+    }
+}

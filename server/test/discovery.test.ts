@@ -151,6 +151,8 @@ describe('order', () => {
     });
 
     test('paging gives each once while menus, likes, favourites and restaurants arrive between pages', async () => {
+        // Later than anything that the other tests have stamped.
+        await server.setTime('2027-03-09T11:00:00Z');
         const {manager, diner, add, addMany, discover} = await newTown();
         const places = await addMany(18);
         const silent = await Promise.all([1, 2, 3].map(() => add({menu: null})));

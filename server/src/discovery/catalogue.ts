@@ -1,4 +1,5 @@
 import {radiusInMetres} from '@dailymenu/core/distance';
+import type {MatchRecord} from '@dailymenu/core/matching';
 import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import {Bands, type Visit} from '../nearby/bands';
 import type {Entry} from '../nearby/entries';
@@ -7,9 +8,11 @@ import {ticketOf} from './ticket';
 
 const NEW_FOR_DAYS = 7;
 
-/** An entry of the index, with what the ranking reads of it laid out flat. */
-export interface Spot {
+/** An entry of the index, with what a scan reads of it copied into one object. */
+export interface Spot extends MatchRecord {
     entry: Entry;
+    hasMenu: boolean;
+    likeCount: number;
     /** Of its id. Also its number in the daily draw. */
     ticket: number;
     ownerTicket: number;
@@ -38,8 +41,18 @@ export class Catalogue {
 
     add(entry: Entry, openings: number): void {
         const {place} = entry;
+        const {cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes, words, likeCount} = entry;
         const spot = {
+            cuisines,
+            atmospheres,
+            dishTags,
+            mainDishTags,
+            priceCents,
+            lunchMinutes,
+            words,
+            likeCount,
             entry,
+            hasMenu: entry.menuJson !== null,
             ticket: ticketOf(place.id),
             ownerTicket: ticketOf(place.ownerId ?? ''),
             priceBand: (1 << place.priceBand) >> 1,

@@ -1,6 +1,6 @@
 import {CUISINES} from '@dailymenu/core/vocabulary';
 import FlatQueue from 'flatqueue';
-import type {Entry} from '../nearby/entries';
+import type {Spot} from './catalogue';
 import type {Candidate} from './survey';
 import {bestLiked, likingFor, type Taste} from './taste';
 
@@ -18,8 +18,8 @@ const WEIGHT = {
 };
 
 /** A cuisine that has just had a card loses this much, and wins some of it back with each card that follows. */
-const REPEAT_PENALTY = 0.8;
-const PENALTY_KEPT = 0.7;
+const REPEAT_PENALTY = 1.3;
+const PENALTY_KEPT = 0.65;
 
 /** The fourth card of every five is kept for a cuisine outside the diner's habits. */
 const WILD_CARD = {every: 5, position: 3};
@@ -44,12 +44,11 @@ function luck(ticket: number, seed: number): number {
 
 function score({spot, distanceM}: Candidate, hasMenu: boolean, outlook: Outlook): number {
     const {taste, radiusM, podium, usualOpenings, seed} = outlook;
-    const {entry} = spot;
     const step = podium.indexOf(spot.ticket);
     return (
-        WEIGHT.cuisine * likingFor(taste.cuisines, entry.cuisines) +
-        WEIGHT.atmosphere * likingFor(taste.atmospheres, entry.atmospheres) +
-        WEIGHT.dish * likingFor(taste.dishTags, hasMenu ? entry.mainDishTags : 0) +
+        WEIGHT.cuisine * likingFor(taste.cuisines, spot.cuisines) +
+        WEIGHT.atmosphere * likingFor(taste.atmospheres, spot.atmospheres) +
+        WEIGHT.dish * likingFor(taste.dishTags, hasMenu ? spot.mainDishTags : 0) +
         WEIGHT.price * likingFor(taste.priceBands, spot.priceBand) +
         WEIGHT.walk * (1 - distanceM / radiusM) +
         WEIGHT.likes * (step < 0 ? 0 : 1 / (1 + step)) +
@@ -60,7 +59,7 @@ function score({spot, distanceM}: Candidate, hasMenu: boolean, outlook: Outlook)
 }
 
 /** The cuisine that a restaurant stands for in this diner's eyes, by position; -1 when it names none. */
-export function leadCuisine({cuisines}: Entry, taste: Taste): number {
+export function leadCuisine({cuisines}: Spot, taste: Taste): number {
     return bestLiked(taste.cuisines, cuisines & taste.habits || cuisines);
 }
 
@@ -89,7 +88,7 @@ function* deal(candidates: Candidate[], haveMenus: boolean, outlook: Outlook): G
         penalty: 0,
     }));
     for (const candidate of candidates) {
-        const pile = piles[1 + leadCuisine(candidate.spot.entry, outlook.taste)];
+        const pile = piles[1 + leadCuisine(candidate.spot, outlook.taste)];
         pile?.queue.push(candidate, -score(candidate, haveMenus, outlook));
     }
     const unusual = piles.filter(pile => pile.outsideHabits);

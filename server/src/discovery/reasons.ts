@@ -10,8 +10,7 @@ const CLOSE_BY_MINUTES = 5;
 
 /** The rarest thing that is true of a card. */
 export function reasonFor({spot, distanceM}: Candidate, taste: Taste, mostLiked: Spot | undefined): Reason {
-    const {entry} = spot;
-    const cuisine = CUISINES[leadCuisine(entry, taste)];
+    const cuisine = CUISINES[leadCuisine(spot, taste)];
     if (spot === mostLiked) {
         return {kind: 'mostLiked'};
     }
@@ -19,7 +18,7 @@ export function reasonFor({spot, distanceM}: Candidate, taste: Taste, mostLiked:
         return {kind: 'new'};
     }
     if (cuisine && taste.habits !== 0) {
-        return entry.cuisines & taste.habits ? {kind: 'cuisine', cuisine} : {kind: 'different'};
+        return spot.cuisines & taste.habits ? {kind: 'cuisine', cuisine} : {kind: 'different'};
     }
     return {kind: walkMinutes(distanceM) <= CLOSE_BY_MINUTES ? 'closeBy' : 'unopened'};
 }

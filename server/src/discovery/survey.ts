@@ -34,12 +34,12 @@ interface Survey extends Pick<DiscoveryPage, 'total' | 'progress'> {
 }
 
 function byLikes(a: Spot, b: Spot): number {
-    return b.entry.likeCount - a.entry.likeCount || a.ticket - b.ticket;
+    return b.likeCount - a.likeCount || a.ticket - b.ticket;
 }
 
 function withContender(leaders: Spot[], spot: Spot): Spot[] {
     const last = leaders[PODIUM_SIZE - 1];
-    const leads = spot.entry.likeCount > 0 && (!last || byLikes(spot, last) < 0);
+    const leads = spot.likeCount > 0 && (!last || byLikes(spot, last) < 0);
     return leads ? [...leaders, spot].sort(byLikes).slice(0, PODIUM_SIZE) : leaders;
 }
 
@@ -67,10 +67,10 @@ export function survey(catalogue: Catalogue, {userId, history, circle, filter}: 
             progress.discovered += Number(standing !== 0);
         }
         const cameLate = someCameLate && entry.place.createdAtMs > asOfMs;
-        if (cameLate || standing & STANDING.unranked || failingGroups(entry, distanceM, filter) !== 0) {
+        if (cameLate || standing & STANDING.unranked || failingGroups(spot, distanceM, filter) !== 0) {
             return;
         }
-        const hasMenu = entry.menuJson !== null && !(someCameLate && entry.publishedAtMs > asOfMs);
+        const hasMenu = spot.hasMenu && !(someCameLate && entry.publishedAtMs > asOfMs);
         (hasMenu ? withMenu : withoutMenu).push({spot, distanceM, spent: standing !== 0});
         total += Number(standing === 0);
         openings += spot.openings;
@@ -85,6 +85,6 @@ export function survey(catalogue: Catalogue, {userId, history, circle, filter}: 
         progress,
         usualOpenings: openings / Math.max(1, withMenu.length + withoutMenu.length),
         podium,
-        mostLiked: first?.entry.likeCount === second?.entry.likeCount ? undefined : first,
+        mostLiked: first?.likeCount === second?.likeCount ? undefined : first,
     };
 }

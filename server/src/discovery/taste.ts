@@ -47,13 +47,12 @@ export function learnTaste(userId: string, lessons: Deed[], catalogue: Catalogue
     for (const lesson of lessons) {
         const spot = catalogue.get(lesson.restaurantId);
         if (spot && spot.entry.place.ownerId !== userId) {
-            const {entry} = spot;
             const weight = LESSON_WEIGHT[lesson.kind];
-            credit(cuisines, entry.cuisines, weight);
-            credit(atmospheres, entry.atmospheres, weight);
+            credit(cuisines, spot.cuisines, weight);
+            credit(atmospheres, spot.atmospheres, weight);
             credit(dishTags, lesson.dishTags, weight);
             credit(priceBands, spot.priceBand, weight);
-            habits |= 'atMs' in lesson ? entry.cuisines : 0;
+            habits |= 'atMs' in lesson ? spot.cuisines : 0;
         }
     }
     return {

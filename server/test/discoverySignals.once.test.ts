@@ -1,0 +1,82 @@
+import {prepareFilter} from '@dailymenu/core/matching';
+import {expect, test} from 'vitest';
+import {Catalogue} from '../src/discovery/catalogue';
+import {recall} from '../src/discovery/history';
+import {suggest} from '../src/discovery/suggest';
+import {toEntry, toPlace} from '../src/nearby/entries';
+import {newRestaurant} from '../src/restaurants/editing';
+import {CENTRE, northOf, restaurantInput, START, TODAY} from './support/cast';
+
+const YESTERDAY = '2027-03-08';
+const FISH = 0b010;
+
+function catalogueOf(places: Record<string, any>) {
+    const catalogue = new Catalogue(TODAY);
+    for (const [id, {metres = 1000, openings = 20, likeCount = 0, dish = 'meat', ...fields}] of Object.entries(
+        places,
+    )) {
+        const input = restaurantInput(northOf(CENTRE, metres));
+        const row = {...newRestaurant(input, 'owner', new Date(0)), id, ...fields};
+        const courses = [{type: 'main', name: 'Plat', dishTags: [dish]}];
+        const menu: any = {courses, priceCents: 1400, formulaPriceCents: null, publishedAt: START, likeCount};
+        catalogue.add(toEntry(toPlace(row), row, menu), openings);
+    }
+    return catalogue;
+}
+
+/** The strips of 400 diners who all did the same. */
+function strips(places, deeds: any[] = []) {
+    const catalogue = catalogueOf(places);
+    const seeker = {history: recall(deeds, TODAY), circle: {...CENTRE, radiusKm: 2}, filter: prepareFilter({})};
+    return Array.from({length: 400}, (_, diner) =>
+        suggest(catalogue, {...seeker, userId: `diner ${diner}`}, 10).cards.map(card => card.entry.place.id),
+    );
+}
+
+/** How often `special` comes before a place that differs in nothing else. `known` is out of range. */
+function lead(special, deed?, known = special) {
+    const deeds = deed ? [{restaurantId: 'known', dishTags: 0, ...deed}] : [];
+    const all = strips({special, plain: {}, known: {...known, metres: 9000}}, deeds);
+    return all.filter(([first]) => first === 'special').length / all.length;
+}
+
+const favourite = {kind: 'favourite', atMs: 1};
+const thai = {cuisines: ['thai']};
+
+test.each([
+    ['a liked cuisine', thai, favourite],
+    ['a liked atmosphere', {atmospheres: ['terrace']}, favourite],
+    ['a liked price band', {priceBand: 1}, favourite],
+    ['a liked kind of dish', {dish: 'fish'}, {kind: 'like', atMs: 1, dishTags: FISH}],
+    ['a cuisine opened yesterday', thai, {kind: 'opening', date: YESTERDAY}],
+    ['a shorter walk', {metres: 200}, undefined],
+    ["today's likes", {likeCount: 3}, undefined],
+    ['a recent arrival', {createdAt: START}, undefined],
+    ['being little seen', {openings: 0}, undefined],
+])('%s brings a place forward', (_signal, special, deed) => {
+    expect(lead(special, deed)).toBeGreaterThan(lead({}) + 0.08);
+});
+
+test('a cuisine dismissed yesterday falls back', () => {
+    expect(lead(thai, {kind: 'dismissal', date: YESTERDAY})).toBeLessThan(0.2);
+});
+
+test("a guessed price band and today's openings teach nothing", () => {
+    expect(lead({priceBand: 1}, favourite, {priceBand: 1, defaulted: ['priceBand']})).toBe(lead({}));
+    expect(lead(thai, {kind: 'opening', date: TODAY})).toBe(lead({}));
+});
+
+test('a devotee of one cuisine still gets others in three cards out of ten, and a newcomer at least five cuisines', () => {
+    const cuisines = ['thai', 'thai', 'thai', 'french', 'pizza', 'greek', 'indian', 'korean', 'burger'];
+    const ids = Array.from({length: 180}, (_, index) => `${cuisines[index % cuisines.length]} ${index}`);
+    const cuisineOf = id => id.split(' ')[0];
+    const places = Object.fromEntries(ids.map(id => [id, {cuisines: [cuisineOf(id)]}]));
+    const devotion = ids.slice(0, 3).map(restaurantId => ({...favourite, restaurantId, dishTags: 0}));
+
+    const thaiCards = strips(places, devotion).map(strip => strip.filter(id => cuisineOf(id) === 'thai').length);
+    const variety = strips(places).map(strip => new Set(strip.map(cuisineOf)).size);
+
+    expect(Math.min(...thaiCards)).toBeGreaterThanOrEqual(4);
+    expect(Math.max(...thaiCards)).toBeLessThanOrEqual(7);
+    expect(Math.min(...variety)).toBeGreaterThanOrEqual(5);
+});

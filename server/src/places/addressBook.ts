@@ -45,6 +45,11 @@ export class AddressBook {
         this.southToNorth = [...this.covered].sort((a, b) => a.lat - b.lat);
     }
 
+    /** The town, or for a divided city its arrondissements, as far as they have addresses. */
+    coveredParts(town: Town): Town[] {
+        return this.towns.withParts(town).filter(part => this.covered.has(part));
+    }
+
     /** The communes that a position may lie in. */
     around(position: Position): Town[] {
         const from = bisect(this.southToNorth, ({lat}) => lat < position.lat - AROUND.degrees);

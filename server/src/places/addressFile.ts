@@ -43,7 +43,6 @@ const MAX_DEGREES_FROM_TOWN = {mainland: 1.5, overseas: 20};
 
 /** Spreadsheets drop the zero of 06000. */
 const withLeadingZero = (code: string): string => (code.length === 4 ? `0${code}` : code);
-const tidy = (name: string): string => name.replace(/[\s\p{Cc}]+/gu, ' ').normalize();
 
 function isNear(town: Town, lat: number, lon: number): boolean {
     const limit = MAX_DEGREES_FROM_TOWN[town.code < '97' ? 'mainland' : 'overseas'];
@@ -85,8 +84,8 @@ function toAddress({cells, overflows}: Row, towns: Map<string, Town>): Address |
     const isNumbered = digits !== '' && Number(digits) !== NO_NUMBER;
     return {
         townCode: town.code,
-        street: tidy(cells.street),
-        locality: cells.locality && cells.locality !== town.name ? tidy(cells.locality) : null,
+        street: cells.street,
+        locality: cells.locality && cells.locality !== town.name ? cells.locality : null,
         number: isNumbered ? [Number(digits), ...(suffix ? wordsOf(suffix) : [])].join(' ') : '',
         postcode: postcode || (town.postcodes.length === 1 && town.postcodes[0]) || null,
         lat,

@@ -12,14 +12,16 @@ import {AddressTowns, readStreets, Streets, type AddressTownRow, type StreetRow}
 /** One write's worth: a running server waits for each. */
 const AT_ONCE = {addresses: 10_000, streets: 500, towns: 50};
 
+const tidy = (name: string): string => name.replace(/[\s\p{Cc}]+/gu, ' ').normalize();
+
 /** Adds to the numbers that the street has, since a file may cover part of it, or be in any order. */
 function mergedStreet(id: string, addresses: Address[], stored?: StreetRow): StreetRow {
     const houses = new Map(stored ? unpackHouses(stored) : []);
     for (const {number, lat, lon, postcode} of addresses) {
         houses.set(number, {lat, lon, postcode: postcode ?? houses.get(number)?.postcode ?? stored?.postcode ?? null});
     }
-    const {street: name, locality} = addresses.at(-1) as Address;
-    return {id, name, locality, ...packHouses(houses)};
+    const {street, locality} = addresses.at(-1) as Address;
+    return {id, name: tidy(street), locality: locality && tidy(locality), ...packHouses(houses)};
 }
 
 const sizeOf = (street?: StreetRow): number => (street?.numbers ?? '').split(';').length;

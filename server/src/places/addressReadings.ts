@@ -11,7 +11,7 @@ export interface AddressReading {
     /** "12", "12 bis". */
     number?: string;
     street: string[];
-    towns: {town: Town; fit: Fit | 'unnamed'}[];
+    towns: {town: Town; fit: Fit | 'near' | 'large'}[];
 }
 
 export interface AddressWish {
@@ -31,9 +31,11 @@ function splitNumber(words: string[]): Omit<AddressReading, 'towns'>[] {
     const text = words.join(' ');
     const [, first, suffix = '', after] = NUMBER_FIRST.exec(text) ?? [];
     if (first && after) {
-        const street = after.split(' ');
-        const meansRue = suffix === ' r' && !STREET_TYPES.has(spelledOut(street[0] ?? ''));
-        return [meansRue ? {number: first, street: ['r', ...street]} : {number: first + suffix, street}];
+        // A lone letter may belong to the street: "12 r Joffre", "12 L'Orée du Bois".
+        const lettered = /^ [a-z]\b/.test(suffix)
+            ? [{number: first, street: `${suffix.trim()} ${after}`.split(' ')}]
+            : [];
+        return [{number: first + suffix, street: after.split(' ')}, ...lettered];
     }
     // A last number may be a house's or part of the name: "rue Joffre 12", "rue du 8 mai 1945".
     const [, before, last, lastSuffix = ''] = NUMBER_LAST.exec(text) ?? [];
@@ -71,11 +73,12 @@ export function addressReadings(
     }
     if (isPostcode(area)) {
         add(words, towns.find({words: [], area}, {limit: TOWNS_TRIED.byPostcode, near, among: book.covered}));
-    } else if (!area) {
-        const likely = near ? book.around(near) : [];
+    } else if (!area && !(typos && readings.length > 0)) {
+        const around = near ? book.around(near) : [];
+        const fit = around.length > 0 ? 'near' : 'large';
         add(
             words,
-            (likely.length > 0 ? likely : book.largest).map(town => ({town, fit: 'unnamed'})),
+            (fit === 'near' ? around : book.largest).map(town => ({town, fit})),
         );
     }
     return readings;

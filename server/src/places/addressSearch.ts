@@ -4,7 +4,7 @@ import type {AddressBook} from './addressBook';
 import {addressReadings, type AddressWish} from './addressReadings';
 import {findHouse, type House} from './houseNumbers';
 import type {Reading} from './query';
-import {StreetName, type StreetMatch} from './streetNames';
+import {namesLocality, StreetName, type StreetMatch} from './streetNames';
 import {readStreets, type StreetRow} from './tables';
 import type {Town} from './towns';
 import {prominence, type TownSearch} from './townSearch';
@@ -23,12 +23,14 @@ export interface AddressMatch extends Candidate {
     complete: boolean;
 }
 
-const TOWN_COST = {whole: 0, words: 0.2, unnamed: 0.6, letters: 0.8, typo: 1};
-const COST = {noSuchNumber: 0.7, noSuchSuffix: 0.35, localityNamed: -0.03};
+const TOWN_COST = {whole: 0, near: 0.15, words: 0.2, large: 0.6, letters: 0.8, typo: 1};
+const COST = {noSuchNumber: 0.7, noSuchSuffix: 0.35, otherPostcode: 0.04, localityNamed: -0.03};
 const PROMINENCE_WEIGHT = 0.03;
 const STREETS_READ = 12;
 /** Streets that fit this much worse than the best are noise. */
 const WORST_GAP = 1.45;
+/** A town is not searched when even a perfect street there would fit this much worse than one already found. */
+const WORTH_A_LOOK = 0.15;
 
 const LONG_SUFFIXES: Record<string, string> = {b: 'bis', t: 'ter', q: 'quater'};
 
@@ -63,26 +65,28 @@ export class AddressSearch {
             candidates.map(({id}) => id),
         );
         return candidates
-            .map(candidate => this.present(candidate, streets.get(candidate.id) as StreetRow))
+            .map(candidate => this.present(candidate, streets.get(candidate.id) as StreetRow, readings[0]?.area))
             .sort((a, b) => a.rank - b.rank);
     }
 
     private async rankStreets(db: Reader, readings: Reading[], wish: AddressWish): Promise<Candidate[]> {
         const typed = ` ${readings[0]?.words.map(spelledOut).join(' ')} `;
         const best = new Map<string, Candidate>();
+        let leastCost = Infinity;
         for (const {number, street, towns} of readings.flatMap(reading => addressReadings(this, reading, wish))) {
             const name = new StreetName(street, wish.typos);
-            for (const {town: city, fit} of towns) {
-                for (const town of this.towns.withParts(city).filter(part => this.book.covered.has(part))) {
-                    for (const match of name.matchesIn(town.code, await this.book.streetsOf(db, town))) {
-                        const locality = match.id.slice(match.id.indexOf('|') + 1);
-                        const isNamed = locality && typed.includes(`${locality} `);
-                        const cost = match.cost + TOWN_COST[fit] + (isNamed ? COST.localityNamed : 0);
-                        if (cost < (best.get(match.id)?.cost ?? Infinity)) {
-                            const sure = match.sure && (fit === 'whole' || fit === 'words');
-                            const rank = cost - PROMINENCE_WEIGHT * prominence(town, wish.near);
-                            best.set(match.id, {id: match.id, town, number, cost, sure, rank});
-                        }
+            const searched = towns
+                .filter(({fit}) => TOWN_COST[fit] < leastCost + WORTH_A_LOOK)
+                .flatMap(({town, fit}) => this.book.coveredParts(town).map(part => ({town: part, fit})));
+            for (const {town, fit} of searched) {
+                for (const match of name.matchesIn(town.code, await this.book.streetsOf(db, town))) {
+                    const {id} = match;
+                    const cost = match.cost + TOWN_COST[fit] + (namesLocality(typed, id) ? COST.localityNamed : 0);
+                    if (cost < (best.get(id)?.cost ?? Infinity)) {
+                        const sure = match.sure && (fit === 'whole' || fit === 'words');
+                        const rank = cost - PROMINENCE_WEIGHT * prominence(town, wish.near);
+                        best.set(id, {id, town, number, cost, sure, rank});
+                        leastCost = Math.min(leastCost, cost);
                     }
                 }
             }
@@ -91,8 +95,8 @@ export class AddressSearch {
         return ranked.filter(({cost}) => cost < (ranked[0]?.cost ?? 0) + WORST_GAP);
     }
 
-    private present(candidate: Candidate, street: StreetRow): AddressMatch {
-        const {town, number, rank} = candidate;
+    private present(candidate: Candidate, street: StreetRow, typedPostcode?: string): AddressMatch {
+        const {town, number, cost, rank} = candidate;
         const found = number ? closestHouse(street, number) : undefined;
         const {lat, lon, postcode} = found?.house ?? street;
         const city = this.towns.cityOf(town).name;
@@ -103,11 +107,13 @@ export class AddressSearch {
             .filter(Boolean)
             .join(', ');
         const complete = !number || Boolean(found?.same);
+        const postcodeCost = typedPostcode && typedPostcode !== postcode ? COST.otherPostcode : 0;
         return {
             ...candidate,
+            cost: cost + postcodeCost,
             place: {label, kind: found ? 'address' : 'street', city, postcode, lat, lon},
             complete,
-            rank: rank + (complete ? 0 : found ? COST.noSuchSuffix : COST.noSuchNumber),
+            rank: rank + postcodeCost + (complete ? 0 : found ? COST.noSuchSuffix : COST.noSuchNumber),
         };
     }
 }

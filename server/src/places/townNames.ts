@@ -14,9 +14,11 @@ export interface Spelling {
     town: Town;
     /** 0 for the name itself, and more for what is further from it. */
     remove: number;
+    /** Only a part of the name, such as "Étienne", however much of it is typed. */
+    isPart: boolean;
 }
 
-const REMOVE = {shortened: 0.6, wordsIgnored: 1.2, former: 2, withoutSaint: 3};
+const REMOVE = {shortened: 0.6, wordsIgnored: 1.2, former: 2};
 const MAX_WORD_END = 30;
 const ORDINAL = /(\d) (er|ere|e|em|eme|ieme)\b| arr(ondissement|t)?$/g;
 
@@ -46,11 +48,12 @@ const significant = (words: string[]): string[] => words.filter(word => !LINKING
 function spellingsOf(town: Town, name: string, remove: number): Spelling[] {
     const words = withoutOrdinal(wordsOf(name));
     const short = significant(words);
+    const withoutSaint = /^sainte?$/.test(short[0] ?? '') ? short.slice(1) : [];
     const forms: [string[], number][] = [
         [words, 0],
         [LINKING_WORDS.has(words[0] ?? '') ? words.slice(1) : [], REMOVE.shortened],
         [short, REMOVE.shortened],
-        [/^saint(e?)$/.test(short[0] ?? '') ? short.slice(1) : [], REMOVE.withoutSaint],
+        [withoutSaint, REMOVE.shortened],
         [town.partOf ? words.slice(1) : [], REMOVE.shortened],
     ];
     const spellings: Spelling[] = [];
@@ -62,7 +65,7 @@ function spellingsOf(town: Town, name: string, remove: number): Spelling[] {
                 (ends, word) => ends | (1 << Math.min((length += word.length), MAX_WORD_END)),
                 0,
             );
-            spellings.push({letters, wordEnds, town, remove: remove + further});
+            spellings.push({letters, wordEnds, town, remove: remove + further, isPart: form === withoutSaint});
         }
     }
     return spellings;
@@ -103,7 +106,13 @@ export class TownNames {
             const wordEnd = typed.length < MAX_WORD_END ? 1 << typed.length : 0;
             for (const spelling of this.sorted.slice(start, end)) {
                 const isWhole = spelling.letters.length === typed.length;
-                const fit = isWhole ? 'whole' : spelling.wordEnds & wordEnd ? 'words' : 'letters';
+                const fit = spelling.isPart
+                    ? 'letters'
+                    : isWhole
+                      ? 'whole'
+                      : spelling.wordEnds & wordEnd
+                        ? 'words'
+                        : 'letters';
                 visit(spelling, fit, spelling.remove + (rank > 0 ? REMOVE.wordsIgnored : 0));
             }
         }
@@ -117,7 +126,7 @@ export class TownNames {
                 const {spellings = [], letterSets = new Int32Array()} = this.byLength.get(length) ?? {};
                 for (let index = 0; index < letterSets.length; index++) {
                     const spelling = differByAtMostTwo(typedSet, letterSets[index] as number) && spellings[index];
-                    if (spelling && isTypoOf(typed, spelling.letters)) {
+                    if (spelling && !spelling.isPart && isTypoOf(typed, spelling.letters)) {
                         visit(spelling, 'typo', spelling.remove);
                     }
                 }

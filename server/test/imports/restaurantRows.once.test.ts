@@ -119,6 +119,12 @@ describe('GeoJSON', () => {
         ]);
     });
 
+    test('may give coordinates as text, but a null is not zero', async () => {
+        const features = [point(null, 47.99), point('-4.1', '47.99')].map(each => ({properties: tags, geometry: each}));
+        const {candidates} = await plan(collection(...features));
+        expect(candidates).toMatchObject([{line: 2, position: {lat: 47.99, lon: -4.1}}]);
+    });
+
     test('with broken features loses only those', async () => {
         const broken = [null, {type: 'Point'}, {type: 'Polygon', coordinates: []}].map(each => ({
             properties: tags,

@@ -3,6 +3,7 @@ import {centroid} from '@turf/centroid';
 import type {Geometry} from 'geojson';
 import {z} from 'zod';
 import type {CsvRecord} from '../../imports/csvFile';
+import {parseDecimal} from '../../imports/decimal';
 import {unreadable} from '../../imports/textFile';
 import {COLUMNS, type Cells, type Column} from './columns';
 
@@ -28,9 +29,21 @@ function asText(value: unknown): string {
     return scalars.join(';').trim();
 }
 
+/** Left as it is, a null would count as 0, and the Greenwich meridian crosses France. */
+function asNumbers(coordinates: unknown): unknown {
+    return Array.isArray(coordinates) ? coordinates.map(asNumbers) : (parseDecimal(String(coordinates)) ?? NaN);
+}
+
+function withNumbers(geometry: Geometry): Geometry {
+    return geometry.type === 'GeometryCollection'
+        ? {...geometry, geometries: geometry.geometries.map(withNumbers)}
+        : ({...geometry, coordinates: asNumbers(geometry.coordinates)} as Geometry);
+}
+
 function centreOf(geometry: unknown): Partial<Cells> {
     try {
-        const [lon, lat] = centroid(geometry as Geometry).geometry.coordinates.map(value => value.toFixed(7));
+        const centre = centroid(withNumbers(geometry as Geometry));
+        const [lon, lat] = centre.geometry.coordinates.map(value => value.toFixed(7));
         return {lat, lon};
     } catch {
         // No geometry, or a broken one: the properties may still place it.

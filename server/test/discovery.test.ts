@@ -78,7 +78,7 @@ describe('history', () => {
         const place = await add();
         await open(diner, place);
         await diner.ok('PUT', `/dismissals/${place.id}`);
-        await server.database.write(db => db.rows('DELETE FROM users WHERE id = :id', diner.user));
+        await diner.ok('DELETE', '/me');
         const left = await server.database.read(db =>
             db.rows(
                 'SELECT date FROM views WHERE "userId" = :id UNION SELECT date FROM dismissals WHERE "userId" = :id',

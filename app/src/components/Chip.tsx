@@ -17,7 +17,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function Chip({label, selected, icon, endIcon, count, role, style, ...props}: Props): ReactNode {
     const styles = useStyles();
-    const color = selected ? 'primary' : 'text';
+    const color = selected ? 'primary' : count === 0 ? 'muted' : 'text';
     const kind = role ?? (selected === undefined ? 'button' : 'checkbox');
     return (
         <Touchable
@@ -26,13 +26,13 @@ export function Chip({label, selected, icon, endIcon, count, role, style, ...pro
             feedback="dim"
             style={[styles.target, style]}
             {...props}>
-            <View style={[styles.pill, selected && styles.selected]}>
+            <View style={[styles.pill, count === 0 && styles.empty, selected && styles.selected]}>
                 {icon && <Icon name={icon} size={13} color={color} />}
                 <Text variant="subtitle" color={color} style={styles.label}>
                     {label}
                 </Text>
                 {count !== undefined && (
-                    <Text variant="caption" color={selected ? 'primary' : 'muted'}>
+                    <Text variant="caption" color={selected ? 'primary' : 'muted'} style={styles.count}>
                         {count}
                     </Text>
                 )}
@@ -75,5 +75,8 @@ const useStyles = makeStyles(({colors}) => ({
         backgroundColor: colors.fill,
     },
     selected: {backgroundColor: colors.primaryTint, borderColor: colors.primary},
+    empty: {backgroundColor: colors.background, borderColor: colors.divider},
+    // Wide enough for most counts, so that chips stay in place while theirs change.
+    count: {minWidth: 18, textAlign: 'center', fontVariant: ['tabular-nums']},
     label: {flexShrink: 1, fontWeight: '500'},
 }));

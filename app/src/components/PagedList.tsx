@@ -14,14 +14,18 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
     query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
     keyExtractor: (item: Item) => string;
     empty: ReactElement;
+    /** In place of the items of the query's pages. */
+    items?: Item[];
+    /** After a pull to refresh has succeeded. */
+    onRefreshed?: () => void;
     ref?: Ref<FlashListRef<Item>>;
 }
 
 /** An endless list over an infinite query of `{items, nextCursor}` pages, with its states and pull to refresh. */
-export function PagedList<Item>({query, empty, ...list}: Props<Item>): ReactNode {
+export function PagedList<Item>({query, empty, items, onRefreshed, ...list}: Props<Item>): ReactNode {
     const {t} = useTranslation();
     const [refreshing, setRefreshing] = useState(false);
-    const items = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+    const data = useMemo(() => items ?? query.data?.pages.flatMap(page => page.items), [items, query.data]);
 
     async function refresh(): Promise<void> {
         if (!isOnline()) {
@@ -33,6 +37,8 @@ export function PagedList<Item>({query, empty, ...list}: Props<Item>): ReactNode
         setRefreshing(false);
         if (error) {
             showToast(messageOf(error));
+        } else {
+            onRefreshed?.();
         }
     }
 
@@ -51,13 +57,13 @@ export function PagedList<Item>({query, empty, ...list}: Props<Item>): ReactNode
 
     return (
         <FlashList
-            data={items}
+            data={data}
             refreshing={refreshing}
             onRefresh={refresh}
             onEndReached={loadMore}
             onEndReachedThreshold={1}
             keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+            ListEmptyComponent={data ? empty : <QueryState query={query}>{() => empty}</QueryState>}
             ListFooterComponent={footer}
             {...list}
         />

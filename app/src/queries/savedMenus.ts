@@ -1,45 +1,52 @@
 // The menus that the device keeps, so that Nearby opens at once and can be searched offline.
 import type {NearbyItem, Search} from '@dailymenu/core/api/nearby';
 import {distanceM, radiusInMetres, walkMinutes} from '@dailymenu/core/distance';
+import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {failingGroups, prepareFilter, toMatchRecord} from '@dailymenu/core/matching';
 import {hashKey} from '@tanstack/react-query';
 import {accountStore} from '../services/stores';
 
-/** Five pages: about 150 kB. */
-const MENUS_KEPT = 150;
+/** About 200 kB. */
+const MENUS_KEPT = 200;
 
-/** The nearest menus that match a search. */
 export interface Listing {
     /** The day that the menus are for. */
     date: string;
-    /** When the server was asked, as HH:MM in Paris. */
+    /** When the server answered, as HH:MM in Paris. */
     time: string;
+    /** The nearest matches, with no gap, unless the total is unknown. */
     items: NearbyItem[];
-    /** More than there are items when only the nearest are here. */
-    total: number;
+    /** Unknown when the items were picked from the answers to other searches. */
+    total?: number;
 }
 
-/** The menus of all the searches of one day. The time and the total are those of the last search. */
-export type SavedMenus = Listing & {lastSearch: string};
+/** The menus of all the searches of one day. The first `listed` of them answered the last search. */
+export type SavedMenus = Listing & {lastSearch: string; listed: number};
 
 export const useSavedMenus = accountStore<SavedMenus>('menus', {
     date: '',
     time: '',
     items: [],
-    total: 0,
     lastSearch: '',
+    listed: 0,
 });
 
 /** The server's order. */
-export function byDistance(one: NearbyItem, other: NearbyItem): number {
+function byDistance(one: NearbyItem, other: NearbyItem): number {
     const [id, otherId] = [one.restaurant.id, other.restaurant.id];
     return one.distanceM - other.distanceM || Number(id > otherId) - Number(id < otherId);
+}
+
+/** Whether a listing goes far enough to have held that match, had it been on offer. */
+export function reaches({items, total}: Listing, match: NearbyItem): boolean {
+    const last = items.at(-1);
+    return total !== undefined && (!last || items.length >= total || byDistance(match, last) <= 0);
 }
 
 export function measuredFrom(search: Search, items: NearbyItem[]): NearbyItem[] {
     return items.map(item => {
         const metres = distanceM(search, item.restaurant);
-        return metres === item.distanceM ? item : {...item, distanceM: metres, walkMinutes: walkMinutes(metres)};
+        return {...item, distanceM: metres, walkMinutes: walkMinutes(metres)};
     });
 }
 
@@ -55,16 +62,20 @@ function matching(search: Search, items: NearbyItem[]): NearbyItem[] {
 export function saveListing(search: Search, listing: Listing): void {
     const saved = useSavedMenus.getState();
     const earlier = saved.date === listing.date ? saved.items : [];
-    const last = listing.total > listing.items.length ? listing.items.at(-1) : undefined;
-    const covered = matching(search, earlier).filter(item => !last || byDistance(item, last) <= 0);
+    const covered = matching(search, earlier).filter(item => reaches(listing, item));
     const superseded = new Set([...covered, ...listing.items].map(item => item.restaurant.id));
-    const items = [...listing.items, ...earlier.filter(item => !superseded.has(item.restaurant.id))];
-    useSavedMenus.setState({...listing, items: items.slice(0, MENUS_KEPT), lastSearch: hashKey([search])});
+    const others = earlier.filter(item => !superseded.has(item.restaurant.id));
+    useSavedMenus.setState({
+        ...listing,
+        items: [...listing.items, ...others].slice(0, MENUS_KEPT),
+        lastSearch: hashKey([search]),
+        // No more than one request can renew.
+        listed: Math.min(listing.items.length, MAX_PAGE_SIZE),
+    });
 }
 
-/** What the saved menus make of a search. Only the last search has a known total. */
-export function searchSaved(search: Search, {lastSearch, ...saved}: SavedMenus): Listing & {repeated: boolean} {
-    const items = matching(search, saved.items);
-    const repeated = lastSearch === hashKey([search]);
-    return {...saved, items, total: repeated ? Math.max(saved.total, items.length) : items.length, repeated};
+export function searchSaved(search: Search, {date, time, items, total, lastSearch, listed}: SavedMenus): Listing {
+    return lastSearch === hashKey([search])
+        ? {date, time, total, items: items.slice(0, listed)}
+        : {date, time, items: matching(search, items)};
 }

@@ -1,6 +1,13 @@
-import type {ReactNode} from 'react';
-import {SampleBanner} from '../../components/SampleBanner';
+import {useEffect, type ReactNode} from 'react';
+import {loadScreen} from '../../navigation/screens';
+import {useSearch} from '../../queries/search';
+import {Results} from './Results';
 
 export default function List(): ReactNode {
-    return <SampleBanner />;
+    const search = useSearch();
+    useEffect(() => {
+        // Fetched ahead, so that the browser can open it offline.
+        loadScreen('Nearby/Filters').catch(() => undefined);
+    }, []);
+    return search && <Results search={search} />;
 }

@@ -1,4 +1,36 @@
 export const en = {
+    nearYou: 'Near you',
+    summary: {
+        counted_one: '{{count}} menu within {{radius}} · {{time}}',
+        counted_other: '{{count, number}} menus within {{radius}} · {{time}}',
+        uncounted: 'Menus within {{radius}}',
+        otherDay: 'Menus of {{date}}',
+    },
+    newMenus_one: '{{count}} new menu',
+    newMenus_other: '{{count}} new menus',
+    trouble: {
+        offline: 'No connection.',
+        failed: 'The list could not be updated.',
+        asOf: 'Menus as of {{time}}.',
+        otherDay: 'These menus are from {{date}} at {{time}}, not today.',
+        partial: 'This list is partial.',
+    },
+    empty: {
+        title: 'No daily menu posted near you today',
+        noneSaved: 'No saved menu matches',
+        filtered: 'None that matches your filters, at least.',
+        later: 'Menus appear here as soon as they are posted.',
+        sample: 'The sample has restaurants in these cities.',
+    },
+    waysOut: {
+        widen: 'Widen to {{radius}}',
+        widenNoFilter: 'Widen to {{radius}}, without filters',
+        without: 'Without {{names}}',
+        anyPrice: 'At any price',
+        anyTime: 'Without a time limit',
+        noFilter: 'Without filters',
+        city: 'Try {{name}}',
+    },
     card: {
         formula: 'Formula {{price}}',
         walk: '{{minutes}} min walk',
@@ -22,6 +54,38 @@ export const en = {
 };
 
 export const fr: typeof en = {
+    nearYou: 'Autour de vous',
+    summary: {
+        counted_one: '{{count}} menu à {{radius}} max. · {{time}}',
+        counted_other: '{{count, number}} menus à {{radius}} max. · {{time}}',
+        uncounted: 'Menus à {{radius}} max.',
+        otherDay: 'Menus du {{date}}',
+    },
+    newMenus_one: '{{count}} nouveau menu',
+    newMenus_other: '{{count}} nouveaux menus',
+    trouble: {
+        offline: 'Pas de connexion.',
+        failed: 'La liste n’a pas pu être actualisée.',
+        asOf: 'Menus enregistrés à {{time}}.',
+        otherDay: 'Ces menus datent du {{date}} à {{time}}, pas d’aujourd’hui.',
+        partial: 'Cette liste est partielle.',
+    },
+    empty: {
+        title: 'Aucun menu du jour publié près de vous aujourd’hui',
+        noneSaved: 'Aucun menu enregistré ne correspond',
+        filtered: 'Du moins, aucun qui corresponde à vos filtres.',
+        later: 'Les menus s’affichent ici dès leur publication.',
+        sample: 'La démonstration propose des restaurants dans ces villes.',
+    },
+    waysOut: {
+        widen: 'Élargir à {{radius}}',
+        widenNoFilter: 'Élargir à {{radius}}, sans filtre',
+        without: 'Sans le filtre {{names}}',
+        anyPrice: 'Sans limite de prix',
+        anyTime: 'Sans limite de temps',
+        noFilter: 'Sans filtre',
+        city: 'Essayer {{name}}',
+    },
     card: {
         formula: 'Formule {{price}}',
         walk: '{{minutes}} min à pied',

@@ -1,0 +1,54 @@
+// What a search and its variations would give: from the server or, when it cannot answer, from the saved menus.
+import type {Alternatives, Counts, Search} from '@dailymenu/core/api/nearby';
+import {radiusInMetres} from '@dailymenu/core/distance';
+import {toMatchRecord} from '@dailymenu/core/matching';
+import {AlternativesTally, CountsTally} from '@dailymenu/core/tally';
+import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
+import {api} from '../services/api';
+import {useToday} from '../services/clock';
+import {useOnline} from '../services/online';
+import {measuredFrom, useSavedMenus} from './savedMenus';
+
+export interface SearchCounts extends Counts, Omit<Alternatives, 'date'> {
+    total: number;
+    /** Counted among the saved menus alone. */
+    partial: boolean;
+}
+
+async function askServer(search: Search, signal: AbortSignal): Promise<SearchCounts> {
+    const [{total, counts}, alternatives] = await Promise.all([
+        api('GET /restaurants/nearby', {query: {...search, limit: 1}, signal}),
+        api('GET /restaurants/nearby/alternatives', {query: search, signal}),
+    ]);
+    return {...counts, ...alternatives, total, partial: false};
+}
+
+function countSaved(search: Search): SearchCounts {
+    const within = new CountsTally(search.filters);
+    const around = new AlternativesTally(search.filters, search.radiusKm);
+    for (const {restaurant, menu, distanceM} of measuredFrom(search, useSavedMenus.getState().items)) {
+        const record = toMatchRecord(restaurant, menu);
+        around.add(record, distanceM);
+        if (distanceM <= radiusInMetres(search.radiusKm)) {
+            within.add(record, distanceM);
+        }
+    }
+    return {...within.counts(), ...around.alternatives(), total: within.total, partial: true};
+}
+
+/** `current` is false while the counts are still those of the search before. */
+export function useSearchCounts(search: Search | null): {counts: SearchCounts | undefined; current: boolean} {
+    const online = useOnline();
+    const {data, isError, isPlaceholderData} = useQuery({
+        queryKey: ['nearby', 'counts', useToday(), search],
+        queryFn: search ? ({signal}) => askServer(search, signal) : skipToken,
+        placeholderData: keepPreviousData,
+        staleTime: 0,
+    });
+    if (!search) {
+        return {counts: undefined, current: false};
+    }
+    return !online || isError
+        ? {counts: countSaved(search), current: true}
+        : {counts: data, current: data !== undefined && !isPlaceholderData};
+}

@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Chip, ChipGroup} from '../../components/Chip';
+import type {IconName} from '../../components/Icon';
+import {SectionHeader} from '../../components/SectionHeader';
+import {GUTTER} from '../../styles/theme';
+
+export interface Option {
+    label: string;
+    icon?: IconName;
+    selected: boolean;
+    /** The menus that it would give. Undefined until they are counted. */
+    count: number | undefined;
+    onPress: () => void;
+}
+
+interface Props {
+    title: string;
+    options: Option[];
+    single?: boolean;
+    /** Under the chips. */
+    children?: ReactNode;
+}
+
+export function FilterGroup({title, options, single, children}: Props): ReactNode {
+    const {t} = useTranslation();
+    return (
+        <>
+            <SectionHeader title={title} />
+            <View style={styles.options}>
+                <ChipGroup label={title} single={single}>
+                    {options.map(option => (
+                        <Chip
+                            key={option.label}
+                            role={single ? 'radio' : 'checkbox'}
+                            aria-label={
+                                option.count === undefined
+                                    ? option.label
+                                    : t('filters.gives', {label: option.label, count: option.count})
+                            }
+                            {...option}
+                        />
+                    ))}
+                </ChipGroup>
+                {children}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({options: {paddingHorizontal: GUTTER, paddingVertical: 8}});

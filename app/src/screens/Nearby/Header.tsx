@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useCentre} from '../../services/centre';
+import {GUTTER} from '../../styles/theme';
+
+interface Props {
+    /** How many menus there are, and since when. */
+    summary: string;
+}
+
+export function Header({summary}: Props): ReactNode {
+    const {t} = useTranslation();
+    const {push} = useNavigation();
+    const name = useCentre()?.name ?? t('nearby.nearYou');
+    return (
+        <View style={styles.header}>
+            <View style={styles.place}>
+                <View style={styles.line}>
+                    <Text variant="dish" heading={1} numberOfLines={1} style={styles.name}>
+                        {name}
+                    </Text>
+                    <Icon name="chevron-down" size={13} color="primary" />
+                </View>
+                <Text variant="caption" color="muted">
+                    {summary}
+                </Text>
+            </View>
+            <IconButton
+                icon="magnifying-glass"
+                label={t('filters.wish')}
+                onPress={() => push('Nearby/Filters', {focus: 'wish'})}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
+    place: {flex: 1, paddingLeft: GUTTER, paddingTop: 8, paddingBottom: 4},
+    line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+    name: {flexShrink: 1},
+});

@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {useFormat} from '../../components/useFormat';
+import type {NearbyList} from '../../queries/nearby';
+import {useToday} from '../../services/clock';
+
+/** Says why the list is not fresh, when it dates from, and whether menus may be missing. */
+export function TroubleBanner({list: {listing, trouble, query}}: {list: NearbyList}): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const today = useToday();
+    if (!listing || !trouble) {
+        return null;
+    }
+    const {date, time, items, total} = listing;
+    const sentences = [
+        t(`nearby.trouble.${trouble}`),
+        date === today
+            ? t('nearby.trouble.asOf', {time})
+            : t('nearby.trouble.otherDay', {date: format.date(date), time}),
+        total !== items.length && t('nearby.trouble.partial'),
+    ];
+    return (
+        <Banner
+            tone="warning"
+            icon={trouble === 'offline' ? 'plane' : undefined}
+            message={sentences.filter(Boolean).join(' ')}
+            action={trouble === 'failed' ? {label: t('common.retry'), onPress: () => query.refetch()} : undefined}
+        />
+    );
+}

@@ -1,0 +1,52 @@
+import type {Filters} from '@dailymenu/core/api/nearby';
+import type {GROUP} from '@dailymenu/core/matching';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../components/useFormat';
+
+export type Group = keyof typeof GROUP;
+
+/** One value that is set, and the filters that remain without it. */
+export interface SetFilter {
+    group: Group;
+    label: string;
+    without: Filters;
+}
+
+interface WishLabels {
+    euros(amount: number): string;
+    radius(km: number): string;
+    setIn(filters: Filters): SetFilter[];
+}
+
+/** Names the wishes alike on chips, in Filters and on the ways out of an empty list. */
+export function useWishLabels(): WishLabels {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const euros = (amount: number): string =>
+        Number.isInteger(amount) ? t('filters.euros', {amount}) : format.price(amount);
+
+    function setIn(filters: Filters): SetFilter[] {
+        const {text, dishTags = [], maxPrice, readyWithin, atmospheres = [], cuisines = [], mainOnly} = filters;
+        const single = (group: Group, label: string): SetFilter[] => [
+            {group, label, without: {...filters, [group]: undefined}},
+        ];
+        const each = <Value>(group: Group, values: Value[], labelOf: (value: Value) => string): SetFilter[] =>
+            values.map(value => ({
+                group,
+                label: labelOf(value),
+                without: {...filters, [group]: values.filter(other => other !== value)},
+            }));
+        return [
+            ...(text ? single('text', t('filters.quoted', {text})) : []),
+            ...each('dishTags', dishTags, tag =>
+                mainOnly ? t(`nearby.card.wanted.${tag}.main`) : t(`vocabulary.dishTag.${tag}`),
+            ),
+            ...(typeof maxPrice === 'number' ? single('maxPrice', t('filters.upTo', {price: euros(maxPrice)})) : []),
+            ...(readyWithin ? single('readyWithin', t('filters.within', {minutes: readyWithin})) : []),
+            ...each('atmospheres', atmospheres, atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
+            ...each('cuisines', cuisines, cuisine => t(`vocabulary.cuisine.${cuisine}`)),
+        ];
+    }
+
+    return {euros, radius: km => format.distance(km * 1000), setIn};
+}

@@ -1,1 +1,5 @@
-export const locationScreens = {};
+import {defineScreen} from '../../navigation/screen';
+
+export const locationScreens = {
+    'Location/Change': defineScreen({path: '/place', title: 'location.change.title', load: () => import('./Change')}),
+};

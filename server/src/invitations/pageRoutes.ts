@@ -24,7 +24,7 @@ import {explain, keyInPath, visitOf} from './pages/visits';
 import {previewOf} from './previews/content';
 import {previewPainter} from './previews/picture';
 import {replyAsGuest} from './replying';
-import {readVenue, venueOn} from './venue';
+import {venueOfLunch, venueOn} from './venue';
 
 const HEADERS = {
     'content-security-policy': CONTENT_SECURITY_POLICY,
@@ -44,7 +44,7 @@ function open(rateLimit?: typeof PICTURE_LIMIT): RouteShorthandOptions {
 }
 
 function send(reply: FastifyReply, {status, html}: Page): FastifyReply {
-    return reply.code(status).type('text/html; charset=utf-8').send(html);
+    return reply.code(status).type('text/html; charset=utf-8').send(Buffer.from(html));
 }
 
 /** All that a shared link gives without signing in. */
@@ -60,8 +60,7 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context): Pr
         const day = await nearby.today();
         return database.read(async db => {
             const gathering = await readGathering(db, token, guestKey);
-            const {restaurantId, date} = gathering;
-            const venue = date === day.date ? venueOn(day, restaurantId) : await readVenue(db, restaurantId, date);
+            const venue = await venueOfLunch(db, day, gathering);
             return asLunch(gathering, venue, db.now);
         });
     }

@@ -1,9 +1,12 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Reader} from '../database/access';
+import {presentMenu} from '../menus/present';
+import {Menus} from '../menus/tables';
 import type {Day} from '../nearby/day';
 import {withMenus} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
 import {ANYONE, maySee} from '../restaurants/visibility';
+import type {InvitationRow} from './tables';
 
 /** A restaurant and its menu of one day, as anyone may see them. */
 export type Venue = RestaurantWithMenu;
@@ -19,4 +22,16 @@ export function venueOn(day: Day, restaurantId: string): Venue | null {
     const entry = day.entry(restaurantId);
     const jsonBytes = entry && `{"restaurant":${entry.place.json},"menu":${entry.menuJson}}`;
     return jsonBytes ? JSON.parse(Buffer.from(jsonBytes, 'latin1').toString()) : null;
+}
+
+/** From memory, but for the menu of another day. */
+export async function venueOfLunch(db: Reader, day: Day, {restaurantId, date}: InvitationRow): Promise<Venue | null> {
+    const venue = venueOn(day, restaurantId);
+    if (!venue || date === day.date) {
+        return venue;
+    }
+    const menu = await db.findOneBy(Menus, {restaurantId, date});
+    const {restaurant} = venue;
+    const isVisible = menu && maySee(ANYONE, {...restaurant, hidden: restaurant.status === 'hidden'}, menu);
+    return {restaurant, menu: isVisible ? presentMenu(menu) : null};
 }

@@ -42,6 +42,16 @@ test("a restaurant's page has the dated menu and the ways there, and follows edi
     expect(await read(path)).not.toContain('bourguignon');
 });
 
+test("a later lunch's page has that day's menu, once it is published", async () => {
+    const {manager, restaurant, page} = await plannedLunch(server, {date: TOMORROW});
+    const menu = {date: TOMORROW, courses: [{type: 'main', name: 'Quenelle'}]};
+
+    await manager.publish(restaurant, {...menu, status: 'draft'});
+    expect(await read(page)).not.toMatch(/Quenelle|bourguignon/);
+    await manager.publish(restaurant, menu);
+    expect(await read(page)).toMatch(/Menu for Wednesday 10 March.*Quenelle/s);
+});
+
 test('an unclaimed restaurant promises no menu, and shows no guess as a fact', async () => {
     const {restaurant, page} = await plannedLunch(server, {date: TOMORROW, restaurant: {phone: null}});
     expect(await read(page)).toMatch(/€€.*not posted yet.*Lunch from 12:00/s);

@@ -22,7 +22,7 @@ export interface Page {
 
 const eta = new Eta({views: packageFile('server/assets/pages'), cache: true, autoEscape: true});
 
-const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(/\s+/g, ' ');
+const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(/\n\s*/g, '');
 
 const logo = `data:image/svg+xml;base64,${readFileSync(packageFile('server/assets/pages/logo.svg'), 'base64')}`;
 

@@ -1,4 +1,5 @@
 import {keepUserFresh} from './queries/account';
+import {followDevice} from './services/location';
 
 /** Each starts once the tabs are shown, and returns the function that stops it at sign-out. */
-export const signedInTasks: (() => () => void)[] = [keepUserFresh];
+export const signedInTasks: (() => () => void)[] = [keepUserFresh, followDevice];

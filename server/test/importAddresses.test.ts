@@ -76,6 +76,13 @@ test('bad rows are skipped, and reported by line and reason', async () => {
     expect(await first('1 rue droite nice')).toMatchObject({kind: 'address'});
 });
 
+test('codes and numbers that a spreadsheet formatted keep their values', async () => {
+    const rows = ['59350.0;59 000;Rue Longue;7.0;3,06;50,63', '59 350;59.000;Rue Longue;1.000;3,07;50,64'];
+    await run(['code_insee;code_postal;nom_voie;numero;lon;lat', ...rows].join('\r\n'));
+    expect(await first('7 rue longue lille')).toMatchObject({label: '7 Rue Longue, 59000 Lille', lat: 50.63});
+    expect(await first('1000 rue longue lille')).toMatchObject({label: '1000 Rue Longue, 59000 Lille', lat: 50.64});
+});
+
 const longFile =
     LOCAL_HEADER + Array.from({length: 25_000}, (_, n) => `31555,Rue ${n % 700},${n},,1.44,43.6\n`).join('');
 

@@ -41,8 +41,16 @@ const MAX_SUFFIX_LENGTH = 20;
 /** Wide, since a village may only have a neighbour's position, and overseas communes are vast. */
 const MAX_DEGREES_FROM_TOWN = {mainland: 1.5, overseas: 20};
 
-/** Spreadsheets drop the zero of 06000. */
-const withLeadingZero = (code: string): string => (code.length === 4 ? `0${code}` : code);
+/** Spreadsheets take codes for quantities: "93140.0", "93 140". */
+function unformatted(cell: string): string {
+    return /[\s.,]/.test(cell) ? cell.replace(/[.,]00?$|[\s.,](?=\d{3}\b)/g, '') : cell;
+}
+
+/** They also drop the zero of 06000. */
+function asCode(cell: string): string {
+    const code = unformatted(cell);
+    return code.length === 4 ? `0${code}` : code;
+}
 
 function isNear(town: Town, lat: number, lon: number): boolean {
     const limit = MAX_DEGREES_FROM_TOWN[town.code < '97' ? 'mainland' : 'overseas'];
@@ -51,10 +59,10 @@ function isNear(town: Town, lat: number, lon: number): boolean {
 
 /** The address, or why the row is of no use. */
 function toAddress({cells, overflows}: Row, towns: Map<string, Town>): Address | string {
-    const town = towns.get(withLeadingZero(cells.town || cells.key.slice(0, 5)).toUpperCase());
-    const [, digits, attached = ''] = /^(\d{0,5})(?:[.,]0+)?\s*([a-z]*)$/i.exec(cells.number) ?? [];
+    const town = towns.get(asCode(cells.town || cells.key.slice(0, 5)).toUpperCase());
+    const [, digits, attached = ''] = /^(\d{0,5})\s*([a-z]*)$/i.exec(unformatted(cells.number)) ?? [];
     const suffix = cells.suffix || attached;
-    const postcode = withLeadingZero(cells.postcode.replace(/\s/g, ''));
+    const postcode = asCode(cells.postcode);
     const lat = parseDecimal(cells.lat);
     const lon = parseDecimal(cells.lon);
     if (overflows) {

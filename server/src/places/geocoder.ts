@@ -47,7 +47,10 @@ export class Geocoder {
         const towns = this.findTowns(readings, {limit: SUGGESTIONS, near});
         let addresses: Place[] = [];
         if (!towns.some(({fit}) => fit === 'whole')) {
-            addresses = towns.length < SUGGESTIONS ? await this.findAddresses(readings, near, false) : [];
+            // One word that starts a town's name is only worth reading as a street close by.
+            const isTown =
+                towns.length === SUGGESTIONS || (towns.length > 0 && !near && readings[0]?.words.length === 1);
+            addresses = isTown ? [] : await this.findAddresses(readings, near, false);
             if (addresses[0]?.kind !== 'address') {
                 this.findTowns(readings, {limit: SUGGESTIONS, near, typos: true}, towns);
             }

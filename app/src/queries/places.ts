@@ -1,6 +1,6 @@
 import type {Place} from '@dailymenu/core/api/places';
 import {keepPreviousData, useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {useDebounce} from 'use-debounce';
 import {api} from '../services/api';
 import {useCentre} from '../services/centre';
 import {useOnline} from '../services/online';
@@ -19,12 +19,7 @@ export interface PlaceSearch {
 /** Search as you type, nearer places first. Each text has its own key, so a slow answer never replaces a newer one. */
 export function usePlaceSearch(text: string): PlaceSearch {
     const typed = text.trim();
-    const [q, setQ] = useState(typed);
-    useEffect(() => {
-        const timer = setTimeout(() => setQ(typed), typed ? TYPING_PAUSE_MS : 0);
-        return () => clearTimeout(timer);
-    }, [typed]);
-
+    const [q] = useDebounce(typed, TYPING_PAUSE_MS);
     const {lat, lon} = useCentre() ?? {};
     const online = useOnline();
     const query = useQuery({

@@ -1,6 +1,6 @@
 import type {Place} from '@dailymenu/core/api/places';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -74,6 +74,8 @@ function Places({title, icon, places, onPick}: PlacesProps): ReactNode {
     );
 }
 
+const named = ({lat, lon, label}: Place): NamedPlace => ({lat, lon, name: label});
+
 export default function Change(): ReactNode {
     const {t} = useTranslation();
     const {back} = useNavigation();
@@ -81,13 +83,15 @@ export default function Change(): ReactNode {
     const search = usePlaceSearch(text);
     const recent = useRecentPlaces();
     const cities = useServerConfig()?.sampleCities ?? [];
-    const isFirstPlace = useRef(useCentre() === null).current;
+    const hasCentre = useCentre() !== null;
 
-    const pick = (place: NamedPlace): void => {
-        centreOnPlace(place);
-        back();
-    };
-    const pickFound = ({lat, lon, label}: Place): void => pick({lat, lon, name: label});
+    const pick = useCallback(
+        (place: NamedPlace) => {
+            centreOnPlace(place);
+            back();
+        },
+        [back],
+    );
 
     // Return takes the first result, but only once that answers the text as typed.
     const [submitted, setSubmitted] = useState<string>();
@@ -95,9 +99,9 @@ export default function Change(): ReactNode {
     useEffect(() => {
         if (first) {
             setSubmitted(undefined);
-            pickFound(first);
+            pick(named(first));
         }
-    });
+    }, [first, pick]);
 
     return (
         <Screen>
@@ -108,7 +112,7 @@ export default function Change(): ReactNode {
                     value={text}
                     onChangeText={setText}
                     onSubmitEditing={() => setSubmitted(text)}
-                    autoFocus={isFirstPlace}
+                    autoFocus={!hasCentre}
                     autoCorrect={false}
                     enterKeyHint="search"
                     clearButtonMode="while-editing"
@@ -116,7 +120,7 @@ export default function Change(): ReactNode {
                 />
             </View>
             {text.trim() ? (
-                <PlaceResults search={search} onPick={pickFound} />
+                <PlaceResults search={search} onPick={place => pick(named(place))} />
             ) : (
                 <>
                     <MyPosition onFound={back} />

@@ -33,7 +33,7 @@ export function Chip({label, selected, icon, endIcon, count, role, style, ...pro
                 </Text>
                 {count !== undefined && (
                     <Text variant="caption" color={selected ? 'primary' : 'muted'} style={styles.count}>
-                        {count}
+                        ({count})
                     </Text>
                 )}
                 {endIcon && <Icon name={endIcon} size={12} color={color} />}
@@ -77,6 +77,6 @@ const useStyles = makeStyles(({colors}) => ({
     selected: {backgroundColor: colors.primaryTint, borderColor: colors.primary},
     empty: {backgroundColor: colors.background, borderColor: colors.divider},
     // Wide enough for most counts, so that chips stay in place while theirs change.
-    count: {minWidth: 18, textAlign: 'center', fontVariant: ['tabular-nums']},
+    count: {minWidth: 24, textAlign: 'center', fontVariant: ['tabular-nums']},
     label: {flexShrink: 1, fontWeight: '500'},
 }));

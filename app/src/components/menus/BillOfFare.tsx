@@ -8,6 +8,7 @@ import {Text} from '../Text';
 import {useFormat} from '../useFormat';
 import {DishTagIcons} from './DishTagIcons';
 import {answersWish, Highlighted, Mark} from './Highlighted';
+import {unbroken} from './unbroken';
 
 interface Props {
     menu: Menu;
@@ -15,23 +16,27 @@ interface Props {
     filters?: Filters;
 }
 
-function wantedTags(course: Course, {dishTags = [], mainOnly}: Filters): DishTag[] {
-    return mainOnly && course.type !== 'main' ? [] : course.dishTags.filter(tag => dishTags.includes(tag));
+interface DishProps {
+    course: Course;
+    wish?: string;
+    /** The tag for which the menu is listed, if this course is the reason. */
+    wanted?: DishTag;
 }
 
-function Dish({course, filters}: {course: Course; filters: Filters}): ReactNode {
+function Dish({course: {type, name, dishTags}, wish, wanted}: DishProps): ReactNode {
     const {t} = useTranslation();
-    const [wanted] = wantedTags(course, filters);
+    const isMain = type === 'main';
+    const reason = wanted && t(isMain ? `vocabulary.dishTag.${wanted}` : `nearby.card.wanted.${wanted}.${type}`);
     return (
         <>
-            <Text variant={course.type === 'main' ? 'dish' : 'subtitle'}>
-                <Highlighted text={course.name} wish={filters.text} />
+            <Text variant={isMain ? 'dish' : 'subtitle'}>
+                <Highlighted text={name} wish={wish} />
             </Text>
-            <DishTagIcons tags={course.dishTags} size={course.type === 'main' ? 14 : 12} />
-            {wanted && (
+            <DishTagIcons tags={dishTags} size={isMain ? 14 : 12} />
+            {reason && (
                 <Text variant="caption" style={styles.wanted}>
-                    {' '}
-                    <Mark>{`\u00a0${t(`nearby.card.wanted.${wanted}.${course.type}`).replaceAll(' ', '\u00a0')}\u00a0`}</Mark>
+                    {'  '}
+                    <Mark>{unbroken(` ${reason} `)}</Mark>
                 </Text>
             )}
         </>
@@ -42,8 +47,12 @@ function Dish({course, filters}: {course: Course; filters: Filters}): ReactNode 
 export function BillOfFare({menu, filters = {}}: Props): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
-    const matched = (course: Course): boolean =>
-        wantedTags(course, filters).length > 0 || answersWish(course.name, filters.text);
+    const tagOf = (course: Course): DishTag | undefined => course.dishTags.find(tag => filters.dishTags?.includes(tag));
+    const mainMatches = menu.courses.some(course => course.type === 'main' && tagOf(course));
+    // A matching main course says all. Without one, the card names the lesser course that it is listed for.
+    const wantedIn = (course: Course): DishTag | undefined =>
+        course.type === 'main' || !mainMatches ? tagOf(course) : undefined;
+    const matched = (course: Course): boolean => Boolean(wantedIn(course)) || answersWish(course.name, filters.text);
     const coursesOf = (type: CourseType): Course[] =>
         menu.courses.filter(course => course.type === type && (type !== 'drink' || matched(course)));
 
@@ -53,7 +62,7 @@ export function BillOfFare({menu, filters = {}}: Props): ReactNode {
                 <View style={styles.mains}>
                     {coursesOf('main').map((course, index) => (
                         <Text key={index} variant="dish">
-                            <Dish course={course} filters={filters} />
+                            <Dish course={course} wish={filters.text} wanted={wantedIn(course)} />
                         </Text>
                     ))}
                 </View>
@@ -73,7 +82,7 @@ export function BillOfFare({menu, filters = {}}: Props): ReactNode {
                         {coursesOf(type).map((course, index) => (
                             <Fragment key={index}>
                                 {index === 0 ? '\u2002' : ' · '}
-                                <Dish course={course} filters={filters} />
+                                <Dish course={course} wish={filters.text} wanted={wantedIn(course)} />
                             </Fragment>
                         ))}
                     </Text>

@@ -1,8 +1,9 @@
 import type {Filters, NearbyItem} from '@dailymenu/core/api/nearby';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
+import {StatusLabel} from '../StatusLabel';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {useFormat} from '../useFormat';
@@ -11,20 +12,31 @@ import {CuisineArtwork} from './CuisineArtwork';
 import {Highlighted} from './Highlighted';
 import {FavouriteButton, LikeButton} from './SaveButtons';
 import {ServiceNotice} from './ServiceNotice';
+import {unbroken} from './unbroken';
 
 interface Props {
     /** A list without a centre leaves the distance out. */
     item: Pick<NearbyItem, 'restaurant' | 'menu'> & Partial<NearbyItem>;
     /** The card marks what these asked for. */
     filters?: Filters;
+    /** It has just joined the list. */
+    isNew?: boolean;
     onOpen: (restaurantId: string) => void;
 }
 
+/** From this text size up, the buttons get a line of their own. */
+const LARGE_TEXT = 1.2;
+
+function joined(phrases: (string | false)[], sign: string): string {
+    return phrases.flatMap(phrase => (phrase ? unbroken(phrase) : [])).join(`\u00a0${sign} `);
+}
+
 /** A menu in a list. Keep its props the same from one render to the next, and it renders once. */
-export const MenuCard = memo(function MenuCard({item, filters, onOpen}: Props): ReactNode {
+export const MenuCard = memo(function MenuCard({item, filters, isNew, onOpen}: Props): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const styles = useStyles();
+    const {fontScale} = useWindowDimensions();
     const {restaurant, menu, distanceM, walkMinutes} = item;
     const tags = [
         distanceM !== undefined && format.distance(distanceM),
@@ -40,6 +52,11 @@ export const MenuCard = memo(function MenuCard({item, filters, onOpen}: Props): 
     return (
         <View testID="menu-card" style={styles.card}>
             <Touchable onPress={() => onOpen(restaurant.id)} style={styles.body}>
+                {isNew && (
+                    <View style={styles.label}>
+                        <StatusLabel tone="info" label={t('nearby.card.justPosted')} />
+                    </View>
+                )}
                 <BillOfFare menu={menu} filters={filters} />
                 <View style={styles.place}>
                     <CuisineArtwork restaurant={restaurant} size={40} />
@@ -48,13 +65,13 @@ export const MenuCard = memo(function MenuCard({item, filters, onOpen}: Props): 
                             <Highlighted text={restaurant.name} wish={filters?.text} />
                         </Text>
                         <Text variant="caption" color="muted">
-                            {tags.filter(Boolean).join(' · ')}
+                            {joined(tags, '·')}
                         </Text>
                     </View>
                 </View>
-                <View style={styles.times}>
+                <View style={[styles.times, fontScale < LARGE_TEXT ? styles.besideActions : styles.aboveActions]}>
                     <Text variant="caption" color="muted">
-                        {times.filter(Boolean).join(' + ')}
+                        {joined(times, '+')}
                     </Text>
                     <ServiceNotice restaurant={restaurant} date={menu.date} walkMinutes={walkMinutes} />
                 </View>
@@ -68,13 +85,16 @@ export const MenuCard = memo(function MenuCard({item, filters, onOpen}: Props): 
     );
 });
 
-const ACTIONS_WIDTH = 3 * TARGET + 12;
+const ACTIONS_WIDTH = 3 * TARGET + 8;
 
 const useStyles = makeStyles(({colors}) => ({
     card: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
     body: {paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4},
     place: {flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 12},
     names: {flex: 1},
-    times: {justifyContent: 'center', minHeight: TARGET, paddingVertical: 4, marginRight: ACTIONS_WIDTH},
+    times: {justifyContent: 'center', minHeight: TARGET, paddingVertical: 4},
+    besideActions: {marginRight: ACTIONS_WIDTH},
+    aboveActions: {marginBottom: TARGET},
+    label: {marginBottom: 4},
     actions: {position: 'absolute', right: 4, bottom: 4, flexDirection: 'row'},
 }));

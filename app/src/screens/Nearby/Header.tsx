@@ -4,9 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
-import {useCentre} from '../../services/centre';
 import {GUTTER} from '../../styles/theme';
+import {useCentreName} from '../Location/useCentreName';
 
 interface Props {
     /** How many menus there are, and since when. */
@@ -16,10 +17,14 @@ interface Props {
 export function Header({summary}: Props): ReactNode {
     const {t} = useTranslation();
     const {push} = useNavigation();
-    const name = useCentre()?.name ?? t('nearby.nearYou');
+    const name = useCentreName();
     return (
         <View style={styles.header}>
-            <View style={styles.place}>
+            <Touchable
+                feedback="dim"
+                accessibilityHint={t('nearby.changePlace')}
+                onPress={() => push('Location/Change')}
+                style={styles.place}>
                 <View style={styles.line}>
                     <Text variant="dish" heading={1} numberOfLines={1} style={styles.name}>
                         {name}
@@ -29,7 +34,7 @@ export function Header({summary}: Props): ReactNode {
                 <Text variant="caption" color="muted">
                     {summary}
                 </Text>
-            </View>
+            </Touchable>
             <IconButton
                 icon="magnifying-glass"
                 label={t('filters.wish')}

@@ -1,13 +1,31 @@
 import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Text} from '../../components/Text';
 import {loadScreen} from '../../navigation/screens';
 import {useSearch} from '../../queries/search';
+import {GUTTER} from '../../styles/theme';
+import {LocationPrompt} from '../Location/LocationPrompt';
 import {Results} from './Results';
 
 export default function List(): ReactNode {
+    const {t} = useTranslation();
     const search = useSearch();
     useEffect(() => {
         // Fetched ahead, so that the browser can open it offline.
         loadScreen('Nearby/Filters').catch(() => undefined);
     }, []);
-    return search && <Results search={search} />;
+    if (search) {
+        return <Results search={search} />;
+    }
+    return (
+        <>
+            <Text variant="dish" heading={1} style={styles.title}>
+                {t('common.tabs.nearby')}
+            </Text>
+            <LocationPrompt />
+        </>
+    );
 }
+
+const styles = StyleSheet.create({title: {paddingHorizontal: GUTTER, paddingVertical: 14}});

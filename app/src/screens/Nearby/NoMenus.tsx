@@ -4,30 +4,32 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Skeleton} from '../../components/Skeleton';
+import {useNavigation} from '../../navigation/useNavigation';
 import {setWishes} from '../../queries/search';
 import {useServerConfig} from '../../queries/serverConfig';
-import {setCentre} from '../../services/centre';
+import {centreOnPlace} from '../../services/location';
 import {useWaysOut} from './useWaysOut';
 
 interface Props {
     search: Search;
     /** Only the saved menus were searched, so there may be some that match. */
-    savedOnly: boolean;
+    savedOnly?: boolean;
+    title?: string;
 }
 
 /** An empty list, and the ways out of it. */
-export function NoMenus({search, savedOnly}: Props): ReactNode {
+export function NoMenus({search, savedOnly, title}: Props): ReactNode {
     const {t} = useTranslation();
+    const {push} = useNavigation();
     const ways = useWaysOut(search);
     const sampleCities = useServerConfig()?.sampleCities ?? [];
     const cities = ways?.length === 0 && !savedOnly ? sampleCities : [];
-    const filtered = Object.keys(search.filters).length > 0;
-    const hint = cities.length > 0 ? 'sample' : filtered && ways?.length ? 'filtered' : 'later';
+    const hint = cities.length > 0 ? 'sample' : ways?.length ? 'waysOut' : 'later';
 
     return (
         <EmptyState
             icon="utensils"
-            title={t(savedOnly ? 'nearby.empty.noneSaved' : 'nearby.empty.title')}
+            title={title ?? t(savedOnly ? 'nearby.empty.noneSaved' : 'nearby.empty.title')}
             message={ways && t(savedOnly ? 'common.loadsOnceOnline' : `nearby.empty.${hint}`)}>
             {!ways && <Skeleton rows={1} />}
             {ways?.map(({label, count, wishes}) => (
@@ -44,9 +46,10 @@ export function NoMenus({search, savedOnly}: Props): ReactNode {
                     variant="secondary"
                     icon="location-dot"
                     label={t('nearby.waysOut.city', {name: city.name})}
-                    onPress={() => setCentre({...city, source: 'manual'})}
+                    onPress={() => centreOnPlace(city)}
                 />
             ))}
+            <Button variant="plain" label={t('nearby.changePlace')} onPress={() => push('Location/Change')} />
         </EmptyState>
     );
 }

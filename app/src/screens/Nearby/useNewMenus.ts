@@ -2,35 +2,48 @@ import type {NearbyItem} from '@dailymenu/core/api/nearby';
 import {useMemo, useState} from 'react';
 import {reaches, type Listing} from '../../queries/savedMenus';
 
+type Ids = ReadonlySet<string>;
+
 interface Seen {
     listId: string;
     listing: Listing | undefined;
-    heldIds: Set<string>;
+    waiting: Ids;
+    revealed: Ids;
 }
 
+interface NewMenus extends Pick<Seen, 'waiting' | 'revealed'> {
+    /** The listing, less the menus that are waiting. */
+    items: NearbyItem[] | undefined;
+    reveal: () => void;
+}
+
+const NONE: Ids = new Set();
+
 /** The menus that would push others down, and those that were waiting already. */
-function arrivals({listing: before, heldIds}: Seen, listing: Listing): Set<string> {
+function waitingIn(listing: Listing | undefined, {listing: before, waiting}: Seen): Ids {
+    const items = listing?.items ?? [];
     const known = new Set(before?.items.map(item => item.menu.id));
-    const held = listing.items.filter(
-        item => heldIds.has(item.menu.id) || (before && !known.has(item.menu.id) && reaches(before, item)),
+    const held = items.filter(
+        item => waiting.has(item.menu.id) || (before && !known.has(item.menu.id) && reaches(before, item)),
     );
     // With nothing else to show, there is nothing to push.
-    return new Set(held.length < listing.items.length ? held.map(item => item.menu.id) : []);
+    return held.length < items.length ? new Set(held.map(item => item.menu.id)) : NONE;
 }
 
 /** Holds back the menus that join a list while it is on screen. Those that leave it go at once. */
-export function useNewMenus(
-    listId: string,
-    listing: Listing | undefined,
-): {items: NearbyItem[] | undefined; waiting: number; showAll: () => void} {
-    const [seen, setSeen] = useState<Seen>();
-    if (seen?.listId !== listId || seen.listing !== listing) {
-        setSeen({listId, listing, heldIds: seen?.listId === listId && listing ? arrivals(seen, listing) : new Set()});
+export function useNewMenus(listId: string, listing: Listing | undefined): NewMenus {
+    const [seen, setSeen] = useState<Seen>({listId, listing, waiting: NONE, revealed: NONE});
+    const [revealing, setRevealing] = useState(false);
+    if (seen.listId !== listId) {
+        setSeen({listId, listing, waiting: NONE, revealed: NONE});
+    } else if (seen.listing !== listing) {
+        setSeen({...seen, listing, waiting: waitingIn(listing, seen)});
+    } else if (revealing) {
+        // Last, so that a pull to refresh also reveals what it has just brought.
+        setSeen({...seen, waiting: NONE, revealed: seen.waiting});
+        setRevealing(false);
     }
-    const heldIds = seen?.heldIds;
-    return {
-        items: useMemo(() => listing?.items.filter(item => !heldIds?.has(item.menu.id)), [listing, heldIds]),
-        waiting: heldIds?.size ?? 0,
-        showAll: () => setSeen(undefined),
-    };
+    const {waiting, revealed} = seen;
+    const items = useMemo(() => listing?.items.filter(item => !waiting.has(item.menu.id)), [listing, waiting]);
+    return {items, waiting, revealed, reveal: () => setRevealing(true)};
 }

@@ -1,5 +1,5 @@
 export const en = {
-    nearYou: 'Near you',
+    changePlace: 'Choose another place',
     summary: {
         counted_one: '{{count}} menu within {{radius}} · {{time}}',
         counted_other: '{{count, number}} menus within {{radius}} · {{time}}',
@@ -18,7 +18,7 @@ export const en = {
     empty: {
         title: 'No daily menu posted near you today',
         noneSaved: 'No saved menu matches',
-        filtered: 'None that matches your filters, at least.',
+        waysOut: 'Try one of these changes to your search.',
         later: 'Menus appear here as soon as they are posted.',
         sample: 'The sample has restaurants in these cities.',
     },
@@ -32,6 +32,7 @@ export const en = {
         city: 'Try {{name}}',
     },
     card: {
+        justPosted: 'Just posted',
         formula: 'Formula {{price}}',
         walk: '{{minutes}} min walk',
         lunch: '{{minutes}} min lunch',
@@ -54,7 +55,7 @@ export const en = {
 };
 
 export const fr: typeof en = {
-    nearYou: 'Autour de vous',
+    changePlace: 'Choisir un autre lieu',
     summary: {
         counted_one: '{{count}} menu à {{radius}} max. · {{time}}',
         counted_other: '{{count, number}} menus à {{radius}} max. · {{time}}',
@@ -73,7 +74,7 @@ export const fr: typeof en = {
     empty: {
         title: 'Aucun menu du jour publié près de vous aujourd’hui',
         noneSaved: 'Aucun menu enregistré ne correspond',
-        filtered: 'Du moins, aucun qui corresponde à vos filtres.',
+        waysOut: 'Essayez l’une de ces variantes de votre recherche.',
         later: 'Les menus s’affichent ici dès leur publication.',
         sample: 'La démonstration propose des restaurants dans ces villes.',
     },
@@ -87,6 +88,7 @@ export const fr: typeof en = {
         city: 'Essayer {{name}}',
     },
     card: {
+        justPosted: 'Vient d’être publié',
         formula: 'Formule {{price}}',
         walk: '{{minutes}} min à pied',
         lunch: '{{minutes}} min à table',

@@ -1,0 +1,67 @@
+import type {NearbyItem, Search} from '@dailymenu/core/api/nearby';
+import type {FlashListRef} from '@shopify/flash-list';
+import {hashKey} from '@tanstack/react-query';
+import {useCallback, useRef, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {MenuCard} from '../../components/menus/MenuCard';
+import {PagedList} from '../../components/PagedList';
+import {SampleBanner} from '../../components/SampleBanner';
+import type {NearbyList} from '../../queries/nearby';
+import {useCentre} from '../../services/centre';
+import {useToday} from '../../services/clock';
+import {NewMenusPill} from './NewMenusPill';
+import {NoMenus} from './NoMenus';
+import {useNewMenus} from './useNewMenus';
+
+const keyOf = (item: NearbyItem): string => item.restaurant.id;
+
+export function MenuList({search, list: {query, listing}}: {search: Search; list: NearbyList}): ReactNode {
+    const {items, waiting, revealed, reveal} = useNewMenus(hashKey([search, listing?.date]), listing);
+    const scroller = useRef<FlashListRef<NearbyItem>>(null);
+    const scrollOnceShown = useRef<number>(undefined);
+    const centre = useCentre();
+    // Another search starts from the top. A diner who has only walked on keeps their place.
+    const scrollKey = hashKey([centre?.source === 'manual' && centre, search.radiusKm, search.filters, useToday()]);
+
+    const open = useCallback((id: string) => void id, []);
+    const renderCard = useCallback(
+        ({item}: {item: NearbyItem}) => (
+            <MenuCard item={item} filters={search.filters} isNew={revealed.has(item.menu.id)} onOpen={open} />
+        ),
+        [search.filters, revealed, open],
+    );
+
+    function showNewMenus(): void {
+        scrollOnceShown.current = listing?.items.findIndex(item => waiting.has(item.menu.id));
+        reveal();
+    }
+
+    function scrollToNewMenus(): void {
+        const index = scrollOnceShown.current;
+        if (index !== undefined && waiting.size === 0) {
+            scrollOnceShown.current = undefined;
+            void scroller.current?.scrollToIndex({index});
+        }
+    }
+
+    return (
+        <View style={styles.list}>
+            <PagedList
+                key={scrollKey}
+                ref={scroller}
+                testID="nearby-list"
+                query={query}
+                items={items}
+                keyExtractor={keyOf}
+                renderItem={renderCard}
+                onRefreshed={reveal}
+                onCommitLayoutEffect={scrollToNewMenus}
+                ListHeaderComponent={<SampleBanner />}
+                empty={<NoMenus search={search} savedOnly={listing?.total === undefined} />}
+            />
+            <NewMenusPill count={waiting.size} onPress={showNewMenus} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({list: {flex: 1}});

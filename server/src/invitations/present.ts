@@ -2,7 +2,7 @@ import type {Invitation} from '@dailymenu/core/api/invitations';
 import {webLink} from '@dailymenu/core/links';
 import {headcountOf, liveBookingOf, type Lunch, type Reply} from './lunch';
 
-export interface Onlooker {
+interface Onlooker {
     isHost: boolean;
     reply: Reply | undefined;
 }

@@ -7,7 +7,7 @@ import {replyOfBrowser, type Lunch} from '../lunch';
 import {presentInvitation} from '../present';
 import {capitalised, describeWhen} from '../wording';
 import {noticePage} from './noticePage';
-import {replyFormView, type Attempt} from './replyForm';
+import {replyForm, type Attempt} from './replyForm';
 import {sharedParts} from './restaurantPage';
 import {render, type Page, type Visit} from './templates';
 
@@ -32,13 +32,21 @@ export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): P
     const own = replyOfBrowser(lunch);
     const seen = presentInvitation(lunch, {isHost: false, reply: own}, publicUrl);
     const {token, date, time, hostName, replies} = seen;
-    const parts = sharedParts({kind: 'invitation', token}, lunch.venue, {date, time}, visit);
+    const {title, description, preview, venue, shared} = sharedParts(
+        {kind: 'invitation', token},
+        lunch.venue,
+        {date, time},
+        visit,
+    );
     const invites = t('linkPages.invites', {host: hostName});
     const day = capitalised(formatDate(date, language));
     const guests = replies.map(({name, isYou}) => (isYou ? `${name} (${t('linkPages.you')})` : name));
     const html = render('invitation', visit, {
-        ...parts,
-        title: `${invites} · ${parts.title}`,
+        description,
+        preview,
+        venue,
+        shared,
+        title: `${invites} · ${title}`,
         invites,
         day,
         time,
@@ -47,7 +55,7 @@ export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): P
         headcount: t('linkPages.headcount', {count: seen.headcount}),
         people: own ? [hostName, ...guests] : [],
         booking: seen.booking && bookingView(seen.booking, language),
-        form: replyFormView(token, own, t, attempt),
+        formHtml: replyForm(token, own, visit, attempt),
         calendarPath: CALENDAR_ROUTE.replace(':token', token),
     });
     return {status: 200, html};

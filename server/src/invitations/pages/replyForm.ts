@@ -3,11 +3,12 @@ import {answerField, type Answer} from '@dailymenu/core/api/invitations';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import {linkPath} from '@dailymenu/core/links';
 import {because} from '@dailymenu/core/validation';
-import type {TFunction} from 'i18next';
 import {z} from 'zod';
+import {textsIn} from '../../texts';
 import {newToken} from '../../tokens';
 import type {Reply} from '../lunch';
 import type {Namesake} from '../replying';
+import {render, type Visit} from './templates';
 
 export const replyFormSchema = z.object({
     name: textField(0, MAX_LENGTH.displayName)
@@ -31,11 +32,13 @@ export interface Attempt {
     question?: {namesake: Namesake; answer: Answer};
 }
 
-export function replyFormView(token: string, own: Reply | undefined, t: TFunction, attempt?: Attempt): object {
+export function replyForm(token: string, own: Reply | undefined, visit: Visit, attempt?: Attempt): string {
+    const t = textsIn[visit.language];
     const name = attempt?.name || (own?.name ?? '');
     const question = attempt?.question;
-    return {
-        ...attempt,
+    return render('reply', visit, {
+        error: attempt?.error,
+        nameError: attempt?.nameError,
         name,
         action: `${linkPath({kind: 'invitation', token})}#reply`,
         // Becomes the cookie of a browser that has none yet, so that the same form sent twice is one guest.
@@ -54,5 +57,5 @@ export function replyFormView(token: string, own: Reply | undefined, t: TFunctio
                 opposite: own.answer === 'in' ? 'out' : 'in',
                 canRename: !own.userId,
             },
-    };
+    });
 }

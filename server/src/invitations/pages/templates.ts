@@ -4,6 +4,7 @@ import {Eta} from 'eta';
 import {hash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {packageFile} from '../../packageFile';
+import {ICONS} from './icons';
 
 export type MapsApp = 'android' | 'apple' | 'other';
 
@@ -36,5 +37,5 @@ export const CONTENT_SECURITY_POLICY = [
 ].join('; ');
 
 export function render(template: string, {language, isSample}: Visit, values: object): string {
-    return eta.render(template, {language, isSample, css, logo, words: linkPages[language], ...values});
+    return eta.render(template, {language, isSample, css, logo, icons: ICONS, words: linkPages[language], ...values});
 }

@@ -1,6 +1,8 @@
 import {navigator} from './navigation/navigator';
 import {isAwaitingCode, useCodeRequest} from './queries/account';
 import {dismissDialog} from './services/dialog';
+import {openLink, setLinkStage} from './services/links';
+import {startingLink, watchLinks} from './services/linksDevice';
 import {currentSession, useSession} from './services/session';
 import {startServices} from './services/startServices';
 import {hideToast} from './services/toast';
@@ -28,24 +30,33 @@ async function showRoot(): Promise<void> {
         return;
     }
     shown = wanted;
+    setLinkStage('changing');
     stopTasks.splice(0).forEach(stop => stop());
     dismissDialog();
     hideToast();
     if (step) {
         navigator.showAlone(step);
+        setLinkStage('signIn');
         return;
     }
     await navigator.showTabs();
     if (shown === wanted) {
+        setLinkStage('tabs');
         stopTasks = signedInTasks.map(start => start());
     }
 }
 
+watchLinks(openLink);
+
 /** Every start goes through here. Android calls it again when it recreates the activity. */
 export async function launch(): Promise<void> {
     shown = undefined;
+    setLinkStage('changing');
     navigator.showAlone('SignIn/Start');
-    await startServices();
+    const [link] = await Promise.all([startingLink(), startServices()]);
+    if (link) {
+        await openLink(link);
+    }
     useSession.subscribe(showRoot);
     useCodeRequest.subscribe(showRoot);
     await showRoot();

@@ -11,6 +11,9 @@ import type {Entry, TopBar} from './types';
 
 export const useVisibleScreen = create<{id?: string}>(() => ({}));
 
+/** By id, oldest first, each from the command that makes it until it is unmounted. */
+export const liveScreens = new Map<string, Entry>();
+
 function NativeBars({entry: {id}, visible, title, buttons}: TopBar & {entry: Entry; visible: boolean}): null {
     const scheme = useColorScheme();
     useEffect(() => {
@@ -36,6 +39,7 @@ const FILL = {flex: 1};
 /** react-native-navigation makes each screen a React root of its own. */
 export function NativeScreen({entry, onBack}: {entry: Entry; onBack: () => void}): ReactNode {
     const visible = useVisibleScreen(screen => screen.id === entry.id);
+    useEffect(() => () => void liveScreens.delete(entry.id), [entry.id]);
     return (
         <Providers>
             <KeyboardProvider>

@@ -2,7 +2,8 @@ import {Appearance} from 'react-native';
 import {Navigation, type Layout} from 'react-native-navigation';
 import {translator} from '../services/language';
 import {defaultOptions, screenOptions, tabOptions} from './nativeOptions';
-import {NativeScreen, useVisibleScreen} from './NativeScreen';
+import {liveScreens, NativeScreen, useVisibleScreen} from './NativeScreen';
+import {alreadyShows, homeTabOf} from './paths';
 import {SCREEN_NAMES, type Route} from './screens';
 import {TAB_NAMES, TABS, type Tab} from './tabs';
 import type {Entry, Navigator} from './types';
@@ -19,7 +20,12 @@ const pushing = new Set<string>();
 
 function layoutOf(route: Route, stack: string, isRoot = false): Layout {
     const entry: Entry = {...route, id: `${stack}/${++screensMade}`, isRoot};
+    liveScreens.set(entry.id, entry);
     return {component: {id: entry.id, name: route.name, passProps: {entry}, options: screenOptions(route.name)}};
+}
+
+function topOf(stack: string): Entry | undefined {
+    return [...liveScreens.values()].filter(({id}) => stackOf(id) === stack).pop();
 }
 
 function stackFor(tab: Tab): Layout {
@@ -60,6 +66,7 @@ export const navigator: Navigator = {
 
     async showTabs() {
         currentTab = 'nearby';
+        liveScreens.clear();
         await Navigation.setRoot({root: {bottomTabs: {id: TABS_ID, children: TAB_NAMES.map(stackFor)}}});
     },
 
@@ -71,6 +78,15 @@ export const navigator: Navigator = {
                 .finally(() => pushing.delete(from));
         } else if (!from && currentTab) {
             Navigation.push(currentTab, layoutOf(route, currentTab)).catch(ignore);
+        }
+    },
+
+    async follow(route) {
+        if (currentTab && topOf(currentTab)?.isRoot) {
+            navigator.switchTab(homeTabOf(route));
+        }
+        if (currentTab && !alreadyShows(topOf(currentTab), route)) {
+            await Navigation.push(currentTab, layoutOf(route, currentTab));
         }
     },
 

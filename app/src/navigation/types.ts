@@ -13,6 +13,11 @@ export interface Navigator {
     showTabs(): Promise<void>;
     /** Without `from`, on top of the current tab. */
     push(route: Route, from?: string): void;
+    /**
+     * Shows what a link names, unless it is on top already: over the screen that is open or, from a tab's first
+     * screen, in its own tab.
+     */
+    follow(route: Route): Promise<void>;
     replace(route: Route, from: string): void;
     back(from: string): void;
     switchTab(tab: Tab): void;

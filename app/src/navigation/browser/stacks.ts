@@ -1,7 +1,9 @@
+import {parseLink} from '@dailymenu/core/links';
 import {navigate} from 'wouter/use-browser-location';
 import {create} from 'zustand';
 import {useSession} from '../../services/session';
-import {definitionOf, type Route} from '../screens';
+import {alreadyShows, homeTabOf} from '../paths';
+import type {Route} from '../screens';
 import {TABS, type Tab} from '../tabs';
 import type {Entry, Navigator} from '../types';
 import {routeInAddressBar, urlOf} from './urls';
@@ -84,8 +86,9 @@ export const commands: Omit<Navigator, 'start'> = {
             show(reloaded);
             return;
         }
-        const route = routeInAddressBar();
-        const tab = (route && definitionOf(route.name).tab) ?? 'nearby';
+        // A shared link in the address bar comes in through `openLink`, as on the phone.
+        const route = parseLink(location.pathname) ? undefined : routeInAddressBar();
+        const tab = route ? homeTabOf(route) : 'nearby';
         go({tab, stack: [rootOf(tab)], pushed: false}, true);
         if (route && route.name !== TABS[tab].root) {
             commands.push(route);
@@ -98,6 +101,16 @@ export const commands: Omit<Navigator, 'start'> = {
             go({...place, stack: [...place.stack, entryFor(route)], pushed: true});
         }
     }),
+
+    async follow(route) {
+        const {tab, stacks} = useShown.getState();
+        if (stacks[tab]?.length === 1) {
+            commands.switchTab(homeTabOf(route));
+        }
+        if (!alreadyShows(currentPlace()?.stack.at(-1), route)) {
+            commands.push(route);
+        }
+    },
 
     replace: inTurn((route, from) => {
         const place = placeOf(from);

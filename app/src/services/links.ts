@@ -1,0 +1,77 @@
+import {APP_SCHEME, linkPath, parseLink} from '@dailymenu/core/links';
+import {navigator} from '../navigation/navigator';
+import {routeAt} from '../navigation/paths';
+import {reportCrash} from './crashReports';
+import {dismissDialog} from './dialog';
+import {translator} from './language';
+import {SERVER_URL} from './serverUrl';
+import {startServices} from './startServices';
+import {deviceStore} from './stores';
+import {showToast} from './toast';
+
+/** What a notification may name, besides a restaurant or an invitation. */
+const NOTIFIED_PATHS = ['/bookings', '/manager/bookings'];
+/** Someone who gave up signing in is not taken to that link days later. */
+const WAITS_MS = 24 * 60 * 60 * 1000;
+const APP_ALONE = new RegExp(`^${APP_SCHEME}:/*$`, 'i');
+
+interface Pending {
+    path: string | null;
+    until: number;
+}
+
+/** On the device, since the system may end the app while the user fetches their code. */
+const usePending = deviceStore<Pending>('pendingLink', {path: null, until: 0});
+const waitingPath = ({path, until}: Pending): string | null => (Date.now() < until ? path : null);
+
+let stage: 'changing' | 'signIn' | 'tabs' = 'changing';
+let owesMessage = false;
+
+function pathOf(url: string): string | undefined {
+    const link = parseLink(url, [SERVER_URL]);
+    return link && link.kind !== 'malformed' ? linkPath(link) : NOTIFIED_PATHS.find(path => path === url);
+}
+
+function forget(opened: string): void {
+    usePending.setState(({path}) => ({path: path === opened ? null : path}));
+}
+
+function deliver(): void {
+    if (owesMessage && stage !== 'changing') {
+        owesMessage = false;
+        showToast(translator.t('sharing.badLink'));
+    }
+    const path = stage === 'tabs' && waitingPath(usePending.getState());
+    const route = path && routeAt(path);
+    if (route) {
+        dismissDialog();
+        navigator.follow(route).then(() => forget(path), reportCrash);
+    }
+}
+
+/** Says what the root shows: a link waits for the tabs. */
+export function setLinkStage(shown: typeof stage): void {
+    stage = shown;
+    deliver();
+}
+
+/**
+ * The one way in for a web link, a link of the app's scheme and a notification's `link`. It may be called at any
+ * moment, and twice for one tap.
+ */
+export async function openLink(url: string): Promise<void> {
+    await startServices();
+    const path = pathOf(url);
+    if (path) {
+        usePending.setState({path, until: Date.now() + WAITS_MS});
+    } else if (!APP_ALONE.test(url)) {
+        owesMessage = true;
+    }
+    deliver();
+}
+
+/** What will open after signing in. */
+export function useWaitingLink(): 'restaurant' | 'invitation' | undefined {
+    const kind = parseLink(usePending(waitingPath) ?? '')?.kind;
+    return kind === 'malformed' ? undefined : kind;
+}

@@ -1,1 +1,15 @@
-export const bookingsScreens = {};
+import {defineScreen} from '../../navigation/screen';
+
+export const bookingsScreens = {
+    'Bookings/Request': defineScreen<{restaurantId: string}>({
+        path: '/r/:restaurantId/book',
+        title: 'detail.book',
+        load: () => import('./Request'),
+    }),
+    'Bookings/Mine': defineScreen({
+        path: '/bookings',
+        tab: 'myMenus',
+        title: 'bookings.title',
+        load: () => import('./Mine'),
+    }),
+};

@@ -1,3 +1,69 @@
-export const en = {};
+export const en = {
+    title: 'My bookings',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    when: '{{day}} at {{time}}',
+    people_one: '{{count}} person',
+    people_other: '{{count}} people',
+    status: {
+        pending: 'Pending',
+        accepted: 'Accepted',
+        declined: 'Declined',
+        cancelled: 'Cancelled',
+        notConfirmed: 'Not confirmed',
+    },
+    request: {
+        day: 'Day',
+        time: 'Time',
+        noSlot: 'Lunch is over for that day. Choose another.',
+        partySize: 'Number of people',
+        note: 'Note (optional)',
+        noteHint: 'An allergy, a high chair, a table outside…',
+        send: 'Send request',
+        sent: 'Request sent. The restaurant will answer here.',
+        notBookable: 'This restaurant takes no booking requests',
+    },
+    cancel: {
+        button: 'Cancel',
+        buttonFor: 'Cancel: {{name}}, {{when}}',
+        title: 'Cancel this booking?',
+        confirm: 'Cancel booking',
+        keep: 'Keep it',
+    },
+    empty: {title: 'No bookings yet', message: "Request a table from a restaurant's page."},
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    title: 'Mes réservations',
+    today: 'Aujourd’hui',
+    tomorrow: 'Demain',
+    when: '{{day}} à {{time}}',
+    people_one: '{{count}} personne',
+    people_other: '{{count}} personnes',
+    status: {
+        pending: 'En attente',
+        accepted: 'Acceptée',
+        declined: 'Refusée',
+        cancelled: 'Annulée',
+        notConfirmed: 'Non confirmée',
+    },
+    request: {
+        day: 'Jour',
+        time: 'Heure',
+        noSlot: 'Le service est terminé pour ce jour. Choisissez-en un autre.',
+        partySize: 'Nombre de personnes',
+        note: 'Message (facultatif)',
+        noteHint: 'Une allergie, une chaise haute, une table en terrasse…',
+        send: 'Envoyer la demande',
+        sent: 'Demande envoyée. Le restaurant vous répondra ici.',
+        notBookable: 'Ce restaurant ne prend pas de demandes de réservation',
+    },
+    cancel: {
+        button: 'Annuler',
+        buttonFor: 'Annuler : {{name}}, {{when}}',
+        title: 'Annuler cette réservation ?',
+        confirm: 'Annuler la réservation',
+        keep: 'La garder',
+    },
+    empty: {title: 'Aucune réservation', message: 'Demandez une table depuis la page d’un restaurant.'},
+};

@@ -1,0 +1,80 @@
+import {bookingDates, bookingSlots} from '@dailymenu/core/bookings';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useNow} from '../../services/clock';
+import {GUTTER} from '../../styles/theme';
+import {Chip} from '../Chip';
+import {ChoiceField} from '../forms/ChoiceField';
+import {FieldFrame} from '../forms/FieldFrame';
+import {useFormField} from '../forms/useFormField';
+import type {LunchHours} from './suggestedSlot';
+import {useSlotLabels} from './useSlotLabels';
+
+/** Enough to show that there are earlier days. */
+const DAY_BEFORE_WIDTH = 64;
+
+function DayField({dates, onChange}: {dates: string[]; onChange: (date: string) => void}): ReactNode {
+    const {t} = useTranslation();
+    const labels = useSlotLabels();
+    const {value, setValue, error} = useFormField<string>('date');
+    const [preset] = useState(value);
+    const scroller = useRef<ScrollView>(null);
+    const reveal = (x: number): void =>
+        scroller.current?.scrollTo({x: Math.max(0, x - DAY_BEFORE_WIDTH), animated: false});
+    return (
+        <FieldFrame label={t('bookings.request.day')} error={error}>
+            <ScrollView ref={scroller} horizontal keyboardShouldPersistTaps="handled" style={styles.scroller}>
+                <View role="radiogroup" aria-label={t('bookings.request.day')} style={styles.days}>
+                    {dates.map(date => (
+                        <Chip
+                            key={date}
+                            role="radio"
+                            label={labels.day(date)}
+                            selected={date === value}
+                            onLayout={date === preset ? event => reveal(event.nativeEvent.layout.x) : undefined}
+                            onPress={() => {
+                                setValue(date);
+                                onChange(date);
+                            }}
+                        />
+                    ))}
+                </View>
+            </ScrollView>
+        </FieldFrame>
+    );
+}
+
+/** The `date` and `time` of the form around it, among the restaurant's lunch times that are still to come. */
+export function SlotFields({restaurant}: {restaurant: LunchHours}): ReactNode {
+    const {t} = useTranslation();
+    const now = useNow();
+    const date = useFormField<string>('date').value;
+    const time = useFormField<string>('time');
+    const timesOn = (day: string): string[] => bookingSlots(restaurant, day, now);
+    const times = timesOn(date);
+
+    function keepTimeOnOffer(day: string): void {
+        const offered = timesOn(day);
+        if (offered[0] && !offered.includes(time.value)) {
+            time.setValue(offered[0]);
+        }
+    }
+
+    return (
+        <>
+            <DayField dates={bookingDates(now).filter(day => timesOn(day).length > 0)} onChange={keepTimeOnOffer} />
+            <ChoiceField
+                name="time"
+                label={t('bookings.request.time')}
+                hint={times.length === 0 ? t('bookings.request.noSlot') : undefined}
+                choices={times.map(value => ({value, label: value}))}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    scroller: {flexGrow: 0, marginHorizontal: -GUTTER},
+    days: {flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER},
+});

@@ -1,0 +1,41 @@
+import type {Booking, BookingInput, DinerBooking} from '@dailymenu/core/api/bookings';
+import type {Page} from '@dailymenu/core/api/fields';
+import {
+    useInfiniteQuery,
+    useMutation,
+    type InfiniteData,
+    type UseInfiniteQueryResult,
+    type UseMutationResult,
+} from '@tanstack/react-query';
+import {api} from '../services/api';
+import {PERSISTED, queryClient} from '../services/queryClient';
+import {PAGED} from './paging';
+
+const queryKey = ['bookings'];
+/** For the diner who waits on the list for an answer. */
+const POLL_MS = 15_000;
+
+/** Asks again each time that it becomes `visible`. */
+export function useMyBookings(visible: boolean): UseInfiniteQueryResult<InfiniteData<Page<DinerBooking>>> {
+    return useInfiniteQuery({
+        queryKey,
+        queryFn: ({pageParam: cursor, signal}) => api('GET /me/bookings', {query: {cursor}, signal}),
+        ...PAGED,
+        ...PERSISTED,
+        enabled: visible,
+        staleTime: 0,
+        refetchInterval: POLL_MS,
+    });
+}
+
+export function requestBooking(body: BookingInput): Promise<Booking> {
+    return api('POST /bookings', {body});
+}
+
+export function useCancelBooking(): UseMutationResult<Booking, Error, string> {
+    return useMutation({
+        mutationFn: id => api('PATCH /bookings/:id', {params: {id}, body: {status: 'cancelled'}}),
+        // A refusal too means that the list is behind.
+        onSettled: () => queryClient.invalidateQueries({queryKey}),
+    });
+}

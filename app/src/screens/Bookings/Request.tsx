@@ -1,0 +1,66 @@
+import {bookingInputSchema} from '@dailymenu/core/api/bookings';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {PARTY_SIZE, takesBookings} from '@dailymenu/core/bookings';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SlotFields} from '../../components/bookings/SlotFields';
+import {suggestedSlot} from '../../components/bookings/suggestedSlot';
+import {EmptyState} from '../../components/EmptyState';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {TextField} from '../../components/forms/TextField';
+import {useForm} from '../../components/forms/useForm';
+import {Text} from '../../components/Text';
+import {useNavigation} from '../../navigation/useNavigation';
+import {requestBooking} from '../../queries/bookings';
+import {useRestaurant} from '../../queries/restaurant';
+import {serverNow} from '../../services/clock';
+import {showToast} from '../../services/toast';
+import {RestaurantState} from '../Restaurant/RestaurantState';
+
+const USUAL_PARTY = 2;
+const PARTY_SIZES = Array.from({length: PARTY_SIZE.max - PARTY_SIZE.min + 1}, (_, index) => PARTY_SIZE.min + index);
+
+function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
+    const form = useForm({
+        schema: bookingInputSchema,
+        initialValues: {restaurantId: restaurant.id, ...slot, partySize: USUAL_PARTY, note: ''},
+        async onSubmit(input) {
+            await requestBooking(input);
+            showToast(t('bookings.request.sent'));
+            navigation.replace('Bookings/Mine');
+        },
+    });
+    return (
+        <FormScreen form={form} submitLabel={t('bookings.request.send')}>
+            <Text variant="dish" heading={2}>
+                {restaurant.name}
+            </Text>
+            <SlotFields restaurant={restaurant} />
+            <ChoiceField
+                name="partySize"
+                label={t('bookings.request.partySize')}
+                choices={PARTY_SIZES.map(value => ({value, label: String(value)}))}
+            />
+            <TextField name="note" label={t('bookings.request.note')} hint={t('bookings.request.noteHint')} multiline />
+        </FormScreen>
+    );
+}
+
+export default function Request({restaurantId}: {restaurantId: string}): ReactNode {
+    const {t} = useTranslation();
+    return (
+        <RestaurantState query={useRestaurant(restaurantId)}>
+            {({restaurant}) =>
+                takesBookings(restaurant) ? (
+                    <RequestForm restaurant={restaurant} />
+                ) : (
+                    <EmptyState icon="calendar-xmark" title={t('bookings.request.notBookable')} />
+                )
+            }
+        </RestaurantState>
+    );
+}

@@ -1,0 +1,57 @@
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {takesBookings} from '@dailymenu/core/bookings';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useNavigation} from '../../navigation/useNavigation';
+import {ifOnline} from '../../services/ifOnline';
+import {dial} from '../../services/otherApps';
+import {RADIUS, useColors} from '../../styles/theme';
+
+interface ActionProps {
+    icon: IconName;
+    label: string;
+    main?: boolean;
+    onPress: () => void;
+}
+
+/** Its icon is above its label, so that three fit on the narrowest phone. */
+function Action({icon, label, main, onPress}: ActionProps): ReactNode {
+    const backgroundColor = useColors()[main ? 'primary' : 'primaryTint'];
+    const ink = main ? 'onPrimary' : 'primary';
+    return (
+        <Touchable feedback="dim" onPress={onPress} style={[styles.action, {backgroundColor}]}>
+            <Icon name={icon} size={16} color={ink} />
+            <Text variant="caption" color={ink} centred style={styles.label}>
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+export function ActionBar({restaurant}: {restaurant: Restaurant}): ReactNode {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const {id: restaurantId, phone} = restaurant;
+    return (
+        <View style={styles.bar}>
+            {phone && <Action icon="phone" label={t('detail.call')} onPress={() => dial(phone)} />}
+            {takesBookings(restaurant) && (
+                <Action
+                    icon="calendar-check"
+                    label={t('detail.book')}
+                    onPress={ifOnline(() => navigation.push('Bookings/Request', {restaurantId}))}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {flexDirection: 'row', gap: 8},
+    action: {flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: 8, borderRadius: RADIUS},
+    label: {fontWeight: '600'},
+});

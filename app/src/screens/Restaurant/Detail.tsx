@@ -1,0 +1,19 @@
+import type {ReactNode} from 'react';
+import {StaleBanner} from '../../components/StaleBanner';
+import {useScreenVisible, useTopBar} from '../../navigation/screenContext';
+import {useRestaurant} from '../../queries/restaurant';
+import {DetailBody} from './DetailBody';
+import {RestaurantState} from './RestaurantState';
+
+export default function Detail({id}: {id: string}): ReactNode {
+    const query = useRestaurant(id, useScreenVisible());
+    useTopBar({title: query.data?.restaurant.name});
+    return (
+        <>
+            <StaleBanner query={query} />
+            <RestaurantState query={query}>
+                {known => <DetailBody {...known} loading={query.fetchStatus === 'fetching'} />}
+            </RestaurantState>
+        </>
+    );
+}

@@ -1,0 +1,65 @@
+import type {ReportInput} from '@dailymenu/core/api/moderation';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Row} from '../../components/Row';
+import {SampleBanner} from '../../components/SampleBanner';
+import {Screen} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {useNavigation} from '../../navigation/useNavigation';
+import type {KnownRestaurant} from '../../queries/restaurant';
+import {useToday} from '../../services/clock';
+import {ifOnline} from '../../services/ifOnline';
+import {useUser} from '../../services/session';
+import {ActionBar} from './ActionBar';
+import {Heading} from './Heading';
+import {MenuSection} from './MenuSection';
+import {PastMenus} from './PastMenus';
+import {Photos} from './Photos';
+import {Practical} from './Practical';
+import {isPublic} from './visibility';
+
+interface Props extends KnownRestaurant {
+    /** The day that `menu` is for; today by default. */
+    date?: string;
+    /** Whether a `menu` that is still unknown is on its way. */
+    loading?: boolean;
+    /** Above the photos. */
+    top?: ReactNode;
+    /** In place of Call, Request booking and Invite; null for no footer. */
+    footer?: ReactNode;
+}
+
+/** A whole screen about a restaurant. */
+export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top, footer}: Props): ReactNode {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const today = useToday();
+    const isOwner = useUser().id === restaurant.ownerId;
+    const actions = isPublic(restaurant) && <ActionBar restaurant={restaurant} />;
+
+    function reportRow(targetType: ReportInput['targetType'], targetId: string): ReactNode {
+        const open = ifOnline(() => navigation.push('Restaurant/Report', {targetType, targetId}));
+        return <Row icon="flag" title={t(`detail.report.${targetType}`)} onPress={open} />;
+    }
+
+    return (
+        <Screen footer={footer === undefined ? actions : footer}>
+            <SampleBanner />
+            {!isPublic(restaurant) && <Banner tone="warning" icon="eye-slash" message={t('detail.notPublic')} />}
+            {top}
+            <Photos restaurant={restaurant} />
+            <Heading restaurant={restaurant} />
+            <MenuSection restaurant={restaurant} menu={menu} date={date ?? today} loading={loading} />
+            <Practical restaurant={restaurant} />
+            <PastMenus menus={pastMenus} />
+            {!isOwner && (
+                <>
+                    <SectionHeader title={t('detail.report.title')} />
+                    {menu && reportRow('menu', menu.id)}
+                    {reportRow('restaurant', restaurant.id)}
+                </>
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,48 @@
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FavouriteButton} from '../../components/menus/SaveButtons';
+import {StatusLabel} from '../../components/StatusLabel';
+import {Text} from '../../components/Text';
+import {GUTTER, TARGET} from '../../styles/theme';
+import {isPublic} from './visibility';
+
+export function Heading({restaurant}: {restaurant: Restaurant}): ReactNode {
+    const {t} = useTranslation();
+    const tags = [
+        ...restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
+        ...restaurant.atmospheres.map(atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
+        !restaurant.defaulted.includes('priceBand') && '€'.repeat(restaurant.priceBand),
+    ];
+    return (
+        <View style={styles.heading}>
+            <Text variant="headline" heading={2} style={styles.name}>
+                {restaurant.name}
+            </Text>
+            <View style={styles.line}>
+                <Text variant="subtitle" color="muted" style={styles.tags}>
+                    {tags.filter(Boolean).join(' · ')}
+                </Text>
+                {isPublic(restaurant) ? (
+                    <FavouriteButton restaurant={restaurant} />
+                ) : (
+                    <View style={styles.labels}>
+                        {restaurant.status === 'hidden' && (
+                            <StatusLabel label={t('detail.labels.hidden')} tone="error" />
+                        )}
+                        {restaurant.closed && <StatusLabel label={t('detail.labels.closed')} />}
+                    </View>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: {paddingLeft: GUTTER, paddingRight: 4, paddingTop: GUTTER, paddingBottom: 4},
+    name: {marginRight: GUTTER - 4},
+    line: {flexDirection: 'row', alignItems: 'center', minHeight: TARGET},
+    tags: {flex: 1, paddingVertical: 4, marginRight: 8},
+    labels: {gap: 4, marginRight: GUTTER - 4},
+});

@@ -1,0 +1,80 @@
+import type {Menu} from '@dailymenu/core/api/menus';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {LikeButton} from '../../components/menus/SaveButtons';
+import {ServiceNotice} from '../../components/menus/ServiceNotice';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Skeleton} from '../../components/Skeleton';
+import {StatusLabel} from '../../components/StatusLabel';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../components/useFormat';
+import {useToday} from '../../services/clock';
+import {GUTTER} from '../../styles/theme';
+import {FullMenu} from './FullMenu';
+import {isPublic} from './visibility';
+
+interface Props {
+    restaurant: Restaurant;
+    menu: Menu | null | undefined;
+    date: string;
+    loading?: boolean;
+}
+
+function Posted({restaurant, menu}: {restaurant: Restaurant; menu: Menu}): ReactNode {
+    const {t} = useTranslation();
+    return (
+        <View style={styles.body}>
+            {menu.status !== 'published' && (
+                <StatusLabel
+                    label={t(`detail.labels.${menu.status}`)}
+                    tone={menu.status === 'hidden' ? 'error' : undefined}
+                />
+            )}
+            <FullMenu menu={menu} />
+            {menu.status === 'published' && isPublic(restaurant) && (
+                <View style={styles.foot}>
+                    <View style={styles.notice}>
+                        <ServiceNotice restaurant={restaurant} date={menu.date} />
+                    </View>
+                    <LikeButton menu={menu} restaurant={restaurant} />
+                </View>
+            )}
+        </View>
+    );
+}
+
+function Missing({restaurant, menu, loading}: Omit<Props, 'date'>): ReactNode {
+    const {t} = useTranslation();
+    if (menu === undefined && loading) {
+        return <Skeleton rows={1} />;
+    }
+    const reason = !restaurant.claimed ? 'neverPosts' : menu === null ? 'notPosted' : 'menuUnknown';
+    return (
+        <Text color="muted" style={styles.body}>
+            {t(`detail.${reason}`)}
+        </Text>
+    );
+}
+
+export function MenuSection({date, ...props}: Props): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const {restaurant, menu} = props;
+    const day = menu?.date ?? date;
+    return (
+        <>
+            <SectionHeader
+                title={day === useToday() ? t('detail.todaysMenu') : t('detail.menuOf', {date: format.date(day)})}
+            />
+            {menu ? <Posted restaurant={restaurant} menu={menu} /> : <Missing {...props} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: {padding: GUTTER, gap: 8},
+    foot: {flexDirection: 'row', alignItems: 'center', marginTop: -8, marginRight: -8, marginBottom: -12},
+    notice: {flex: 1},
+});

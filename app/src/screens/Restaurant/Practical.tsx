@@ -1,0 +1,54 @@
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {distanceM, walkMinutes} from '@dailymenu/core/distance';
+import {RADIUS_KM} from '@dailymenu/core/limits';
+import {formatPhone} from '@dailymenu/core/phone';
+import {formatAddress} from '@dailymenu/core/texts/address';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Row} from '../../components/Row';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../components/useFormat';
+import {useCentre} from '../../services/centre';
+import {useLanguage} from '../../services/language';
+import {dial, openDirections} from '../../services/otherApps';
+
+/** Where, when and which number. What an import only guessed is left out. */
+export function Practical({restaurant}: {restaurant: Restaurant}): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const language = useLanguage();
+    const centre = useCentre();
+    const {phone, defaulted} = restaurant;
+    const metres = centre ? distanceM(centre, restaurant) : Infinity;
+    const isNear = metres <= RADIUS_KM.max * 1000;
+    const [lunch, duration] = [
+        !defaulted.includes('lunchHours') &&
+            t('detail.lunchHours', {open: restaurant.lunchOpen, close: restaurant.lunchClose}),
+        !defaulted.includes('avgLunchMinutes') && t('detail.lunchDuration', {minutes: restaurant.avgLunchMinutes}),
+    ].filter(line => line !== false);
+
+    return (
+        <>
+            <SectionHeader title={t('detail.practical')} />
+            <Row
+                icon="location-dot"
+                title={formatAddress(restaurant.address, language)}
+                subtitle={
+                    isNear
+                        ? t('detail.fromCentre', {distance: format.distance(metres), minutes: walkMinutes(metres)})
+                        : undefined
+                }
+                end={
+                    <Text variant="subtitle" color="primary">
+                        {t('detail.directions')}
+                    </Text>
+                }
+                chevron={false}
+                onPress={() => openDirections(restaurant)}
+            />
+            {lunch && <Row icon="clock" title={lunch} subtitle={duration} />}
+            {phone && <Row icon="phone" title={formatPhone(phone)} onPress={() => dial(phone)} />}
+        </>
+    );
+}

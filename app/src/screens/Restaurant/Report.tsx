@@ -1,0 +1,36 @@
+import {reportInputSchema, type ReportInput} from '@dailymenu/core/api/moderation';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {TextField} from '../../components/forms/TextField';
+import {useForm} from '../../components/forms/useForm';
+import {useTopBar} from '../../navigation/screenContext';
+import {useNavigation} from '../../navigation/useNavigation';
+import {fileReport} from '../../queries/moderation';
+import {showToast} from '../../services/toast';
+
+export default function Report({targetType, targetId}: Omit<ReportInput, 'reason'>): ReactNode {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    useTopBar({title: t(targetType === 'menu' ? 'detail.report.menu' : 'detail.report.restaurant')});
+    const form = useForm({
+        schema: reportInputSchema,
+        initialValues: {targetType, targetId, reason: ''},
+        async onSubmit(input) {
+            await fileReport(input);
+            showToast(t('detail.report.sent'));
+            navigation.back();
+        },
+    });
+    return (
+        <FormScreen form={form} submitLabel={t('detail.report.send')}>
+            <TextField
+                name="reason"
+                label={t('detail.report.reason')}
+                hint={t('detail.report.hint')}
+                multiline
+                autoFocus
+            />
+        </FormScreen>
+    );
+}

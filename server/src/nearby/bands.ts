@@ -1,4 +1,5 @@
 import {EARTH_RADIUS_M, metresBetween, onSphere, RADIANS, type Position} from '@dailymenu/core/distance';
+import type {MatchRecord} from '@dailymenu/core/matching';
 
 export type Visit<Item> = (item: Item, distanceM: number) => void;
 
@@ -46,8 +47,10 @@ function reachInBand(band: number, centreLat: number, radiusDegrees: number): nu
 }
 
 /** A spatial index that takes changes one by one, which packed trees do not. */
-export class Bands<Item> {
+export class Bands<Item extends MatchRecord> {
     private readonly bands = new Map<number, Band<Item>>();
+    /** Written only so that the compiler keeps the reads of `prefetch`. */
+    private prefetched = 0;
 
     add(item: Item, position: Position): void {
         const key = bandOf(position.lat);
@@ -73,11 +76,11 @@ export class Bands<Item> {
         const origin = onSphere(centre);
         const scan = (band: Band<Item>, west: number, east: number): void => {
             const {items, coordinates} = band;
-            for (let index = firstFrom(band, west); index < items.length; index++) {
+            const start = firstFrom(band, west);
+            const end = firstFrom(band, east);
+            this.prefetch(items, start, end);
+            for (let index = start; index < end; index++) {
                 const at = index * STRIDE;
-                if ((coordinates[at] as number) > east) {
-                    return;
-                }
                 const distanceM = metresBetween(origin, {
                     x: coordinates[at + 1] as number,
                     y: coordinates[at + 2] as number,
@@ -98,7 +101,7 @@ export class Bands<Item> {
             }
             const reach = reachInBand(middle + offset, centre.lat, radiusDegrees);
             if (reach === 180) {
-                scan(band, -180, 180);
+                scan(band, -Infinity, Infinity);
                 continue;
             }
             scan(band, centre.lon - reach, centre.lon + reach);
@@ -107,5 +110,15 @@ export class Bands<Item> {
                 scan(band, acrossAntimeridian - reach, acrossAntimeridian + reach);
             }
         }
+    }
+
+    /** Items lie all over the heap. Read in a tight loop, their cache misses overlap instead of queuing. */
+    private prefetch(items: Item[], start: number, end: number): void {
+        let read = 0;
+        for (let index = start; index < end; index++) {
+            const item = items[index] as Item;
+            read |= item.cuisines | item.lunchMinutes;
+        }
+        this.prefetched |= read;
     }
 }

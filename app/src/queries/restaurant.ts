@@ -40,12 +40,19 @@ function recall(id: string, today: string): KnownRestaurant | undefined {
     return latest && {restaurant: latest.restaurant, menu: cards.find(card => card?.menu?.date === today)?.menu};
 }
 
+function holds(answer: unknown, id: string): boolean {
+    return cardsIn(answer).some(card => card.restaurant.id === id);
+}
+
 async function fetchDetail(id: string, signal: AbortSignal): Promise<RestaurantDetail | null> {
     try {
         return await api('GET /restaurants/:id', {params: {id}, signal});
     } catch (error) {
         // An answer, not a failure: it must replace what was cached. A mangled id gets 422.
         if (error instanceof ApiError && [404, 422].includes(error.status)) {
+            void queryClient.invalidateQueries({
+                predicate: ({queryKey, state}) => queryKey[0] !== 'restaurant' && holds(state.data, id),
+            });
             return null;
         }
         throw error;

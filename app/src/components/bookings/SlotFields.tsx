@@ -14,7 +14,8 @@ import {useSlotLabels} from './useSlotLabels';
 /** Enough to show that there are earlier days. */
 const DAY_BEFORE_WIDTH = 64;
 
-function DayField({dates, onChange}: {dates: string[]; onChange: (date: string) => void}): ReactNode {
+/** The `date` of the form around it, on one line that scrolls. */
+export function DayField({dates, onChange}: {dates: string[]; onChange?: (date: string) => void}): ReactNode {
     const {t} = useTranslation();
     const labels = useSlotLabels();
     const {value, setValue, error} = useFormField<string>('date');
@@ -35,7 +36,7 @@ function DayField({dates, onChange}: {dates: string[]; onChange: (date: string) 
                             onLayout={date === preset ? event => reveal(event.nativeEvent.layout.x) : undefined}
                             onPress={() => {
                                 setValue(date);
-                                onChange(date);
+                                onChange?.(date);
                             }}
                         />
                     ))}

@@ -14,6 +14,7 @@ import {useToday} from '../../services/clock';
 import {GUTTER} from '../../styles/theme';
 import {FullMenu} from './FullMenu';
 import {isPublic} from './visibility';
+import {whyNoMenu} from './whyNoMenu';
 
 interface Props {
     restaurant: Restaurant;
@@ -50,10 +51,9 @@ function Missing({restaurant, menu, loading}: Omit<Props, 'date'>): ReactNode {
     if (menu === undefined && loading) {
         return <Skeleton rows={1} />;
     }
-    const reason = !restaurant.claimed ? 'neverPosts' : menu === null ? 'notPosted' : 'menuUnknown';
     return (
         <Text color="muted" style={styles.body}>
-            {t(`detail.${reason}`)}
+            {t(whyNoMenu(restaurant, menu === null))}
         </Text>
     );
 }

@@ -1,3 +1,37 @@
-export const en = {};
+export const en = {
+    title: 'Moderation',
+    reports: 'Reports',
+    open: 'To review',
+    resolved: 'Resolved',
+    reported: {restaurant: 'Restaurant reported on {{date}}', menu: 'Menu reported on {{date}}'},
+    reason: '“{{reason}}”',
+    visible: 'Not hidden',
+    actions: {hide: 'Hide', dismiss: 'Dismiss', unhide: 'Undo Hide'},
+    actionOn: '{{action}}: {{name}}',
+    done: {hide: 'Diners no longer see it.', dismiss: 'Report dismissed.', unhide: 'It is no longer hidden.'},
+    empty: {
+        open: {title: 'Nothing to review', message: 'What diners report appears here.'},
+        resolved: {title: 'No resolved report', message: 'What you hide or dismiss moves here.'},
+    },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    title: 'Modération',
+    reports: 'Signalements',
+    open: 'À traiter',
+    resolved: 'Traités',
+    reported: {restaurant: 'Restaurant signalé le {{date}}', menu: 'Menu signalé le {{date}}'},
+    reason: '« {{reason}} »',
+    visible: 'Non masqué',
+    actions: {hide: 'Masquer', dismiss: 'Classer', unhide: 'Rétablir'},
+    actionOn: '{{action}} : {{name}}',
+    done: {
+        hide: 'Les clients ne le voient plus.',
+        dismiss: 'Signalement classé sans suite.',
+        unhide: 'Il n’est plus masqué.',
+    },
+    empty: {
+        open: {title: 'Rien à traiter', message: 'Les signalements des clients s’affichent ici.'},
+        resolved: {title: 'Aucun signalement traité', message: 'Ce que vous masquez ou classez s’affiche ici.'},
+    },
+};

@@ -1,3 +1,23 @@
-export const en = {};
+export const en = {
+    favourites: 'Favourites',
+    likes: 'Liked menus',
+    today: 'Today at your favourites',
+    noFavourite: {
+        title: 'Add favourites to see their menus here',
+        message: 'Tap the star on a restaurant that you like.',
+    },
+    noLike: {title: 'No liked menu yet', message: 'Tap the heart on a menu to keep it here.'},
+    browse: 'See menus nearby',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    favourites: 'Favoris',
+    likes: 'Menus aimés',
+    today: 'Aujourd’hui chez vos favoris',
+    noFavourite: {
+        title: 'Ajoutez des favoris pour voir leurs menus ici',
+        message: 'Touchez l’étoile d’un restaurant qui vous plaît.',
+    },
+    noLike: {title: 'Aucun menu aimé pour l’instant', message: 'Touchez le cœur d’un menu pour le garder ici.'},
+    browse: 'Voir les menus à proximité',
+};

@@ -1,0 +1,27 @@
+import {formatAddress} from '@dailymenu/core/texts/address';
+import type {ReactNode} from 'react';
+import {PagedList} from '../../components/PagedList';
+import {StaleBanner} from '../../components/StaleBanner';
+import {useScreenVisible} from '../../navigation/screenContext';
+import {useFavourites} from '../../queries/myMenus';
+import {useLanguage} from '../../services/language';
+import {FavouriteRow} from './FavouriteRow';
+import {NothingSaved} from './NothingSaved';
+
+export default function Favourites(): ReactNode {
+    const language = useLanguage();
+    const query = useFavourites(useScreenVisible());
+    return (
+        <>
+            <StaleBanner query={query} />
+            <PagedList
+                query={query}
+                keyExtractor={({restaurant}) => restaurant.id}
+                renderItem={({item: {restaurant}}) => (
+                    <FavouriteRow restaurant={restaurant} subtitle={formatAddress(restaurant.address, language)} />
+                )}
+                empty={<NothingSaved kind="noFavourite" />}
+            />
+        </>
+    );
+}

@@ -1,0 +1,36 @@
+import {useCallback, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MenuCard} from '../../components/menus/MenuCard';
+import {PagedList} from '../../components/PagedList';
+import {SectionHeader} from '../../components/SectionHeader';
+import {StaleBanner} from '../../components/StaleBanner';
+import {useFormat} from '../../components/useFormat';
+import {useScreenVisible} from '../../navigation/screenContext';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useLikedMenus} from '../../queries/myMenus';
+import {NothingSaved} from './NothingSaved';
+
+export default function Likes(): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const navigation = useNavigation();
+    const query = useLikedMenus(useScreenVisible());
+    const open = useCallback((id: string) => navigation.push('Restaurant/Detail', {id}), [navigation]);
+    return (
+        <>
+            <StaleBanner query={query} />
+            <PagedList
+                query={query}
+                keyExtractor={({menu}) => menu.id}
+                renderItem={({item}) => (
+                    <>
+                        <SectionHeader title={t('detail.menuOf', {date: format.date(item.menu.date)})} />
+                        <MenuCard item={item} onOpen={open} />
+                    </>
+                )}
+                maintainVisibleContentPosition={{disabled: true}}
+                empty={<NothingSaved kind="noLike" />}
+            />
+        </>
+    );
+}

@@ -1,6 +1,6 @@
 import accepts from '@fastify/accepts';
 import swagger from '@fastify/swagger';
-import Fastify, {type FastifyError, type FastifyInstance} from 'fastify';
+import Fastify, {type FastifyInstance} from 'fastify';
 import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
 import type {ZodType} from 'zod';
 import {version} from '../../../package.json';
@@ -9,27 +9,24 @@ import {Refusal} from '../refusal';
 import {addCompression} from './compression';
 import {answerError} from './errors';
 import {addGuards} from './guards';
+import {discreetLogger} from './logging';
+import {acceptEmptyJson, ODD_REQUEST_OPTIONS} from './oddRequests';
 import {subjects} from './subjects';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
-/** An error's message and properties can quote a query, a token or an address; its kind and its frames cannot. */
-function withoutData(error: FastifyError): {type: string; message: string; stack: string} {
-    const frames = error.stack?.split('\n').filter(line => line.startsWith('    at ')) ?? [];
-    return {type: error.name, message: error.code ?? '', stack: frames.join('\n')};
-}
-
 export async function buildApp(context: Context): Promise<FastifyInstance> {
     const {settings, clock, print} = context;
     const app = Fastify({
-        // Requests are not logged: their URLs hold positions and invitation tokens.
-        logger: {level: 'warn', serializers: {err: withoutData}, stream: {write: line => print(line.trimEnd())}},
+        ...ODD_REQUEST_OPTIONS,
+        logger: discreetLogger(print),
         bodyLimit: MAX_BODY_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
         pluginTimeout: 0,
         trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     });
+    acceptEmptyJson(app);
     app.setValidatorCompiler<ZodType>(({schema}) => input => {
         const {data, error} = schema.safeParse(input);
         return error ? {error} : {value: data};

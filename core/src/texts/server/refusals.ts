@@ -1,7 +1,6 @@
 export const en = {
     internal: 'Something went wrong on our side. Try again.',
     unavailable: 'The service is unavailable for the moment. Try again shortly.',
-    badAddress: 'This address is malformed or too long.',
     notFound: 'There is nothing at this address.',
     unreadable: 'The request could not be read. Send JSON, with the type application/json.',
     tooLarge: 'The request is too large.',
@@ -26,7 +25,6 @@ export const en = {
 export const fr: typeof en = {
     internal: 'Un problème est survenu de notre côté. Réessayez.',
     unavailable: 'Le service est momentanément indisponible. Réessayez dans un instant.',
-    badAddress: 'Cette adresse est mal formée ou trop longue.',
     notFound: 'Il n’y a rien à cette adresse.',
     unreadable: 'La requête est illisible. Envoyez du JSON, avec le type application/json.',
     tooLarge: 'La requête est trop volumineuse.',

@@ -1,0 +1,94 @@
+import {once} from 'node:events';
+import {connect, createServer, type AddressInfo} from 'node:net';
+import {text} from 'node:stream/consumers';
+import {beforeAll, expect, onTestFinished, test} from 'vitest';
+import {newManager, searching, Visitor} from './support/cast';
+import {startTestServer} from './support/testServer';
+import {useServer} from './support/useServer';
+
+const server = useServer({env: {RATE_LIMITS: 'on'}});
+let manager;
+
+beforeAll(async () => {
+    manager = await newManager(server);
+});
+
+async function raw(request: string) {
+    const answer = await text(connect(Number(new URL(server.url).port), '127.0.0.1').end(request));
+    return [Number(answer.split(' ')[1]), JSON.parse(answer.split('\r\n\r\n')[1]).code];
+}
+
+test.each([
+    ['/restaurants/100%', 422, 'invalid'],
+    ['/%E0%A4%A', 404, 'notFound'],
+    [`/restaurants/${'a'.repeat(2000)}`, 422, 'invalid'],
+    [`/geocode?q=${'a'.repeat(20_000)}`, 413, 'tooLarge'],
+])('an odd address gets an error of the usual shape (%#)', async (path, status, code) => {
+    expect(await manager.get(path)).toMatchObject({status, body: {code, message: expect.any(String)}});
+});
+
+test('so does what is hardly HTTP', async () => {
+    expect(await raw('BONJOUR\r\n\r\n')).toEqual([400, 'unreadable']);
+    expect(await raw('GET http://%/% HTTP/1.0\r\n\r\n')).toEqual([404, 'notFound']);
+});
+
+test('a link with a stray % gets a page', async () => {
+    const {status, headers} = await new Visitor(server).get('/i/abc%');
+
+    expect([status, headers.get('content-type')]).toEqual([404, 'text/html; charset=utf-8']);
+});
+
+test.each([
+    ['DELETE', '/me/discovery-history', '', 204],
+    ['PATCH', '/me', '', 422],
+    ['PATCH', '/me', '{"displayName":', 422],
+    ['PATCH', '/me', '{"__proto__":{"roles":["moderator"]}}', 422],
+])('%s %s labelled as JSON with the body %j gives %i', async (method, path, body, status) => {
+    const headers = {...manager.headers, 'content-type': 'application/json'};
+
+    expect((await fetch(server.url + path, {method, headers, body})).status).toBe(status);
+});
+
+test('without TRUST_PROXY, forwarded headers change neither the client nor the links', async () => {
+    const visitor = new Visitor(server);
+    const statuses: number[] = [];
+    for (let host = 1; host <= 6; host++) {
+        visitor.headers = {'x-forwarded-for': `203.0.113.${host}`, 'x-forwarded-host': 'elsewhere.example'};
+        statuses.push((await visitor.post('/auth/otp/request', {email: 'bea@example.com'})).status);
+    }
+
+    expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
+    expect((await visitor.ok('GET', '/auth/config')).publicUrl).toBe(server.url);
+});
+
+test("Fastify's own warnings quote neither an error nor an address", () => {
+    const err = new Error('Reply was already sent in "/i/secret-token"');
+
+    server.app.log.warn({err});
+    server.app.log.error({req: {method: 'GET', url: '/i/secret-token'}, err}, err.message);
+
+    expect(server.printed.slice(-2)).toEqual(Array(2).fill(expect.stringContaining('oddRequests.once.test.ts')));
+    expect(server.printed.join()).not.toContain('secret-token');
+});
+
+test('metrics count by route pattern, on a port of their own', async () => {
+    const probe = createServer().listen(0, '127.0.0.1');
+    await once(probe, 'listening');
+    const {port} = probe.address() as AddressInfo;
+    const env = {METRICS_PORT: String(port)};
+    await expect(startTestServer({env, storage: server})).rejects.toThrow('EADDRINUSE');
+    await once(probe.close(), 'close');
+    const measured = await startTestServer({env});
+    onTestFinished(measured.stop);
+    const member = await newManager(measured);
+
+    await member.ok('GET', `/restaurants/nearby?${searching()}`);
+    await member.get('/invitations/secret-token');
+    expect((await member.get('/metrics')).status).toBe(404);
+
+    const figures = await (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
+    expect(figures).toContain('_seconds_count{method="GET",route="/restaurants/nearby",status="200"} 1');
+    expect(figures).toContain('_seconds_count{method="GET",route="/invitations/:token",status="404"} 1');
+    expect(figures).toContain('process_resident_memory_bytes');
+    expect(figures).not.toContain('secret-token');
+});

@@ -13,6 +13,8 @@ import {presentRestaurant} from '../restaurants/present';
 import {encodePhoto} from './encode';
 import {addPhoto, readPhoto, removePhoto, restaurantWithRoom} from './photos';
 
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
 const photoRequest = {
     summary: 'A photo, as JPEG',
     security: [],
@@ -20,7 +22,7 @@ const photoRequest = {
     querystring: z.object({size: z.enum(['card', 'full']).default('full')}),
 };
 
-async function receiveUpload(request: FastifyRequest): Promise<Buffer> {
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
     const file = await request.file().catch(() => undefined);
     const bytes = await file?.toBuffer().catch(() => undefined);
     if (file?.file.truncated) {
@@ -30,6 +32,20 @@ async function receiveUpload(request: FastifyRequest): Promise<Buffer> {
         throw new Refusal(422, 'photoMessages.photoUnreadable', {field: 'photo'});
     }
     return bytes;
+}
+
+/** The parser reads a request to its end before it reports a file as too large, however long that takes. */
+function receiveUpload(request: FastifyRequest): Promise<Buffer> {
+    return new Promise((resolve, reject) => {
+        readUpload(request).then(resolve, reject);
+        let received = 0;
+        request.raw.on('data', (chunk: Buffer) => {
+            received += chunk.length;
+            if (received > PHOTO_LIMITS.bytes + FORM_OVERHEAD_BYTES) {
+                reject(new Refusal(413, 'photoMessages.photoTooLarge'));
+            }
+        });
+    });
 }
 
 export async function photoRoutes(app: FastifyInstance, {database}: Context): Promise<void> {

@@ -49,6 +49,7 @@ export async function serve(env: Record<string, string>, args: string[] = []) {
         url,
         printed,
         pid: child.pid!,
+        makeModerator: (email: string) => dailymenu(['grant', 'moderator', email], env),
         codeFor: (email: string) => vi.waitUntil(() => lastCodeIn(printed, email), {timeout: 10_000, interval: 5}),
         async stop(signal: NodeJS.Signals = 'SIGTERM') {
             child.kill(signal);

@@ -1,15 +1,23 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
+import {existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import pg from 'pg';
 
 export const onPostgres = process.env.TEST_DATABASE === 'postgres';
 
-async function administer(sql: string) {
-    const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function administer(sql: string, url = process.env.TEST_DATABASE_URL) {
+    const client = new pg.Client(url);
     await client.connect();
-    await client.query(sql).finally(() => client.end());
+    return (await client.query(sql).finally(() => client.end())).rows;
+}
+
+/** What has been created there: tables on PostgreSQL, files on SQLite. */
+export async function createdIn({env}: {env: Record<string, string>}) {
+    if (env.DATABASE_URL) {
+        return administer("SELECT tablename FROM pg_tables WHERE schemaname = 'public'", env.DATABASE_URL);
+    }
+    return existsSync(env.DATA_DIR) ? readdirSync(env.DATA_DIR) : [];
 }
 
 /** An empty place for a database, as the settings that name it. */

@@ -1,3 +1,35 @@
-export const en = {};
+export const en = {
+    ofMenus: "Map of today's menus",
+    ofRestaurant: 'Map of the restaurant',
+    pin_one: 'Menu at {{price}}',
+    pin_other: '{{count, number}} menus from {{price}}',
+    ring: '{{minutes}} min · {{distance}}',
+    searchHere: 'Search here',
+    recentre: 'Show the whole search area',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    menusHere_one: "Today's menu",
+    menusHere_other: '{{count}} menus at this spot',
+    menuGone: 'This menu has just been withdrawn.',
+    close: 'Close',
+    failed: 'The pins could not be loaded.',
+    offline: 'No connection. Pins may be missing; the list has your saved menus.',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    ofMenus: 'Carte des menus du jour',
+    ofRestaurant: 'Plan d’accès au restaurant',
+    pin_one: 'Menu à {{price}}',
+    pin_other: '{{count, number}} menus dès {{price}}',
+    ring: '{{minutes}} min · {{distance}}',
+    searchHere: 'Chercher ici',
+    recentre: 'Voir toute la zone de recherche',
+    zoomIn: 'Zoomer',
+    zoomOut: 'Dézoomer',
+    menusHere_one: 'Menu du jour',
+    menusHere_other: '{{count}} menus à cet endroit',
+    menuGone: 'Ce menu vient d’être retiré.',
+    close: 'Fermer',
+    failed: 'Les repères n’ont pas pu être chargés.',
+    offline: 'Pas de connexion. Des repères peuvent manquer ; vos menus enregistrés sont dans la liste.',
+};

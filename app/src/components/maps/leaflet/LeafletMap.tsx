@@ -1,0 +1,107 @@
+import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
+import {map as createMap, type LeafletMouseEvent, type Map as Leaflet} from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import {useEffect, useEffectEvent, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useServerConfig} from '../../../queries/serverConfig';
+import {useColors} from '../../../styles/theme';
+import {Text} from '../../Text';
+import {boundsOf, type Viewport} from '../area';
+import {MapButton} from '../MapButton';
+import type {MapCanvasProps} from '../types';
+import {MarkerLayer, RingLayer, TileLayer} from './layers';
+import './map.css';
+
+const MIN_ZOOM = 5;
+
+function open(element: HTMLElement, moves: boolean): Leaflet {
+    return createMap(element, {
+        minZoom: MIN_ZOOM,
+        maxZoom: MAX_MAP_ZOOM,
+        zoomSnap: 0.1,
+        zoomControl: false,
+        attributionControl: false,
+        trackResize: false,
+        dragging: moves,
+        touchZoom: moves,
+        scrollWheelZoom: moves,
+        doubleClickZoom: moves,
+        boxZoom: moves,
+        keyboard: moves,
+    });
+}
+
+function viewportOf(map: Leaflet): Viewport {
+    const {lat, lng: lon} = map.getCenter().wrap();
+    const bounds = map.getBounds();
+    const [latSpan, lonSpan] = [bounds.getNorth() - bounds.getSouth(), bounds.getEast() - bounds.getWest()];
+    return {lat, lon, latSpan, lonSpan, zoom: map.getZoom()};
+}
+
+export function LeafletMap({label, area, rings, markers, onMoved, onPress}: MapCanvasProps): ReactNode {
+    const {t} = useTranslation();
+    const colors = useColors();
+    const {tileUrl, tileAttribution} = useServerConfig() ?? {};
+    const element = useRef<HTMLDivElement>(null);
+    const [map, setMap] = useState<Leaflet>();
+    const moves = Boolean(onMoved);
+
+    const moved = useEffectEvent((opened: Leaflet) => onMoved?.(viewportOf(opened)));
+    const clicked = useEffectEvent(({originalEvent: {target}}: LeafletMouseEvent) => {
+        if (!(target as Element).closest('.map-marker')) {
+            onPress?.();
+        }
+    });
+    useEffect(() => {
+        const opened = open(element.current as HTMLElement, moves);
+        opened.on({moveend: () => moved(opened), click: event => clicked(event)});
+        const sizes = new ResizeObserver(() => opened.invalidateSize());
+        sizes.observe(opened.getContainer());
+        setMap(opened);
+        return () => {
+            sizes.disconnect();
+            // A zoom that is under way ends on a timer, which fails on a removed map unless this is unset.
+            Object.assign(opened, {_animatingZoom: false}).remove();
+        };
+    }, [moves]);
+
+    useEffect(() => {
+        const {west, south, east, north} = boundsOf(area);
+        map?.fitBounds([
+            [south, west],
+            [north, east],
+        ]);
+    }, [map, area]);
+
+    return (
+        <>
+            <div
+                ref={element}
+                role={moves ? 'group' : 'img'}
+                aria-label={label}
+                className="map"
+                style={{color: colors.divider}}
+            />
+            {map && tileUrl && <TileLayer map={map} url={tileUrl} />}
+            {map && rings.map(ring => <RingLayer key={ring.radiusM} map={map} ring={ring} />)}
+            {map && markers.map(marker => <MarkerLayer key={marker.id} map={map} marker={marker} />)}
+            {moves && (
+                <View style={styles.zoom}>
+                    <MapButton icon="plus" label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
+                    <MapButton icon="minus" label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />
+                </View>
+            )}
+            {tileUrl && (
+                <Text variant="caption" color="muted" style={[styles.credit, {backgroundColor: colors.background}]}>
+                    {tileAttribution}
+                </Text>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    zoom: {position: 'absolute', top: 60, right: 8, gap: 8},
+    credit: {position: 'absolute', right: 0, bottom: 0, paddingHorizontal: 4, fontSize: 11},
+});

@@ -1,0 +1,134 @@
+import type {Pin, Search} from '@dailymenu/core/api/nearby';
+import {distanceM, radiusInMetres, type Position} from '@dailymenu/core/distance';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {areaAround, scaled, type Area, type Viewport} from '../../../components/maps/area';
+import {centreMarker, ringMarker} from '../../../components/maps/landmarks';
+import {MapButton} from '../../../components/maps/MapButton';
+import {MapCanvas} from '../../../components/maps/MapCanvas';
+import type {MapMarker, Ring} from '../../../components/maps/types';
+import {useFormat} from '../../../components/useFormat';
+import {usePins} from '../../../queries/pins';
+import {centreOnPlace} from '../../../services/location';
+import {TARGET, useColors} from '../../../styles/theme';
+import {NoPins} from './NoPins';
+import {PinCards} from './PinCards';
+import {PinsBanner} from './PinsBanner';
+import {PricePin} from './PricePin';
+
+const RING_STEPS_M = [250, 500, 1000, 2000, 5000];
+/** The share of the radius by which the map must have moved for a search there to be another search. */
+const MOVED = 0.2;
+
+function ringsAround({lat, lon}: Position, radiusM: number): Ring[] {
+    const inner = RING_STEPS_M.filter(step => step < radiusM * 0.7).slice(-2);
+    return [{lat, lon, radiusM, strong: true}, ...inner.map(step => ({lat, lon, radiusM: step}))];
+}
+
+const circleOf = ({lat, lon, radiusKm}: Search): string => [lat, lon, radiusKm].join();
+const wholeCircle = (search: Search): Area => areaAround(search, radiusInMetres(search.radiusKm) * 1.08);
+
+/** The whole matching set as price pins. Mount it only where `canShowMap()`. */
+export function NearbyMap({search}: {search: Search}): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const {primary} = useColors();
+    const radiusM = radiusInMetres(search.radiusKm);
+    const [viewport, setViewport] = useState<Viewport>();
+    const pins = usePins(search, viewport);
+
+    // The map returns to the whole circle when that changes, except through "Search here".
+    const [camera, setCamera] = useState(() => ({circle: circleOf(search), area: wholeCircle(search)}));
+    const show = (area: Area): void => setCamera({circle: circleOf(search), area});
+    if (camera.circle !== circleOf(search)) {
+        show(wholeCircle(search));
+    }
+    const searchAt = ({lat, lon}: Position): void => {
+        setCamera({...camera, circle: circleOf({...search, lat, lon})});
+        centreOnPlace({lat, lon, name: null});
+    };
+
+    const [choice, setChoice] = useState<{search: Search; ids: string[]}>();
+    const chosenIds = choice?.search === search ? choice.ids : [];
+    const close = (): void => setChoice(undefined);
+
+    const press = ({lat, lon, restaurantIds: ids, expansionZoom}: Pin, view: Viewport): void => {
+        // Half a level more, since fitting an area can round the zoom down.
+        const factor = expansionZoom === null ? 1 : 2 ** (view.zoom - expansionZoom - 0.5);
+        setChoice({search, ids});
+        if (expansionZoom !== null) {
+            show(scaled({...view, lat, lon}, factor));
+        }
+    };
+    const toMarker = (pin: Pin): MapMarker => {
+        const selected = pin.restaurantIds.some(id => chosenIds.includes(id));
+        return {
+            id: `${pin.lat},${pin.lon}`,
+            lat: pin.lat,
+            lon: pin.lon,
+            layer: selected ? 3 : 2,
+            view: <PricePin pin={pin} selected={selected} />,
+            button: {
+                label: t('map.pin', {count: pin.count, price: format.price(pin.price)}),
+                onPress: () => viewport && press(pin, viewport),
+            },
+        };
+    };
+
+    const rings = ringsAround(search, radiusM);
+    const isAway = viewport && distanceM(viewport, search) > radiusM * MOVED;
+    return (
+        <View style={styles.fill}>
+            <PinsBanner pins={pins} />
+            <View style={styles.fill}>
+                <MapCanvas
+                    label={t('map.ofMenus')}
+                    area={camera.area}
+                    rings={rings}
+                    markers={[
+                        ...rings.map(ring => ringMarker(ring)),
+                        centreMarker(search),
+                        ...(pins.data?.items.map(toMarker) ?? []),
+                    ]}
+                    onMoved={setViewport}
+                    onPress={close}
+                />
+                <View style={styles.controls}>
+                    <View style={styles.side}>
+                        {pins.isLoading && <ActivityIndicator aria-label={t('common.loading')} color={primary} />}
+                    </View>
+                    {isAway && chosenIds.length === 0 && (
+                        <Button
+                            icon="magnifying-glass"
+                            label={t('map.searchHere')}
+                            onPress={() => searchAt(viewport)}
+                            style={styles.pill}
+                        />
+                    )}
+                    <MapButton icon="crosshairs" label={t('map.recentre')} onPress={() => show(wholeCircle(search))} />
+                </View>
+            </View>
+            {chosenIds.length > 0 && <PinCards restaurantIds={chosenIds} search={search} onClose={close} />}
+            {pins.data?.total === 0 && <NoPins search={search} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: {flex: 1},
+    controls: {
+        position: 'absolute',
+        top: 8,
+        left: 8,
+        right: 8,
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        justifyContent: 'space-between',
+        gap: 4,
+        pointerEvents: 'box-none',
+    },
+    side: {width: TARGET, height: TARGET, justifyContent: 'center', pointerEvents: 'none'},
+    pill: {flexShrink: 1, minHeight: TARGET, borderRadius: TARGET / 2},
+});

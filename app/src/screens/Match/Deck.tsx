@@ -1,6 +1,68 @@
+import type {Search} from '@dailymenu/core/api/nearby';
+import {hashKey} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {SampleBanner} from '../../components/SampleBanner';
+import {useTranslation} from 'react-i18next';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {QueryState} from '../../components/QueryState';
+import {Screen} from '../../components/Screen';
+import {useScreenVisible} from '../../navigation/screenContext';
+import {useDraw} from '../../queries/match';
+import {useSearch} from '../../queries/search';
+import {messageOf} from '../../services/apiError';
+import {isOnline} from '../../services/online';
+import {showToast} from '../../services/toast';
+import {LocationBanner} from '../Location/LocationBanner';
+import {LocationPrompt} from '../Location/LocationPrompt';
+import {FilterBar} from '../Nearby/FilterBar';
+import {NoMenus} from '../Nearby/NoMenus';
+import {Cards} from './Cards';
+
+function Draw({search}: {search: Search}): ReactNode {
+    const {t} = useTranslation();
+    const draw = useDraw(search, useScreenVisible());
+
+    async function shuffle(): Promise<void> {
+        if (!isOnline()) {
+            showToast(t('common.offline'));
+            return;
+        }
+        const {error} = await draw.refetch();
+        if (error) {
+            showToast(messageOf(error));
+        }
+    }
+
+    return (
+        <QueryState query={draw}>
+            {({items, total}) =>
+                items.length === 0 ? (
+                    <Screen>
+                        <NoMenus search={search} title={t('match.empty')} />
+                    </Screen>
+                ) : (
+                    <Cards
+                        key={hashKey([search, draw.dataUpdatedAt])}
+                        items={items}
+                        total={total}
+                        filters={search.filters}
+                        shuffle={{busy: draw.isFetching, onPress: shuffle}}
+                    />
+                )
+            }
+        </QueryState>
+    );
+}
 
 export default function Deck(): ReactNode {
-    return <SampleBanner />;
+    const search = useSearch();
+    return search ? (
+        <>
+            <FilterBar />
+            <OfflineBanner />
+            <LocationBanner />
+            <Draw search={search} />
+        </>
+    ) : (
+        <LocationPrompt />
+    );
 }

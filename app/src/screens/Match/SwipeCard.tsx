@@ -61,7 +61,10 @@ export function SwipeCard({children, active, onRight, onLeft, ref}: Props): Reac
 
     return (
         <GestureDetector gesture={drag} touchAction="pan-y">
-            <Animated.View testID={active ? 'top-card' : undefined} style={[styles.card, moved]}>
+            <Animated.View
+                aria-hidden={!active}
+                testID={active ? 'top-card' : undefined}
+                style={[StyleSheet.absoluteFill, moved]}>
                 {children}
                 <Animated.View aria-hidden style={[styles.stamp, {left: GUTTER}, goingRight]}>
                     <StatusLabel tone="success" label={t('match.open')} />
@@ -74,4 +77,4 @@ export function SwipeCard({children, active, onRight, onLeft, ref}: Props): Reac
     );
 }
 
-const styles = StyleSheet.create({card: {flex: 1}, stamp: {position: 'absolute', top: GUTTER, pointerEvents: 'none'}});
+const styles = StyleSheet.create({stamp: {position: 'absolute', top: GUTTER, pointerEvents: 'none'}});

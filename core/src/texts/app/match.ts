@@ -1,7 +1,6 @@
 export const en = {
     empty: 'No menus nearby yet — widen the radius.',
     position: '{{position}} of {{count}}',
-    hint: 'Swipe right to open, left to skip',
     next: 'Next',
     open: 'Open',
     shuffle: 'Shuffle',
@@ -17,7 +16,6 @@ export const en = {
 export const fr: typeof en = {
     empty: 'Pas encore de menu à proximité — élargissez le rayon.',
     position: '{{position}} sur {{count}}',
-    hint: 'À droite pour voir, à gauche pour passer',
     next: 'Suivant',
     open: 'Voir',
     shuffle: 'Mélanger',

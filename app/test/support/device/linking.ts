@@ -7,7 +7,7 @@ export const linking = controls(() => ({
     initialUrl: null as string | null,
     /** A link that arrives while it runs. */
     receive: (url: string) => links.emit({url}),
-    /** The URLs that the app has opened, and 'settings'. */
+    /** The URLs that the app has opened, its Android intents, and 'settings'. */
     opened: [] as string[],
 }));
 
@@ -18,5 +18,6 @@ provide('react-native/Libraries/Linking/Linking', {
         canOpenURL: async () => true,
         openURL: async url => void linking.opened.push(url),
         openSettings: async () => void linking.opened.push('settings'),
+        sendIntent: async action => void linking.opened.push(action),
     },
 });

@@ -7,12 +7,12 @@ const host = (testID: string) => {
 };
 const MapHost = host('map');
 
-/** Fire a map's or a marker's events on the views with the test ids 'map' and 'marker'. */
+/** Fire a map's or a marker's events on the views with the test ids 'map' and 'marker'. `region` is its last move. */
 class MapView extends Component {
-    animateToRegion = jest.fn();
-    fitToCoordinates = jest.fn();
+    override state = {region: undefined};
+    animateToRegion = region => this.setState({region});
     override render() {
-        return <MapHost {...this.props} />;
+        return <MapHost {...this.props} {...this.state} />;
     }
 }
 
@@ -20,5 +20,4 @@ provide('react-native-maps', {
     default: MapView,
     Marker: host('marker'),
     Circle: host('circle'),
-    UrlTile: host('tiles'),
 });

@@ -49,7 +49,7 @@ async function leaveAndReturn() {
 
 async function pickNantes() {
     await type(FIELD, 'nantes');
-    await tap(/^Nantes 44/);
+    await tap(/^Nantes.?44/);
     await see('Chez Nantes');
 }
 

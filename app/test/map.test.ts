@@ -1,0 +1,132 @@
+import {act, fireEvent, waitFor} from '@testing-library/react-native';
+import {
+    CENTRE,
+    config,
+    goBack,
+    network,
+    newDiner,
+    newManager,
+    northOf,
+    see,
+    seeNo,
+    serverForFile,
+    startApp,
+    tap,
+    unreachable,
+    visible,
+} from './support';
+import {rememberCentre} from './support/centre';
+
+const server = serverForFile();
+const FAR = northOf(CENTRE, 6000);
+const toggle = /map$/i;
+
+beforeAll(async () => {
+    const manager = await newManager(server);
+    const places = [
+        ['Chez Seul', 1500, 19],
+        ['Chez Voisin', 600, 12],
+        ['Chez Voisine', 630, 13],
+        ['Halle Un', -900, 9],
+        ['Halle Deux', -900, 11],
+        ['Chez Loin', 6000, 22],
+    ] as const;
+    for (const [name, metres, price] of places) {
+        await manager.openWithMenu({name, ...northOf(CENTRE, metres)}, {price});
+    }
+});
+
+async function start({centre = CENTRE, platform = 'ios' as 'ios' | 'android'} = {}) {
+    const diner = await newDiner(server);
+    await rememberCentre(diner, centre);
+    await startApp(server, {as: diner, platform});
+}
+
+const map = () => visible().getByTestId('map');
+const pins = () => visible().queryAllByRole('button', {name: /^(Menu at|\d+ menus from)/});
+const seePins = (...labels: string[]) =>
+    waitFor(() =>
+        expect(
+            pins()
+                .map(pin => pin.props.accessibilityLabel)
+                .sort(),
+        ).toEqual(labels),
+    );
+const dragTo = ({lat, lon}) =>
+    act(async () => fireEvent(map(), 'regionChangeComplete', {...map().props.region, latitude: lat, longitude: lon}));
+
+test('the map shows the radius and the matching menus as pins; a pin shows its card and leads to Detail', async () => {
+    await start();
+    await tap(toggle);
+    await seePins('2 menus from €12.00', '2 menus from €9.00', 'Menu at €19.00');
+    expect(visible().getAllByTestId('circle')[0].props).toMatchObject({radius: 2000, center: {latitude: CENTRE.lat}});
+
+    await tap('Menu at €19.00');
+    await see(/^19 min walk/);
+    await tap(/Bœuf bourguignon.*Chez Seul/);
+    await see(/12 rue Terme/);
+    await goBack();
+    await see('Chez Seul');
+    await act(async () => fireEvent(map(), 'press', {nativeEvent: {action: 'marker-press'}}));
+    await see('Chez Seul');
+    await act(async () => fireEvent(map(), 'press', {nativeEvent: {}}));
+    await seeNo('Chez Seul');
+
+    await tap('Up to €15');
+    await seePins('2 menus from €12.00', '2 menus from €9.00');
+});
+
+test('a cluster splits when tapped, and restaurants at one spot show all their cards', async () => {
+    await start();
+    await tap(toggle);
+    await tap('2 menus from €9.00');
+    await see('2 menus at this spot');
+    await see('Halle Un');
+    await see('Halle Deux');
+
+    await tap('2 menus from €12.00');
+    await seePins('Menu at €12.00', 'Menu at €13.00');
+    await seeNo('Halle Un');
+});
+
+test('"Search here" moves the centre of the map and of the list, and leaves the view alone', async () => {
+    await start();
+    await tap(toggle);
+    await waitFor(() => expect(pins()).toHaveLength(3));
+    await seeNo('Search here');
+    const {region} = map().props;
+    await dragTo(FAR);
+    await tap('Search here');
+    await seePins('Menu at €22.00');
+    await seeNo('Search here');
+    expect(map().props.region).toBe(region);
+
+    await tap(/list$/i);
+    await see('Map area');
+    await see('Chez Loin');
+});
+
+test('an empty map offers a way out, and pins that fail to load can be tried again', async () => {
+    network.intercept = request => request.endsWith('/pins') && unreachable();
+    await start({centre: northOf(FAR, 2500)});
+    await tap(toggle);
+    await see('The pins could not be loaded.');
+    network.intercept = () => undefined;
+    await tap('Try again');
+    await see('No daily menu posted near you today');
+    await tap(/^Widen to 3\skm: 1 menu/);
+    await seePins('Menu at €22.00');
+});
+
+test.each([
+    ['without a key, no map is offered or mounted', '', 0],
+    ['with a key, the map is offered and Detail has one', 'key', 1],
+])('on Android %s', async (_, key, maps) => {
+    config.GOOGLE_MAPS_API_KEY = key;
+    await start({platform: 'android'});
+    await see('Chez Seul');
+    expect(visible().queryAllByRole('button', {name: toggle})).toHaveLength(maps);
+    await tap(/Bœuf bourguignon.*Chez Seul/);
+    await see(/12 rue Terme/);
+    await waitFor(() => expect(visible().queryAllByTestId('map')).toHaveLength(maps));
+});

@@ -17,12 +17,16 @@ function PinCard({id, search}: {id: string; search: Search}): ReactNode {
     const {t} = useTranslation();
     const {push} = useNavigation();
     const open = (): void => push('Restaurant/Detail', {id});
+    const query = useRestaurant(id);
+    // A list may have shown the restaurant without saying what its menu is.
+    const data = query.data && query.data.menu === undefined ? undefined : query.data;
     return (
-        <QueryState query={useRestaurant(id)} skeleton={<Skeleton rows={2} />}>
-            {({restaurant, menu}) => {
-                if (!menu) {
-                    return <Row title={restaurant.name} subtitle={t('map.menuGone')} onPress={open} />;
+        <QueryState query={{...query, data}} skeleton={<Skeleton rows={2} />}>
+            {known => {
+                if (!known?.menu) {
+                    return <Row title={t('map.menuGone')} />;
                 }
+                const {restaurant, menu} = known;
                 const metres = distanceM(search, restaurant);
                 const item = {restaurant, menu, distanceM: metres, walkMinutes: walkMinutes(metres)};
                 return <MenuCard item={item} filters={search.filters} onOpen={open} />;

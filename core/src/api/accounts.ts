@@ -16,7 +16,10 @@ export const codeField = z
     .string()
     .overwrite(typed => typed.replace(/\s/g, ''))
     .regex(/^\d{6}$/, because('validation.code'));
-export const displayNameField = textField(1, MAX_LENGTH.displayName);
+/** Other people read it, so an e-mail address given as a name loses its domain. */
+export const displayNameField = textField(1, MAX_LENGTH.displayName).overwrite(name =>
+    name.replace(/(\S)@\S+\.\S+/g, '$1'),
+);
 
 /** The signed-in user. Nobody else's account is ever presented this way. */
 export const userSchema = z.object({

@@ -32,13 +32,8 @@ export interface Gathering extends InvitationRow {
 export type OpenLunch = Gathering & {status: 'open'; venue: Venue};
 export type Lunch = OpenLunch | (Gathering & {status: Exclude<Invitation['status'], 'open'>; venue: Venue | null});
 
-/** Some people give their e-mail address as their name. */
-function withoutAddress(displayName: string): string {
-    return displayName.replace(/@.*/s, '').trim() || '?';
-}
-
 export function firstName(displayName: string): string {
-    return withoutAddress(displayName).replace(/\s.*/s, '');
+    return displayName.replace(/\s.*/s, '') || '?';
 }
 
 async function readReplies(db: Reader, invitationId: string, guestKey: string | undefined): Promise<Reply[]> {
@@ -70,7 +65,7 @@ export async function readGathering(db: Reader, token: string, guestKey?: string
     const booking = found.bookingId ? {id: found.bookingId, status, partySize, date, time} : null;
     return {
         ...invitation,
-        hostName: hostName === null ? null : withoutAddress(hostName),
+        hostName: hostName === '' ? '?' : hostName,
         booking: booking && shownStatus(booking, db.now) !== 'notConfirmed' ? booking : null,
         replies: await readReplies(db, found.id, guestKey),
     };

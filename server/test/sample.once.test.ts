@@ -30,7 +30,7 @@ test('the sample has menus in each city, of its own database, renewed every day'
     await vi.waitFor(async () => expect((await diner.nearby()).items[0].menu.date).toBe('2027-03-14'), 60_000);
 });
 
-test('the stand-in takes 000000 for any address, and writes no file', async () => {
+test('the stand-in takes 000000 for any address, scripts a notification, and writes no file', async () => {
     const storage = await newStorage();
     const server = await serve(storage.env, ['--stand-in']);
     onTestFinished(async () => void (await server.stop(), await storage.remove()));
@@ -39,7 +39,19 @@ test('the stand-in takes 000000 for any address, and writes no file', async () =
     diner.hold(await diner.ok('POST', '/auth/otp/verify', {email: 'anyone@example.com', code: '000000'}));
 
     expect((await diner.nearby()).total).toBeGreaterThan(25);
+    expect((await diner.ok('GET', '/me/notifications?waitSeconds=30')).items).toMatchObject([{kind: 'menu'}]);
     expect(readdirSync(storage.folder)).toEqual([]);
+});
+
+test("the sample's restaurants accept a booking by themselves", async () => {
+    const server = await startTestServer({sample: true});
+    onTestFinished(server.stop);
+    const diner = await newDiner(server);
+    const restaurantId = (await diner.nearby()).items[0].restaurant.id;
+
+    await diner.ok('POST', '/bookings', {restaurantId, date: TODAY, time: '12:30', partySize: 2});
+
+    expect((await diner.ok('GET', '/me/bookings')).items).toMatchObject([{status: 'accepted'}]);
 });
 
 test.each([

@@ -90,16 +90,28 @@ export async function notify(db: Writer, userIds: string[], message: Message): P
     }
 }
 
+function menuNotice(db: Writer, restaurant: RestaurantRow, {id, date}: MenuRow): NoticeRow {
+    const link = `/r/${restaurant.id}`;
+    return {
+        ...newNotice(db, {kind: 'menu', restaurant, text: 'notificationMessages.menuLater', date, link}),
+        menuId: id,
+    };
+}
+
 /** One row, however many favouriters there are: they are told afterwards. */
 export async function announceMenu(db: Writer, restaurant: RestaurantRow, menu: MenuRow): Promise<void> {
     if (maySee(ANYONE, restaurant, menu) && (await db.existsBy(Favourites, {restaurantId: restaurant.id}))) {
-        const notice = newNotice(db, {
-            kind: 'menu',
-            restaurant,
-            text: 'notificationMessages.menuLater',
-            date: menu.date,
-            link: `/r/${restaurant.id}`,
-        });
-        await db.insert(Notices, {...notice, menuId: menu.id, fanOutAfter: ''});
+        await db.insert(Notices, {...menuNotice(db, restaurant, menu), fanOutAfter: ''});
     }
+}
+
+export async function notifyOfMenu(
+    db: Writer,
+    userId: string,
+    restaurant: RestaurantRow,
+    menu: MenuRow,
+): Promise<void> {
+    const notice = menuNotice(db, restaurant, menu);
+    await db.insert(Notices, notice);
+    await address(db, notice, [userId]);
 }

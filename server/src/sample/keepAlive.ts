@@ -2,6 +2,7 @@ import {parisDate} from '@dailymenu/core/parisTime';
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../context';
 import {repeat} from '../http/repeat';
+import {notificationScript} from './notificationScript';
 import {renewSample} from './renew';
 
 const CHECK_MS = 1000;
@@ -20,4 +21,7 @@ export async function keepSampleAlive(app: FastifyInstance, {settings, database,
     };
     await renewDaily();
     repeat(app, 'renew the sample', CHECK_MS, renewDaily);
+    if (settings.mode === 'stand-in') {
+        repeat(app, 'play the scripted notifications', CHECK_MS, notificationScript(database));
+    }
 }

@@ -1,6 +1,6 @@
 import type {Page} from '@dailymenu/core/api/fields';
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
+import {notifyManager, type InfiniteData, type UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useMemo, useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {messageOf} from '../services/apiError';
@@ -37,8 +37,9 @@ export function PagedList<Item>({query, empty, items, onRefreshed, ...list}: Pro
         setRefreshing(false);
         if (error) {
             showToast(messageOf(error));
-        } else {
-            onRefreshed?.();
+        } else if (onRefreshed) {
+            // Behind the query's own notifications, so that it sees the new items.
+            notifyManager.schedule(onRefreshed);
         }
     }
 

@@ -1,0 +1,116 @@
+import type {Page} from '@playwright/test';
+import {button, CENTRE, expect, expectAccessible, newDiner, newManager, northOf, test, visible} from './support';
+import {withCentre} from './support/centre';
+
+const at = (name: string, metres: number, more = {}) => ({name, ...northOf(CENTRE, metres), ...more});
+const cards = (page: Page) => visible(page).getByTestId('menu-card');
+const option = (page: Page, name: string) => visible(page).getByLabel(name, {exact: true});
+
+test('acceptance check 2: Italian plus terrace lists only the Italian restaurant', async ({open, server}) => {
+    const manager = await newManager(server);
+    await manager.openWithMenu(at('Da Nonna', 300, {cuisines: ['italian'], atmospheres: ['terrace']}));
+    await manager.openWithMenu(at('El Sol', 400, {cuisines: ['mexican'], atmospheres: ['afterwork']}));
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await expect(cards(page)).toHaveCount(2);
+    await expectAccessible(page);
+
+    await button(page, 'Filters').click();
+    await option(page, 'Italian: 1 menu').click();
+    await option(page, 'Terrace: 1 menu').click();
+    await expectAccessible(page);
+    await button(page, 'Show 1 menu').click();
+    await expect(cards(page)).toHaveText([/Da Nonna/]);
+    await expectAccessible(page);
+});
+
+test('acceptance check 3: a maximum price of 15 keeps only the 12 € menu', async ({open, server}) => {
+    const manager = await newManager(server);
+    await manager.openWithMenu(at('Twelve', 300), {price: 12});
+    await manager.openWithMenu(at('Eighteen', 400), {price: 18});
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await button(page, 'Filters').click();
+    await option(page, '€15: 1 menu').click();
+    await button(page, 'Show 1 menu').click();
+    await expect(cards(page)).toHaveText([/€12\.00/]);
+});
+
+test('acceptance check 4: 20 minutes of walk and 20 of lunch are not ready within 30', async ({open, server}) => {
+    await (await newManager(server)).openWithMenu(at('Le Lointain', 1600, {avgLunchMinutes: 20}));
+    const page = await open('/app/', {...withCentre(server, await newDiner(server)), colorScheme: 'dark'});
+    await expect(cards(page)).toContainText('20 min walk + 20 min lunch');
+    await button(page, 'Filters').click();
+    await option(page, '30 min: 0 menus').click();
+    await button(page, 'Show 0 menus').click();
+    await expect(visible(page).getByText('No daily menu posted near you today')).toBeVisible();
+    await expect(button(page, 'Without a time limit: 1 menu')).toBeVisible();
+    await expect(cards(page)).toHaveCount(0);
+    await expectAccessible(page);
+});
+
+test('acceptance check 8: liking twice counts 1, then 0', async ({open, server}) => {
+    await (await newManager(server)).openWithMenu();
+    const diner = await newDiner(server);
+    const page = await open('/app/', withCentre(server, diner));
+    const like = page.getByRole('checkbox', {name: /^Like/});
+    for (const count of [1, 0]) {
+        await like.click();
+        await expect(like).toHaveText(new RegExp(`${count}$`));
+        await expect.poll(async () => (await diner.nearby()).items[0].menu.likeCount).toBe(count);
+    }
+});
+
+test('acceptance check 12: offline, Favourite answers "You\'re offline" and the list stays', async ({open, server}) => {
+    await (await newManager(server)).openWithMenu();
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await expect(cards(page)).toHaveCount(1);
+    await page.waitForLoadState('networkidle');
+    await page.context().setOffline(true);
+    await expect(visible(page).getByText(/Menus as of 10:\d\d/)).toBeVisible();
+    await page.getByRole('checkbox', {name: /^Favourite/}).click();
+    await expect(page.getByRole('alert')).toHaveText("You're offline");
+    await expect(cards(page)).toHaveCount(1);
+    await expectAccessible(page);
+
+    await button(page, 'Filters').click();
+    await expect(button(page, 'Show 1 menu')).toBeVisible();
+});
+
+test('the list stays put while menus come and go, until the pill is tapped', async ({open, server}) => {
+    const manager = await newManager(server);
+    const opened = await Promise.all(
+        Array.from({length: 45}, (_, index) => manager.openWithMenu(at(`Table ${index + 1}`, 100 + index * 10))),
+    );
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await page.clock.install();
+    await page.reload();
+    const card = (name: string) => cards(page).filter({has: page.getByText(name, {exact: true})});
+    await card('Table 1').hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 400);
+        await expect(card('Table 35')).toBeInViewport({ratio: 1, timeout: 100});
+    }).toPass({intervals: [0]});
+    const top = async () => Math.round((await card('Table 35').boundingBox())!.y);
+    const before = await top();
+
+    await manager.openWithMenu(at('Newcomer', 205));
+    await manager.ok('POST', `/menus/${opened[2].menu.id}/withdraw`);
+    await page.clock.fastForward('01:30');
+    await expect(button(page, '1 new menu')).toBeVisible();
+    await expect.poll(top).toBe(before);
+    await expectAccessible(page);
+
+    await button(page, '1 new menu').click();
+    await expect(card('Newcomer')).toBeInViewport({ratio: 0.95});
+});
+
+test.describe('the sample', () => {
+    test.use({serverOptions: {sample: true}});
+
+    test('says what it is, and offers one of its cities to a diner far from them', async ({open, server}) => {
+        const nancy = {name: 'Nancy', lat: 48.69, lon: 6.18};
+        const page = await open('/app/', withCentre(server, await newDiner(server), nancy));
+        await button(page, 'Try Nantes').click();
+        await expect(visible(page).getByText('Sample: these restaurants are invented.')).toBeVisible();
+        await expect(cards(page).first()).toBeVisible();
+    });
+});

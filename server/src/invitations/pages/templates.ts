@@ -1,3 +1,4 @@
+import type {MapsApp} from '@dailymenu/core/directions';
 import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {Eta} from 'eta';
@@ -5,8 +6,6 @@ import {hash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {packageFile} from '../../packageFile';
 import {ICONS} from './icons';
-
-export type MapsApp = 'android' | 'apple' | 'other';
 
 /** What a page depends on besides its subject. */
 export interface Visit {

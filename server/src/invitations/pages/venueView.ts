@@ -1,4 +1,5 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {directionsUrl} from '@dailymenu/core/directions';
 import {formatDate, formatPrice} from '@dailymenu/core/format';
 import {formatPhone} from '@dailymenu/core/phone';
 import {formatAddress} from '@dailymenu/core/texts/address';
@@ -7,7 +8,7 @@ import * as vocabulary from '@dailymenu/core/texts/vocabulary';
 import {COURSE_TYPES} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
 import type {Venue} from '../venue';
-import {render, type MapsApp, type Visit} from './templates';
+import {render, type Visit} from './templates';
 
 export interface VenueView {
     name: string;
@@ -16,12 +17,6 @@ export interface VenueView {
     /** The menu and how to get there. */
     html: string;
 }
-
-const DIRECTIONS: Record<MapsApp, (position: string) => string> = {
-    android: position => `geo:0,0?q=${position}`,
-    apple: position => `https://maps.apple.com/?daddr=${position}&dirflg=w`,
-    other: position => `https://www.openstreetmap.org/directions?to=${position}`,
-};
 
 function traitsOf({cuisines, atmospheres, priceBand, defaulted}: Restaurant, {language}: Visit): string {
     const labels = vocabulary[language];
@@ -59,7 +54,7 @@ export function venueView({restaurant, menu}: Venue, date: string, visit: Visit)
             !restaurant.defaulted.includes('lunchHours') &&
             t('linkPages.lunchHours', {open: lunchOpen, close: lunchClose}),
         phone: phone && {e164: phone, shown: formatPhone(phone)},
-        directions: DIRECTIONS[mapsApp](`${lat.toFixed(6)},${lon.toFixed(6)}`),
+        directions: directionsUrl({lat, lon}, mapsApp),
     });
     return {name, photoUrl: photoUrls[0], traits: traitsOf(restaurant, visit), html};
 }

@@ -46,6 +46,12 @@ export function ActionBar({restaurant}: {restaurant: Restaurant}): ReactNode {
                     onPress={ifOnline(() => navigation.push('Bookings/Request', {restaurantId}))}
                 />
             )}
+            <Action
+                main
+                icon="user-plus"
+                label={t('detail.invite')}
+                onPress={ifOnline(() => navigation.push('Sharing/Invite', {restaurantId}))}
+            />
         </View>
     );
 }

@@ -49,7 +49,7 @@ export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top
             {!isPublic(restaurant) && <Banner tone="warning" icon="eye-slash" message={t('detail.notPublic')} />}
             {top}
             <Photos restaurant={restaurant} />
-            <Heading restaurant={restaurant} />
+            <Heading restaurant={restaurant} menu={menu} />
             <MenuSection restaurant={restaurant} menu={menu} date={date ?? today} loading={loading} />
             <Practical restaurant={restaurant} />
             <PastMenus menus={pastMenus} />

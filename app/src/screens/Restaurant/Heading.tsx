@@ -1,14 +1,15 @@
-import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FavouriteButton} from '../../components/menus/SaveButtons';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
+import type {KnownRestaurant} from '../../queries/restaurant';
 import {GUTTER, TARGET} from '../../styles/theme';
+import {ShareButton} from '../Sharing/ShareButtons';
 import {isPublic} from './visibility';
 
-export function Heading({restaurant}: {restaurant: Restaurant}): ReactNode {
+export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
     const {t} = useTranslation();
     const tags = [
         ...restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
@@ -25,7 +26,10 @@ export function Heading({restaurant}: {restaurant: Restaurant}): ReactNode {
                     {tags.filter(Boolean).join(' · ')}
                 </Text>
                 {isPublic(restaurant) ? (
-                    <FavouriteButton restaurant={restaurant} />
+                    <>
+                        <ShareButton restaurant={restaurant} menu={menu?.status === 'published' ? menu : null} />
+                        <FavouriteButton restaurant={restaurant} />
+                    </>
                 ) : (
                     <View style={styles.labels}>
                         {restaurant.status === 'hidden' && (

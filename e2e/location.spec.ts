@@ -25,7 +25,7 @@ test('acceptance check 11: with location denied, a typed city gives the menus ar
 
     await page.context().grantPermissions(['geolocation']);
     await button(page, /^Nantes/).click();
-    await expect(visible(page).getByText('Recent places')).toBeVisible();
+    await expect(page.getByRole('heading', {name: 'Recent places'})).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Use my position').click();
     await expect(visible(page).getByText('Chez Lyon')).toBeVisible();

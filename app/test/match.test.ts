@@ -1,4 +1,4 @@
-import {act} from '@testing-library/react-native';
+import * as testingLibrary from '@testing-library/react-native';
 import {
     appState,
     CENTRE,
@@ -15,6 +15,9 @@ import {
     visible,
 } from './support';
 import {rememberCentre} from './support/centre';
+
+// The gesture helpers are loaded anew with each start of the app, and must not load a second Testing Library.
+jest.doMock('@testing-library/react-native', () => testingLibrary);
 
 const server = serverForFile();
 const THREE = CENTRE;
@@ -41,7 +44,9 @@ const topName = () => visible().getByText(/^Table \d+$/).props.children;
 
 function swipe(translationX: number) {
     const {fireGestureHandler, getByGestureTestId} = require('react-native-gesture-handler/jest-utils');
-    return act(async () => fireGestureHandler(getByGestureTestId('top-card'), [{translationX}, {translationX}]));
+    return testingLibrary.act(async () =>
+        fireGestureHandler(getByGestureTestId('top-card'), [{translationX}, {translationX}]),
+    );
 }
 
 async function goThrough(count: number) {

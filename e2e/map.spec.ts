@@ -1,0 +1,78 @@
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {startChildServer} from '../server/test/support/childServer';
+import {button, CENTRE, expect, expectAccessible, newDiner, newManager, northOf, test, visible} from './support';
+import {withCentre} from './support/centre';
+
+const MARKUP = '<img src=x onerror=alert(1)>';
+
+test('without tiles the map draws pins and rings, leads to Detail, and searches elsewhere', async ({open, server}) => {
+    const manager = await newManager(server);
+    await manager.openWithMenu({name: MARKUP, ...northOf(CENTRE, -1500)}, {price: 19});
+    await manager.openWithMenu({name: 'Chez Voisin', ...northOf(CENTRE, 700)}, {price: 12});
+    await manager.openWithMenu({name: 'Chez Voisine', ...northOf(CENTRE, 730)}, {price: 13});
+    await manager.openWithMenu({name: 'Chez Loin', ...northOf(CENTRE, 3500)}, {price: 22});
+
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    const loaded = () => page.evaluate(() => performance.getEntriesByType('resource').map(({name}) => name));
+    await expect(page.getByText('Chez Voisine')).toBeVisible();
+    expect((await loaded()).join()).not.toContain('Leaflet');
+
+    await button(page, /map$/i).click();
+    await expect(button(page, '2 menus from €12.00')).toBeVisible();
+    await expect(page.getByText(/^25 min · 2\skm$/)).toBeVisible();
+    await expect(page.getByText(/^7 min · 500\sm$/)).toBeVisible();
+    expect((await loaded()).join()).toContain('Leaflet');
+    expect((await loaded()).filter(url => !url.startsWith(server.url))).toEqual([]);
+
+    await button(page, 'Menu at €19.00').press('Enter');
+    const card = page.getByRole('button', {name: /^Bœuf/}).filter({hasText: MARKUP});
+    await expect(card).toBeVisible();
+    await expectAccessible(page);
+    await card.click();
+    await expect(visible(page).getByRole('img', {name: 'Map of the restaurant'})).toBeVisible();
+    await expectAccessible(page);
+    await page.goBack();
+    await button(page, 'Close').click();
+
+    await button(page, '2 menus from €12.00').click();
+    await button(page, 'Menu at €13.00').click();
+    await expect(page.getByRole('button', {name: /^Bœuf.*Chez Voisine/})).toBeVisible();
+    await button(page, 'Close').click();
+    await button(page, 'Show the whole search area').click();
+    await expect(button(page, 'Menu at €19.00')).toBeInViewport();
+
+    await page.mouse.move(30, 300);
+    await page.mouse.down();
+    await page.mouse.move(30, 500, {steps: 10});
+    await page.mouse.up();
+    await button(page, 'Search here').click();
+    await expect(button(page, 'Menu at €22.00')).toBeVisible();
+    await expect(button(page, 'Menu at €19.00')).toHaveCount(0);
+    await expect(visible(page).getByText('Map area')).toBeVisible();
+});
+
+const withTiles = test.extend({
+    // eslint-disable-next-line no-empty-pattern
+    async server({}, use) {
+        const tiles = createServer((_, response) => {
+            response.setHeader('content-type', 'image/svg+xml');
+            response.end('<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"/>');
+        });
+        await new Promise<void>(resolve => tiles.listen(0, '127.0.0.1', resolve));
+        const TILE_URL = `http://127.0.0.1:${(tiles.address() as AddressInfo).port}/{z}/{x}/{y}.png`;
+        const server = await startChildServer({env: {TILE_URL, TILE_ATTRIBUTION: `© ${MARKUP}`}});
+        await use(server);
+        await server.stop();
+        tiles.close();
+    },
+});
+
+withTiles("the operator's tiles are drawn, with their credit as text", async ({open, server}) => {
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await button(page, /map$/i).click();
+    await expect(page.locator('.leaflet-tile-loaded').first()).toHaveAttribute('src', /\/1[34]\/\d+\/\d+\.png$/);
+    await expect(page.getByText(`© ${MARKUP}`)).toBeVisible();
+    await expect(page.getByText('No daily menu posted near you today').last()).toBeVisible();
+    await expectAccessible(page);
+});

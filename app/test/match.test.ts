@@ -45,7 +45,7 @@ const topName = () => visible().getByText(/^Table \d+$/).props.children;
 function swipe(translationX: number) {
     const {fireGestureHandler, getByGestureTestId} = require('react-native-gesture-handler/jest-utils');
     return testingLibrary.act(async () =>
-        fireGestureHandler(getByGestureTestId('top-card'), [{translationX}, {translationX}]),
+        fireGestureHandler(getByGestureTestId(topName()), [{translationX}, {translationX}]),
     );
 }
 

@@ -23,6 +23,7 @@ const environmentSchema = z.object({
         .string()
         .regex(/^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, 'must be an http(s) address with {z}, {x} and {y}')
         .optional(),
+    TILE_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
     RATE_LIMITS: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
     TRUST_PROXY: commaList.pipe(
         z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')),

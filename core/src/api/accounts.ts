@@ -54,6 +54,7 @@ export const serverConfigSchema = z.object({
     codesInTerminal: z.boolean(),
     publicUrl: z.string(),
     tileUrl: z.string().nullable(),
+    tileAttribution: z.string(),
     sampleCities: z.array(z.object({name: z.string(), lat: z.number(), lon: z.number()})),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

@@ -23,6 +23,7 @@ export function accountRoutes(app: FastifyInstance, context: Context): void {
         codesInTerminal: !settings.SMTP_URL,
         publicUrl: publicUrlFor(request, settings),
         tileUrl: settings.TILE_URL ?? null,
+        tileAttribution: settings.TILE_ATTRIBUTION,
         sampleCities: settings.mode === 'live' ? [] : SAMPLE_CITIES,
     }));
 

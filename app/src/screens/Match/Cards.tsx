@@ -61,6 +61,7 @@ export function Cards({items, total, filters, shuffle}: Props): ReactNode {
                         <SwipeCard
                             key={item.restaurant.id}
                             ref={item === current ? top : undefined}
+                            name={item.restaurant.name}
                             active={item === current}
                             onRight={open}
                             onLeft={() => setIndex(index + 1)}>

@@ -14,6 +14,7 @@ const LEAVE_MS = 180;
 const DEGREES_PER_PT = 0.04;
 
 interface Props {
+    name: string;
     children: ReactNode;
     /** Only the top card can be dragged. */
     active: boolean;
@@ -24,7 +25,7 @@ interface Props {
 }
 
 /** A card that leaves by the left, and comes back from the right. */
-export function SwipeCard({children, active, onRight, onLeft, ref}: Props): ReactNode {
+export function SwipeCard({name, children, active, onRight, onLeft, ref}: Props): ReactNode {
     const {t} = useTranslation();
     const {width} = useWindowDimensions();
     const x = useSharedValue(0);
@@ -36,7 +37,7 @@ export function SwipeCard({children, active, onRight, onLeft, ref}: Props): Reac
     useImperativeHandle(ref, () => ({skip: leave}));
 
     const drag = Gesture.Pan()
-        .withTestId(active ? 'top-card' : 'next-card')
+        .withTestId(name)
         .enabled(active)
         .activeOffsetX([-10, 10])
         .failOffsetY([-20, 20])

@@ -42,7 +42,7 @@ function viewportOf(map: Leaflet): Viewport {
 export function LeafletMap({label, area, rings, markers, onMoved, onPress}: MapCanvasProps): ReactNode {
     const {t} = useTranslation();
     const colors = useColors();
-    const {tileUrl} = useServerConfig() ?? {};
+    const {tileUrl, tileAttribution} = useServerConfig() ?? {};
     const element = useRef<HTMLDivElement>(null);
     const [map, setMap] = useState<Leaflet>();
     const moves = Boolean(onMoved);
@@ -94,7 +94,7 @@ export function LeafletMap({label, area, rings, markers, onMoved, onPress}: MapC
             )}
             {tileUrl && (
                 <Text variant="caption" color="muted" style={[styles.credit, {backgroundColor: colors.background}]}>
-                    © OpenStreetMap
+                    {tileAttribution}
                 </Text>
             )}
         </>

@@ -24,9 +24,9 @@ class ValueCounter {
         this.counts = new Array<number>(vocabulary.length).fill(0);
     }
 
-    add(mask: number): void {
+    add(mask: number, times = 1): void {
         for (let rest = mask; rest !== 0; rest &= rest - 1) {
-            (this.counts[31 - Math.clz32(rest & -rest)] as number)++;
+            (this.counts[31 - Math.clz32(rest & -rest)] as number) += times;
         }
     }
 
@@ -38,6 +38,25 @@ class ValueCounter {
             }
         });
         return result;
+    }
+}
+
+/** The same for a short vocabulary, with no branch per record: it counts whole masks, and splits them at the end. */
+class MaskCounter {
+    private readonly counts: number[];
+
+    constructor(private readonly vocabulary: readonly string[]) {
+        this.counts = new Array<number>(1 << vocabulary.length).fill(0);
+    }
+
+    add(mask: number): void {
+        (this.counts[mask] as number)++;
+    }
+
+    result(): CountByValue {
+        const values = new ValueCounter(this.vocabulary);
+        this.counts.forEach((times, mask) => values.add(mask, times));
+        return values.result();
     }
 }
 
@@ -80,8 +99,8 @@ export class CountsTally {
     total = 0;
     private readonly filter: PreparedFilter;
     private readonly cuisines = new ValueCounter(CUISINES);
-    private readonly atmospheres = new ValueCounter(ATMOSPHERES);
-    private readonly dishTags = new ValueCounter(DISH_TAGS);
+    private readonly atmospheres = new MaskCounter(ATMOSPHERES);
+    private readonly dishTags = new MaskCounter(DISH_TAGS);
     private readonly readyWithin = new LimitCounter(READY_WITHIN_CHOICES, Number);
 
     constructor(filters: Filters) {

@@ -1,5 +1,6 @@
 import {keepUserFresh} from './queries/account';
+import {adoptGuestReplies} from './queries/guestReplies';
 import {followDevice} from './services/location';
 
 /** Each starts once the tabs are shown, and returns the function that stops it at sign-out. */
-export const signedInTasks: (() => () => void)[] = [keepUserFresh, followDevice];
+export const signedInTasks: (() => () => void)[] = [keepUserFresh, followDevice, adoptGuestReplies];

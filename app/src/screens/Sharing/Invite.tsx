@@ -1,6 +1,42 @@
-import type {ReactNode} from 'react';
-import {Skeleton} from '../../components/Skeleton';
+import {invitationInputSchema} from '@dailymenu/core/api/invitations';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {suggestedSlot} from '../../components/bookings/suggestedSlot';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {useForm} from '../../components/forms/useForm';
+import {useNavigation} from '../../navigation/useNavigation';
+import {createInvitation} from '../../queries/invitations';
+import {useRestaurant} from '../../queries/restaurant';
+import {serverNow} from '../../services/clock';
+import {RestaurantState} from '../Restaurant/RestaurantState';
+import {LunchFields} from './LunchFields';
+import {shareInvitation} from './messages';
 
-export default function Invite(): ReactNode {
-    return <Skeleton />;
+function InviteForm({restaurant}: {restaurant: Restaurant}): ReactNode {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
+    const form = useForm({
+        schema: invitationInputSchema,
+        initialValues: {restaurantId: restaurant.id, ...slot, note: ''},
+        async onSubmit(input) {
+            const invitation = await createInvitation(input);
+            navigation.replace('Sharing/Invitation', {token: invitation.token});
+            await shareInvitation(invitation);
+        },
+    });
+    return (
+        <FormScreen form={form} submitLabel={t('sharing.form.send')}>
+            <LunchFields restaurant={restaurant} />
+        </FormScreen>
+    );
+}
+
+export default function Invite({restaurantId}: {restaurantId: string}): ReactNode {
+    return (
+        <RestaurantState query={useRestaurant(restaurantId)}>
+            {({restaurant}) => <InviteForm restaurant={restaurant} />}
+        </RestaurantState>
+    );
 }

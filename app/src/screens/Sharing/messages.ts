@@ -8,6 +8,7 @@ import type {Language} from '@dailymenu/core/vocabulary';
 import {publicUrl} from '../../queries/serverConfig';
 import {translator} from '../../services/language';
 import {share} from '../../services/share';
+import {useUntoldMoves} from './lunch';
 
 // A message stays in a chat for days, so it names the date and never says "today".
 
@@ -36,11 +37,10 @@ export function shareRestaurant({id, name, address}: Restaurant, menu: Menu | nu
     return send(name, [...lines, webLink(publicUrl(), {kind: 'restaurant', id})]);
 }
 
-/** `news` is what the message announces. */
-export function shareInvitation(
-    {restaurant, menu, date, time, note, url}: Invitation,
-    news: 'invitation' | 'moved' | 'cancelled' = 'invitation',
-): Promise<void> {
+/** Announces the lunch or, if that is the news, its new time or its cancellation. */
+export function shareInvitation({token, status, restaurant, menu, date, time, note, url}: Invitation): Promise<void> {
+    const news = status === 'cancelled' ? status : useUntoldMoves.getState()[token] ? 'moved' : 'invitation';
+    useUntoldMoves.setState({[token]: false});
     const when = {day: formatDate(date, language()), time};
     const title = restaurant
         ? translator.t(`sharing.message.${news}`, {...when, name: restaurant.name})

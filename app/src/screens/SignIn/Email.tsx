@@ -11,6 +11,7 @@ import {SampleBanner} from '../../components/SampleBanner';
 import {startSignIn, useCodeRequest} from '../../queries/account';
 import {useSession} from '../../services/session';
 import {GUTTER} from '../../styles/theme';
+import {WaitingLinkBanner} from '../Sharing/WaitingLinkBanner';
 import {useCodeSource} from './useCodeSource';
 import {Welcome} from './Welcome';
 
@@ -29,6 +30,7 @@ export default function Email(): ReactNode {
         <FormScreen form={form} submitLabel={t('common.continue')} padded={false}>
             <Welcome />
             <SampleBanner />
+            <WaitingLinkBanner />
             {expired && <Banner tone="warning" message={t('signIn.expired')} />}
             <View style={styles.fields}>
                 <TextField

@@ -1,0 +1,103 @@
+import type {Answer, Invitation, InvitationChanges, InvitationInput} from '@dailymenu/core/api/invitations';
+import {useMutation, useQuery, type UseMutationResult, type UseQueryResult} from '@tanstack/react-query';
+import {api} from '../services/api';
+import {ApiError} from '../services/apiError';
+import {PERSISTED, queryClient} from '../services/queryClient';
+import {guestRepliesAdopted} from './guestReplies';
+
+const COMING = ['invitations', 'coming'];
+const keyOf = (token: string): string[] => ['invitations', token];
+/** The host watches the answers come in. */
+const POLL_MS = 5000;
+
+async function fetchInvitation(token: string, signal: AbortSignal): Promise<Invitation | null> {
+    await guestRepliesAdopted();
+    try {
+        return await api('GET /invitations/:token', {params: {token}, signal});
+    } catch (error) {
+        if (error instanceof ApiError && error.status === 404) {
+            return null;
+        }
+        throw error;
+    }
+}
+
+/** Null for an unknown link. It starts from the saved list, so the address is there offline. */
+export function useInvitation(token: string, visible: boolean): UseQueryResult<Invitation | null> {
+    return useQuery({
+        queryKey: keyOf(token),
+        queryFn: ({signal}) => fetchInvitation(token, signal),
+        initialData: () => queryClient.getQueryData<Invitation[]>(COMING)?.find(one => one.token === token),
+        enabled: visible,
+        staleTime: 0,
+        refetchInterval: ({state}) => state.data?.status === 'open' && POLL_MS,
+    });
+}
+
+/** Asks again each time that it becomes `visible`. */
+export function useComingInvitations(visible: boolean): UseQueryResult<Invitation[]> {
+    return useQuery({
+        queryKey: COMING,
+        async queryFn({signal}) {
+            await guestRepliesAdopted();
+            return (await api('GET /me/invitations', {signal})).items;
+        },
+        ...PERSISTED,
+        enabled: visible,
+        staleTime: 0,
+    });
+}
+
+/** Shows a write's answer at once, and keeps a slower poll from putting the old one back. */
+async function keep(invitation: Invitation): Promise<Invitation> {
+    const queryKey = keyOf(invitation.token);
+    await queryClient.cancelQueries({queryKey});
+    queryClient.setQueryData(queryKey, invitation);
+    queryClient.setQueryData<Invitation[]>(COMING, (coming = []) => {
+        const others = coming.filter(({token}) => token !== invitation.token);
+        const stays = invitation.answer === 'in' && invitation.status !== 'cancelled';
+        return (stays ? [...others, invitation] : others).sort((a, b) =>
+            (a.date + a.time).localeCompare(b.date + b.time),
+        );
+    });
+    return invitation;
+}
+
+export function createInvitation(body: InvitationInput): Promise<Invitation> {
+    return api('POST /invitations', {body}).then(keep);
+}
+
+export function changeInvitation(token: string, body: InvitationChanges): Promise<Invitation> {
+    return api('PATCH /invitations/:token', {params: {token}, body}).then(keep);
+}
+
+type Write<Input> = UseMutationResult<Invitation, Error, Input>;
+
+function useWrite<Input>(token: string, write: (input: Input) => Promise<Invitation>): Write<Input> {
+    return useMutation({
+        mutationFn: input => write(input).then(keep),
+        // In the order of the taps, so that the last one wins.
+        scope: {id: token},
+        // A refusal often means that the screen is behind.
+        onError: () => void queryClient.invalidateQueries({queryKey: keyOf(token)}),
+    });
+}
+
+export function useAnswer(token: string): Write<Answer> {
+    return useWrite(token, answer => api('PUT /invitations/:token/reply', {params: {token}, body: {answer}}));
+}
+
+export function useRemoveReply(token: string): Write<string> {
+    return useWrite(token, id => api('DELETE /invitations/:token/replies/:id', {params: {token, id}}));
+}
+
+export function useBookHeadcount(token: string): Write<void> {
+    return useWrite(token, () => api('PUT /invitations/:token/booking', {params: {token}}));
+}
+
+export function useCancelLunch(token: string): Write<'keep' | 'cancel'> {
+    return useWrite(token, async booking => {
+        await api('DELETE /invitations/:token', {params: {token}, query: {booking}});
+        return api('GET /invitations/:token', {params: {token}});
+    });
+}

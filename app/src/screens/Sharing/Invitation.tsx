@@ -1,0 +1,58 @@
+import type {Invitation as Lunch} from '@dailymenu/core/api/invitations';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import type {ReactNode} from 'react';
+import {QueryState} from '../../components/QueryState';
+import {StaleBanner} from '../../components/StaleBanner';
+import {useScreenVisible} from '../../navigation/screenContext';
+import {useInvitation} from '../../queries/invitations';
+import {useRestaurant} from '../../queries/restaurant';
+import {DetailBody} from '../Restaurant/DetailBody';
+import {AnswerBar} from './AnswerBar';
+import {DeadEnd} from './DeadEnd';
+import {Guests} from './Guests';
+import {HostBar} from './HostBar';
+import {HostNotices, HostRows} from './HostTools';
+import {isOpen} from './lunch';
+import {LunchHeading} from './LunchHeading';
+import {Table} from './Table';
+
+function OverDetail({lunch, restaurant}: {lunch: Lunch; restaurant: Restaurant}): ReactNode {
+    const {data: today, fetchStatus} = useRestaurant(restaurant.id, useScreenVisible());
+    const open = isOpen(lunch);
+    const top = (
+        <>
+            <HostNotices lunch={lunch} />
+            <LunchHeading lunch={lunch} restaurant={restaurant} />
+            {open && <Guests lunch={lunch} />}
+            <Table lunch={lunch} />
+            <HostRows lunch={lunch} />
+        </>
+    );
+    // Once the lunch is off or over, what is left is the restaurant as it is today.
+    const shown = open
+        ? {
+              menu: lunch.menu,
+              date: lunch.date,
+              footer: lunch.isHost ? <HostBar lunch={lunch} /> : <AnswerBar lunch={lunch} />,
+          }
+        : {menu: today?.menu, loading: fetchStatus === 'fetching'};
+    return <DetailBody restaurant={restaurant} pastMenus={today?.pastMenus} top={top} {...shown} />;
+}
+
+export default function Invitation({token}: {token: string}): ReactNode {
+    const query = useInvitation(token, useScreenVisible());
+    return (
+        <>
+            <StaleBanner query={query} />
+            <QueryState query={query}>
+                {lunch =>
+                    lunch?.restaurant ? (
+                        <OverDetail lunch={lunch} restaurant={lunch.restaurant} />
+                    ) : (
+                        <DeadEnd lunch={lunch} />
+                    )
+                }
+            </QueryState>
+        </>
+    );
+}

@@ -1,0 +1,66 @@
+import type {Invitation} from '@dailymenu/core/api/invitations';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSlotLabels} from '../../components/bookings/useSlotLabels';
+import {StatusLabel} from '../../components/StatusLabel';
+import {Text} from '../../components/Text';
+import {GUTTER, makeStyles} from '../../styles/theme';
+import {CalendarLeaf} from './CalendarLeaf';
+
+/** Who invites, when and where, and their note. */
+export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant: Restaurant}): ReactNode {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const labels = useSlotLabels();
+    const {status, isHost, hostName, note} = lunch;
+    const ended = status !== 'open';
+    const who = isHost ? t('sharing.yours') : hostName && t(ended ? 'sharing.from' : 'sharing.invites', {hostName});
+    return (
+        <View style={styles.heading}>
+            {ended && (
+                <StatusLabel label={t(`sharing.ended.${status}`)} tone={status === 'cancelled' ? 'error' : undefined} />
+            )}
+            <View style={styles.line}>
+                <CalendarLeaf date={lunch.date} faded={ended} />
+                <View style={styles.texts}>
+                    {who ? (
+                        <Text variant="subtitle" color="muted">
+                            {who}
+                        </Text>
+                    ) : null}
+                    <Text
+                        variant="headline"
+                        heading={2}
+                        color={ended ? 'muted' : 'text'}
+                        style={status === 'cancelled' && styles.struck}>
+                        {labels.slot(lunch)}
+                    </Text>
+                    <Text variant="title">{restaurant.name}</Text>
+                </View>
+            </View>
+            {note && !ended ? (
+                <View style={styles.note}>
+                    <Text>{note}</Text>
+                </View>
+            ) : null}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    heading: {padding: GUTTER, gap: 12},
+    line: {flexDirection: 'row', alignItems: 'center', gap: 14},
+    texts: {flex: 1},
+    struck: {textDecorationLine: 'line-through'},
+    note: {
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
+        paddingHorizontal: 14,
+        paddingVertical: 10,
+        borderRadius: 16,
+        borderTopLeftRadius: 4,
+        backgroundColor: colors.fill,
+    },
+}));

@@ -1,0 +1,57 @@
+import type {Invitation} from '@dailymenu/core/api/invitations';
+import {PARTY_SIZE} from '@dailymenu/core/bookings';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {BookingStatusLabel} from '../../components/bookings/BookingStatusLabel';
+import {useSlotLabels} from '../../components/bookings/useSlotLabels';
+import {Row} from '../../components/Row';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useNow} from '../../services/clock';
+import {bookingFits, bookingObstacle, isOpen, type OpenLunch} from './lunch';
+
+/** What stands between the lunch and a table that fits it. */
+function Troubles({lunch}: {lunch: OpenLunch}): ReactNode {
+    const {t} = useTranslation();
+    const obstacle = bookingObstacle(lunch, useNow());
+    const {booking, bookingDeclined, headcount, isHost, restaurant} = lunch;
+    const mismatch = [
+        booking?.sizeDiffers && t('sharing.table.sizeDiffers', {size: booking.partySize, count: headcount}),
+        booking?.timeDiffers && t('sharing.table.timeDiffers'),
+    ].filter(Boolean);
+    const advice = obstacle && [
+        t(`sharing.table.${obstacle}`, {headcount, max: PARTY_SIZE.max}),
+        restaurant.phone && t('sharing.table.callThem'),
+    ];
+    return (
+        <>
+            {mismatch.length > 0 && <Banner tone="warning" message={mismatch.join(' ')} />}
+            {bookingDeclined && <Banner tone="error" message={t('sharing.table.declined')} />}
+            {isHost && advice && !bookingFits(lunch) && (
+                <Banner tone="info" message={advice.filter(Boolean).join(' ')} />
+            )}
+        </>
+    );
+}
+
+/** The lunch's one live booking. The host goes through it to My bookings, where it can be cancelled. */
+export function Table({lunch}: {lunch: Invitation}): ReactNode {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const labels = useSlotLabels();
+    const {booking, isHost} = lunch;
+    return (
+        <>
+            {booking && lunch.status !== 'past' && (isHost || isOpen(lunch)) && (
+                <Row
+                    icon="chair"
+                    title={t('sharing.table.for', {size: booking.partySize})}
+                    subtitle={labels.slot(booking)}
+                    end={<BookingStatusLabel booking={booking} />}
+                    onPress={isHost ? () => navigation.push('Bookings/Mine') : undefined}
+                />
+            )}
+            {isOpen(lunch) && <Troubles lunch={lunch} />}
+        </>
+    );
+}

@@ -1,0 +1,78 @@
+import type {Invitation} from '@dailymenu/core/api/invitations';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {useSlotLabels} from '../../components/bookings/useSlotLabels';
+import {Icon} from '../../components/Icon';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useScreenVisible} from '../../navigation/screenContext';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useComingInvitations} from '../../queries/invitations';
+import {useToday} from '../../services/clock';
+import {GUTTER, makeStyles} from '../../styles/theme';
+import {CalendarLeaf} from './CalendarLeaf';
+
+function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const labels = useSlotLabels();
+    const {token, restaurant, isHost, hostName, headcount, booking} = lunch;
+    const facts = [
+        isHost ? t('sharing.yours') : t('sharing.from', {hostName}),
+        t('sharing.guests.in', {count: headcount}),
+        booking && t(`sharing.table.${booking.status}`, {size: booking.partySize}),
+    ];
+    return (
+        <Touchable onPress={() => navigation.push('Sharing/Invitation', {token})} style={styles.row}>
+            <CalendarLeaf date={lunch.date} faded={!restaurant} />
+            <View style={styles.texts}>
+                <Text variant="title">{restaurant?.name ?? t('sharing.ended.hidden')}</Text>
+                <Text>{labels.slot(lunch)}</Text>
+                <Text variant="subtitle" color="muted">
+                    {facts.filter(Boolean).join(' · ')}
+                </Text>
+            </View>
+            <Icon name="chevron-right" size={13} />
+        </Touchable>
+    );
+}
+
+/** The lunches that the user hosts or is in for. With none, it takes no room. */
+export function UpcomingInvitations(): ReactNode {
+    const {t} = useTranslation();
+    const today = useToday();
+    const {data, isError, refetch} = useComingInvitations(useScreenVisible());
+    if (!data) {
+        const retry = {label: t('common.retry'), onPress: () => refetch()};
+        return isError && <Banner tone="warning" message={t('sharing.upcoming.failed')} action={retry} />;
+    }
+    // The saved list may be from another day.
+    const coming = data.filter(({date}) => date >= today);
+    return (
+        coming.length > 0 && (
+            <>
+                <SectionHeader title={t('sharing.upcoming.title')} />
+                {coming.map(lunch => (
+                    <LunchRow key={lunch.token} lunch={lunch} />
+                ))}
+            </>
+        )
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 12,
+        borderBottomWidth: StyleSheet.hairlineWidth,
+        borderColor: colors.divider,
+    },
+    texts: {flex: 1},
+}));

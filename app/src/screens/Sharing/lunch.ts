@@ -1,0 +1,28 @@
+import type {Invitation} from '@dailymenu/core/api/invitations';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {isComing, PARTY_SIZE, takesBookings} from '@dailymenu/core/bookings';
+import {create} from 'zustand';
+
+export type OpenLunch = Invitation & {restaurant: Restaurant};
+
+export function isOpen(invitation: Invitation): invitation is OpenLunch {
+    return invitation.status === 'open' && invitation.restaurant !== null;
+}
+
+export function bookingFits({booking}: Invitation): boolean {
+    return booking !== null && !booking.sizeDiffers && !booking.timeDiffers;
+}
+
+/** Why the table cannot be requested from the app, if so. */
+export function bookingObstacle(lunch: OpenLunch, now: Date): 'notBookable' | 'tooMany' | 'begun' | undefined {
+    if (!takesBookings(lunch.restaurant)) {
+        return 'notBookable';
+    }
+    if (lunch.headcount > PARTY_SIZE.max) {
+        return 'tooMany';
+    }
+    return isComing(lunch, now) ? undefined : 'begun';
+}
+
+/** By token, the lunches that the host has moved and not shared since: guests without the app don't know yet. */
+export const useUntoldMoves = create<Record<string, boolean>>(() => ({}));

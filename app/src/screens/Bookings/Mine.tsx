@@ -44,7 +44,7 @@ function MyBooking({booking}: {booking: DinerBooking}): ReactNode {
             onPress={restaurant ? () => navigation.push('Restaurant/Detail', {id: restaurant.id}) : undefined}>
             {cancellable && (
                 <Button
-                    variant="destructive"
+                    variant="plain"
                     label={t('bookings.cancel.button')}
                     aria-label={t('bookings.cancel.buttonFor', {name, when})}
                     busy={cancel.isPending && cancel.variables === booking.id}

@@ -2,7 +2,7 @@ import {defineScreen} from '../../navigation/screen';
 
 export const bookingsScreens = {
     'Bookings/Request': defineScreen<{restaurantId: string}>({
-        path: '/r/:restaurantId/book',
+        path: '/book/:restaurantId',
         title: 'detail.book',
         load: () => import('./Request'),
     }),

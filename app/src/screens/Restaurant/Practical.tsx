@@ -5,6 +5,7 @@ import {formatPhone} from '@dailymenu/core/phone';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MiniMap} from '../../components/maps/MiniMap';
 import {Row} from '../../components/Row';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Text} from '../../components/Text';
@@ -47,6 +48,7 @@ export function Practical({restaurant}: {restaurant: Restaurant}): ReactNode {
                 chevron={false}
                 onPress={() => openDirections(restaurant)}
             />
+            <MiniMap position={restaurant} from={isNear ? centre : undefined} />
             {lunch && <Row icon="clock" title={lunch} subtitle={duration} />}
             {phone && <Row icon="phone" title={formatPhone(phone)} onPress={() => dial(phone)} />}
         </>

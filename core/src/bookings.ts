@@ -52,8 +52,9 @@ export function bookingSlots({lunchOpen, lunchClose}: LunchHours, date: string, 
     return times.filter(time => isComing({date, time}, now));
 }
 
-export function takesBookings({claimed, ownerId}: {claimed: boolean; ownerId: string | null}): boolean {
-    return claimed && ownerId !== null;
+/** Nobody would answer at an unclaimed restaurant. */
+export function takesBookings({claimed}: {claimed: boolean}): boolean {
+    return claimed;
 }
 
 export function canBecome(booking: Slot & {status: BookingStatus}, change: BookingChange, now: Date): boolean {

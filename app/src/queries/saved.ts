@@ -5,8 +5,8 @@ import {useQuery} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {create} from 'zustand';
 import {api} from '../services/api';
-import {messageOf, noAnswer} from '../services/apiError';
-import {isOnline} from '../services/online';
+import {messageOf} from '../services/apiError';
+import {ifOnline} from '../services/ifOnline';
 import {PERSISTED, queryClient} from '../services/queryClient';
 import {useUser} from '../services/session';
 import {showToast} from '../services/toast';
@@ -35,6 +35,7 @@ interface Toggle {
 /** The last tap on each like or favourite that the server has yet to confirm. */
 const useTaps = create<Record<string, boolean | undefined>>(() => ({}));
 
+const tapKey = (kind: Kind, id: string): string => `${kind}/${id}`;
 const idsKey = (kind: Kind): string[] => ['savedIds', kind];
 
 function confirm(kind: Kind, id: string, on: boolean): void {
@@ -50,7 +51,7 @@ function confirm(kind: Kind, id: string, on: boolean): void {
 
 /** Sends one request at a time, until the server holds what the last tap asked for. */
 async function saveTaps(kind: Kind, id: string): Promise<void> {
-    const key = `${kind}/${id}`;
+    const key = tapKey(kind, id);
     try {
         let sent: boolean | undefined;
         while (sent !== useTaps.getState()[key]) {
@@ -67,28 +68,26 @@ async function saveTaps(kind: Kind, id: string): Promise<void> {
     void queryClient.invalidateQueries({queryKey: [kind]});
 }
 
+/** Reads the stores, not what was last rendered: an answer may have come in since. */
+function flip(kind: Kind, id: string): void {
+    const key = tapKey(kind, id);
+    const unconfirmed = useTaps.getState()[key];
+    const confirmed = queryClient.getQueryData<Page<string>>(idsKey(kind))?.items.includes(id);
+    useTaps.setState({[key]: !(unconfirmed ?? confirmed)});
+    if (unconfirmed === undefined) {
+        void saveTaps(kind, id);
+    }
+}
+
 function useToggle(kind: Kind, id: string): Toggle & {confirmed: boolean} {
-    const key = `${kind}/${id}`;
     const {data: confirmed = false} = useQuery({
         queryKey: idsKey(kind),
         queryFn: ({signal}) => api(KINDS[kind].ids, {signal}),
         select: useCallback((page: Page<string>) => page.items.includes(id), [id]),
         ...PERSISTED,
     });
-    const on = useTaps(taps => taps[key]) ?? confirmed;
-
-    function toggle(): void {
-        if (!isOnline()) {
-            showToast(noAnswer('offline').message);
-            return;
-        }
-        const unconfirmed = useTaps.getState()[key];
-        useTaps.setState({[key]: !(unconfirmed ?? confirmed)});
-        if (unconfirmed === undefined) {
-            void saveTaps(kind, id);
-        }
-    }
-    return {on, confirmed, toggle};
+    const on = useTaps(taps => taps[tapKey(kind, id)]) ?? confirmed;
+    return {on, confirmed, toggle: ifOnline(() => flip(kind, id))};
 }
 
 export function useFavourite(restaurantId: string): Toggle {

@@ -2,6 +2,7 @@ import type {Filters, NearbyItem} from '@dailymenu/core/api/nearby';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {InviteButton, ShareButton} from '../../screens/Sharing/ShareButtons';
 import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
 import {StatusLabel} from '../StatusLabel';
 import {Text} from '../Text';
@@ -67,25 +68,27 @@ export const MenuCard = memo(function MenuCard({item, filters, isNew, onOpen}: P
                         <Text variant="caption" color="muted">
                             {joined(tags, '·')}
                         </Text>
+                        <ServiceNotice restaurant={restaurant} date={menu.date} walkMinutes={walkMinutes} />
                     </View>
                 </View>
                 <View style={[styles.times, fontScale < LARGE_TEXT ? styles.besideActions : styles.aboveActions]}>
                     <Text variant="caption" color="muted">
                         {joined(times, '+')}
                     </Text>
-                    <ServiceNotice restaurant={restaurant} date={menu.date} walkMinutes={walkMinutes} />
                 </View>
             </Touchable>
             {/* Over the body, not in it: a button inside a button is out of a screen reader's reach. */}
             <View style={styles.actions}>
                 <LikeButton menu={menu} restaurant={restaurant} />
                 <FavouriteButton restaurant={restaurant} />
+                <InviteButton restaurant={restaurant} />
+                <ShareButton restaurant={restaurant} menu={menu} />
             </View>
         </View>
     );
 });
 
-const ACTIONS_WIDTH = 3 * TARGET + 8;
+const ACTIONS_WIDTH = 4 * TARGET + 4;
 
 const useStyles = makeStyles(({colors}) => ({
     card: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},

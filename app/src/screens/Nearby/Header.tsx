@@ -12,9 +12,11 @@ import {useCentreName} from '../Location/useCentreName';
 interface Props {
     /** How many menus there are, and since when. */
     summary: string;
+    /** More buttons, at the right. */
+    children?: ReactNode;
 }
 
-export function Header({summary}: Props): ReactNode {
+export function Header({summary, children}: Props): ReactNode {
     const {t} = useTranslation();
     const {push} = useNavigation();
     const name = useCentreName();
@@ -40,6 +42,7 @@ export function Header({summary}: Props): ReactNode {
                 label={t('filters.wish')}
                 onPress={() => push('Nearby/Filters', {focus: 'wish'})}
             />
+            {children}
         </View>
     );
 }

@@ -1,8 +1,7 @@
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/Text';
-import {loadScreen} from '../../navigation/screens';
 import {useSearch} from '../../queries/search';
 import {GUTTER} from '../../styles/theme';
 import {LocationPrompt} from '../Location/LocationPrompt';
@@ -11,10 +10,6 @@ import {Results} from './Results';
 export default function List(): ReactNode {
     const {t} = useTranslation();
     const search = useSearch();
-    useEffect(() => {
-        // Fetched ahead, so that the browser can open it offline.
-        loadScreen('Nearby/Filters').catch(() => undefined);
-    }, []);
     if (search) {
         return <Results search={search} />;
     }

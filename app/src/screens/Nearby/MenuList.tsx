@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {MenuCard} from '../../components/menus/MenuCard';
 import {PagedList} from '../../components/PagedList';
 import {SampleBanner} from '../../components/SampleBanner';
+import {useNavigation} from '../../navigation/useNavigation';
 import type {NearbyList} from '../../queries/nearby';
 import {useCentre} from '../../services/centre';
 import {useToday} from '../../services/clock';
@@ -23,7 +24,8 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
     // Another search starts from the top. A diner who has only walked on keeps their place.
     const scrollKey = hashKey([centre?.source === 'manual' && centre, search.radiusKm, search.filters, useToday()]);
 
-    const open = useCallback((id: string) => void id, []);
+    const {push} = useNavigation();
+    const open = useCallback((id: string) => push('Restaurant/Detail', {id}), [push]);
     const renderCard = useCallback(
         ({item}: {item: NearbyItem}) => (
             <MenuCard item={item} filters={search.filters} isNew={revealed.has(item.menu.id)} onOpen={open} />

@@ -1,25 +1,61 @@
 import type {Search} from '@dailymenu/core/api/nearby';
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Covered} from '../../components/Covered';
+import {IconButton} from '../../components/IconButton';
+import {canShowMap} from '../../components/maps/canShowMap';
+import {SampleBanner} from '../../components/SampleBanner';
 import {useScreenVisible} from '../../navigation/screenContext';
+import {loadScreen, type ScreenName} from '../../navigation/screens';
 import {useNearbyList} from '../../queries/nearby';
 import {LocationBanner} from '../Location/LocationBanner';
 import {FilterBar} from './FilterBar';
 import {Header} from './Header';
+import {NearbyMap} from './Map/NearbyMap';
 import {MenuList} from './MenuList';
 import {TroubleBanner} from './TroubleBanner';
 import {useSummary} from './useSummary';
 
+/** Fetched once the list is on screen, so that the browser can open them offline. */
+const NEXT_SCREENS: ScreenName[] = ['Nearby/Filters', 'Restaurant/Detail', 'Location/Change'];
+
 /** Nearby, once there is a centre. */
 export function Results({search}: {search: Search}): ReactNode {
+    const {t} = useTranslation();
+    const [onMap, setOnMap] = useState(false);
     const list = useNearbyList(search, useScreenVisible());
     const summary = useSummary(search.radiusKm, list.listing);
+    const {isFetched} = list.query;
+    useEffect(() => {
+        if (isFetched) {
+            void Promise.allSettled(NEXT_SCREENS.map(loadScreen));
+        }
+    }, [isFetched]);
+
     return (
         <>
-            <Header summary={summary} />
+            <Header summary={summary}>
+                {canShowMap() && (
+                    <IconButton
+                        icon={onMap ? 'list' : 'map'}
+                        label={t(onMap ? 'nearby.showList' : 'nearby.showMap')}
+                        onPress={() => setOnMap(!onMap)}
+                    />
+                )}
+            </Header>
             <FilterBar />
             <LocationBanner />
-            <TroubleBanner list={list} />
-            <MenuList search={search} list={list} />
+            {onMap ? <SampleBanner /> : <TroubleBanner list={list} />}
+            <View style={styles.body}>
+                {onMap && <NearbyMap search={search} />}
+                {/* Under the map the list keeps its layout, and so its place. */}
+                <Covered when={onMap}>
+                    <MenuList search={search} list={list} />
+                </Covered>
+            </View>
         </>
     );
 }
+
+const styles = StyleSheet.create({body: {flex: 1}});

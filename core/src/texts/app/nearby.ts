@@ -1,5 +1,7 @@
 export const en = {
     changePlace: 'Choose another place',
+    showMap: 'Show the map',
+    showList: 'Show the list',
     summary: {
         counted_one: '{{count}} menu within {{radius}} · {{time}}',
         counted_other: '{{count, number}} menus within {{radius}} · {{time}}',
@@ -56,6 +58,8 @@ export const en = {
 
 export const fr: typeof en = {
     changePlace: 'Choisir un autre lieu',
+    showMap: 'Afficher la carte',
+    showList: 'Afficher la liste',
     summary: {
         counted_one: '{{count}} menu à {{radius}} max. · {{time}}',
         counted_other: '{{count, number}} menus à {{radius}} max. · {{time}}',

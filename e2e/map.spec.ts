@@ -16,7 +16,7 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
     const page = await open('/app/', withCentre(server, await newDiner(server)));
     const loaded = () => page.evaluate(() => performance.getEntriesByType('resource').map(({name}) => name));
     await expect(page.getByText('Chez Voisine')).toBeVisible();
-    expect((await loaded()).join()).not.toContain('Leaflet');
+    expect((await loaded()).join()).not.toMatch(/Leaflet|Deck/);
 
     await button(page, /map$/i).click();
     await expect(button(page, '2 menus from €12.00')).toBeVisible();
@@ -28,6 +28,7 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
     await button(page, 'Menu at €19.00').press('Enter');
     const card = page.getByRole('button', {name: /^Bœuf/}).filter({hasText: MARKUP});
     await expect(card).toBeVisible();
+    await expect(button(page, 'Menu at €19.00')).toBeInViewport({ratio: 1});
     await expectAccessible(page);
     await card.click();
     await expect(visible(page).getByRole('img', {name: 'Map of the restaurant'})).toBeVisible();
@@ -42,9 +43,11 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
     await button(page, 'Show the whole search area').click();
     await expect(button(page, 'Menu at €19.00')).toBeInViewport();
 
-    await page.mouse.move(30, 300);
+    // A drag that begins on a pin moves the map, and opens no card.
+    await button(page, 'Menu at €19.00').hover();
+    const {x, y} = (await button(page, 'Menu at €19.00').boundingBox())!;
     await page.mouse.down();
-    await page.mouse.move(30, 500, {steps: 10});
+    await page.mouse.move(x + 30, y + 200, {steps: 10});
     await page.mouse.up();
     await button(page, 'Search here').click();
     await expect(button(page, 'Menu at €22.00')).toBeVisible();

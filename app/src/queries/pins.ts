@@ -8,9 +8,14 @@ import {useToday} from '../services/clock';
 
 /** Pins are loaded beyond the edges, so that a short drag finds them there. */
 const OVERSCAN = 1.5;
+const REFRESH_MS = 60_000;
 
 /** The matching menus in view, clustered by the server. After a move, the last ones stay until the next come. */
-export function usePins(search: Search, viewport?: Viewport): UseQueryResult<AnswerOf<'GET /restaurants/nearby/pins'>> {
+export function usePins(
+    search: Search,
+    viewport: Viewport | undefined,
+    visible: boolean,
+): UseQueryResult<AnswerOf<'GET /restaurants/nearby/pins'>> {
     const subject = JSON.stringify([useToday(), search]);
     const view = viewport && {
         ...boundsOf(scaled(viewport, OVERSCAN)),
@@ -21,6 +26,7 @@ export function usePins(search: Search, viewport?: Viewport): UseQueryResult<Ans
         queryFn: view
             ? ({signal}) => api('GET /restaurants/nearby/pins', {query: {...search, ...view}, signal})
             : skipToken,
+        refetchInterval: visible && REFRESH_MS,
         placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === subject ? last : undefined),
     });
 }

@@ -4,7 +4,7 @@ import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
 import {StyleSheet, useColorScheme, useWindowDimensions, View} from 'react-native';
 import MapView, {Circle, Marker, type LatLng, type Region} from 'react-native-maps';
 import {useColors} from '../../styles/theme';
-import type {Area} from './area';
+import {degreesPerPoint, type Area} from './area';
 import {ringStyle} from './ringStyle';
 import type {MapCanvasProps} from './types';
 
@@ -21,7 +21,7 @@ const toRegion = (area: Area): Region => ({
 });
 
 /** Mount it only where `canShowMap()`. One that moves is taken to be as wide as the window. */
-export function MapCanvas({label, area, rings, markers, onMoved, onPress}: MapCanvasProps): ReactNode {
+export function MapCanvas({label, area, focus, rings, markers, onMoved, onPress}: MapCanvasProps): ReactNode {
     const colors = useColors();
     const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const {width} = useWindowDimensions();
@@ -29,7 +29,7 @@ export function MapCanvas({label, area, rings, markers, onMoved, onPress}: MapCa
     const still = !onMoved;
 
     const report = ({latitude: lat, longitude: lon, latitudeDelta: latSpan, longitudeDelta: lonSpan}: Region): void => {
-        const zoom = Math.log2((360 * width) / (256 * lonSpan));
+        const zoom = Math.log2((degreesPerPoint(0) * width) / lonSpan);
         // Apple's map may stop short of the last level, the one that splits the closest neighbours.
         onMoved?.({lat, lon, latSpan, lonSpan, zoom: zoom >= MAX_MAP_ZOOM - 1 ? MAX_MAP_ZOOM : zoom});
     };
@@ -39,17 +39,21 @@ export function MapCanvas({label, area, rings, markers, onMoved, onPress}: MapCa
         // Pins then load while the map moves, and also if it never says that it has.
         reportAtOnce(toRegion(area));
     }, [area]);
+    useEffect(() => {
+        if (focus) {
+            map.current?.animateCamera({center: toLatLng(focus)}, {duration: MOVE_MS});
+        }
+    }, [focus]);
 
     return (
         <View accessible={still} aria-label={label} style={[styles.frame, still && styles.still]}>
             <MapView
                 ref={map}
-                // Google's map reads its colour scheme once, when it is made.
+                // Android reads the colour scheme once, and not at all if `liteMode` is given.
                 key={scheme}
                 userInterfaceStyle={scheme}
                 style={styles.frame}
                 initialRegion={toRegion(area)}
-                liteMode={still}
                 rotateEnabled={false}
                 pitchEnabled={false}
                 toolbarEnabled={false}

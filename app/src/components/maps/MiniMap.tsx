@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles} from '../../styles/theme';
 import {Icon} from '../Icon';
-import {areaAround} from './area';
+import {areaAround, awayFrom} from './area';
 import {canShowMap} from './canShowMap';
 import {centreMarker, ringMarker} from './landmarks';
 import {MapCanvas} from './MapCanvas';
@@ -40,7 +40,7 @@ export function MiniMap({position: {lat, lon}, from, style}: Props): ReactNode {
     );
     const markers = [
         {id: 'restaurant', lat, lon, layer: 2, view: pin},
-        ringMarker(ring, start && start.lat > lat ? -1 : 1),
+        ringMarker(ring, awayFrom(ring, radiusM, start && start.lat > lat ? 180 : 0)),
         ...(start ? [centreMarker(start)] : []),
     ];
     return (

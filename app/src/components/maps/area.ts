@@ -20,8 +20,21 @@ export interface Bounds {
 
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
-export function northOf({lat, lon}: Position, metres: number): Position {
-    return {lat: lat + metres / METRES_PER_DEGREE, lon};
+/** `bearing` is in degrees, clockwise from the north. Good for short distances. */
+export function awayFrom({lat, lon}: Position, metres: number, bearing: number): Position {
+    const degrees = metres / METRES_PER_DEGREE;
+    return {
+        lat: lat + degrees * Math.cos(bearing * RADIANS),
+        lon: lon + (degrees * Math.sin(bearing * RADIANS)) / Math.cos(lat * RADIANS),
+    };
+}
+
+export function degreesPerPoint(zoom: number): number {
+    return 360 / (256 * 2 ** zoom);
+}
+
+export function contains({lat, lon, latSpan, lonSpan}: Area, position: Position): boolean {
+    return Math.abs(position.lat - lat) < latSpan / 2 && Math.abs(position.lon - lon) < lonSpan / 2;
 }
 
 /** The square that holds a circle. */

@@ -7,7 +7,6 @@ import {makeStyles} from '../../styles/theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {useFormat} from '../useFormat';
-import {northOf} from './area';
 import type {MapMarker, Ring} from './types';
 
 function CentreDot(): ReactNode {
@@ -38,9 +37,8 @@ export function centreMarker({lat, lon}: Position): MapMarker {
     return {id: 'centre', lat, lon, layer: 1, view: <CentreDot />};
 }
 
-/** At the top of the ring, or with `side` -1 at its foot. */
-export function ringMarker(ring: Ring, side = 1): MapMarker {
-    return {id: `ring ${ring.radiusM}`, ...northOf(ring, side * ring.radiusM), layer: 0, view: <RingLabel {...ring} />};
+export function ringMarker(ring: Ring, at: Position): MapMarker {
+    return {id: `ring ${ring.radiusM}`, ...at, layer: 0, view: <RingLabel {...ring} />};
 }
 
 const useStyles = makeStyles(({colors}) => ({

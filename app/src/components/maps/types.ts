@@ -24,6 +24,8 @@ export interface MapCanvasProps {
     label: string;
     /** The map moves to show this, each time that it is another object. */
     area: Area;
+    /** Kept in sight, while a card takes the map's room. */
+    focus?: Position;
     rings: Ring[];
     markers: MapMarker[];
     /** Called at first, and after every move. Without it, the map is a still picture. */

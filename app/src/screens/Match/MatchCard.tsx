@@ -1,13 +1,15 @@
 import type {Filters, NearbyItem} from '@dailymenu/core/api/nearby';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {BillOfFare} from '../../components/menus/BillOfFare';
 import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
 import {ServiceNotice} from '../../components/menus/ServiceNotice';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../components/useFormat';
 import {GUTTER, makeStyles} from '../../styles/theme';
+
+const ROOMY_HEIGHT = 720;
 
 interface Props {
     item: NearbyItem;
@@ -21,6 +23,7 @@ export function MatchCard({item, filters, active}: Props): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const styles = useStyles();
+    const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
     const {restaurant, menu, distanceM, walkMinutes} = item;
     const facts = [
         format.distance(distanceM),
@@ -31,9 +34,9 @@ export function MatchCard({item, filters, active}: Props): ReactNode {
     return (
         <View testID="match-card" style={styles.card}>
             <ScrollView tabIndex={active ? 0 : -1} bounces={false} contentContainerStyle={styles.content}>
-                <CuisineArtwork restaurant={restaurant} size={128} style={styles.artwork} />
+                <CuisineArtwork restaurant={restaurant} size={roomy ? 208 : 112} style={styles.artwork} />
                 <View style={styles.place}>
-                    <Text variant="title" heading={2}>
+                    <Text variant={roomy ? 'headline' : 'title'} heading={2}>
                         {restaurant.name}
                     </Text>
                     <Text variant="caption" color="muted">
@@ -60,6 +63,6 @@ const useStyles = makeStyles(({colors}) => ({
     },
     content: {flexGrow: 1},
     artwork: {flexGrow: 1, width: '100%', height: 72, borderRadius: 0, pointerEvents: 'none'},
-    place: {marginHorizontal: GUTTER, paddingVertical: 12, borderBottomWidth: 1, borderColor: colors.divider},
+    place: {marginHorizontal: GUTTER, gap: 2, paddingVertical: 12, borderBottomWidth: 1, borderColor: colors.divider},
     menu: {padding: GUTTER, paddingTop: 12},
 }));

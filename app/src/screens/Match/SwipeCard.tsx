@@ -78,4 +78,6 @@ export function SwipeCard({name, children, active, onRight, onLeft, ref}: Props)
     );
 }
 
-const styles = StyleSheet.create({stamp: {position: 'absolute', top: GUTTER, pointerEvents: 'none'}});
+const styles = StyleSheet.create({
+    stamp: {position: 'absolute', top: GUTTER, margin: 8, transform: [{scale: 1.5}], pointerEvents: 'none'},
+});

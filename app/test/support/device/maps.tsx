@@ -11,6 +11,7 @@ const MapHost = host('map');
 class MapView extends Component {
     override state = {region: undefined};
     animateToRegion = region => this.setState({region});
+    animateCamera = ({center}) => this.setState(({region}: any) => ({region: {...region, ...center}}));
     override render() {
         return <MapHost {...this.props} {...this.state} />;
     }

@@ -1,7 +1,7 @@
 import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
-import {map as createMap, type LeafletMouseEvent, type Map as Leaflet} from 'leaflet';
+import {map as createMap, type Handler, type LeafletMouseEvent, type Map as Leaflet, type PointTuple} from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import {useEffect, useEffectEvent, useRef, useState, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useRef, useState, type MouseEvent, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServerConfig} from '../../../queries/serverConfig';
@@ -13,7 +13,10 @@ import type {MapCanvasProps} from '../types';
 import {MarkerLayer, RingLayer, TileLayer} from './layers';
 import './map.css';
 
+type Dragging = Handler & {moved(): boolean};
+
 const MIN_ZOOM = 5;
+const FOCUS_MARGIN: PointTuple = [48, 40];
 
 function open(element: HTMLElement, moves: boolean): Leaflet {
     return createMap(element, {
@@ -39,7 +42,7 @@ function viewportOf(map: Leaflet): Viewport {
     return {lat, lon, latSpan, lonSpan, zoom: map.getZoom()};
 }
 
-export function LeafletMap({label, area, rings, markers, onMoved, onPress}: MapCanvasProps): ReactNode {
+export function LeafletMap({label, area, focus, rings, markers, onMoved, onPress}: MapCanvasProps): ReactNode {
     const {t} = useTranslation();
     const colors = useColors();
     const {tileUrl, tileAttribution} = useServerConfig() ?? {};
@@ -56,11 +59,8 @@ export function LeafletMap({label, area, rings, markers, onMoved, onPress}: MapC
     useEffect(() => {
         const opened = open(element.current as HTMLElement, moves);
         opened.on({moveend: () => moved(opened), click: event => clicked(event)});
-        const sizes = new ResizeObserver(() => opened.invalidateSize());
-        sizes.observe(opened.getContainer());
         setMap(opened);
         return () => {
-            sizes.disconnect();
             // A zoom that is under way ends on a timer, which fails on a removed map unless this is unset.
             Object.assign(opened, {_animatingZoom: false}).remove();
         };
@@ -74,6 +74,25 @@ export function LeafletMap({label, area, rings, markers, onMoved, onPress}: MapC
         ]);
     }, [map, area]);
 
+    useEffect(() => {
+        // It also fires once as it starts to observe.
+        const sizes = new ResizeObserver(() => {
+            map?.invalidateSize();
+            if (focus) {
+                map?.panInside([focus.lat, focus.lon], {padding: FOCUS_MARGIN, animate: false});
+            }
+        });
+        sizes.observe(element.current as HTMLElement);
+        return () => sizes.disconnect();
+    }, [map, focus]);
+
+    // A pin moves with the map, so a drag that began on it would end in a click on it. A key's click has no detail.
+    const ignoreEndOfDrag = (event: MouseEvent): void => {
+        if (event.detail > 0 && (map?.dragging as Dragging).moved()) {
+            event.stopPropagation();
+        }
+    };
+
     return (
         <>
             <div
@@ -85,8 +104,10 @@ export function LeafletMap({label, area, rings, markers, onMoved, onPress}: MapC
             />
             {map && tileUrl && <TileLayer map={map} url={tileUrl} />}
             {map && rings.map(ring => <RingLayer key={ring.radiusM} map={map} ring={ring} />)}
-            {map && markers.map(marker => <MarkerLayer key={marker.id} map={map} marker={marker} />)}
-            {moves && (
+            <div onClickCapture={ignoreEndOfDrag}>
+                {map && markers.map(marker => <MarkerLayer key={marker.id} map={map} marker={marker} />)}
+            </div>
+            {moves && !focus && (
                 <View style={styles.zoom}>
                     <MapButton icon="plus" label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
                     <MapButton icon="minus" label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />

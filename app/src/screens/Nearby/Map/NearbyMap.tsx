@@ -5,11 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {areaAround, scaled, type Area, type Viewport} from '../../../components/maps/area';
-import {centreMarker, ringMarker} from '../../../components/maps/landmarks';
+import {centreMarker} from '../../../components/maps/landmarks';
 import {MapButton} from '../../../components/maps/MapButton';
 import {MapCanvas} from '../../../components/maps/MapCanvas';
-import type {MapMarker, Ring} from '../../../components/maps/types';
+import type {MapMarker} from '../../../components/maps/types';
 import {useFormat} from '../../../components/useFormat';
+import {useScreenVisible} from '../../../navigation/screenContext';
 import {usePins} from '../../../queries/pins';
 import {centreOnPlace} from '../../../services/location';
 import {TARGET, useColors} from '../../../styles/theme';
@@ -17,15 +18,10 @@ import {NoPins} from './NoPins';
 import {PinCards} from './PinCards';
 import {PinsBanner} from './PinsBanner';
 import {PricePin} from './PricePin';
+import {ringLabels, ringsAround} from './rings';
 
-const RING_STEPS_M = [250, 500, 1000, 2000, 5000];
 /** The share of the radius by which the map must have moved for a search there to be another search. */
 const MOVED = 0.2;
-
-function ringsAround({lat, lon}: Position, radiusM: number): Ring[] {
-    const inner = RING_STEPS_M.filter(step => step < radiusM * 0.7).slice(-2);
-    return [{lat, lon, radiusM, strong: true}, ...inner.map(step => ({lat, lon, radiusM: step}))];
-}
 
 const circleOf = ({lat, lon, radiusKm}: Search): string => [lat, lon, radiusKm].join();
 const wholeCircle = (search: Search): Area => areaAround(search, radiusInMetres(search.radiusKm) * 1.08);
@@ -37,7 +33,7 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
     const {primary} = useColors();
     const radiusM = radiusInMetres(search.radiusKm);
     const [viewport, setViewport] = useState<Viewport>();
-    const pins = usePins(search, viewport);
+    const pins = usePins(search, viewport, useScreenVisible());
 
     // The map returns to the whole circle when that changes, except through "Search here".
     const [camera, setCamera] = useState(() => ({circle: circleOf(search), area: wholeCircle(search)}));
@@ -50,20 +46,21 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
         centreOnPlace({lat, lon, name: null});
     };
 
-    const [choice, setChoice] = useState<{search: Search; ids: string[]}>();
-    const chosenIds = choice?.search === search ? choice.ids : [];
+    const [choice, setChoice] = useState<{search: Search; pin: Pin}>();
+    const chosen = choice?.search === search ? choice.pin : undefined;
     const close = (): void => setChoice(undefined);
 
-    const press = ({lat, lon, restaurantIds: ids, expansionZoom}: Pin, view: Viewport): void => {
-        // Half a level more, since fitting an area can round the zoom down.
-        const factor = expansionZoom === null ? 1 : 2 ** (view.zoom - expansionZoom - 0.5);
-        setChoice({search, ids});
-        if (expansionZoom !== null) {
-            show(scaled({...view, lat, lon}, factor));
+    const press = (pin: Pin, view: Viewport): void => {
+        if (pin.expansionZoom === null) {
+            setChoice({search, pin});
+        } else {
+            close();
+            // Half a level more, since fitting an area can round the zoom down.
+            show(scaled({...view, lat: pin.lat, lon: pin.lon}, 2 ** (view.zoom - pin.expansionZoom - 0.5)));
         }
     };
     const toMarker = (pin: Pin): MapMarker => {
-        const selected = pin.restaurantIds.some(id => chosenIds.includes(id));
+        const selected = pin.restaurantIds.some(id => chosen?.restaurantIds.includes(id));
         return {
             id: `${pin.lat},${pin.lon}`,
             lat: pin.lat,
@@ -77,6 +74,7 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
         };
     };
 
+    const items = pins.data?.items ?? [];
     const rings = ringsAround(search, radiusM);
     const isAway = viewport && distanceM(viewport, search) > radiusM * MOVED;
     return (
@@ -86,11 +84,12 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
                 <MapCanvas
                     label={t('map.ofMenus')}
                     area={camera.area}
+                    focus={chosen}
                     rings={rings}
                     markers={[
-                        ...rings.map(ring => ringMarker(ring)),
+                        ...(viewport ? ringLabels(rings, [search, ...items], viewport) : []),
                         centreMarker(search),
-                        ...(pins.data?.items.map(toMarker) ?? []),
+                        ...items.map(toMarker),
                     ]}
                     onMoved={setViewport}
                     onPress={close}
@@ -99,7 +98,7 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
                     <View style={styles.side}>
                         {pins.isLoading && <ActivityIndicator aria-label={t('common.loading')} color={primary} />}
                     </View>
-                    {isAway && chosenIds.length === 0 && (
+                    {isAway && !chosen && (
                         <Button
                             icon="magnifying-glass"
                             label={t('map.searchHere')}
@@ -110,7 +109,7 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
                     <MapButton icon="crosshairs" label={t('map.recentre')} onPress={() => show(wholeCircle(search))} />
                 </View>
             </View>
-            {chosenIds.length > 0 && <PinCards restaurantIds={chosenIds} search={search} onClose={close} />}
+            {chosen && <PinCards restaurantIds={chosen.restaurantIds} search={search} onClose={close} />}
             {pins.data?.total === 0 && <NoPins search={search} />}
         </View>
     );

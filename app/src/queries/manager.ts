@@ -1,0 +1,118 @@
+import type {AnswerOf} from '@dailymenu/core/api/endpoints';
+import type {Menu, MenuInput} from '@dailymenu/core/api/menus';
+import type {Restaurant, RestaurantChanges, RestaurantInput, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
+import type {Position} from '@dailymenu/core/distance';
+import {
+    keepPreviousData,
+    useInfiniteQuery,
+    useQuery,
+    type InfiniteData,
+    type UseInfiniteQueryResult,
+    type UseQueryResult,
+} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {api} from '../services/api';
+import {useToday} from '../services/clock';
+import {useOnline} from '../services/online';
+import {PERSISTED, queryClient} from '../services/queryClient';
+import {currentSession} from '../services/session';
+import {updateUser} from './account';
+import {PAGED} from './paging';
+
+type MyRestaurants = InfiniteData<AnswerOf<'GET /me/restaurants'>>;
+type DayMenus = AnswerOf<'GET /restaurants/:id/menus/:date'>;
+
+const LIST_KEY = ['manager', 'restaurants'];
+/** The queries that show a restaurant or its menu, by the first word of their keys. */
+const AFFECTED = ['manager', 'restaurant', 'nearby', 'pins', 'favourites', 'likes'];
+
+/** Each page carries its date: offline, an earlier day's list still leads to the editors. */
+export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQueryResult<MyRestaurants> {
+    const today = useToday();
+    const online = useOnline();
+    useEffect(() => void queryClient.invalidateQueries({queryKey: LIST_KEY}, {cancelRefetch: false}), [today]);
+    return useInfiniteQuery({
+        queryKey: [...LIST_KEY, text],
+        queryFn: ({pageParam: cursor, signal}) => api('GET /me/restaurants', {query: {text, cursor}, signal}),
+        ...PAGED,
+        ...(text === '' && PERSISTED),
+        enabled: visible,
+        placeholderData: online ? keepPreviousData : undefined,
+    });
+}
+
+/** Shows a save at once in what the manager has on screen, and has every other list ask again. */
+function showSaved(restaurantId: string, change: Partial<RestaurantWithMenu>): void {
+    queryClient.setQueriesData<MyRestaurants>(
+        {queryKey: LIST_KEY},
+        list =>
+            list && {
+                ...list,
+                pages: list.pages.map(page => ({
+                    ...page,
+                    items: page.items.map(item =>
+                        item.restaurant.id === restaurantId && (!change.menu || change.menu.date === page.date)
+                            ? {...item, ...change}
+                            : item,
+                    ),
+                })),
+            },
+    );
+    queryClient.setQueriesData<RestaurantWithMenu & {date: string}>({queryKey: ['restaurant', restaurantId]}, detail =>
+        detail && (!change.menu || change.menu.date === detail.date) ? {...detail, ...change} : detail,
+    );
+    void queryClient.invalidateQueries({predicate: ({queryKey}) => AFFECTED.includes(String(queryKey[0]))});
+}
+
+export function showRestaurant(restaurant: Restaurant): Restaurant {
+    showSaved(restaurant.id, {restaurant});
+    return restaurant;
+}
+
+const dayKey = (restaurantId: string, date: string): string[] => ['manager', 'menus', restaurantId, date];
+
+function showMenu(menu: Menu): Menu {
+    queryClient.setQueryData<DayMenus>(dayKey(menu.restaurantId, menu.date), day => day && {...day, menu});
+    showSaved(menu.restaurantId, {menu});
+    return menu;
+}
+
+/** A diner who creates a restaurant becomes a manager. */
+export async function createRestaurant(body: RestaurantInput): Promise<Restaurant> {
+    if (!currentSession()?.user.roles.includes('manager')) {
+        await updateUser({roles: ['diner', 'manager']});
+    }
+    const restaurant = await api('POST /restaurants', {body});
+    // Better a skeleton than "Create your first restaurant" once more.
+    void queryClient.resetQueries({queryKey: LIST_KEY});
+    return restaurant;
+}
+
+export async function editRestaurant(id: string, body: RestaurantChanges): Promise<Restaurant> {
+    return showRestaurant(await api('PATCH /restaurants/:id', {params: {id}, body}));
+}
+
+export async function findTwins(name: string, {lat, lon}: Position): Promise<Restaurant[]> {
+    return (await api('GET /restaurants/twins', {query: {name, lat, lon}})).items;
+}
+
+/** A day's menu, and the latest one published before it. */
+export function fetchDayMenus(id: string, date: string, signal?: AbortSignal): Promise<DayMenus> {
+    return api('GET /restaurants/:id/menus/:date', {params: {id, date}, signal});
+}
+
+export function useDayMenus(restaurantId: string, date: string): UseQueryResult<DayMenus> {
+    return useQuery({
+        queryKey: dayKey(restaurantId, date),
+        queryFn: ({signal}) => fetchDayMenus(restaurantId, date, signal),
+        staleTime: 0,
+    });
+}
+
+export async function saveMenu(date: string, body: MenuInput): Promise<Menu> {
+    return showMenu(await api('PUT /menus/:date', {params: {date}, body}));
+}
+
+export async function withdrawMenu(id: string): Promise<Menu> {
+    return showMenu(await api('POST /menus/:id/withdraw', {params: {id}}));
+}

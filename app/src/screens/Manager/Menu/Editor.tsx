@@ -1,0 +1,159 @@
+import type {Menu} from '@dailymenu/core/api/menus';
+import {bookingDates} from '@dailymenu/core/bookings';
+import {useMutation} from '@tanstack/react-query';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../../components/Banner';
+import {DayField} from '../../../components/bookings/SlotFields';
+import {Button} from '../../../components/Button';
+import {FormScreen} from '../../../components/forms/FormScreen';
+import {TextField} from '../../../components/forms/TextField';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../components/useFormat';
+import {useDayMenus, withdrawMenu} from '../../../queries/manager';
+import type {KnownRestaurant} from '../../../queries/restaurant';
+import {useNow, useToday} from '../../../services/clock';
+import {choose, confirm} from '../../../services/dialog';
+import {ifOnline} from '../../../services/ifOnline';
+import {showToast} from '../../../services/toast';
+import {isPublic} from '../../Restaurant/visibility';
+import {keepDraft, menuDraftKey, readDraft} from '../drafts';
+import {EditorBody} from '../EditorBody';
+import {MenuStatus} from '../MenuStatus';
+import {Owned} from '../Owned';
+import {CoursesField} from './CoursesField';
+import {useCopying} from './useCopying';
+import {useMenuForm} from './useMenuForm';
+import {isBlank} from './values';
+
+function WithdrawButton({menu}: {menu: Menu}): ReactNode {
+    const {t} = useTranslation();
+    const withdrawal = useMutation({mutationFn: withdrawMenu, onSuccess: () => showToast(t('manager.menu.withdrawn'))});
+
+    async function askFirst(): Promise<void> {
+        const question = {title: t('manager.menu.withdrawTitle'), message: t('manager.menu.withdrawMessage')};
+        if (await confirm({...question, label: t('manager.menu.withdrawConfirm'), destructive: true})) {
+            withdrawal.mutate(menu.id);
+        }
+    }
+
+    return (
+        <Button
+            variant="destructive"
+            label={t('manager.menu.withdraw')}
+            busy={withdrawal.isPending}
+            onPress={ifOnline(askFirst)}
+        />
+    );
+}
+
+interface DayProps {
+    known: KnownRestaurant;
+    date: string;
+    onDateChange: (date: string) => void;
+}
+
+function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayProps): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const day = useDayMenus(restaurant.id, date).data;
+    const menu = day ? day.menu : todays?.date === date ? todays : undefined;
+    const {form, draft, saveDraft} = useMenuForm(restaurant.id, date, menu);
+    const {leftover, ...copying} = useCopying(restaurant.id, form, day?.previous);
+    const isOut = Boolean(menu && menu.status !== 'draft');
+
+    /** Each day has its own menu, but one that was typed before the day was chosen can come along. */
+    async function changeDay(next: string): Promise<void> {
+        // This form stays on its day: the other day gets a form of its own.
+        void form.setFieldValue('date', date);
+        const nextKey = menuDraftKey(restaurant.id, next);
+        if (next !== date && draft.unsent && !isBlank(form.values) && !readDraft(nextKey)) {
+            const choice = await choose({
+                title: t('manager.menu.moveTitle'),
+                choices: [
+                    {value: 'move', label: t('manager.menu.move', {date: format.date(next)})},
+                    {value: 'keep', label: t('manager.menu.keep', {date: format.date(date)})},
+                ],
+            });
+            if (!choice) {
+                return;
+            }
+            if (choice === 'move') {
+                keepDraft(nextKey, {...form.values, date: next});
+                draft.markSent();
+            }
+        }
+        onDateChange(next);
+    }
+
+    const banners = (
+        <>
+            {menu?.status === 'hidden' && <Banner tone="warning" message={t('manager.menu.isHidden')} />}
+            {!isPublic(restaurant) && <Banner tone="warning" message={t('manager.menu.restaurantUnseen')} />}
+            {leftover && (
+                <Banner
+                    tone="info"
+                    message={t('manager.menu.leftover', {date: format.date(leftover)})}
+                    action={{label: t('manager.menu.useLeftover'), onPress: () => copying.takeLeftover(leftover)}}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <FormScreen form={form} padded={false} submitLabel={t(`manager.menu.${isOut ? 'publishChanges' : 'publish'}`)}>
+            <EditorBody draft={draft} banners={banners}>
+                <View style={styles.top}>
+                    <View style={styles.heading}>
+                        <Text variant="dish" heading={2} style={styles.name}>
+                            {restaurant.name}
+                        </Text>
+                        <MenuStatus menu={menu} />
+                    </View>
+                    <DayField dates={bookingDates(useNow())} onChange={changeDay} />
+                    <Button
+                        variant="secondary"
+                        icon="clone"
+                        label={t('manager.menu.copy')}
+                        busy={copying.busy}
+                        onPress={copying.copyPrevious}
+                    />
+                    {copying.copiedFrom && (
+                        <Text role="status" variant="subtitle" color="info" centred>
+                            {t('manager.menu.copied', {date: format.date(copying.copiedFrom)})}
+                        </Text>
+                    )}
+                    <CoursesField />
+                </View>
+                <TextField name="price" label={t('manager.menu.price')} inputMode="decimal" />
+                <TextField
+                    name="formulaPrice"
+                    label={t('manager.menu.formulaPrice')}
+                    hint={t('manager.menu.formulaHint')}
+                    inputMode="decimal"
+                />
+                {!isOut && <Button variant="secondary" label={t('manager.menu.saveDraft')} onPress={saveDraft} />}
+                {menu?.status === 'published' && <WithdrawButton menu={menu} />}
+            </EditorBody>
+        </FormScreen>
+    );
+}
+
+export default function Editor({restaurantId}: {restaurantId: string}): ReactNode {
+    const today = useToday();
+    const [chosen, setChosen] = useState(today);
+    // At midnight the editor moves on, and offers what was typed as a leftover.
+    const date = chosen < today ? today : chosen;
+    return (
+        <Owned id={restaurantId}>
+            {known => <DayEditor key={date} known={known} date={date} onDateChange={setChosen} />}
+        </Owned>
+    );
+}
+
+const styles = StyleSheet.create({
+    top: {gap: 8},
+    heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4},
+    name: {flexShrink: 1},
+});

@@ -1,0 +1,62 @@
+import {restaurantInputSchema, type Restaurant} from '@dailymenu/core/api/restaurants';
+import type {Position} from '@dailymenu/core/distance';
+import {formatPhone} from '@dailymenu/core/phone';
+import {formatAddress} from '@dailymenu/core/texts/address';
+import {because} from '@dailymenu/core/validation';
+import type {Language} from '@dailymenu/core/vocabulary';
+import {z} from 'zod';
+
+export interface Placement extends Position {
+    /** One that comes from the address, or its street, no longer holds once the address is retyped. */
+    from: 'address' | 'street' | 'manager';
+}
+
+/** A restaurant as it is typed. */
+export interface RestaurantValues extends Pick<
+    Restaurant,
+    'name' | 'address' | 'cuisines' | 'atmospheres' | 'priceBand' | 'lunchOpen' | 'lunchClose'
+> {
+    position: Placement | null;
+    phone: string;
+    avgLunchMinutes: string;
+}
+
+export const NEW_RESTAURANT: RestaurantValues = {
+    name: '',
+    address: '',
+    position: null,
+    phone: '',
+    cuisines: [],
+    atmospheres: [],
+    priceBand: 2,
+    avgLunchMinutes: '40',
+    lunchOpen: '12:00',
+    lunchClose: '14:00',
+};
+
+export function restaurantValues(restaurant: Restaurant, language: Language): RestaurantValues {
+    const {name, lat, lon, phone, cuisines, atmospheres, priceBand, lunchOpen, lunchClose} = restaurant;
+    return {
+        name,
+        address: formatAddress(restaurant.address, language),
+        position: {lat, lon, from: 'address'},
+        phone: phone ? formatPhone(phone) : '',
+        cuisines,
+        atmospheres,
+        priceBand,
+        avgLunchMinutes: String(restaurant.avgLunchMinutes),
+        lunchOpen,
+        lunchClose,
+    };
+}
+
+/** The server's rules. The position is always given, so that the manager has seen where diners will be sent. */
+export const restaurantFormSchema = restaurantInputSchema
+    .and(z.object({position: z.object({lat: z.number(), lon: z.number()}, because('manager.place.needed'))}))
+    .transform(({position, ...fields}) => ({...fields, ...position}));
+
+export type RestaurantFields = z.output<typeof restaurantFormSchema>;
+
+export function restaurantInput(values: RestaurantValues): object {
+    return {...values, avgLunchMinutes: Number(values.avgLunchMinutes)};
+}

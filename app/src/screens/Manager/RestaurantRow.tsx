@@ -1,0 +1,77 @@
+import {formatAddress} from '@dailymenu/core/texts/address';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {BillOfFare} from '../../components/menus/BillOfFare';
+import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {StatusLabel} from '../../components/StatusLabel';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useNavigation} from '../../navigation/useNavigation';
+import type {KnownRestaurant} from '../../queries/restaurant';
+import {useToday} from '../../services/clock';
+import {useLanguage} from '../../services/language';
+import {GUTTER, makeStyles} from '../../styles/theme';
+import {menuDraftKey, useDrafts} from './drafts';
+import {MenuStatus} from './MenuStatus';
+
+/** A restaurant on the dashboard: its name leads to its editor, and its button to today's menu. */
+export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const {id, name, closed} = restaurant;
+    const draftKey = menuDraftKey(id, useToday());
+    const unsent = useDrafts(drafts => draftKey in drafts);
+    const step = menu && menu.status !== 'draft' ? 'change' : menu || unsent ? 'finish' : 'post';
+    const action = t(`manager.dashboard.${step}`);
+    return (
+        <View testID="restaurant" style={styles.row}>
+            <Touchable
+                aria-label={t('manager.dashboard.edit', {name})}
+                onPress={() => navigation.push('Manager/Restaurant', {id})}
+                style={styles.head}>
+                <CuisineArtwork restaurant={restaurant} size={44} />
+                <View style={styles.names}>
+                    <Text variant="title">{name}</Text>
+                    <Text variant="subtitle" color="muted">
+                        {formatAddress(restaurant.address, useLanguage())}
+                    </Text>
+                </View>
+                <Icon name="chevron-right" size={13} />
+            </Touchable>
+            <View style={styles.body}>
+                <View style={styles.labels}>
+                    {restaurant.status === 'hidden' && <StatusLabel tone="error" label={t('detail.labels.hidden')} />}
+                    {closed ? <StatusLabel label={t('detail.labels.closed')} /> : <MenuStatus menu={menu} />}
+                    {unsent && <StatusLabel tone="warning" label={t('manager.status.unsent')} />}
+                    {restaurant.defaulted.length > 0 && (
+                        <StatusLabel tone="info" label={t('manager.dashboard.toConfirm')} />
+                    )}
+                    {menu && menu.likeCount > 0 && (
+                        <StatusLabel label={t('manager.dashboard.likes', {count: menu.likeCount})} />
+                    )}
+                </View>
+                {!closed && menu && <BillOfFare menu={menu} />}
+                {!closed && (
+                    <Button
+                        variant={step === 'change' && !unsent ? 'secondary' : 'primary'}
+                        label={action}
+                        aria-label={t('manager.dashboard.actionFor', {action, name})}
+                        onPress={() => navigation.push('Manager/Menu', {restaurantId: id})}
+                    />
+                )}
+            </View>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    row: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
+    head: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: GUTTER, paddingBottom: 12},
+    names: {flex: 1},
+    body: {gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER},
+    labels: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+}));

@@ -1,0 +1,32 @@
+import {accountStore} from '../../services/stores';
+
+/** What was typed in an editor and not sent, by key. */
+export const useDrafts = accountStore<Record<string, object>>('drafts', {});
+
+export const restaurantDraftKey = (id: string): string => `restaurant/${id}`;
+export const menuDraftKey = (restaurantId: string, date: string): string => `menu/${restaurantId}/${date}`;
+
+export function readDraft<Values>(key: string): Values | undefined {
+    return useDrafts.getState()[key] as Values | undefined;
+}
+
+export function keepDraft(key: string, values: object): void {
+    useDrafts.setState({[key]: values});
+}
+
+export function dropDraft(key: string): void {
+    const {[key]: dropped, ...others} = useDrafts.getState();
+    if (dropped) {
+        useDrafts.setState(others, true);
+    }
+}
+
+/** The days before `today` that still have a menu draft, oldest first. */
+export function leftoverDates(drafts: object, restaurantId: string, today: string): string[] {
+    const prefix = menuDraftKey(restaurantId, '');
+    return Object.keys(drafts)
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length))
+        .filter(date => date < today)
+        .sort();
+}

@@ -72,10 +72,15 @@ test('acceptance check 12: offline, Favourite answers "You\'re offline" and the 
     await expectAccessible(page);
 
     await button(page, 'Filters').click();
-    await expect(button(page, 'Show 1 menu')).toBeVisible();
+    await button(page, 'Show 1 menu').click();
+    await cards(page).getByText('Bœuf bourguignon').click();
+    await expect(visible(page).getByText(/12 rue Terme/)).toBeVisible();
 });
 
-test('the list stays put while menus come and go, until the pill is tapped', async ({open, server}) => {
+test('the list keeps its place through Detail, the map and other menus, until the pill is tapped', async ({
+    open,
+    server,
+}) => {
     const manager = await newManager(server);
     const opened = await Promise.all(
         Array.from({length: 45}, (_, index) => manager.openWithMenu(at(`Table ${index + 1}`, 100 + index * 10))),
@@ -91,6 +96,12 @@ test('the list stays put while menus come and go, until the pill is tapped', asy
     }).toPass({intervals: [0]});
     const top = async () => Math.round((await card('Table 35').boundingBox())!.y);
     const before = await top();
+
+    await card('Table 35').getByText('Bœuf bourguignon').click();
+    await button(page, 'Back').click();
+    await button(page, 'Show the map').click();
+    await button(page, 'Show the list').click();
+    await expect.poll(top).toBe(before);
 
     await manager.openWithMenu(at('Newcomer', 205));
     await manager.ok('POST', `/menus/${opened[2].menu.id}/withdraw`);

@@ -1,5 +1,17 @@
 import {waitFor} from '@testing-library/react-native';
-import {appModule, network, see, seeNo, serverForFile, startApp, tap, visible} from './support';
+import {
+    appModule,
+    goBack,
+    network,
+    newDiner,
+    see,
+    seeNo,
+    serverForFile,
+    startApp,
+    tap,
+    unreachable,
+    visible,
+} from './support';
 import {expectListed, gate, leaveAndReturn, newDistrict, scrollToCard} from './support/nearby';
 
 const server = serverForFile();
@@ -107,6 +119,21 @@ test("an owner's like is shown but not counted, and another diner's is picked up
     await diner.ok('PUT', `/menus/${menu.id}/like`);
     await leaveAndReturn();
     await expectChecked('Like: Chez Paul, 1 like', true);
+});
+
+test('the list and Detail show the same like and the same count', async () => {
+    const {visit, menu} = await atChezPaul();
+    await visit();
+    await tap(LIKE);
+    await expectKept(menu.id);
+    await (await newDiner(server)).ok('PUT', `/menus/${menu.id}/like`);
+    await tap(/Bœuf bourguignon/);
+    await see(/12 rue Terme/);
+    await expectChecked('Like: Chez Paul, 2 likes', true);
+    network.intercept = unreachable;
+    await goBack();
+    await expectListed('Chez Paul');
+    await expectChecked('Like: Chez Paul, 2 likes', true);
 });
 
 test('a like renders one button again, and no recycled card shows it', async () => {

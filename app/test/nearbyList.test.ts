@@ -131,6 +131,33 @@ test('pages with no repeat or gap while menus come and go, and saves a bounded p
     expect((await storage.dump()).match(/Table \d+/g)).toHaveLength(200);
 });
 
+test('reaching the end during a refresh still brings the next page', async () => {
+    const district = await newDistrict(server);
+    const names = numbered(31);
+    await Promise.all(names.map((name, index) => district.open(name, 100 + index * 5)));
+    await district.visit();
+    await expectListed(...names.slice(0, 30));
+
+    const answers = gate();
+    network.intercept = () => answers.wait;
+    await leaveAndReturn();
+    await scrollToCard(21);
+    answers.open();
+    await see('Table 31');
+});
+
+test('Detail opens offline for a saved card', async () => {
+    const district = await newDistrict(server);
+    await district.open('Chez Paul', 300);
+    await district.visit();
+    await expectListed('Chez Paul');
+    network.isConnected = false;
+    await startApp(server);
+    await tap(/Bœuf bourguignon/);
+    await see(/12 rue Terme/);
+    await see(/Crème brûlée/);
+});
+
 test('a cursor from yesterday reloads the list', async () => {
     const district = await newDistrict(server);
     const names = numbered(31);

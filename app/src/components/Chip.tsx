@@ -4,6 +4,7 @@ import {makeStyles} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+import {useFormat} from './useFormat';
 
 interface Props extends Omit<TouchableProps, 'children'> {
     label: string;
@@ -17,6 +18,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function Chip({label, selected, icon, endIcon, count, role, style, ...props}: Props): ReactNode {
     const styles = useStyles();
+    const format = useFormat();
     const color = selected ? 'primary' : count === 0 ? 'muted' : 'text';
     const kind = role ?? (selected === undefined ? 'button' : 'checkbox');
     return (
@@ -33,7 +35,7 @@ export function Chip({label, selected, icon, endIcon, count, role, style, ...pro
                 </Text>
                 {count !== undefined && (
                     <Text variant="caption" color={selected ? 'primary' : 'muted'} style={styles.count}>
-                        ({count})
+                        ({format.number(count)})
                     </Text>
                 )}
                 {endIcon && <Icon name={endIcon} size={12} color={color} />}

@@ -43,9 +43,14 @@ export function PagedList<Item>({query, empty, items, onRefreshed, ...list}: Pro
         }
     }
 
-    function loadMore(): void {
-        if (query.hasNextPage) {
-            void query.fetchNextPage({cancelRefetch: false});
+    async function loadMore(): Promise<void> {
+        if (!query.hasNextPage) {
+            return;
+        }
+        const after = await query.fetchNextPage({cancelRefetch: false});
+        // That call only waited for a refresh that was under way.
+        if (after.isSuccess && after.hasNextPage && after.data.pages.length === query.data?.pages.length) {
+            await query.fetchNextPage({cancelRefetch: false});
         }
     }
 

@@ -93,7 +93,7 @@ const ACTIONS_WIDTH = 4 * TARGET + 4;
 const useStyles = makeStyles(({colors}) => ({
     card: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
     body: {paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4},
-    place: {flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 12},
+    place: {flexDirection: 'row', gap: 12, marginTop: 12},
     names: {flex: 1},
     times: {justifyContent: 'center', minHeight: TARGET, paddingVertical: 4},
     besideActions: {marginRight: ACTIONS_WIDTH},

@@ -21,8 +21,9 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
     const scroller = useRef<FlashListRef<NearbyItem>>(null);
     const scrollOnceShown = useRef<number>(undefined);
     const centre = useCentre();
+    const today = useToday();
     // Another search starts from the top. A diner who has only walked on keeps their place.
-    const scrollKey = hashKey([centre?.source === 'manual' && centre, search.radiusKm, search.filters, useToday()]);
+    const scrollKey = hashKey([centre?.source === 'manual' && centre, search.radiusKm, search.filters, today]);
 
     const {push} = useNavigation();
     const open = useCallback((id: string) => push('Restaurant/Detail', {id}), [push]);
@@ -59,7 +60,7 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
                 onRefreshed={reveal}
                 onCommitLayoutEffect={scrollToNewMenus}
                 ListHeaderComponent={<SampleBanner />}
-                empty={<NoMenus search={search} savedOnly={listing?.total === undefined} />}
+                empty={<NoMenus search={search} savedOnly={listing?.total === undefined || listing.date !== today} />}
             />
             <NewMenusPill count={waiting.size} onPress={showNewMenus} />
         </View>

@@ -4,19 +4,24 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {TARGET} from '../../styles/theme';
 
-/** Floats over the top of the list. */
+/** Floats at the foot of the list, under the thumb and clear of the first dish. */
 export function NewMenusPill({count, onPress}: {count: number; onPress: () => void}): ReactNode {
     const {t} = useTranslation();
     return (
         <View aria-live="polite" style={styles.layer}>
             {count > 0 && (
-                <Button icon="arrow-up" label={t('nearby.newMenus', {count})} onPress={onPress} style={styles.pill} />
+                <Button
+                    icon="arrows-rotate"
+                    label={t('nearby.newMenus', {count})}
+                    onPress={onPress}
+                    style={styles.pill}
+                />
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    layer: {position: 'absolute', top: 8, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none'},
+    layer: {position: 'absolute', bottom: 12, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none'},
     pill: {minHeight: TARGET, borderRadius: TARGET / 2},
 });

@@ -1,0 +1,52 @@
+import type {Search} from '@dailymenu/core/api/nearby';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {QueryState} from '../../components/QueryState';
+import {StaleBanner} from '../../components/StaleBanner';
+import {useSuggestions, type Suggestion} from '../../queries/discovery';
+import {useSearch} from '../../queries/search';
+import {LocationPrompt} from '../Location/LocationPrompt';
+import {FilterBar} from '../Nearby/FilterBar';
+import {Progress} from './Progress';
+import {SuggestionRow} from './SuggestionRow';
+import {useEmptyNotice} from './useEmptyNotice';
+
+const keyOf = (item: Suggestion): string => item.restaurant.id;
+const renderRow = ({item}: {item: Suggestion}): ReactElement => <SuggestionRow suggestion={item} />;
+
+function SuggestionList({search}: {search: Search}): ReactNode {
+    const {t} = useTranslation();
+    const {query, cards, standing} = useSuggestions(search);
+    const {icon, title, action} = useEmptyNotice(search, standing);
+    const empty = (
+        <EmptyState icon={icon} title={title} message={action ? undefined : t('discovery.empty.later')}>
+            {action && <Button variant="secondary" {...action} />}
+        </EmptyState>
+    );
+    return (
+        <>
+            <FilterBar />
+            <StaleBanner query={query} />
+            <PagedList
+                key={JSON.stringify([search.radiusKm, search.filters])}
+                testID="suggestions"
+                query={query}
+                items={cards ?? []}
+                keyExtractor={keyOf}
+                renderItem={renderRow}
+                ListHeaderComponent={
+                    standing?.progress.places ? <Progress {...standing.progress} radiusKm={search.radiusKm} /> : null
+                }
+                empty={<QueryState query={{...query, data: cards}}>{() => empty}</QueryState>}
+            />
+        </>
+    );
+}
+
+export default function All(): ReactNode {
+    const search = useSearch();
+    return search ? <SuggestionList search={search} /> : <LocationPrompt />;
+}

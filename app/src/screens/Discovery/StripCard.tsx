@@ -1,0 +1,68 @@
+import {memo, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useNavigation} from '../../navigation/useNavigation';
+import type {Suggestion} from '../../queries/discovery';
+import {makeStyles, RADIUS, TARGET} from '../../styles/theme';
+import {DismissButton, ReasonLine} from './parts';
+import {CARD_PADDING, DISH_LINES, useStripSize} from './stripSize';
+import {useFacts} from './useFacts';
+
+const ARTWORK_WIDTH = 76;
+
+export const StripCard = memo(function StripCard({suggestion}: {suggestion: Suggestion}): ReactNode {
+    const styles = useStyles();
+    const {push} = useNavigation();
+    const {width, height, largeText} = useStripSize();
+    const {restaurant, menu, reason} = suggestion;
+    const {dish, price, place} = useFacts(suggestion);
+    return (
+        <View testID="suggestion" style={{width, height}}>
+            <Touchable
+                feedback="dim"
+                style={styles.card}
+                onPress={() => push('Restaurant/Detail', {id: restaurant.id})}>
+                <View style={styles.top}>
+                    {!largeText && (
+                        <CuisineArtwork restaurant={restaurant} size={ARTWORK_WIDTH} style={styles.artwork} />
+                    )}
+                    <View style={styles.texts}>
+                        <Text variant="title" numberOfLines={1} style={styles.clear}>
+                            {restaurant.name}
+                        </Text>
+                        <Text variant="caption" color="muted" numberOfLines={1} style={styles.clear}>
+                            {place}
+                        </Text>
+                        <View style={styles.bill}>
+                            <Text
+                                variant="caption"
+                                color={menu ? 'text' : 'muted'}
+                                numberOfLines={DISH_LINES}
+                                style={styles.dish}>
+                                {dish}
+                            </Text>
+                            {price && <Text variant="title">{price}</Text>}
+                        </View>
+                    </View>
+                </View>
+                <View style={styles.reason}>
+                    <ReasonLine reason={reason} lines={largeText ? 2 : 1} />
+                </View>
+            </Touchable>
+            <DismissButton restaurant={restaurant} />
+        </View>
+    );
+});
+
+const useStyles = makeStyles(({colors}) => ({
+    card: {flex: 1, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: colors.background},
+    top: {flex: 1, flexDirection: 'row'},
+    artwork: {height: 'auto', borderRadius: 0},
+    texts: {flex: 1, paddingHorizontal: 10, paddingVertical: CARD_PADDING},
+    clear: {marginRight: TARGET - 18},
+    bill: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
+    dish: {flex: 1, fontWeight: '600'},
+    reason: {paddingHorizontal: 10, paddingVertical: CARD_PADDING, backgroundColor: colors.infoTint},
+}));

@@ -1,0 +1,48 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useNavigation} from '../../navigation/useNavigation';
+import type {Suggestion} from '../../queries/discovery';
+import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
+import {DismissButton, ReasonLine} from './parts';
+import {useFacts} from './useFacts';
+
+export const SuggestionRow = memo(function SuggestionRow({suggestion}: {suggestion: Suggestion}): ReactNode {
+    const styles = useStyles();
+    const {push} = useNavigation();
+    const {restaurant, menu, reason} = suggestion;
+    const {dish, price, place} = useFacts(suggestion);
+    return (
+        <View testID="suggestion" style={styles.row}>
+            <Touchable style={styles.body} onPress={() => push('Restaurant/Detail', {id: restaurant.id})}>
+                <View style={styles.place}>
+                    <CuisineArtwork restaurant={restaurant} size={64} />
+                    <View style={styles.texts}>
+                        <Text variant="title">{restaurant.name}</Text>
+                        <Text variant="caption" color="muted">
+                            {place}
+                        </Text>
+                        <ReasonLine reason={reason} />
+                    </View>
+                </View>
+                <View style={styles.bill}>
+                    <Text variant={menu ? 'dish' : 'subtitle'} color={menu ? 'text' : 'muted'} style={styles.texts}>
+                        {dish}
+                    </Text>
+                    {price && <Text variant="dish">{price}</Text>}
+                </View>
+            </Touchable>
+            <DismissButton restaurant={restaurant} />
+        </View>
+    );
+});
+
+const useStyles = makeStyles(({colors}) => ({
+    row: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
+    body: {gap: 10, paddingHorizontal: GUTTER, paddingVertical: 14},
+    place: {flexDirection: 'row', gap: 12, marginRight: TARGET - GUTTER},
+    texts: {flex: 1, gap: 2},
+    bill: {flexDirection: 'row', gap: 12},
+}));

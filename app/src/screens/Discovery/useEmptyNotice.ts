@@ -1,0 +1,34 @@
+import type {Search} from '@dailymenu/core/api/nearby';
+import {useTranslation} from 'react-i18next';
+import type {IconName} from '../../components/Icon';
+import type {Standing} from '../../queries/discovery';
+import {setWishes} from '../../queries/search';
+import {useWishLabels} from '../Nearby/useWishLabels';
+
+export interface Notice {
+    icon: IconName;
+    title: string;
+    action?: {label: string; onPress: () => void};
+}
+
+/** Why there is nothing to suggest, and the way out if there is one. */
+export function useEmptyNotice({radiusKm, filters}: Search, standing: Standing | undefined): Notice {
+    const {t} = useTranslation();
+    const {radius} = useWishLabels();
+    const {places = 0, discovered = 0} = standing?.progress ?? {};
+    const wider = standing?.widerRadiusKm;
+    const widen = wider
+        ? {
+              label: t('nearby.waysOut.widen', {radius: radius(wider)}),
+              onPress: () => setWishes({radiusKm: wider, filters}),
+          }
+        : undefined;
+
+    if (Object.keys(filters).length > 0 && places - discovered > (standing?.total ?? 0)) {
+        const clear = {label: t('discovery.empty.clearFilters'), onPress: () => setWishes({radiusKm, filters: {}})};
+        return {icon: 'sliders', title: t('discovery.empty.filtered'), action: widen ?? clear};
+    }
+    return places > 0
+        ? {icon: 'circle-check', title: t('discovery.empty.allSeen', {radius: radius(radiusKm)}), action: widen}
+        : {icon: 'compass', title: t('discovery.empty.nothing', {radius: radius(radiusKm)}), action: widen};
+}

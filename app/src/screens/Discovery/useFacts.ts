@@ -1,0 +1,27 @@
+import {formatAddress} from '@dailymenu/core/texts/address';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../components/useFormat';
+import type {Suggestion} from '../../queries/discovery';
+import {useLanguage} from '../../services/language';
+
+interface Facts {
+    /** Without a menu, what stands in for it. */
+    dish: string;
+    price: string | undefined;
+    /** "4 min walk · Japanese" */
+    place: string;
+}
+
+/** What a suggestion says, in the strip and in the full list alike. */
+export function useFacts({restaurant, menu, walkMinutes}: Suggestion): Facts {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const language = useLanguage();
+    const noMenu = restaurant.claimed ? t('detail.notPosted') : formatAddress(restaurant.address, language);
+    const cuisines = restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`));
+    return {
+        dish: menu?.courses.find(course => course.type === 'main')?.name ?? noMenu,
+        price: typeof menu?.price === 'number' ? format.price(menu.price) : undefined,
+        place: [t('nearby.card.walk', {minutes: walkMinutes}), ...cuisines].join(' · '),
+    };
+}

@@ -11,6 +11,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useFavourites} from '../../queries/myMenus';
 import {useToday} from '../../services/clock';
 import {whyNoMenu} from '../Restaurant/whyNoMenu';
+import {UpcomingInvitations} from '../Sharing/UpcomingInvitations';
 import {FavouriteRow} from './FavouriteRow';
 import {NothingSaved} from './NothingSaved';
 
@@ -23,6 +24,7 @@ function Header(): ReactNode {
             <Row icon="calendar-check" title={t('bookings.title')} onPress={() => navigation.push('Bookings/Mine')} />
             <Row icon="star" title={t('myMenus.favourites')} onPress={() => navigation.push('MyMenus/Favourites')} />
             <Row icon="heart" title={t('myMenus.likes')} onPress={() => navigation.push('MyMenus/Likes')} />
+            <UpcomingInvitations />
             <SectionHeader title={t('myMenus.today')} />
         </>
     );

@@ -28,8 +28,10 @@ export function useMyBookings(visible: boolean): UseInfiniteQueryResult<Infinite
     });
 }
 
-export function requestBooking(body: BookingInput): Promise<Booking> {
-    return api('POST /bookings', {body});
+export async function requestBooking(body: BookingInput): Promise<void> {
+    await api('POST /bookings', {body});
+    // The list comes next, and must not open without the request.
+    void queryClient.resetQueries({queryKey, exact: true});
 }
 
 export function useCancelBooking(): UseMutationResult<Booking, Error, string> {

@@ -65,6 +65,8 @@ export default function Mine(): ReactNode {
                 query={query}
                 keyExtractor={booking => booking.id}
                 renderItem={({item}) => <MyBooking booking={item} />}
+                // A new booking may go first, and must not be left above the view.
+                maintainVisibleContentPosition={{disabled: true}}
                 empty={
                     <EmptyState
                         icon="calendar-check"

@@ -49,6 +49,7 @@ export default function Queue(): ReactNode {
                         onAction={action => settle.mutate({id: item.id, action})}
                     />
                 )}
+                maintainVisibleContentPosition={{disabled: true}}
                 empty={
                     <EmptyState
                         icon="flag"

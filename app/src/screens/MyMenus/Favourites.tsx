@@ -20,6 +20,7 @@ export default function Favourites(): ReactNode {
                 renderItem={({item: {restaurant}}) => (
                     <FavouriteRow restaurant={restaurant} subtitle={formatAddress(restaurant.address, language)} />
                 )}
+                maintainVisibleContentPosition={{disabled: true}}
                 empty={<NothingSaved kind="noFavourite" />}
             />
         </>

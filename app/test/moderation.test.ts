@@ -1,0 +1,66 @@
+import {act} from '@testing-library/react-native';
+import {appModule, newDiner, newManager, see, seeNo, serverForFile, startApp, tap, type} from './support';
+import {startOnDetail} from './support/detail';
+
+const server = serverForFile();
+
+async function openQueue() {
+    const moderator = await newDiner(server, 'Maud');
+    await server.makeModerator(moderator.user.authSubject);
+    await startApp(server, {as: moderator});
+    await act(async () => appModule('navigation/useNavigation').openScreen('Moderation/Queue'));
+}
+
+test('a reported menu is hidden from diners, labelled for its owner, and comes back when the Hide is undone', async () => {
+    const [manager, diner] = [await newManager(server), await newDiner(server)];
+    const {restaurant} = await manager.openWithMenu();
+    const menuForDiners = async () => (await diner.ok('GET', `/restaurants/${restaurant.id}`)).menu;
+    await startOnDetail(server, diner, restaurant);
+    await tap('Report this menu');
+    await tap('Send report');
+    await see(/required/i);
+    await type('What is wrong?', 'Le prix est faux');
+    await tap('Send report');
+    await see('Thank you. A moderator will look at it.');
+    await see("Today's menu");
+
+    await openQueue();
+    await see('“Le prix est faux”');
+    await see(/Bœuf bourguignon/);
+    await tap(/^Hide:/);
+    await see('Nothing to review');
+    expect(await menuForDiners()).toBeNull();
+
+    await startOnDetail(server, manager, restaurant);
+    await see('Hidden');
+
+    await openQueue();
+    await tap('Resolved');
+    await tap(/^Undo Hide:/);
+    await see('Not hidden');
+    expect(await menuForDiners()).toMatchObject({status: 'published'});
+});
+
+test('Dismiss leaves a restaurant visible, and the toast of a Hide undoes it', async () => {
+    const diner = await newDiner(server);
+    const restaurant = await (await newManager(server)).createRestaurant({name: 'Chez Mimi'});
+    const statusForDiners = async () => (await diner.get(`/restaurants/${restaurant.id}`)).status;
+    await startOnDetail(server, diner, restaurant);
+    await tap('Report this restaurant');
+    await type('What is wrong?', 'Nom abusif');
+    await tap('Send report');
+    await see("Today's menu");
+
+    await openQueue();
+    await tap('Dismiss: Chez Mimi');
+    await seeNo('“Nom abusif”');
+    expect(await statusForDiners()).toBe(200);
+
+    await tap('Resolved');
+    await tap('Hide: Chez Mimi');
+    await see('Diners no longer see it.');
+    expect(await statusForDiners()).toBe(404);
+    await tap('Undo');
+    await see('It is no longer hidden.');
+    expect(await statusForDiners()).toBe(200);
+});

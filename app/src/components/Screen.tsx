@@ -1,5 +1,7 @@
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useScreenVisible} from '../navigation/screenContext';
+import {keepToastsAbove} from '../services/toast';
 import {GUTTER, makeStyles} from '../styles/theme';
 import {KeyboardFrame} from './KeyboardFrame';
 
@@ -16,14 +18,17 @@ export interface ScreenProps {
 /** The frame of a screen that scrolls. A list needs none. */
 export function Screen({children, padded, footer, notice}: ScreenProps): ReactNode {
     const styles = useStyles();
+    const visible = useScreenVisible();
+    const [footHeight, setFootHeight] = useState(0);
+    useEffect(() => (visible ? keepToastsAbove(footHeight) : undefined), [visible, footHeight]);
     return (
         <KeyboardFrame
             contentContainerStyle={[styles.content, padded && styles.padded]}
             footer={
-                <>
+                <View onLayout={event => setFootHeight(event.nativeEvent.layout.height)}>
                     {notice}
                     {footer && <View style={styles.footer}>{footer}</View>}
-                </>
+                </View>
             }>
             {children}
         </KeyboardFrame>

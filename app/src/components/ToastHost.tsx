@@ -5,9 +5,13 @@ import {GUTTER, makeStyles, RADIUS} from '../styles/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** Clear of a button at the foot of a list. */
+const LOWEST = 84;
+const GAP = 8;
+
 export function ToastHost(): ReactNode {
     const styles = useStyles();
-    const {toast} = useToast();
+    const {toast, foot} = useToast();
     useEffect(() => {
         if (toast) {
             AccessibilityInfo.announceForAccessibility(toast.message);
@@ -18,8 +22,9 @@ export function ToastHost(): ReactNode {
         return null;
     }
     const {message, action} = toast;
+    const bottom = Math.max(LOWEST, (foot?.height ?? 0) + GAP);
     return (
-        <View style={[styles.toast, !action && styles.passive]}>
+        <View style={[styles.toast, {bottom}, !action && styles.passive]}>
             <Text role="alert" variant="subtitle" color="background" style={styles.message}>
                 {message}
             </Text>
@@ -45,8 +50,6 @@ const useStyles = makeStyles(({colors}) => ({
         position: 'absolute',
         left: GUTTER,
         right: GUTTER,
-        // Clear of a screen's footer button.
-        bottom: 84,
         flexDirection: 'row',
         alignItems: 'center',
         borderRadius: RADIUS,

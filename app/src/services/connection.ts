@@ -7,7 +7,8 @@ import {SERVER_URL} from './serverUrl';
 export function watchConnection(): void {
     NetInfo.configure({
         reachabilityUrl: `${SERVER_URL}/health`,
-        reachabilityTest: async response => response.ok,
+        // Any answer will do: a server in trouble is no reason to tell users that they are offline.
+        reachabilityTest: async () => true,
         useNativeReachability: false,
     });
     // Both are null until known, which is not offline.

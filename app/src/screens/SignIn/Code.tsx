@@ -11,6 +11,7 @@ import {useForm} from '../../components/forms/useForm';
 import {abandonCode, requestCode, signInWithCode, useCodeRequest} from '../../queries/account';
 import {showToast} from '../../services/toast';
 import {StepHeader} from './StepHeader';
+import {useAndroidBack} from './useAndroidBack';
 import {useCodeSource} from './useCodeSource';
 
 const schema = z.object({code: codeField});
@@ -26,6 +27,7 @@ export default function Code(): ReactNode {
         onSubmit: ({code}) => signInWithCode(email, code),
     });
     const resend = useMutation({mutationFn: () => requestCode(email), onSuccess: () => showToast(t('signIn.resent'))});
+    useAndroidBack(abandonCode);
     return (
         <FormScreen form={form} submitLabel={t('signIn.title')}>
             <StepHeader

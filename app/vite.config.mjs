@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig, normalizePath} from 'vite';
 import {icons} from './web/plugins/icons.mjs';
+import {installable} from './web/plugins/installable.mjs';
 import {precompress} from './web/plugins/precompress.mjs';
 import {worklets} from './web/plugins/worklets.mjs';
 
@@ -10,7 +11,7 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 export default defineConfig({
     root: 'web',
     base: '/app/',
-    plugins: [worklets(source), icons(source), precompress()],
+    plugins: [worklets(source), icons(source), installable(), precompress()],
     define: {__DEV__: 'false', global: 'globalThis', 'process.env': '{}'},
     resolve: {
         alias: [{find: /^react-native$/, replacement: 'react-native-web'}],

@@ -1,4 +1,4 @@
-import {button, expect, expectAccessible, newDiner, openTab, signInOnScreen, test, visible} from './support';
+import {button, expect, expectAccessible, newDiner, openTab, settled, signInOnScreen, test, visible} from './support';
 
 test('a new user signs in, lands on the address that they opened, and signs out', async ({open, server}) => {
     const page = await open('/app/profile');
@@ -42,7 +42,7 @@ test('two tabs share one refresh, one sign-out and one sign-in', async ({open, s
     const first = await open('/app/profile', {as: diner});
     const second = await first.context().newPage();
     await second.goto('/app/profile');
-    await second.waitForLoadState('networkidle');
+    await settled(second);
 
     const refreshes: string[] = [];
     first.context().on('request', request => request.url().endsWith('/auth/refresh') && refreshes.push(request.url()));

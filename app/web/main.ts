@@ -1,7 +1,19 @@
 import {launch} from '../src/launch';
 import {navigator} from '../src/navigation/navigator';
+import {openLink} from '../src/services/links';
+import {gateway} from '../src/services/push/gateway';
+
+/** The service worker downloads the whole app, so the first screen goes first. */
+const WORKER_DELAY_MS = 3000;
 
 // zod would otherwise try `new Function`, which the pages' content security policy reports.
 Object.assign(globalThis, {__zod_globalConfig: {jitless: true}});
 
+gateway.onOpen(openLink);
 navigator.start(launch);
+
+// Plain HTTP and some private windows have no service worker, and the app does without.
+setTimeout(
+    () => window.navigator.serviceWorker?.register('/app/serviceWorker.js').catch(console.warn),
+    WORKER_DELAY_MS,
+);

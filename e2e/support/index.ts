@@ -41,7 +41,16 @@ export const test = base.extend<Fixtures>({
                 geolocation: {latitude: CENTRE.lat, longitude: CENTRE.lon},
                 permissions: ['geolocation'],
                 storageState: member && storageOf(member, server.url),
+                // A service worker hides requests from `page.route`. A test that is about it says 'allow'.
+                serviceWorkers: 'block',
                 ...options,
+            });
+            // No test reaches the browser maker's push service.
+            await context.addInitScript(() => {
+                if ('PushManager' in window) {
+                    PushManager.prototype.subscribe = async () =>
+                        (window as any).pushSubscription ?? Promise.reject(new DOMException('', 'AbortError'));
+                }
             });
             contexts.push(context);
             context.on('weberror', error => faults.push(String(error.error().stack)));
@@ -65,6 +74,19 @@ export const visible = (page: Page) => page.locator('.screen:not([inert])');
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 
 export const openTab = (page: Page, name: string) => page.getByRole('navigation').getByRole('button', {name}).click();
+
+/** Waits until nothing has loaded for a second. Playwright's 'networkidle' never comes: the app waits on the server. */
+export function settled(page: Page) {
+    return page.waitForFunction(() =>
+        performance
+            .getEntriesByType('resource')
+            .every(
+                entry =>
+                    entry.name.includes('/me/notifications') ||
+                    entry.startTime + entry.duration < performance.now() - 1000,
+            ),
+    );
+}
 
 export async function expectAccessible(page: Page) {
     const {violations} = await new AxeBuilder({page}).analyze();

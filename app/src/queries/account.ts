@@ -1,10 +1,11 @@
-import type {UserChanges} from '@dailymenu/core/api/accounts';
-import {QueryObserver} from '@tanstack/react-query';
+import type {SignedIn, UserChanges} from '@dailymenu/core/api/accounts';
+import {QueryObserver, useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {api} from '../services/api';
 import {ApiError} from '../services/apiError';
 import {queryClient} from '../services/queryClient';
 import {currentSession, endSession, saveSession, saveUser} from '../services/session';
-import {deviceStore} from '../services/stores';
+import {reportSignOut} from '../services/signOuts';
+import {deviceStore, wipeAccountStores} from '../services/stores';
 import {showToast} from '../services/toast';
 
 const CODE_LIFE_MS = 10 * 60_000;
@@ -42,22 +43,34 @@ export function abandonCode(): void {
     useCodeRequest.setState({expiresAt: 0});
 }
 
-export async function signInWithCode(email: string, code: string): Promise<void> {
-    await saveSession(await api('POST /auth/otp/verify', {body: {email, code}}));
+export async function finishSignIn(session: SignedIn): Promise<void> {
+    await saveSession(session);
     useCodeRequest.setState({email: '', expiresAt: 0});
+}
+
+export async function signInWithCode(email: string, code: string): Promise<void> {
+    await finishSignIn(await api('POST /auth/otp/verify', {body: {email, code}}));
 }
 
 export async function updateUser(changes: UserChanges): Promise<void> {
     await saveUser(await api('PATCH /me', {body: changes}));
 }
 
-/** Works offline too: the device forgets its tokens whether or not the server hears of it. */
+/** Changes go out one at a time, so that the last tap on a switch wins. */
+export function useUpdateUser(): UseMutationResult<void, Error, UserChanges> {
+    return useMutation({mutationFn: updateUser, scope: {id: 'user'}});
+}
+
+/** Works offline too: the server hears of it later. */
 export async function signOut(): Promise<void> {
     const refreshToken = currentSession()?.refreshToken;
-    if (refreshToken) {
-        api('POST /auth/sign-out', {body: {refreshToken}}).catch(() => undefined);
-    }
-    await endSession('chosen');
+    await Promise.all([endSession('chosen'), refreshToken && reportSignOut(refreshToken)]);
+}
+
+export async function deleteAccount(id: string): Promise<void> {
+    await api('DELETE /me');
+    // Another call may have met the refusal first, and ended the session as an expired one, which keeps its drafts.
+    await Promise.all([endSession('chosen'), wipeAccountStores(id)]);
 }
 
 /** Picks up changes made elsewhere, such as a new role, at start and on return to the foreground. */

@@ -2,8 +2,7 @@ import type {SignedIn} from '@dailymenu/core/api/accounts';
 import type {AnswerOf, EndpointName, RequestTo} from '@dailymenu/core/api/endpoints';
 import {ApiError} from './apiError';
 import {send, type Call, type CallOptions} from './http';
-import {currentSession, endSession, loadSession, saveSession} from './session';
-import {vault} from './vault';
+import {currentSession, endSession, loadSession, saveSession, vault} from './session';
 
 type Arguments<Name extends EndpointName> = keyof RequestTo<Name> extends never
     ? [call?: CallOptions]
@@ -54,9 +53,22 @@ async function sendSignedIn(endpoint: string, call: Call): Promise<unknown> {
     }
 }
 
+const watchers = new Set<(endpoint: EndpointName) => unknown>();
+
+/** Calls back after each call that succeeds, until the function that it returns is called. */
+export function watchCalls(watcher: (endpoint: EndpointName) => unknown): () => void {
+    watchers.add(watcher);
+    return () => void watchers.delete(watcher);
+}
+
 /** Calls the server: `api('GET /restaurants/:id', {params: {id}, signal})`. Rejects with an ApiError. */
-export function api<Name extends EndpointName>(endpoint: Name, ...[call]: Arguments<Name>): Promise<AnswerOf<Name>> {
+export async function api<Name extends EndpointName>(
+    endpoint: Name,
+    ...[call]: Arguments<Name>
+): Promise<AnswerOf<Name>> {
     // Under /auth/, a 401 means a wrong code or passkey, not an expired token.
     const sender = endpoint.includes(' /auth/') ? send : sendSignedIn;
-    return sender(endpoint, (call ?? {}) as Call) as Promise<AnswerOf<Name>>;
+    const answer = await sender(endpoint, (call ?? {}) as Call);
+    watchers.forEach(watcher => watcher(endpoint));
+    return answer as AnswerOf<Name>;
 }

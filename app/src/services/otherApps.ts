@@ -6,14 +6,14 @@ import {showToast} from './toast';
 
 const MAPS_APPS: Record<string, MapsApp> = {ios: 'apple', android: 'android'};
 
-function open(url: string): void {
+export function openUrl(url: string): void {
     Linking.openURL(url).catch(() => showToast(translator.t('detail.cannotOpen')));
 }
 
 export function dial(phone: string): void {
-    open(`tel:${phone}`);
+    openUrl(`tel:${phone}`);
 }
 
 export function openDirections(to: Position): void {
-    open(directionsUrl(to, MAPS_APPS[Platform.OS] ?? 'other'));
+    openUrl(directionsUrl(to, MAPS_APPS[Platform.OS] ?? 'other'));
 }

@@ -2,7 +2,9 @@ import type {SignedIn, User} from '@dailymenu/core/api/accounts';
 import {useState} from 'react';
 import {create} from 'zustand';
 import {reportCrash} from './crashReports';
-import {vault} from './vault';
+import {openVault} from './vault';
+
+export const vault = openVault('session');
 
 export type Ending = 'chosen' | 'expired';
 

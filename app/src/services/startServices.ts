@@ -2,10 +2,10 @@ import {startClock} from './clock';
 import {watchConnection} from './connection';
 import {reportCrash} from './crashReports';
 import {openQueryCache} from './queryClient';
-import {currentSession, loadSession, useSession} from './session';
+import {currentSession, loadSession, useSession, vault} from './session';
+import {reportEarlierSignOuts} from './signOuts';
 import {loadStorage} from './storage';
 import {openAccountStores, openDeviceStores, wipeAccountStores} from './stores';
-import {vault} from './vault';
 
 let account: (ReturnType<typeof openQueryCache> & {id: string}) | undefined;
 
@@ -31,6 +31,7 @@ async function start(): Promise<void> {
     followAccount();
     useSession.subscribe(followAccount);
     vault.watch(loadSession);
+    reportEarlierSignOuts();
     await account?.restored.catch(reportCrash);
 }
 

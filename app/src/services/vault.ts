@@ -1,6 +1,6 @@
 import {ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword} from 'react-native-keychain';
 
-/** Where the tokens are kept. */
+/** Where tokens are kept. */
 export interface Vault {
     read(): Promise<string | null>;
     write(secret: string | null): Promise<unknown>;
@@ -10,17 +10,19 @@ export interface Vault {
     watch(onChange: () => void): void;
 }
 
-const service = 'app.dailymenu.session';
 // Background fetch reads the tokens while the phone is locked.
 const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
 
-export const vault: Vault = {
-    async read() {
-        const found = await getGenericPassword({service});
-        return found ? found.password : null;
-    },
-    write: secret =>
-        secret ? setGenericPassword('session', secret, {service, accessible}) : resetGenericPassword({service}),
-    exclusively: work => work(),
-    watch: () => undefined,
-};
+export function openVault(name: string): Vault {
+    const service = `app.dailymenu.${name}`;
+    return {
+        async read() {
+            const found = await getGenericPassword({service});
+            return found ? found.password : null;
+        },
+        write: secret =>
+            secret ? setGenericPassword(name, secret, {service, accessible}) : resetGenericPassword({service}),
+        exclusively: work => work(),
+        watch: () => undefined,
+    };
+}

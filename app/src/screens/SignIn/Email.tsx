@@ -12,6 +12,7 @@ import {startSignIn, useCodeRequest} from '../../queries/account';
 import {useSession} from '../../services/session';
 import {GUTTER} from '../../styles/theme';
 import {WaitingLinkBanner} from '../Sharing/WaitingLinkBanner';
+import {PasskeyButton} from './PasskeyButton';
 import {useCodeSource} from './useCodeSource';
 import {Welcome} from './Welcome';
 
@@ -27,7 +28,7 @@ export default function Email(): ReactNode {
         onSubmit: ({email}) => startSignIn(email),
     });
     return (
-        <FormScreen form={form} submitLabel={t('common.continue')} padded={false}>
+        <FormScreen form={form} submitLabel={t('common.continue')} padded={false} footer={<PasskeyButton />}>
             <Welcome />
             <SampleBanner />
             <WaitingLinkBanner />

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {TextField} from '../../components/forms/TextField';
 import {useForm} from '../../components/forms/useForm';
 import {signOut, updateUser} from '../../queries/account';
 import {useUser} from '../../services/session';
+import {NameField} from './NameField';
 import {StepHeader} from './StepHeader';
 
 export default function Name(): ReactNode {
@@ -23,13 +23,7 @@ export default function Name(): ReactNode {
     return (
         <FormScreen form={form} submitLabel={t('common.continue')}>
             <StepHeader icon="utensils" title={t('signIn.nameTitle')} message={t('signIn.nameMessage')} />
-            <TextField
-                name="displayName"
-                label={t('signIn.name')}
-                hint={t('signIn.nameHint')}
-                autoComplete="given-name"
-                autoCapitalize="words"
-            />
+            <NameField />
             <ChoiceField
                 name="role"
                 label={t('signIn.role')}

@@ -1,10 +1,13 @@
 import {controls, provide} from './device';
 
-export const keychain = controls(() => ({secret: null as string | null}));
+/** `secret` is the session, and `signOuts` holds those that the server has yet to hear of. */
+export const keychain = controls(() => ({secret: null as string | null, signOuts: null as string | null}));
+
+const slot = ({service}) => (service.endsWith('session') ? 'secret' : 'signOuts');
 
 provide('react-native-keychain', {
     ACCESSIBLE: {},
-    getGenericPassword: async () => keychain.secret !== null && {password: keychain.secret},
-    setGenericPassword: async (_user, secret) => void (keychain.secret = secret),
-    resetGenericPassword: async () => void (keychain.secret = null),
+    getGenericPassword: async where => keychain[slot(where)] !== null && {password: keychain[slot(where)]},
+    setGenericPassword: async (_user, secret, where) => void (keychain[slot(where)] = secret),
+    resetGenericPassword: async where => void (keychain[slot(where)] = null),
 });

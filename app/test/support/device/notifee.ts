@@ -8,6 +8,10 @@ const press = notification => ({type: EventType.PRESS, detail: {notification, pr
 
 export const notifications = controls(() => ({
     allowed: true,
+    /** What the user says to the system's question, and how often it was put. */
+    answer: true,
+    questions: 0,
+    settingsOpened: false,
     shown: [] as any[],
     /** The notification whose tap starts the app. */
     initial: null as any,
@@ -23,7 +27,15 @@ provide('@notifee/react-native', {
     ...shipped,
     default: {
         ...shipped.default,
-        requestPermission: settings,
+        requestPermission() {
+            if (!notifications.allowed) {
+                notifications.questions++;
+                notifications.allowed = notifications.answer;
+            }
+            return settings();
+        },
+        openNotificationSettings: async () => void (notifications.settingsOpened = true),
+        cancelDisplayedNotifications: async () => void (notifications.shown = []),
         getNotificationSettings: settings,
         displayNotification: async notification => void notifications.shown.push(notification),
         getInitialNotification: async () => notifications.initial && press(notifications.initial).detail,

@@ -1,3 +1,107 @@
-export const en = {};
+export const en = {
+    sections: {restaurant: 'Restaurant', settings: 'Settings', account: 'Account'},
+    becomeManager: {
+        title: 'Become a manager',
+        subtitle: 'Post your restaurant’s daily menu',
+        message: 'You can then add your restaurant, post its menus and answer bookings. Nothing else changes.',
+    },
+    language: {title: 'Language', device: 'Same as the device', en: 'English', fr: 'Français'},
+    passkeys: {
+        title: 'Passkeys',
+        purpose: 'Sign in with your fingerprint, face or screen lock, without waiting for a code.',
+        none: 'No passkey yet',
+        add: 'Add a passkey',
+        added: 'Passkey added.',
+        addedOn: 'Added on {{date}}',
+        usedOn: 'Last used on {{date}}',
+        unused: 'Not used yet',
+        remove: 'Remove',
+        removeOne: 'Remove the passkey added on {{date}}',
+        removeTitle: 'Remove this passkey?',
+        removeMessage: 'It will no longer sign you in. You can always sign in with a code.',
+        signIn: 'Use a passkey',
+        problems: {
+            unsupported: 'This device or browser does not support passkeys.',
+            address: 'Passkeys need a site with a name and HTTPS. They do not work at this address.',
+            localhost: 'Passkeys do not work at an IP address. Open the app at {{url}} to use them.',
+            duplicate: 'This device already has a passkey for your account.',
+            absent: 'This device has no passkey for Daily Menu. Sign in with a code, then add one in Profile.',
+            failed: 'The passkey could not be used. Try again.',
+        },
+    },
+    about: {
+        title: 'About',
+        version: 'Version {{version}}',
+        credits: 'Data and credits',
+        osm: 'Map and restaurant data, under the Open Database Licence (ODbL)',
+        osmName: '© OpenStreetMap contributors',
+        geonames: 'Positions of towns, under CC BY 4.0',
+        ban: 'Addresses, under the Licence Ouverte 2.0',
+        etalab: 'Names and postcodes of communes, under the Licence Ouverte 2.0',
+        fontAwesome: 'Icons, under CC BY 4.0 and the SIL Open Font License',
+    },
+    deletion: {
+        title: 'Delete my account',
+        question: 'Delete your account?',
+        message:
+            'Your favourites, likes, history and passkeys will be erased for good. Coming bookings and invitations will be cancelled, and those concerned will be told.',
+        restaurants: 'Your restaurants will stay listed, with no manager.',
+        confirm: 'Delete for good',
+        done: 'Your account has been deleted.',
+    },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+    sections: {restaurant: 'Restaurant', settings: 'Réglages', account: 'Compte'},
+    becomeManager: {
+        title: 'Devenir restaurateur',
+        subtitle: 'Publiez le menu du jour de votre restaurant',
+        message:
+            'Vous pourrez ajouter votre restaurant, publier ses menus et répondre aux réservations. Rien d’autre ne change.',
+    },
+    language: {title: 'Langue', device: 'Celle de l’appareil', en: 'English', fr: 'Français'},
+    passkeys: {
+        title: 'Clés d’accès',
+        purpose:
+            'Connectez-vous avec votre empreinte, votre visage ou le verrouillage de l’écran, sans attendre de code.',
+        none: 'Aucune clé d’accès',
+        add: 'Ajouter une clé d’accès',
+        added: 'Clé d’accès ajoutée.',
+        addedOn: 'Ajoutée le {{date}}',
+        usedOn: 'Dernière utilisation le {{date}}',
+        unused: 'Pas encore utilisée',
+        remove: 'Retirer',
+        removeOne: 'Retirer la clé d’accès ajoutée le {{date}}',
+        removeTitle: 'Retirer cette clé d’accès ?',
+        removeMessage: 'Elle ne permettra plus de vous connecter. La connexion par code reste possible.',
+        signIn: 'Utiliser une clé d’accès',
+        problems: {
+            unsupported: 'Cet appareil ou ce navigateur ne prend pas en charge les clés d’accès.',
+            address: 'Les clés d’accès demandent un nom de site et HTTPS. Elles ne fonctionnent pas à cette adresse.',
+            localhost: 'Les clés d’accès ne fonctionnent pas sur une adresse IP. Ouvrez l’application sur {{url}}.',
+            duplicate: 'Cet appareil a déjà une clé d’accès pour votre compte.',
+            absent: 'Cet appareil n’a pas de clé d’accès pour Daily Menu. Connectez-vous avec un code, puis ajoutez-en une dans Profil.',
+            failed: 'La clé d’accès n’a pas pu être utilisée. Réessayez.',
+        },
+    },
+    about: {
+        title: 'À propos',
+        version: 'Version {{version}}',
+        credits: 'Données et crédits',
+        osm: 'Carte et données des restaurants, sous licence ODbL',
+        osmName: '© les contributeurs d’OpenStreetMap',
+        geonames: 'Position des villes, sous licence CC BY 4.0',
+        ban: 'Adresses, sous Licence Ouverte 2.0',
+        etalab: 'Noms et codes postaux des communes, sous Licence Ouverte 2.0',
+        fontAwesome: 'Icônes, sous licences CC BY 4.0 et SIL Open Font License',
+    },
+    deletion: {
+        title: 'Supprimer mon compte',
+        question: 'Supprimer votre compte ?',
+        message:
+            'Vos favoris, vos « J’aime », votre historique et vos clés d’accès seront effacés définitivement. Vos réservations et invitations à venir seront annulées, et les personnes concernées prévenues.',
+        restaurants: 'Vos restaurants resteront visibles, sans gérant.',
+        confirm: 'Supprimer définitivement',
+        done: 'Votre compte a été supprimé.',
+    },
+};

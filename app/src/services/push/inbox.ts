@@ -1,0 +1,62 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {api} from '../api';
+import {isOnline} from '../online';
+import {currentSession} from '../session';
+import {accountStore} from '../stores';
+import type {Message} from './types';
+
+const WAIT_SECONDS = 25;
+const TIMEOUT_MS = (WAIT_SECONDS + 10) * 1000;
+const PAUSE_MS = {afterNothing: 1000, afterFailure: 10_000};
+
+type OnMessage = (message: Message) => unknown;
+
+/** The id of the last message handed on. Ids grow, and sort as text. */
+const useInbox = accountStore<{after?: string}>('inbox', {});
+
+/** Hands on what has come since last time, and tells whether anything had. */
+export async function fetchMessages(onMessage: OnMessage, waitSeconds = 0, signal?: AbortSignal): Promise<boolean> {
+    const account = currentSession()?.user.id;
+    const query = {after: useInbox.getState().after, waitSeconds};
+    const {items} = await api('GET /me/notifications', {query, signal, timeoutMs: TIMEOUT_MS});
+    for (const message of items) {
+        // A background fetch may have raced this one.
+        if (currentSession()?.user.id === account && message.id > (useInbox.getState().after ?? '')) {
+            useInbox.setState({after: message.id});
+            await onMessage(message);
+        }
+    }
+    return items.length > 0;
+}
+
+/** Keeps a request waiting on the server, until the function that it returns is called. `inTurn` wraps each one. */
+export function pollMessages(
+    onMessage: OnMessage,
+    inTurn = (request: () => Promise<boolean>): Promise<boolean> => request(),
+): () => void {
+    let current = new AbortController();
+
+    async function poll(signal: AbortSignal): Promise<void> {
+        while (!signal.aborted && isOnline()) {
+            const pauseMs = await inTurn(() => fetchMessages(onMessage, WAIT_SECONDS, signal)).then(
+                gotAny => (gotAny ? 0 : PAUSE_MS.afterNothing),
+                () => PAUSE_MS.afterFailure,
+            );
+            // Android runs no timer in the background, so a pause is only taken when it is needed.
+            if (pauseMs > 0 && !signal.aborted) {
+                await new Promise(resume => setTimeout(resume, pauseMs));
+            }
+        }
+    }
+
+    /** A request that slept with the app, or began on another network, may be dead without knowing it. */
+    function restart(): void {
+        current.abort();
+        current = new AbortController();
+        void poll(current.signal);
+    }
+
+    restart();
+    const stops = [focusManager.subscribe(restart), onlineManager.subscribe(restart), () => current.abort()];
+    return () => stops.forEach(stop => stop());
+}

@@ -1,0 +1,77 @@
+// The only module that knows notifee.
+import notifee, {
+    AndroidImportance,
+    AndroidStyle,
+    AuthorizationStatus,
+    EventType,
+    type Event,
+    type Notification,
+} from '@notifee/react-native';
+import {Linking, Platform} from 'react-native';
+import {reportCrash} from '../crashReports';
+import {translator} from '../language';
+import {startServices} from '../startServices';
+import {deviceStore} from '../stores';
+import type {Notifier} from './types';
+
+const CHANNEL = 'lunch';
+const TAPS_KEPT = 20;
+
+/** notifee reports one tap as an event and as the launch notification, which can come back at a later start. */
+const useTapped = deviceStore('tappedNotifications', {ids: [] as string[]});
+
+async function isAllowed(): Promise<boolean> {
+    return (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** Android reads a notification's texts as HTML. */
+function literal(text: string): string {
+    return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+export const notifier: Notifier = {
+    // Android reports a permission that was never asked for as denied.
+    permission: async wasAsked => ((await isAllowed()) ? 'granted' : wasAsked ? 'refused' : 'undecided'),
+    ask: () => notifee.requestPermission(),
+
+    async show({id, title, body, link}) {
+        if (!(await isAllowed())) {
+            return false;
+        }
+        const name = translator.t('notifications.channel');
+        await notifee.createChannel({id: CHANNEL, name, importance: AndroidImportance.HIGH});
+        await notifee.displayNotification({
+            id,
+            title: literal(title),
+            body: literal(body),
+            data: {link},
+            android: {
+                channelId: CHANNEL,
+                smallIcon: 'ic_notification',
+                pressAction: {id: 'default'},
+                style: {type: AndroidStyle.BIGTEXT, text: literal(body)},
+            },
+            ios: {sound: 'default'},
+        });
+        return true;
+    },
+
+    onTap(callback) {
+        async function open({id, data}: Notification = {}): Promise<void> {
+            await startServices();
+            const {ids} = useTapped.getState();
+            if (id && typeof data?.link === 'string' && !ids.includes(id)) {
+                useTapped.setState({ids: [id, ...ids].slice(0, TAPS_KEPT)});
+                await callback(data.link);
+            }
+        }
+        const onEvent = async ({type, detail}: Event): Promise<void> =>
+            type === EventType.PRESS ? open(detail.notification) : undefined;
+        notifee.onForegroundEvent(onEvent);
+        notifee.onBackgroundEvent(onEvent);
+        notifee.getInitialNotification().then(initial => open(initial?.notification), reportCrash);
+    },
+
+    clear: () => notifee.cancelDisplayedNotifications(),
+    openSettings: () => (Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings()),
+};

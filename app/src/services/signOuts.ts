@@ -1,0 +1,55 @@
+// A sign-out that the server has not heard of leaves that sign-in, and its pushes, alive. So it is kept until it has.
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {ApiError, isTransient} from './apiError';
+import {reportCrash} from './crashReports';
+import {send} from './http';
+import {openVault} from './vault';
+
+const RETRY_MS = 60_000;
+
+/** Refresh tokens, which belong in the keychain until they are dead. */
+const vault = openVault('signOuts');
+let retry: ReturnType<typeof setTimeout> | undefined;
+let edits: Promise<unknown> = Promise.resolve();
+
+async function readTokens(): Promise<string[]> {
+    return JSON.parse((await vault.read()) ?? '[]');
+}
+
+function editTokens(edit: (tokens: string[]) => string[]): Promise<unknown> {
+    return (edits = edits
+        .then(async () => {
+            const tokens = edit(await readTokens());
+            await vault.write(tokens.length > 0 ? JSON.stringify(tokens) : null);
+        })
+        .catch(reportCrash));
+}
+
+async function report(refreshToken: string): Promise<void> {
+    try {
+        await send('POST /auth/sign-out', {body: {refreshToken}});
+    } catch (error) {
+        if (isTransient(error) || (error instanceof ApiError && error.status === 429)) {
+            clearTimeout(retry);
+            retry = setTimeout(reportAll, RETRY_MS);
+            return;
+        }
+    }
+    await editTokens(tokens => tokens.filter(token => token !== refreshToken));
+}
+
+function reportAll(): void {
+    readTokens().then(tokens => tokens.forEach(report), reportCrash);
+}
+
+/** Resolves once the sign-out is safe on the device, without waiting for the server. */
+export async function reportSignOut(refreshToken: string): Promise<void> {
+    await editTokens(tokens => [...tokens, refreshToken]);
+    void report(refreshToken);
+}
+
+export function reportEarlierSignOuts(): void {
+    reportAll();
+    onlineManager.subscribe(online => online && reportAll());
+    focusManager.subscribe(focused => focused && reportAll());
+}

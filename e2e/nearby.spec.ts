@@ -1,10 +1,16 @@
 import type {Page} from '@playwright/test';
+import {gzipSync} from 'node:zlib';
 import {button, CENTRE, expect, expectAccessible, newDiner, newManager, northOf, test, visible} from './support';
 import {withCentre} from './support/centre';
 
 const at = (name: string, metres: number, more = {}) => ({name, ...northOf(CENTRE, metres), ...more});
 const cards = (page: Page) => visible(page).getByTestId('menu-card');
 const option = (page: Page, name: string) => visible(page).getByLabel(name, {exact: true});
+
+function hasFetchedDetail() {
+    const scripts = [...document.querySelectorAll<HTMLLinkElement>('link[rel=modulepreload]')].map(link => link.href);
+    return scripts.some(url => url.includes('/Detail-')) && scripts.every(url => performance.getEntriesByName(url)[0]);
+}
 
 test('acceptance check 2: Italian plus terrace lists only the Italian restaurant', async ({open, server}) => {
     const manager = await newManager(server);
@@ -53,7 +59,7 @@ test('acceptance check 8: liking twice counts 1, then 0', async ({open, server})
     const page = await open('/app/', withCentre(server, diner));
     const like = page.getByRole('checkbox', {name: /^Like/});
     for (const count of [1, 0]) {
-        await like.click();
+        await (count === 1 ? like.click() : like.press('Space'));
         await expect(like).toHaveText(new RegExp(`${count}$`));
         await expect.poll(async () => (await diner.nearby()).items[0].menu.likeCount).toBe(count);
     }
@@ -63,7 +69,7 @@ test('acceptance check 12: offline, Favourite answers "You\'re offline" and the 
     await (await newManager(server)).openWithMenu();
     const page = await open('/app/', withCentre(server, await newDiner(server)));
     await expect(cards(page)).toHaveCount(1);
-    await page.waitForLoadState('networkidle');
+    await page.waitForFunction(hasFetchedDetail);
     await page.context().setOffline(true);
     await expect(visible(page).getByText(/Menus as of 10:\d\d/)).toBeVisible();
     await page.getByRole('checkbox', {name: /^Favourite/}).click();
@@ -112,6 +118,30 @@ test('the list keeps its place through Detail, the map and other menus, until th
 
     await button(page, '1 new menu').click();
     await expect(card('Newcomer')).toBeInViewport({ratio: 0.95});
+});
+
+test('Nearby shows with at most 300 kB of gzipped JavaScript and 50 kB of fonts', async ({open, server}) => {
+    await (await newManager(server)).openWithMenu();
+    const page = await open('about:blank', withCentre(server, await newDiner(server)));
+    const loaded = new Set<string>();
+    page.on('request', request => loaded.add(request.url()));
+    // What is fetched ahead waits for a timer, which the list does not need.
+    await page.addInitScript(() => {
+        const start = window.setTimeout;
+        window.setTimeout = ((run, ms = 0) => (ms < 900 ? start(run, ms) : 0)) as any;
+    });
+    await page.goto('/app/');
+    await expect(cards(page)).toHaveCount(1);
+    await page.evaluate(() => document.fonts.ready);
+
+    async function weigh(extension: string) {
+        const urls = [...loaded].filter(url => url.endsWith(extension));
+        const bodies = await Promise.all(urls.map(async url => (await page.request.get(url)).body()));
+        expect(bodies).not.toHaveLength(0);
+        return bodies.reduce((bytes, body) => bytes + gzipSync(body).length, 0);
+    }
+    expect(await weigh('.js')).toBeLessThanOrEqual(300_000);
+    expect(await weigh('.woff2')).toBeLessThanOrEqual(50_000);
 });
 
 test.describe('the sample', () => {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
 import {TARGET, useColors} from '../styles/theme';
+import {spaceKey} from './spaceKey';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
@@ -12,7 +13,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({style, feedback = 'fill', ...props}: TouchableProps): ReactNode {
     const colors = useColors();
     const whenPressed = feedback === 'fill' ? {backgroundColor: colors.fill} : styles.dimmed;
-    return <Pressable role="button" style={({pressed}) => [styles.target, style, pressed && whenPressed]} {...props} />;
+    return (
+        <Pressable
+            role="button"
+            style={({pressed}) => [styles.target, style, pressed && whenPressed]}
+            {...spaceKey(props)}
+            {...props}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

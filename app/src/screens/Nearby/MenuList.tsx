@@ -7,9 +7,11 @@ import {MenuCard} from '../../components/menus/MenuCard';
 import {PagedList} from '../../components/PagedList';
 import {SampleBanner} from '../../components/SampleBanner';
 import {useNavigation} from '../../navigation/useNavigation';
+import {refreshSuggestions} from '../../queries/discovery';
 import type {NearbyList} from '../../queries/nearby';
 import {useCentre} from '../../services/centre';
 import {useToday} from '../../services/clock';
+import {NewForYouStrip} from '../Discovery/NewForYouStrip';
 import {NewMenusPill} from './NewMenusPill';
 import {NoMenus} from './NoMenus';
 import {useNewMenus} from './useNewMenus';
@@ -34,6 +36,11 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
         [search.filters, revealed, open],
     );
 
+    function renewAll(): void {
+        reveal();
+        refreshSuggestions();
+    }
+
     function showNewMenus(): void {
         scrollOnceShown.current = listing?.items.findIndex(item => waiting.has(item.menu.id));
         reveal();
@@ -57,9 +64,14 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
                 items={items}
                 keyExtractor={keyOf}
                 renderItem={renderCard}
-                onRefreshed={reveal}
+                onRefreshed={renewAll}
                 onCommitLayoutEffect={scrollToNewMenus}
-                ListHeaderComponent={<SampleBanner />}
+                ListHeaderComponent={
+                    <>
+                        <SampleBanner />
+                        <NewForYouStrip search={search} />
+                    </>
+                }
                 empty={<NoMenus search={search} savedOnly={listing?.total === undefined || listing.date !== today} />}
             />
             <NewMenusPill count={waiting.size} onPress={showNewMenus} />

@@ -2,6 +2,7 @@ import type {Search} from '@dailymenu/core/api/nearby';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDebounce} from 'use-debounce';
 import {Covered} from '../../components/Covered';
 import {IconButton} from '../../components/IconButton';
 import {canShowMap} from '../../components/maps/canShowMap';
@@ -19,6 +20,7 @@ import {useSummary} from './useSummary';
 
 /** Fetched once the list is on screen, so that the browser can open them offline. */
 const NEXT_SCREENS: ScreenName[] = ['Nearby/Filters', 'Restaurant/Detail', 'Location/Change'];
+const SETTLING_MS = 1000;
 
 /** Nearby, once there is a centre. */
 export function Results({search}: {search: Search}): ReactNode {
@@ -26,12 +28,12 @@ export function Results({search}: {search: Search}): ReactNode {
     const [onMap, setOnMap] = useState(false);
     const list = useNearbyList(search, useScreenVisible());
     const summary = useSummary(search.radiusKm, list.listing);
-    const {isFetched} = list.query;
+    const [settled] = useDebounce(list.query.isFetched, SETTLING_MS);
     useEffect(() => {
-        if (isFetched) {
+        if (settled) {
             void Promise.allSettled(NEXT_SCREENS.map(loadScreen));
         }
-    }, [isFetched]);
+    }, [settled]);
 
     return (
         <>

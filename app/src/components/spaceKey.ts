@@ -1,0 +1,4 @@
+import type {PressableProps} from 'react-native';
+
+/** A phone's keyboard presses any control by itself. */
+export const spaceKey: (props: PressableProps) => object = () => ({});

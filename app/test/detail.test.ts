@@ -65,6 +65,7 @@ test('Detail shows the whole menu and how to get there, and hands over to the di
         'tel:+33465711234',
         `https://maps.apple.com/?daddr=${restaurant.lat.toFixed(6)},4.833500&dirflg=w`,
     ]);
+    expect(network.requests).toContain('POST /views');
     await tap(/^Share/);
     expect(JSON.stringify(share.sent)).toContain(`/r/${restaurant.id}`);
 

@@ -15,7 +15,10 @@ const POLL_MS = 60_000;
 export function useFavourites(visible: boolean): List<'GET /me/favourites'> {
     const today = useToday();
     // The day is not in the key, so that the restaurants are still there offline tomorrow.
-    useEffect(() => void queryClient.invalidateQueries({queryKey: ['favourites']}, {cancelRefetch: false}), [today]);
+    useEffect(
+        () => void queryClient.invalidateQueries({queryKey: ['favourites'], exact: true}, {cancelRefetch: false}),
+        [today],
+    );
     return useInfiniteQuery({
         queryKey: ['favourites'],
         queryFn: ({pageParam: cursor, signal}) => api('GET /me/favourites', {query: {cursor}, signal}),

@@ -7,6 +7,7 @@ import {SampleBanner} from '../../components/SampleBanner';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useNavigation} from '../../navigation/useNavigation';
+import {useRecordView} from '../../queries/discoveryHistory';
 import type {KnownRestaurant} from '../../queries/restaurant';
 import {useToday} from '../../services/clock';
 import {ifOnline} from '../../services/ifOnline';
@@ -36,6 +37,7 @@ export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top
     const navigation = useNavigation();
     const today = useToday();
     const isOwner = useUser().id === restaurant.ownerId;
+    useRecordView(restaurant.id);
     const actions = isPublic(restaurant) && <ActionBar restaurant={restaurant} />;
 
     function reportRow(targetType: ReportInput['targetType'], targetId: string): ReactNode {

@@ -18,7 +18,7 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
     await expect(page.getByText('Chez Voisine')).toBeVisible();
     expect((await loaded()).join()).not.toMatch(/Leaflet|Deck/);
 
-    await button(page, /map$/i).click();
+    await button(page, 'Show the map').click();
     await expect(button(page, '2 menus from €12.00')).toBeVisible();
     await expect(page.getByText(/^25 min · 2\skm$/)).toBeVisible();
     await expect(page.getByText(/^7 min · 500\sm$/)).toBeVisible();
@@ -73,7 +73,7 @@ const withTiles = test.extend({
 
 withTiles("the operator's tiles are drawn, with their credit as text", async ({open, server}) => {
     const page = await open('/app/', withCentre(server, await newDiner(server)));
-    await button(page, /map$/i).click();
+    await button(page, 'Show the map').click();
     await expect(page.locator('.leaflet-tile-loaded').first()).toHaveAttribute('src', /\/1[34]\/\d+\/\d+\.png$/);
     await expect(page.getByText(`© ${MARKUP}`)).toBeVisible();
     await expect(page.getByText('No daily menu posted near you today').last()).toBeVisible();

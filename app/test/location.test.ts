@@ -49,18 +49,27 @@ async function leaveAndReturn() {
 
 async function pickNantes() {
     await type(FIELD, 'nantes');
-    await tap(/^Nantes.?44/);
+    await tap('44000');
     await see('Chez Nantes');
 }
 
-/** Gives a function that fires the 10 s timers that the app has set since. */
-function holdTenSeconds() {
-    const timers = jest.spyOn(globalThis, 'setTimeout');
-    return async () => {
-        const due = () => timers.mock.calls.filter(([, ms]) => ms === 10_000);
-        await waitFor(() => expect(due()).not.toEqual([]));
-        await act(async () => due().forEach(([fire]) => fire()));
-        timers.mockRestore();
+/** Notes the 10 s timers that the app sets from now on. Testing Library would take a spy for fake timers. */
+function watchTenSeconds() {
+    const real = globalThis.setTimeout;
+    const due: (() => void)[] = [];
+    globalThis.setTimeout = ((fire, ms, ...rest) => {
+        if (ms === 10_000) {
+            due.push(fire);
+        }
+        return real(fire, ms, ...rest);
+    }) as typeof real;
+    return {
+        due,
+        async pass() {
+            await waitFor(() => expect(due).not.toEqual([]));
+            globalThis.setTimeout = real;
+            await act(async () => due.forEach(fire => fire()));
+        },
     };
 }
 
@@ -126,11 +135,11 @@ test('an approximate permission loads Nearby, says so, and is not asked for agai
 
 test('a device that never answers holds nothing up, and after 10 s the last centre is marked as outdated', async () => {
     geolocation.answer = 'silent';
-    const passTenSeconds = holdTenSeconds();
+    const tenSeconds = watchTenSeconds();
     await start({centre: onDevice});
     await see('Chez Lyon');
     await seeNo(OUTDATED);
-    await passTenSeconds();
+    await tenSeconds.pass();
     await see(OUTDATED);
     await see('Chez Lyon');
 
@@ -139,13 +148,17 @@ test('a device that never answers holds nothing up, and after 10 s the last cent
     await seeNo(OUTDATED);
 });
 
-test('with no fix in 10 s and no last centre, the app asks for a place', async () => {
+test('with no fix 10 s after the permission and no last centre, the app asks for a place', async () => {
+    let allow;
+    geolocation.hesitation = new Promise(resolve => (allow = resolve));
     geolocation.answer = 'silent';
-    await start();
-    const passTenSeconds = holdTenSeconds();
+    await start({platform: 'android'});
+    const tenSeconds = watchTenSeconds();
     await tap('Use my position');
     await see('Finding your position…');
-    await passTenSeconds();
+    expect(tenSeconds.due).toEqual([]);
+    allow();
+    await tenSeconds.pass();
     await see('Your position could not be found');
     await tap('Type a town or address');
     await pickNantes();

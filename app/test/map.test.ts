@@ -19,7 +19,7 @@ import {rememberCentre} from './support/centre';
 
 const server = serverForFile();
 const FAR = northOf(CENTRE, 6000);
-const toggle = /map$/i;
+const toggle = 'Show the map';
 
 beforeAll(async () => {
     const manager = await newManager(server);
@@ -63,7 +63,7 @@ test('the map shows the radius and the matching menus as pins; a pin shows its c
 
     await tap('Menu at €19.00');
     await see(/^19 min walk/);
-    await tap(/Bœuf bourguignon.*Chez Seul/);
+    await tap('Chez Seul');
     await see(/12 rue Terme/);
     await goBack();
     await see('Chez Seul');
@@ -101,7 +101,7 @@ test('"Search here" moves the centre of the map and of the list, and leaves the 
     await seeNo('Search here');
     expect(map().props.region).toBe(region);
 
-    await tap(/list$/i);
+    await tap('Show the list');
     await see('Map area');
     await see('Chez Loin');
 });
@@ -126,7 +126,7 @@ test.each([
     await start({platform: 'android'});
     await see('Chez Seul');
     expect(visible().queryAllByRole('button', {name: toggle})).toHaveLength(maps);
-    await tap(/Bœuf bourguignon.*Chez Seul/);
+    await tap('Chez Seul');
     await see(/12 rue Terme/);
     await waitFor(() => expect(visible().queryAllByTestId('map')).toHaveLength(maps));
 });

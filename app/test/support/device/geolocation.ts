@@ -14,6 +14,8 @@ export const geolocation = controls(() => ({
     held: [] as string[],
     reply: 'precise' as 'precise' | 'approximate' | 'denied' | 'never_ask_again',
     questions: 0,
+    /** The question stays on screen until this resolves. */
+    hesitation: Promise.resolve(),
 }));
 
 let hasAsked = false;
@@ -54,6 +56,7 @@ provide('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', {
         async requestMultiple(permissions: string[]) {
             const {reply} = geolocation;
             geolocation.questions++;
+            await geolocation.hesitation;
             geolocation.held = {precise: [COARSE, FINE], approximate: [COARSE]}[reply] ?? [];
             const refusal = reply === 'never_ask_again' ? reply : 'denied';
             return Object.fromEntries(

@@ -73,6 +73,21 @@ describe('history', () => {
         expect(idsOf(await discover()).sort()).toEqual(before.toSpliced(2, 1).sort());
     });
 
+    test("today's history names what was opened, dismissed or favourited since midnight, once each", async () => {
+        const {diner, addMany} = await newTown();
+        const [opened, dismissed, favourite, liked] = await addMany(4);
+        const today = async () => (await diner.ok('GET', '/me/discovery-history/today')).items.sort();
+        await open(diner, opened);
+        await diner.ok('PUT', `/favourites/${opened.id}`);
+        await diner.ok('PUT', `/dismissals/${dismissed.id}`);
+        await diner.ok('PUT', `/favourites/${favourite.id}`);
+        await diner.ok('PUT', `/menus/${liked.menu.id}/like`);
+        expect(await today()).toEqual([opened.id, dismissed.id, favourite.id].sort());
+
+        await server.setTime('2027-03-09T23:00:00Z');
+        expect(await today()).toEqual([]);
+    });
+
     test('a deleted account leaves no opening and no dismissal', async () => {
         const {diner, add} = await newTown();
         const place = await add();

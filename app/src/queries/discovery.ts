@@ -1,33 +1,65 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import type {Search} from '@dailymenu/core/api/nearby';
-import {useInfiniteQuery, useQuery, type InfiniteData, type UseInfiniteQueryResult} from '@tanstack/react-query';
+import {
+    focusManager,
+    useInfiniteQuery,
+    useQuery,
+    type InfiniteData,
+    type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 import {useScreenVisible} from '../navigation/screenContext';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
+import {isOnline} from '../services/online';
 import {queryClient} from '../services/queryClient';
-import {forgetHistory, STANDING_KEY, useIsRuledOut} from './discoveryHistory';
+import {
+    FOLLOWS_HISTORY,
+    forgetHistory,
+    HISTORY_KEY,
+    renewHistory,
+    setDismissed,
+    useIsRuledOut,
+} from './discoveryHistory';
 import {PAGED} from './paging';
 
 export type Suggestion = DiscoveryPage['items'][number];
 export type Standing = Pick<DiscoveryPage, 'total' | 'progress' | 'widerRadiusKm'>;
+type Pages = InfiniteData<DiscoveryPage>;
 
 export interface Suggestions {
-    query: UseInfiniteQueryResult<InfiniteData<DiscoveryPage>>;
+    query: UseInfiniteQueryResult<Pages>;
     /** Undefined until there are some, or it is known that there are none. */
     cards: Suggestion[] | undefined;
     standing: Standing | undefined;
 }
 
-const PAGES_KEY = ['discovery'];
-const PAGE_SIZE = 20;
 export const STRIP_LENGTH = 10;
+const PAGES_KEY = ['discovery'];
+const PAGE_SIZE = 2 * STRIP_LENGTH;
+const POLL_WHILE_EMPTY_MS = 60_000;
+const NEW_VISIT_AFTER_MS = 15 * 60_000;
 
-/** The pages are asked for once, so that nothing reorders. A small second query follows the history. */
+/** Without repeats: a card comes twice when a restaurant ahead of it changes between two pages. */
+function suggestionsIn(data: Pages | undefined): Suggestion[] {
+    return [...new Map(data?.pages.flatMap(page => page.items).map(item => [item.restaurant.id, item])).values()];
+}
+
+/** Back after a long absence, a diner starts afresh: most menus are posted late in the morning. */
+function renewAtEachVisit(): () => void {
+    let leftAtMs = Infinity;
+    return focusManager.subscribe(focused => {
+        if (focused && isOnline() && Date.now() - leftAtMs >= NEW_VISIT_AFTER_MS) {
+            void queryClient.resetQueries({queryKey: PAGES_KEY});
+        }
+        leftAtMs = focused ? Infinity : Math.min(leftAtMs, Date.now());
+    });
+}
+
+/** The pages are asked for once, so that nothing reorders. Two small queries follow the history. */
 export function useSuggestions(search: Search): Suggestions {
     const today = useToday();
-    const visible = useScreenVisible();
-    const standingKey = [...STANDING_KEY, today, search];
+    const standingKey = [...HISTORY_KEY, 'standing', today, search];
     const query = useInfiniteQuery({
         queryKey: [...PAGES_KEY, today, search],
         async queryFn({pageParam: cursor, signal}) {
@@ -38,35 +70,47 @@ export function useSuggestions(search: Search): Suggestions {
         ...PAGED,
         staleTime: Infinity,
     });
-    const {data, hasNextPage, isFetching, isError, fetchNextPage} = query;
+    useEffect(renewAtEachVisit, []);
+    const {data, hasNextPage, isFetching, isError, fetchNextPage, refetch} = query;
+
+    const following = useScreenVisible() && data !== undefined;
+    const isRuledOut = useIsRuledOut(following);
+    const left = useMemo(() => suggestionsIn(data).filter(item => !isRuledOut(item.restaurant.id)), [data, isRuledOut]);
+    const noneLeft = data !== undefined && left.length === 0 && !hasNextPage;
     const {data: standing} = useQuery({
         queryKey: standingKey,
         queryFn: ({signal}) => api('GET /discover', {query: {...search, limit: 1}, signal}),
-        enabled: visible && data !== undefined,
-        refetchOnWindowFocus: 'always',
-        refetchOnReconnect: 'always',
+        enabled: following,
+        refetchInterval: noneLeft && POLL_WHILE_EMPTY_MS,
+        ...FOLLOWS_HISTORY,
     });
-    const isRuledOut = useIsRuledOut(undefined);
-    const cards = useMemo(() => {
-        const items = data?.pages.flatMap(page => page.items);
-        // A card comes twice when a restaurant ahead of it changes between two pages.
-        const unique = [...new Map(items?.map(item => [item.restaurant.id, item])).values()];
-        return items && unique.filter(item => !isRuledOut(item.restaurant.id));
-    }, [data, isRuledOut]);
 
-    const needsMore = hasNextPage && !isFetching && !isError && (cards?.length ?? 0) < STRIP_LENGTH;
+    const idle = !isFetching && !isError;
+    const runsShort = idle && hasNextPage && left.length < STRIP_LENGTH;
+    // With no card on screen, a new order moves nothing.
+    const someArrived = idle && noneLeft && standing?.items.some(item => !isRuledOut(item.restaurant.id));
     useEffect(() => {
-        if (needsMore) {
-            void fetchNextPage({cancelRefetch: false});
+        if (runsShort || someArrived) {
+            void (runsShort ? fetchNextPage : refetch)({cancelRefetch: false});
         }
-    }, [needsMore, fetchNextPage]);
+    }, [runsShort, someArrived, fetchNextPage, refetch]);
 
-    return {query, standing, cards: cards?.length === 0 && hasNextPage ? undefined : cards};
+    return {query, standing, cards: left.length > 0 || noneLeft ? left : undefined};
 }
 
 /** For a pull to refresh: asks for a new order. */
 export function refreshSuggestions(): void {
     void queryClient.invalidateQueries({queryKey: PAGES_KEY});
+    renewHistory();
+}
+
+export async function undoDismissal(restaurantId: string): Promise<void> {
+    await setDismissed(restaurantId, false);
+    // Pages that were asked for in the meantime came without it.
+    await queryClient.invalidateQueries({
+        queryKey: PAGES_KEY,
+        predicate: ({state}) => !suggestionsIn(state.data as Pages).some(item => item.restaurant.id === restaurantId),
+    });
 }
 
 export async function clearHistory(): Promise<void> {

@@ -1,21 +1,26 @@
-import {focusManager, onlineManager} from '@tanstack/react-query';
-import {useEffect, useMemo} from 'react';
+// What has left "New for you": the server's word for today, and ahead of it what this device has yet to send.
+import type {Page} from '@dailymenu/core/api/fields';
+import {focusManager, onlineManager, useQuery} from '@tanstack/react-query';
+import {useEffect, useMemo, useRef} from 'react';
 import {create} from 'zustand';
 import {useScreenVisible} from '../navigation/screenContext';
 import {api} from '../services/api';
 import {ApiError} from '../services/apiError';
+import {useClock, useToday} from '../services/clock';
 import {queryClient} from '../services/queryClient';
 import {accountStore} from '../services/stores';
 
-/** The server's summary of the history. It starts with "favourites", since a favourite makes it stale too. */
-export const STANDING_KEY = ['favourites', 'discovery'];
+/** Starts the key of every query that follows the history, so that a favourite makes them stale too. */
+export const HISTORY_KEY = ['favourites', 'discovery'];
+/** Another device may have added to the history while this one was away. */
+export const FOLLOWS_HISTORY = {refetchOnWindowFocus: 'always', refetchOnReconnect: 'always'} as const;
 const RESEND_MS = 30_000;
 
-const useUnsent = accountStore<{ids: string[]}>('unsentViews', {ids: []});
+const ruledOutKey = (today: string): string[] => [...HISTORY_KEY, 'ruledOut', today];
 
-/** What this device knows ahead of the server's answers. A dismissal is false while its Undo is under way. */
-const NO_MARKS = {opened: [] as string[], dismissed: {} as Record<string, boolean | undefined>};
-const useMarks = create(() => NO_MARKS);
+const useUnsentViews = accountStore<{ids: string[]}>('unsentViews', {ids: []});
+/** The last "Not interested" or Undo on each restaurant, until the server has answered it. */
+const useTaps = create<Record<string, {dismissed: boolean} | undefined>>(() => ({}));
 
 let lastWrite: Promise<unknown> = Promise.resolve();
 
@@ -26,9 +31,23 @@ function inTurn(write: () => Promise<unknown>): Promise<unknown> {
     return written;
 }
 
-const renewStanding = (): Promise<void> => queryClient.invalidateQueries({queryKey: STANDING_KEY});
+export function renewHistory(): void {
+    void queryClient.invalidateQueries({queryKey: HISTORY_KEY});
+}
 
-async function sendView(restaurantId: string): Promise<void> {
+/** Applies a write that the server has taken, so that no card comes back while it is asked again. */
+function confirm(change: (ids: string[]) => string[]): void {
+    const queryKey = ruledOutKey(useClock.getState().today);
+    void queryClient.cancelQueries({queryKey});
+    queryClient.setQueryData<Page<string>>(queryKey, page => ({items: change(page?.items ?? [])}));
+    renewHistory();
+}
+
+async function sendOldestView(): Promise<void> {
+    const [restaurantId] = useUnsentViews.getState().ids;
+    if (!restaurantId) {
+        return;
+    }
     try {
         await api('POST /views', {body: {restaurantId}});
     } catch (error) {
@@ -37,18 +56,13 @@ async function sendView(restaurantId: string): Promise<void> {
             throw error;
         }
     }
-    useMarks.setState(({opened}) => ({opened: [...opened, restaurantId]}));
-    useUnsent.setState(({ids}) => ({ids: ids.filter(id => id !== restaurantId)}));
+    confirm(ids => [...ids, restaurantId]);
+    useUnsentViews.setState(({ids}) => ({ids: ids.filter(id => id !== restaurantId)}));
+    sendViews();
 }
 
 function sendViews(): void {
-    inTurn(async () => {
-        const [next, ...others] = useUnsent.getState().ids;
-        if (next) {
-            await sendView(next);
-            void (others.length > 0 ? sendViews() : renewStanding());
-        }
-    }).catch(() => undefined);
+    inTurn(sendOldestView).catch(() => undefined);
 }
 
 /** Sends the openings that are waiting, whenever the server may have come within reach. */
@@ -59,54 +73,57 @@ export function keepSendingViews(): () => void {
     return () => {
         clearInterval(timer);
         stops.forEach(stop => stop());
-        useMarks.setState(NO_MARKS);
     };
 }
 
 /** Counts the restaurant as opened once the calling screen is on display. */
 export function useRecordView(restaurantId: string): void {
     const visible = useScreenVisible();
+    const recorded = useRef<string>(undefined);
     useEffect(() => {
-        if (visible) {
-            useUnsent.setState(({ids}) => ({ids: [...new Set([...ids, restaurantId])]}));
+        // Once: coming back to a screen left open in another tab must not undo a clearing of the history.
+        if (visible && recorded.current !== restaurantId) {
+            recorded.current = restaurantId;
+            useUnsentViews.setState(({ids}) => ({ids: [...new Set([...ids, restaurantId])]}));
             sendViews();
         }
     }, [visible, restaurantId]);
 }
 
 /** "Not interested", or its Undo. It shows at once, and is taken back if the server does not get it. */
-export async function setDismissed(restaurantId: string, on: boolean): Promise<void> {
-    const current = (): boolean | undefined => useMarks.getState().dismissed[restaurantId];
-    const mark = (value?: boolean): void =>
-        useMarks.setState(({dismissed}) => ({dismissed: {...dismissed, [restaurantId]: value}}));
-    const endpoint = on ? 'PUT /dismissals/:restaurantId' : 'DELETE /dismissals/:restaurantId';
-    mark(on);
+export async function setDismissed(restaurantId: string, dismissed: boolean): Promise<void> {
+    const tap = {dismissed};
+    useTaps.setState({[restaurantId]: tap});
+    const endpoint = dismissed ? 'PUT /dismissals/:restaurantId' : 'DELETE /dismissals/:restaurantId';
     try {
         await inTurn(() => api(endpoint, {params: {restaurantId}}));
-    } catch (error) {
-        mark(on ? undefined : true);
-        throw error;
-    }
-    await renewStanding();
-    if (!on && current() === false) {
-        mark(undefined);
+        confirm(ids => (dismissed ? [...ids, restaurantId] : ids.filter(id => id !== restaurantId)));
+    } finally {
+        if (useTaps.getState()[restaurantId] === tap) {
+            useTaps.setState({[restaurantId]: undefined});
+        }
     }
 }
 
-/** Tells whether a suggestion has been ruled out, on this device or, by the server's word, on another. */
-export function useIsRuledOut(elsewhere: string[] | undefined): (restaurantId: string) => boolean {
-    const {ids: unsent} = useUnsent();
-    const {opened, dismissed} = useMarks();
+export function useIsRuledOut(enabled: boolean): (restaurantId: string) => boolean {
+    const {ids: unsent} = useUnsentViews();
+    const taps = useTaps();
+    const {data} = useQuery({
+        queryKey: ruledOutKey(useToday()),
+        queryFn: ({signal}) => api('GET /me/discovery-history/today', {signal}),
+        enabled,
+        ...FOLLOWS_HISTORY,
+    });
     return useMemo(() => {
-        const [seen, others] = [new Set([...unsent, ...opened]), new Set(elsewhere)];
-        return id => seen.has(id) || (dismissed[id] ?? others.has(id));
-    }, [unsent, opened, dismissed, elsewhere]);
+        const confirmed = new Set(data?.items);
+        return id => unsent.includes(id) || (taps[id]?.dismissed ?? confirmed.has(id));
+    }, [unsent, taps, data]);
 }
 
-export async function forgetHistory(): Promise<void> {
-    await inTurn(async () => {
+export function forgetHistory(): Promise<unknown> {
+    return inTurn(async () => {
         await api('DELETE /me/discovery-history');
-        useUnsent.setState({ids: []});
-        useMarks.setState(NO_MARKS);
+        useUnsentViews.setState({ids: []});
+        confirm(() => []);
     });
 }

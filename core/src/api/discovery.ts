@@ -46,5 +46,9 @@ export const discoveryEndpoints = {
     'POST /views': {summary: "Record that a restaurant's Detail was displayed", body: oneRestaurant},
     'PUT /dismissals/:restaurantId': {summary: 'Not interested: stop suggesting a restaurant', params: oneRestaurant},
     'DELETE /dismissals/:restaurantId': {summary: 'Undo a dismissal', params: oneRestaurant},
+    'GET /me/discovery-history/today': {
+        summary: 'Ids of the restaurants that the caller has opened, dismissed or favourited today, on any device',
+        response: listOf(z.string()),
+    },
     'DELETE /me/discovery-history': {summary: 'Forget what the caller has opened and dismissed'},
 } satisfies EndpointTable;

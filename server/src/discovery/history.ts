@@ -1,3 +1,4 @@
+import {parisInstant} from '@dailymenu/core/parisTime';
 import {ticketOf} from './ticket';
 
 /** Something that a diner did about a restaurant. */
@@ -50,4 +51,11 @@ export function recall(deeds: Deed[], today: string, asOfMs = Infinity): History
         }
     }
     return history;
+}
+
+/** The restaurants that may have left the suggestions since a device asked for today's. */
+export function ruledOutOn(today: string, deeds: Deed[]): string[] {
+    const midnightMs = parisInstant(today, '00:00').getTime();
+    const todays = deeds.filter(deed => ('date' in deed ? deed.date >= today : deed.atMs >= midnightMs));
+    return [...new Set(todays.filter(deed => STANDING_AFTER[deed.kind] !== 0).map(deed => deed.restaurantId))];
 }

@@ -5,7 +5,7 @@ import type {Database} from '../database/database';
 import type {Day} from '../nearby/day';
 import type {Circle} from '../nearby/layer';
 import {Catalogue} from './catalogue';
-import {recall, type Deed, type History} from './history';
+import {recall, ruledOutOn, type Deed, type History} from './history';
 import {readDeeds, readOpeningsBefore} from './reading';
 
 const DEEDS_HELD = 100_000;
@@ -46,6 +46,11 @@ export class DayMemory {
     async historyOf(userId: string, asOfMs = Infinity): Promise<History> {
         const {deeds, history} = this.users.get(userId) ?? (await this.readUser(userId));
         return history.latestMs <= asOfMs ? history : recall(deeds, this.day.date, asOfMs);
+    }
+
+    async ruledOutToday(userId: string): Promise<string[]> {
+        const {deeds} = this.users.get(userId) ?? (await this.readUser(userId));
+        return ruledOutOn(this.day.date, deeds);
     }
 
     /** Brings these restaurants into step with the index. */

@@ -29,5 +29,8 @@ export function discoveryRoutes(app: FastifyInstance, {database, nearby}: Contex
     route(app, 'DELETE /dismissals/:restaurantId', ({caller, params}) =>
         database.write(db => undoDismissal(db, caller.userId, params.restaurantId)),
     );
+    route(app, 'GET /me/discovery-history/today', async ({caller}) => ({
+        items: await (await todaysMemory()).ruledOutToday(caller.userId),
+    }));
     route(app, 'DELETE /me/discovery-history', ({caller}) => database.write(db => clearHistory(db, caller.userId)));
 }

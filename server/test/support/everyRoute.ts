@@ -102,6 +102,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     'POST /views': [members(204), ({restaurant}) => ({body: {restaurantId: restaurant.id}})],
     'PUT /dismissals/:restaurantId': [members(204), theRestaurant],
     'DELETE /dismissals/:restaurantId': [members(204), theRestaurant],
+    'GET /me/discovery-history/today': [members(200)],
     'DELETE /me/discovery-history': [members(204)],
 
     'GET /restaurants/:id': [members(200), theRestaurant],

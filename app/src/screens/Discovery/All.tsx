@@ -1,11 +1,12 @@
 import type {Search} from '@dailymenu/core/api/nearby';
+import {hashKey} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {OfflineBanner} from '../../components/OfflineBanner';
 import {PagedList} from '../../components/PagedList';
 import {QueryState} from '../../components/QueryState';
-import {StaleBanner} from '../../components/StaleBanner';
 import {useSuggestions, type Suggestion} from '../../queries/discovery';
 import {useSearch} from '../../queries/search';
 import {LocationPrompt} from '../Location/LocationPrompt';
@@ -29,9 +30,9 @@ function SuggestionList({search}: {search: Search}): ReactNode {
     return (
         <>
             <FilterBar />
-            <StaleBanner query={query} />
+            <OfflineBanner />
             <PagedList
-                key={JSON.stringify([search.radiusKm, search.filters])}
+                key={hashKey([search.radiusKm, search.filters])}
                 testID="suggestions"
                 query={query}
                 items={cards ?? []}

@@ -1,5 +1,5 @@
 import type {Search} from '@dailymenu/core/api/nearby';
-import {memo, useRef, type ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Text} from '../../components/Text';
@@ -10,6 +10,7 @@ import {GUTTER, makeStyles, RADIUS, TARGET} from '../../styles/theme';
 import {StripCard} from './StripCard';
 import {StripNotice} from './StripNotice';
 import {CARD_GAP, useStripSize} from './stripSize';
+import {useArrows} from './useArrows';
 
 /** One height in every state, so that it never moves the list below it. */
 export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Search}): ReactNode {
@@ -19,7 +20,9 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
     const {width, height} = useStripSize();
     const suggestions = useSuggestions(search);
     const cards = suggestions.cards?.slice(0, STRIP_LENGTH) ?? [];
-    const scroller = useRef<ScrollView>(null);
+    const {arrows, scrolling} = useArrows(width + CARD_GAP, cards.length);
+    // A new order starts from its first card.
+    const order = suggestions.query.data?.pages[0]?.items[0]?.restaurant.id;
 
     return (
         <View testID="new-for-you" role="region" aria-label={t('discovery.title')} style={styles.strip}>
@@ -27,6 +30,7 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
                 <Text variant="title" heading={2} style={styles.title}>
                     {t('discovery.title')}
                 </Text>
+                {arrows}
                 <Touchable feedback="dim" style={styles.seeAll} onPress={() => push('Discovery/All')}>
                     <Text variant="subtitle" color="primary" style={styles.link}>
                         {t('discovery.seeAll')}
@@ -38,7 +42,8 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
                     <StripNotice search={search} suggestions={suggestions} />
                 ) : (
                     <ScrollView
-                        ref={scroller}
+                        key={order}
+                        {...scrolling}
                         horizontal
                         showsHorizontalScrollIndicator={false}
                         snapToInterval={width + CARD_GAP}

@@ -6,7 +6,8 @@ import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {Suggestion} from '../../queries/discovery';
 import {makeStyles, RADIUS, TARGET} from '../../styles/theme';
-import {DismissButton, ReasonLine} from './parts';
+import {DismissButton} from './DismissButton';
+import {ReasonLine} from './ReasonLine';
 import {CARD_PADDING, DISH_LINES, useStripSize} from './stripSize';
 import {useFacts} from './useFacts';
 
@@ -16,7 +17,7 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
     const styles = useStyles();
     const {push} = useNavigation();
     const {width, height, largeText} = useStripSize();
-    const {restaurant, menu, reason} = suggestion;
+    const {restaurant, reason} = suggestion;
     const {dish, price, place} = useFacts(suggestion);
     return (
         <View testID="suggestion" style={{width, height}}>
@@ -38,7 +39,7 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
                         <View style={styles.bill}>
                             <Text
                                 variant="caption"
-                                color={menu ? 'text' : 'muted'}
+                                color={price ? 'text' : 'muted'}
                                 numberOfLines={DISH_LINES}
                                 style={styles.dish}>
                                 {dish}

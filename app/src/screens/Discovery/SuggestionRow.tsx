@@ -6,13 +6,14 @@ import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {Suggestion} from '../../queries/discovery';
 import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
-import {DismissButton, ReasonLine} from './parts';
+import {DismissButton} from './DismissButton';
+import {ReasonLine} from './ReasonLine';
 import {useFacts} from './useFacts';
 
 export const SuggestionRow = memo(function SuggestionRow({suggestion}: {suggestion: Suggestion}): ReactNode {
     const styles = useStyles();
     const {push} = useNavigation();
-    const {restaurant, menu, reason} = suggestion;
+    const {restaurant, reason} = suggestion;
     const {dish, price, place} = useFacts(suggestion);
     return (
         <View testID="suggestion" style={styles.row}>
@@ -28,7 +29,7 @@ export const SuggestionRow = memo(function SuggestionRow({suggestion}: {suggesti
                     </View>
                 </View>
                 <View style={styles.bill}>
-                    <Text variant={menu ? 'dish' : 'subtitle'} color={menu ? 'text' : 'muted'} style={styles.texts}>
+                    <Text variant={price ? 'dish' : 'subtitle'} color={price ? 'text' : 'muted'} style={styles.texts}>
                         {dish}
                     </Text>
                     {price && <Text variant="dish">{price}</Text>}

@@ -1,0 +1,53 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, type ScrollView, type ScrollViewProps} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {HAS_MOUSE} from '../../services/hasMouse';
+
+interface Arrows {
+    arrows?: ReactNode;
+    /** Spread into the scroll view. */
+    scrolling?: ScrollViewProps & {ref: Ref<ScrollView>};
+}
+
+const DIRECTIONS = [
+    {by: -1, icon: 'chevron-left', label: 'discovery.previous'},
+    {by: 1, icon: 'chevron-right', label: 'discovery.next'},
+] as const;
+
+/** A mouse cannot swipe, so it gets two arrows that move a row of `count` cards, each `step` from the next. */
+export function useArrows(step: number, count: number): Arrows {
+    const {t} = useTranslation();
+    const [scroller, setScroller] = useState<ScrollView | null>(null);
+    const [scrolled, setScrolled] = useState({scroller, index: 0});
+    if (!HAS_MOUSE || count < 2) {
+        return {};
+    }
+    const index = scrolled.scroller === scroller ? Math.min(scrolled.index, count - 1) : 0;
+    return {
+        arrows: DIRECTIONS.map(({by, icon, label}) => {
+            const atEnd = index + by < 0 || index + by >= count;
+            return (
+                <IconButton
+                    key={icon}
+                    icon={icon}
+                    size={14}
+                    label={t(label)}
+                    disabled={atEnd}
+                    style={atEnd && styles.disabled}
+                    onPress={() => scroller?.scrollTo({x: (index + by) * step})}
+                />
+            );
+        }),
+        scrolling: {
+            ref: setScroller,
+            scrollEventThrottle: 50,
+            onScroll({nativeEvent: {contentOffset, layoutMeasurement, contentSize}}) {
+                const atEnd = Math.ceil(contentOffset.x + layoutMeasurement.width) >= contentSize.width;
+                setScrolled({scroller, index: atEnd ? count - 1 : Math.round(contentOffset.x / step)});
+            },
+        },
+    };
+}
+
+const styles = StyleSheet.create({disabled: {opacity: 0.35}});

@@ -1,0 +1,1 @@
+export const HAS_MOUSE = matchMedia('(any-pointer: fine)').matches;

@@ -1,5 +1,6 @@
 import type {FastifyInstance} from 'fastify';
 import {userOf} from '../accounts/users';
+import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import {changeBooking} from './changing';
@@ -7,8 +8,12 @@ import {listBookings, listRequests} from './listing';
 import {requestBooking} from './requesting';
 
 export function bookingRoutes(app: FastifyInstance, {database, settings}: Context): void {
-    route(app, 'POST /bookings', ({caller, body}) =>
-        database.write(db => requestBooking(db, caller, body, settings.mode)),
+    route(
+        app,
+        'POST /bookings',
+        ({caller, body}) => database.write(db => requestBooking(db, caller, body, settings.mode)),
+        // Each request notifies the manager.
+        {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}},
     );
     route(app, 'PATCH /bookings/:id', ({caller, params, body}) =>
         database.write(db => changeBooking(db, caller, params.id, body.status)),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {beforeAll, expect, test} from 'vitest';
 import {Visitor} from './support/cast';
 import {stateOf} from './support/contents';
-import {EVERY_ROUTE, EVERY_ROUTE_SETTINGS, send} from './support/everyRoute';
+import {asText, EVERY_ROUTE, EVERY_ROUTE_SETTINGS, send} from './support/everyRoute';
 import {newPeople, newScene, photoForm, PICTURE} from './support/scene';
 import {useServer} from './support/useServer';
 
@@ -52,31 +52,22 @@ function changed(value, [key, ...rest]: string[], change) {
     return Object.assign(Array.isArray(value) ? [...value] : {...value}, {[key]: changed(value[key], rest, change)});
 }
 
-/** The call with one of its values, at any depth, replaced or slightly changed. */
-function spoiled(call, {place, slip, odd}) {
-    const isForm = call.body instanceof URLSearchParams;
-    const plain = isForm ? {...call, body: Object.fromEntries(call.body)} : call;
-    const paths = pathsIn(plain).filter(([part, key]) => part === 'body' || (key !== undefined && part !== 'params'));
-    const choices = [...paths, ...Object.keys(call.params ?? {}).map(name => ['params', name])];
-    const result = changed(plain, choices[place % choices.length], value =>
-        slip === null ? odd : nearly(value, slip),
-    );
-    // A path holds text alone, and no half of a surrogate pair.
-    const params = Object.entries(result.params ?? {}).map(([name, value]) => [
-        name,
-        (typeof value === 'string' ? value : `${JSON.stringify(value)}`).toWellFormed(),
-    ]);
-    const body = isForm && result.body?.constructor === Object ? asForm(result.body) : result.body;
-    return {...result, params: Object.fromEntries(params), body};
-}
+const asPlain = call => (call.body instanceof URLSearchParams ? {...call, body: Object.fromEntries(call.body)} : call);
+const placesIn = call => pathsIn(asPlain(call)).filter(([part, key]) => part === 'body' || key !== undefined);
+// A path or a form holds text alone, and no half of a surrogate pair.
+const asTexts = (fields = {}) =>
+    Object.entries(fields).map(([name, value]) => [name, `${asText(value)}`.toWellFormed()]);
 
-const asForm = fields =>
-    new URLSearchParams(
-        Object.entries(fields).map(([name, value]) => [
-            name,
-            typeof value === 'string' ? value : JSON.stringify(value),
-        ]),
-    );
+/** The call with one of its values, at any depth, changed. */
+function spoiled(call, place: string[], change) {
+    const {params, query, body} = changed(asPlain(call), place, change);
+    const isForm = call.body instanceof URLSearchParams && isPlain(body);
+    return {
+        params: Object.fromEntries(asTexts(params)),
+        query,
+        body: isForm ? new URLSearchParams(asTexts(body)) : body,
+    };
+}
 
 const damage = fc.record({
     place: fc.noBias(fc.nat(9999)),
@@ -103,8 +94,15 @@ test.each(Object.keys(EVERY_ROUTE))('%s', async route => {
     const writes = !route.startsWith('GET ');
     let state = await stateOf(server);
 
+    const places = placesIn(call);
     const requests = [
-        ...fc.sample(damage, validCall ? RUNS : 0).map(sample => spoiled(call, sample)),
+        // PostgreSQL refuses this character, so no field is left to chance.
+        ...places.map(place => spoiled(call, place, () => 'a\0b')),
+        ...fc
+            .sample(damage, validCall ? RUNS : 0)
+            .map(({place, slip, odd}) =>
+                spoiled(call, places[place % places.length], value => (slip === null ? odd : nearly(value, slip))),
+            ),
         ...fc.sample(oddHeaders, {...RUNS, numRuns: RUNS.numRuns / 5}).map(headers => ({...call, headers})),
     ];
     for (const request of requests) {

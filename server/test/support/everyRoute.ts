@@ -184,7 +184,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     'DELETE /me': [members(204)],
 };
 
-const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value));
+export const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value));
 
 export function send(caller: People['stranger'], route: string, {params = {}, query = {}, body}: Call) {
     const [method, pattern] = route.split(' ');

@@ -10,7 +10,7 @@ export const EVERY_ROUTE_SETTINGS = {
     ANDROID_CERT_SHA256: Array(32).fill('FB').join(':'),
 };
 
-export interface Call {
+interface Call {
     params?: Record<string, string>;
     query?: Record<string, unknown>;
     body?: any;

@@ -1,4 +1,4 @@
-import {button, CENTRE, expect, expectAccessible, newDiner, newManager, northOf, test, visible} from './support';
+import {button, CENTRE, expect, expectAccessible, newDiner, newManager, northOf, test} from './support';
 import {withCentre} from './support/centre';
 
 test('acceptance check 11: with location denied, a typed city gives the menus around it', async ({open, server}) => {
@@ -20,7 +20,7 @@ test('acceptance check 11: with location denied, a typed city gives the menus ar
     await expect(button(page, /^Nantes 44/)).toBeVisible();
     await expectAccessible(page);
     await button(page, /^Nantes 44/).click();
-    await expect(visible(page).getByText('Chez Nantes')).toBeVisible();
+    await expect(page.getByTestId('menu-card').getByText('Chez Nantes')).toBeVisible();
     await expect(page.getByText('Chez Lyon')).toHaveCount(0);
 
     await page.context().grantPermissions(['geolocation']);
@@ -28,7 +28,7 @@ test('acceptance check 11: with location denied, a typed city gives the menus ar
     await expect(page.getByRole('heading', {name: 'Recent places'})).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Use my position').click();
-    await expect(visible(page).getByText('Chez Lyon')).toBeVisible();
+    await expect(page.getByTestId('menu-card').getByText('Chez Lyon')).toBeVisible();
 });
 
 test('an approximate position is used and named, and one that is lost is marked as outdated', async ({
@@ -40,12 +40,12 @@ test('an approximate position is used and named, and one that is lost is marked 
         ...withCentre(server, await newDiner(server), {...northOf(CENTRE, 9000), source: 'device', name: null}),
         geolocation: {latitude: CENTRE.lat, longitude: CENTRE.lon, accuracy: 3000},
     });
-    await expect(page.getByText('Chez Lyon')).toBeVisible();
+    await expect(page.getByTestId('menu-card').getByText('Chez Lyon')).toBeVisible();
     await expect(page.getByText(/Approximate position, to about 3\skm/)).toBeVisible();
 
     await page.context().setGeolocation(null);
     await page.reload();
     await expect(page.getByText('Your location may be outdated')).toBeVisible();
-    await expect(page.getByText('Chez Lyon')).toBeVisible();
+    await expect(page.getByTestId('menu-card').getByText('Chez Lyon')).toBeVisible();
     await expectAccessible(page);
 });

@@ -15,7 +15,7 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
 
     const page = await open('/app/', withCentre(server, await newDiner(server)));
     const loaded = () => page.evaluate(() => performance.getEntriesByType('resource').map(({name}) => name));
-    await expect(page.getByText('Chez Voisine')).toBeVisible();
+    await expect(page.getByTestId('menu-card').getByText('Chez Voisine')).toBeVisible();
     expect((await loaded()).join()).not.toMatch(/Leaflet|Deck/);
 
     await button(page, 'Show the map').click();

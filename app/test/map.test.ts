@@ -126,7 +126,7 @@ test.each([
     await start({platform: 'android'});
     await see('Chez Seul');
     expect(visible().queryAllByRole('button', {name: toggle})).toHaveLength(maps);
-    await tap('Chez Seul');
+    await tap(/^19 min walk \+/);
     await see(/12 rue Terme/);
     await waitFor(() => expect(visible().queryAllByTestId('map')).toHaveLength(maps));
 });

@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryState} from '../../components/QueryState';
+import {SampleBanner} from '../../components/SampleBanner';
 import {Screen} from '../../components/Screen';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useDraw} from '../../queries/match';
@@ -58,6 +59,7 @@ export default function Deck(): ReactNode {
     return search ? (
         <>
             <FilterBar />
+            <SampleBanner />
             <OfflineBanner />
             <LocationBanner />
             <Draw search={search} />

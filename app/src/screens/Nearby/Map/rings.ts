@@ -4,8 +4,8 @@ import {ringMarker} from '../../../components/maps/landmarks';
 import type {MapMarker, Ring} from '../../../components/maps/types';
 
 const STEPS_M = [250, 500, 1000, 2000, 5000];
-/** Where a label may sit on its ring, best first. */
-const BEARINGS = [0, 20, 40, 60, 80].flatMap(turn => [turn, -turn, 180 + turn, 180 - turn]);
+/** Where a label may sit on its ring, best first. The buttons are at the top right. */
+const BEARINGS = [0, 20, 40, 60, 80].flatMap(turn => [-turn, 180 + turn, 180 - turn, turn]);
 /** In points: the box around a label that no pin's centre may be in. */
 const CLEARANCE = {width: 156, height: 64};
 const LABEL = {width: 104, height: 24};

@@ -12,7 +12,7 @@ import {
     unreachable,
     visible,
 } from './support';
-import {expectListed, gate, leaveAndReturn, newDistrict, scrollToCard} from './support/nearby';
+import {expectListed, gate, leaveAndReturn, newDistrict, scrollToCard, seeOnCard} from './support/nearby';
 
 const server = serverForFile();
 const LIKE = /^Like: Chez Paul/;
@@ -127,7 +127,7 @@ test('the list and Detail show the same like and the same count', async () => {
     await tap(LIKE);
     await expectKept(menu.id);
     await (await newDiner(server)).ok('PUT', `/menus/${menu.id}/like`);
-    await tap(/Bœuf bourguignon/);
+    await tap(/Crème brûlée/);
     await see(/12 rue Terme/);
     await expectChecked('Like: Chez Paul, 2 likes', true);
     network.intercept = unreachable;
@@ -154,9 +154,9 @@ test('a like renders one button again, and no recycled card shows it', async () 
     expect(favourites).not.toHaveBeenCalled();
 
     await scrollToCard(21);
-    await see('Table 31');
+    await seeOnCard('Table 31');
     await scrollToCard(50);
-    await see('Table 55');
+    await seeOnCard('Table 55');
     expect(visible().queryAllByRole('checkbox', {checked: true})).toEqual([]);
     expect(visible().queryAllByLabelText(/1 like$/)).toEqual([]);
 });

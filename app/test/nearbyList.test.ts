@@ -12,9 +12,18 @@ import {
     tap,
     TOMORROW,
     unreachable,
-    visible,
 } from './support';
-import {cardOf, expectListed, gate, leaveAndReturn, newDistrict, pullToRefresh, scrollToCard} from './support/nearby';
+import {
+    cardOf,
+    expectListed,
+    gate,
+    leaveAndReturn,
+    listed,
+    newDistrict,
+    pullToRefresh,
+    scrollToCard,
+    seeOnCard,
+} from './support/nearby';
 
 const server = serverForFile();
 const LIST = 'GET /restaurants/nearby';
@@ -121,9 +130,7 @@ test('pages with no repeat or gap while menus come and go, and saves a bounded p
     const left = names.filter(name => name !== 'Table 31');
     for (let loaded = 30; loaded < left.length; loaded += 30) {
         await scrollToCard(loaded - 9);
-        await waitFor(() =>
-            expect(visible().UNSAFE_getByProps({testID: 'nearby-list'}).props.items.length).toBeGreaterThan(loaded),
-        );
+        await waitFor(() => expect(listed().length).toBeGreaterThan(loaded));
     }
     await scrollToCard(0);
     await expectListed(...left);
@@ -143,7 +150,7 @@ test('reaching the end during a refresh still brings the next page', async () =>
     await leaveAndReturn();
     await scrollToCard(21);
     answers.open();
-    await see('Table 31');
+    await seeOnCard('Table 31');
 });
 
 test('Detail opens offline for a saved card', async () => {
@@ -153,7 +160,7 @@ test('Detail opens offline for a saved card', async () => {
     await expectListed('Chez Paul');
     network.isConnected = false;
     await startApp(server);
-    await tap(/Bœuf bourguignon/);
+    await tap(/Crème brûlée/);
     await see(/12 rue Terme/);
     await see(/Crème brûlée/);
 });
@@ -169,7 +176,7 @@ test('a cursor from yesterday reloads the list', async () => {
     await server.setTime('2027-03-09T23:00:01Z');
     await scrollToCard(21);
     await expectListed('Table 1');
-    await see('€9.00');
+    await seeOnCard('€9.00');
 });
 
 test("yesterday's menus are never shown as today's, online or offline", async () => {
@@ -177,21 +184,21 @@ test("yesterday's menus are never shown as today's, online or offline", async ()
     const {restaurant} = await district.open('Chez Paul', 300);
     await district.manager.publish(restaurant, {date: TOMORROW, courses: [{type: 'main', name: 'Choucroute'}]});
     await district.visit();
-    await see('Bœuf bourguignon');
+    await seeOnCard('Bœuf bourguignon');
 
     await network.goOffline();
     await skipToTomorrow();
     await leaveAndReturn();
     await see(/These menus are from Tuesday 9 March at 10:0\d, not today\./);
     await see('Menus of Tuesday 9 March');
-    await see('Bœuf bourguignon');
+    await seeOnCard('Bœuf bourguignon');
 
     const answers = gate();
     network.intercept = () => answers.wait;
     await network.goOnline();
     await seeNo('Bœuf bourguignon');
     answers.open();
-    await see('Choucroute');
+    await seeOnCard('Choucroute');
     await seeNo(/Tuesday/);
 });
 
@@ -200,10 +207,10 @@ test('the list changes day at midnight by itself', async () => {
     const {restaurant} = await district.open('Chez Paul', 300);
     await district.manager.publish(restaurant, {date: TOMORROW, courses: [{type: 'main', name: 'Choucroute'}]});
     await district.visit();
-    await see('Bœuf bourguignon');
+    await seeOnCard('Bœuf bourguignon');
     await server.setTime('2027-03-09T22:59:57Z');
     await pullToRefresh();
-    await see('Choucroute');
+    await seeOnCard('Choucroute');
 });
 
 test('offline, the saved menus can be filtered and say that they are partial, until the connection returns', async () => {

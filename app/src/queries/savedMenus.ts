@@ -21,7 +21,7 @@ export interface Listing {
 }
 
 /** The menus of all the searches of one day. The first `listed` of them answered the last search. */
-export type SavedMenus = Listing & {lastSearch: string; listed: number};
+type SavedMenus = Listing & {lastSearch: string; listed: number};
 
 export const useSavedMenus = accountStore<SavedMenus>('menus', {
     date: '',

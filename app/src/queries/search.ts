@@ -13,7 +13,7 @@ export const NO_WISHES: Wishes = {radiusKm: RADIUS_KM.default, filters: {}};
 const useSavedWishes = accountStore('wishes', {...NO_WISHES, date: ''});
 
 /** Leaves out what restricts nothing, so that equal searches look alike. */
-export function tidy({text, mainOnly, ...groups}: Filters): Filters {
+function tidy({text, mainOnly, ...groups}: Filters): Filters {
     const all = {...groups, text: text?.trim(), mainOnly: Boolean(mainOnly && groups.dishTags?.length)};
     return Object.fromEntries(
         Object.entries(all).filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value || value === 0)),

@@ -9,7 +9,7 @@ import {useToday} from '../services/clock';
 import {useOnline} from '../services/online';
 import {measuredFrom, useSavedMenus} from './savedMenus';
 
-export interface SearchCounts extends Counts, Omit<Alternatives, 'date'> {
+interface SearchCounts extends Counts, Omit<Alternatives, 'date'> {
     total: number;
     /** Counted among the saved menus alone. */
     partial: boolean;

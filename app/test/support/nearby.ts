@@ -27,15 +27,28 @@ export async function newDistrict(server: Backend) {
 
 export const cards = () => visible().queryAllByTestId('menu-card');
 
-export const cardOf = (name: string) => within(cards().find(card => within(card).queryByText(name))!);
+/** Queries on the card that shows this text. */
+export function cardOf(text: string) {
+    const card = cards().find(each => within(each).queryByText(text));
+    if (!card) {
+        throw new Error(`No card shows ${text}`);
+    }
+    return within(card);
+}
 
-const list = () => visible().UNSAFE_getByProps({testID: 'nearby-list'});
+/** Waits for a text on a card of the list. The "New for you" strip may show the same. */
+export const seeOnCard = (text: string) => waitFor(() => cardOf(text));
 
-/** Waits for the list to hold exactly these restaurants, in this order, whether or not they are in sight. */
+/** The restaurants in the list, in sight or not. Undefined while it loads. */
+export const listed = (): string[] =>
+    visible()
+        .UNSAFE_getByProps({testID: 'nearby-list'})
+        .props.items?.map(item => item.restaurant.name);
+
+/** Waits for the list to hold exactly these restaurants, in this order, with the first of them on screen. */
 export const expectListed = (...names: string[]) =>
     waitFor(() => {
-        const items = list().props.items;
-        expect(items?.map(item => item.restaurant.name)).toEqual(names);
+        expect(listed()).toEqual(names);
         expect(cards().length > 0).toBe(names.length > 0);
         names.slice(0, 5).forEach(name => expect(visible().getByLabelText(`Favourite: ${name}`)).toBeTruthy());
     });
@@ -44,7 +57,7 @@ export const expectListed = (...names: string[]) =>
 export function scrollToCard(index: number) {
     const nativeEvent = {
         contentOffset: {x: 0, y: index * 100},
-        contentSize: {width: 400, height: list().props.items.length * 100},
+        contentSize: {width: 400, height: listed().length * 100},
         layoutMeasurement: {width: 400, height: 900},
     };
     return act(async () => fireEvent.scroll(visible().getByTestId('nearby-list'), {nativeEvent}));

@@ -54,6 +54,8 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
         }
     }
 
+    // In an empty list, the ways out come first.
+    const strip = <NewForYouStrip search={search} />;
     return (
         <View style={styles.list}>
             <PagedList
@@ -69,10 +71,15 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
                 ListHeaderComponent={
                     <>
                         <SampleBanner />
-                        <NewForYouStrip search={search} />
+                        {items?.length !== 0 && strip}
                     </>
                 }
-                empty={<NoMenus search={search} savedOnly={listing?.total === undefined || listing.date !== today} />}
+                empty={
+                    <>
+                        <NoMenus search={search} savedOnly={listing?.total === undefined || listing.date !== today} />
+                        {strip}
+                    </>
+                }
             />
             <NewMenusPill count={waiting.size} onPress={showNewMenus} />
         </View>

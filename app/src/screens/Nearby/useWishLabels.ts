@@ -6,7 +6,7 @@ import {useFormat} from '../../components/useFormat';
 export type Group = keyof typeof GROUP;
 
 /** One value that is set, and the filters that remain without it. */
-export interface SetFilter {
+interface SetFilter {
     group: Group;
     label: string;
     without: Filters;

@@ -6,6 +6,8 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {useNavigation} from '../../navigation/useNavigation';
 import {usePermission} from '../../services/push/permission';
 import {useUser} from '../../services/session';
+import {ClearHistoryRow} from '../Discovery/ClearHistoryRow';
+import {ManagerRow} from '../Manager/ManagerRow';
 import {AccountHeader} from './AccountHeader';
 import {BecomeManagerRow} from './BecomeManagerRow';
 import {DeleteAccountRow} from './DeleteAccountRow';
@@ -21,7 +23,7 @@ export default function Home(): ReactNode {
         <Screen>
             <AccountHeader />
             <SectionHeader title={t('profile.sections.restaurant')} />
-            {!roles.includes('manager') && <BecomeManagerRow />}
+            {roles.includes('manager') ? <ManagerRow /> : <BecomeManagerRow />}
             {roles.includes('moderator') && (
                 <Row icon="flag" title={t('moderation.title')} onPress={() => push('Moderation/Queue')} />
             )}
@@ -34,6 +36,7 @@ export default function Home(): ReactNode {
                 onPress={() => push('Profile/Notifications')}
             />
             <LanguageRow />
+            <ClearHistoryRow />
             <Row icon="circle-info" title={t('profile.about.title')} onPress={() => push('Profile/About')} />
 
             <SectionHeader title={t('profile.sections.account')} />

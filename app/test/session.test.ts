@@ -100,6 +100,29 @@ test('signing out asks first, wipes the device and ends the sign-in on the serve
     );
 });
 
+test('a sign-out made offline reaches the server later, even after a restart', async () => {
+    const diner = await newDiner(server);
+    await startApp(server, {as: diner});
+    await network.goOffline();
+    await openTab('profile');
+    await tap('Sign out');
+    await tap('Sign out');
+    await see('E-mail address');
+    await waitFor(() => expect(keychain.signOuts).toContain(diner.refreshToken));
+    expect(await storage.dump()).not.toContain(diner.refreshToken);
+
+    await startApp(server);
+    expect((await diner.get('/me')).status).toBe(200);
+    await network.goOnline();
+    await waitFor(() => expect(keychain.signOuts).toBeNull());
+    expect((await diner.get('/me')).status).toBe(401);
+});
+
+test('a server that answers 503 does not make the phone offline', async () => {
+    await startApp(server);
+    expect(await network.isReachable(new Response(null, {status: 503}))).toBe(true);
+});
+
 test('a write goes out while the connection is not known yet, and fails at once offline', async () => {
     network.isConnected = null;
     await startApp(server, {as: await newDiner(server)});

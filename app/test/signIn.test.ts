@@ -1,6 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 import {
     appModule,
+    backButton,
     keychain,
     locale,
     network,
@@ -14,6 +15,7 @@ import {
     unreachable,
     serverForFile,
     visible,
+    Visitor,
 } from './support';
 
 const server = serverForFile();
@@ -57,6 +59,42 @@ test('an unreachable server gets a retry, and the address is kept', async () => 
     network.intercept = () => undefined;
     await tap('Try again');
     await see('Enter your code');
+});
+
+test("Android's Back leaves the code step, not the app", async () => {
+    await startApp(server, {platform: 'android'});
+    await type('E-mail address', 'mistyped@example.com');
+    await tap('Continue');
+    await see('Enter your code');
+    expect(await backButton.press()).toBe('handled');
+    await waitFor(() => expect(visible().getByLabelText('E-mail address')).toHaveDisplayValue('mistyped@example.com'));
+    expect(await backButton.press()).toBe('leaves');
+});
+
+describe('with rate limits', () => {
+    const limited = serverForFile({env: {RATE_LIMITS: 'on'}});
+
+    test('a code can be sent again, and past the limit an earlier one still signs in', async () => {
+        const email = 'impatient@example.com';
+        await startApp(limited);
+        await type('E-mail address', email);
+        await tap('Continue');
+        await tap('Send a new code');
+        await see('A new code is on its way.');
+        for (let sent = 2; sent < 5; sent++) {
+            await new Visitor(limited).ok('POST', '/auth/otp/request', {email});
+        }
+        await tap('Send a new code');
+        await see(/Several codes were just sent/);
+
+        await tap('Use another address');
+        await tap('Continue');
+        await see('Enter your code');
+        await see(/Several codes were just sent/);
+        await type('6-digit code', await limited.codeFor(email));
+        await tap('Sign in');
+        await see('Your name');
+    });
 });
 
 test('a returning user goes straight to the tabs', async () => {

@@ -6,6 +6,7 @@ import './device/views';
 
 export * from './app';
 export * from './device/appState';
+export * from './device/backButton';
 export * from './device/backgroundFetch';
 export * from './device/config';
 export * from './device/crashlytics';

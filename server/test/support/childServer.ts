@@ -39,7 +39,9 @@ export async function startChildServer(options: TestServerOptions = {}) {
         setTime: remote('setTime'),
         makeModerator: remote('makeModerator'),
         async stop() {
-            child.disconnect();
+            if (child.connected) {
+                child.disconnect();
+            }
             await exited;
         },
     };

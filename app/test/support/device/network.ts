@@ -20,6 +20,8 @@ export const network = controls(() => ({
     isConnected: true as boolean | null,
     goOffline: () => setConnected(false),
     goOnline: () => setConnected(true),
+    /** How the app has told NetInfo to judge an answer from /health. */
+    isReachable: async (_response: Response) => false,
     /** What the app has sent, as "METHOD /path". */
     requests: [] as string[],
     /** Runs before each request: throw to lose it, wait to delay it, or return a Response to answer it. */
@@ -56,7 +58,7 @@ whenKilled(() => {
 
 provide('@react-native-community/netinfo', {
     default: {
-        configure: () => undefined,
+        configure: ({reachabilityTest}) => (network.isReachable = reachabilityTest),
         addEventListener(listener) {
             listener(netInfoState());
             return changes.add(listener);

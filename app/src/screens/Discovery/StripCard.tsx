@@ -11,7 +11,9 @@ import {ReasonLine} from './ReasonLine';
 import {CARD_PADDING, DISH_LINES, useStripSize} from './stripSize';
 import {useFacts} from './useFacts';
 
-const ARTWORK_WIDTH = 76;
+/** The texts are served first, and the picture takes what is left. */
+const TEXTS_WIDTH = 226;
+const ARTWORK_WIDTH = {min: 52, max: 88};
 
 export const StripCard = memo(function StripCard({suggestion}: {suggestion: Suggestion}): ReactNode {
     const styles = useStyles();
@@ -19,6 +21,7 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
     const {width, height, largeText} = useStripSize();
     const {restaurant, reason} = suggestion;
     const {dish, price, place} = useFacts(suggestion);
+    const artworkWidth = Math.min(Math.max(ARTWORK_WIDTH.min, width - TEXTS_WIDTH), ARTWORK_WIDTH.max);
     return (
         <View testID="suggestion" style={{width, height}}>
             <Touchable
@@ -27,7 +30,7 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
                 onPress={() => push('Restaurant/Detail', {id: restaurant.id})}>
                 <View style={styles.top}>
                     {!largeText && (
-                        <CuisineArtwork restaurant={restaurant} size={ARTWORK_WIDTH} style={styles.artwork} />
+                        <CuisineArtwork restaurant={restaurant} size={artworkWidth} style={styles.artwork} />
                     )}
                     <View style={styles.texts}>
                         <Text variant="title" numberOfLines={1} style={styles.clear}>
@@ -41,7 +44,7 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
                                 variant="caption"
                                 color={price ? 'text' : 'muted'}
                                 numberOfLines={DISH_LINES}
-                                style={styles.dish}>
+                                style={[styles.dish, price !== undefined && styles.posted]}>
                                 {dish}
                             </Text>
                             {price && <Text variant="title">{price}</Text>}
@@ -62,8 +65,9 @@ const useStyles = makeStyles(({colors}) => ({
     top: {flex: 1, flexDirection: 'row'},
     artwork: {height: 'auto', borderRadius: 0},
     texts: {flex: 1, paddingHorizontal: 10, paddingVertical: CARD_PADDING},
-    clear: {marginRight: TARGET - 18},
+    clear: {marginRight: TARGET / 2},
     bill: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
-    dish: {flex: 1, fontWeight: '600'},
+    dish: {flex: 1},
+    posted: {fontWeight: '600'},
     reason: {paddingHorizontal: 10, paddingVertical: CARD_PADDING, backgroundColor: colors.infoTint},
 }));

@@ -18,14 +18,16 @@ export const SuggestionRow = memo(function SuggestionRow({suggestion}: {suggesti
     return (
         <View testID="suggestion" style={styles.row}>
             <Touchable style={styles.body} onPress={() => push('Restaurant/Detail', {id: restaurant.id})}>
+                <View style={styles.reason}>
+                    <ReasonLine reason={reason} />
+                </View>
                 <View style={styles.place}>
-                    <CuisineArtwork restaurant={restaurant} size={64} />
+                    <CuisineArtwork restaurant={restaurant} size={48} />
                     <View style={styles.texts}>
                         <Text variant="title">{restaurant.name}</Text>
                         <Text variant="caption" color="muted">
                             {place}
                         </Text>
-                        <ReasonLine reason={reason} />
                     </View>
                 </View>
                 <View style={styles.bill}>
@@ -42,8 +44,9 @@ export const SuggestionRow = memo(function SuggestionRow({suggestion}: {suggesti
 
 const useStyles = makeStyles(({colors}) => ({
     row: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
-    body: {gap: 10, paddingHorizontal: GUTTER, paddingVertical: 14},
-    place: {flexDirection: 'row', gap: 12, marginRight: TARGET - GUTTER},
+    body: {gap: 10, paddingHorizontal: GUTTER, paddingVertical: 13},
+    reason: {marginRight: TARGET - GUTTER},
+    place: {flexDirection: 'row', alignItems: 'center', gap: 12},
     texts: {flex: 1, gap: 2},
     bill: {flexDirection: 'row', gap: 12},
 }));

@@ -4,7 +4,7 @@ import {COLUMN_WIDTH, GUTTER, typography} from '../../styles/theme';
 export const CARD_GAP = 8;
 export const CARD_PADDING = 6;
 export const DISH_LINES = 2;
-const CARD_WIDTH = 300;
+const CARD_WIDTH = 324;
 /** How much of the next card shows, to say that the strip scrolls. */
 const PEEK = 20;
 const LARGE_TEXT = 1.2;

@@ -1,17 +1,32 @@
+import type {Course, Menu} from '@dailymenu/core/api/menus';
+import type {Filters} from '@dailymenu/core/api/nearby';
 import {formatAddress} from '@dailymenu/core/texts/address';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DishTagIcons} from '../../components/menus/DishTagIcons';
+import {answersWish, Highlighted} from '../../components/menus/Highlighted';
 import {useFormat} from '../../components/useFormat';
 import type {Suggestion} from '../../queries/discovery';
 import {useSavedMenus} from '../../queries/savedMenus';
+import {useWishes} from '../../queries/search';
 import {useToday} from '../../services/clock';
 import {useLanguage} from '../../services/language';
 
 interface Facts {
-    /** Without a menu, what stands in for it. */
-    dish: string;
+    /** Goes inside a Text. Without a menu, what stands in for it. */
+    dish: ReactNode;
     price: string | undefined;
     /** "4 min walk · Japanese" */
     place: string;
+}
+
+/** There is room for one course: the one that the filters asked for, and a main course where there is a choice. */
+function headlineOf({courses}: Menu, {dishTags = [], text}: Filters): Course | undefined {
+    const merit = (course: Course): number =>
+        4 * Number(course.dishTags.some(tag => dishTags.includes(tag))) +
+        2 * Number(answersWish(course.name, text)) +
+        Number(course.type === 'main');
+    return [...courses].sort((one, other) => merit(other) - merit(one))[0];
 }
 
 /** What a suggestion says, in the strip and in the full list alike. */
@@ -20,15 +35,25 @@ export function useFacts({restaurant, menu: suggested, walkMinutes}: Suggestion)
     const format = useFormat();
     const language = useLanguage();
     const today = useToday();
+    const {filters} = useWishes();
     // The list is renewed and suggestions are not, so it may know of a menu posted since.
     const listed = useSavedMenus(({items}) =>
         items.find(item => item.restaurant.id === restaurant.id && item.menu.date === today),
     );
     const menu = suggested ?? listed?.menu;
+    const course = menu && headlineOf(menu, filters);
     const noMenu = restaurant.claimed ? t('detail.notPosted') : formatAddress(restaurant.address, language);
     const cuisines = restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`));
     return {
-        dish: menu?.courses.find(course => course.type === 'main')?.name ?? noMenu,
+        dish: course ? (
+            <>
+                {course.type !== 'main' && `${t(`vocabulary.course.${course.type}`)} · `}
+                <Highlighted text={course.name} wish={filters.text} />
+                <DishTagIcons tags={course.dishTags} />
+            </>
+        ) : (
+            noMenu
+        ),
         price: typeof menu?.price === 'number' ? format.price(menu.price) : undefined,
         place: [t('nearby.card.walk', {minutes: walkMinutes}), ...cuisines].join(' · '),
     };

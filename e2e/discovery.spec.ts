@@ -4,7 +4,6 @@ import {
     CENTRE,
     expect,
     expectAccessible,
-    newDiner,
     newManager,
     northOf,
     openTab,
@@ -15,6 +14,8 @@ import {
     visible,
 } from './support';
 import {withCentre} from './support/centre';
+
+const EMAIL = 'bea@example.com';
 
 const strip = (page: Page) => page.getByRole('region', {name: 'New for you'});
 const suggestions = (page: Page) => visible(page).getByTestId('suggestion');
@@ -28,7 +29,8 @@ async function openAndComeBack(page: Page, name: string) {
 }
 
 async function dinerAmong(server, names: string[]) {
-    const [manager, diner] = await Promise.all([newManager(server), newDiner(server)]);
+    const [manager, diner] = await Promise.all([newManager(server), signIn(server, EMAIL)]);
+    diner.user = await diner.ok('PATCH', '/me', {displayName: 'Bea', roles: ['diner']});
     for (const [index, name] of names.entries()) {
         await manager.openWithMenu({name, ...northOf(CENTRE, 200 + 100 * index)});
     }
@@ -58,7 +60,7 @@ test('see it, open it, come back, it is gone: also on a second device and after 
     await expect.poll(ranked).toEqual(order.slice(2));
 
     const second = await open('/app/', {
-        ...withCentre(server, await signIn(server, diner.user.email)),
+        ...withCentre(server, await signIn(server, EMAIL)),
         colorScheme: 'dark',
     });
     await expectSuggested(second, order.slice(2));

@@ -50,8 +50,9 @@ async function openAndComeBack(name: string) {
 }
 
 /** A district of restaurants with menus, and the server's order for its diner. */
-async function districtOf(count: number) {
+async function districtOf(count: number, member?) {
     const district = await newDistrict(server);
+    const diner = member ?? district.diner;
     const cuisines = ['french', 'italian', 'japanese', 'thai'];
     const places = await Promise.all(
         Array.from({length: count}, (_, index) =>
@@ -59,16 +60,18 @@ async function districtOf(count: number) {
         ),
     );
     const ranked = async (): Promise<string[]> =>
-        (await district.diner.ok('GET', `/discover?${searching({...district.centre, limit: 50})}`)).items.map(
+        (await diner.ok('GET', `/discover?${searching({...district.centre, limit: 50})}`)).items.map(
             item => item.restaurant.name,
         );
     const named = (name: string) => places.find(place => place.restaurant.name === name)!;
-    return {...district, ranked, named, order: await ranked()};
+    return {...district, diner, ranked, named, order: await ranked()};
 }
 
 test('an opened restaurant leaves the strip and moves nothing, here and on a second device', async () => {
-    const {diner, visit, order, named} = await districtOf(12);
-    await visit();
+    const diner = await signIn(server, 'bea@example.com');
+    diner.user = await diner.ok('PATCH', '/me', {displayName: 'Bea', roles: ['diner']});
+    const {visit, order, named} = await districtOf(12, diner);
+    await visit(diner);
     await expectSuggested(order.slice(0, 10));
     expect(network.requests).not.toContain('POST /views');
 
@@ -76,7 +79,7 @@ test('an opened restaurant leaves the strip and moves nothing, here and on a sec
     expect(suggested()).toEqual(without(order, order[1]).slice(0, 10));
 
     await waitFor(async () => expect((await diner.ok('GET', '/me/discovery-history/today')).items).toHaveLength(1));
-    await visit(await signIn(server, diner.user.email));
+    await visit(await signIn(server, 'bea@example.com'));
     await expectSuggested(without(order, order[1]).slice(0, 10));
 
     await diner.ok('POST', '/views', {restaurantId: named(order[3]).restaurant.id});
@@ -93,7 +96,7 @@ test('an opening made offline leaves at once, survives a restart, and is sent pa
     await openAndComeBack(order[1]);
     expect(suggested()).toEqual([order[2]]);
 
-    await manager.ok('DELETE', `/restaurants/${named(order[0]).restaurant.id}`);
+    await manager.ok('PATCH', `/restaurants/${named(order[0]).restaurant.id}`, {closed: true});
     await startApp(server);
     await see('Suggestions will load once you are back online.');
     expect(await ranked()).toContain(order[1]);
@@ -143,7 +146,7 @@ test('the list, a link and an invitation count as openings, and a favourite leav
     const lunch = {restaurantId: named(invited).restaurant.id, date: TODAY, time: '12:30'};
     await linking.receive((await manager.ok('POST', '/invitations', lunch)).url);
     await see(/Alain/);
-    await see('Bœuf bourguignon');
+    await see(/Bœuf bourguignon/);
     await goBack();
     await expectSuggested([left]);
 });

@@ -1,4 +1,5 @@
 import {keepUserFresh} from './queries/account';
+import {keepSendingViews} from './queries/discoveryHistory';
 import {adoptGuestReplies} from './queries/guestReplies';
 import {followNotifications} from './queries/notifications';
 import {followDevice} from './services/location';
@@ -9,4 +10,5 @@ export const signedInTasks: (() => () => void)[] = [
     followDevice,
     adoptGuestReplies,
     followNotifications,
+    keepSendingViews,
 ];

@@ -244,7 +244,7 @@ test('a card gives its reason, and the dish that the filters asked for', async (
     await leaveAndReturn();
     await expectCard('Silent', /^Moussaka/);
 
-    await tap('Vegetarian');
+    await act(async () => fireEvent.press(visible().getByText('Vegetarian')));
     await expectCard('Sakura', /^Yasai curry/);
     await expectCard('Fresh', /^Starter · Velouté/);
     expect(suggested()).toHaveLength(2);

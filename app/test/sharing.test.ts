@@ -1,0 +1,266 @@
+import {waitFor} from '@testing-library/react-native';
+import {planLunch} from '../../server/test/support/lunches';
+import {
+    goBack,
+    linking,
+    locale,
+    network,
+    newDiner,
+    newManager,
+    openTab,
+    see,
+    seeNo,
+    serverForFile,
+    share,
+    START,
+    startApp,
+    tap,
+    TOMORROW,
+    type,
+    visible,
+} from './support';
+import {rememberCentre} from './support/centre';
+
+const server = serverForFile();
+afterEach(() => server.setTime(START));
+
+function openAs(member, url: string) {
+    linking.initialUrl = url;
+    return startApp(server, {as: member});
+}
+
+async function lastShared() {
+    await waitFor(() => expect(share.sent).not.toHaveLength(0));
+    return share.sent.pop()!;
+}
+
+const bookingsOf = async member =>
+    (await member.ok('GET', '/me/bookings')).items.map(b => `${b.status} ${b.time} ${b.partySize}`).sort();
+
+describe('sending', () => {
+    const place = {lat: 47.2, lon: -1.55};
+    let restaurant;
+
+    beforeAll(async () => {
+        ({restaurant} = await (await newManager(server)).openWithMenu({name: 'Chez Odile', ...place}));
+    });
+
+    async function startOnNearby(options = {}) {
+        const diner = await newDiner(server);
+        await rememberCentre(diner, place);
+        await startApp(server, {as: diner, ...options});
+        await see('Chez Odile');
+    }
+
+    test.each(['ios', 'android'])(
+        'on %s a card shares its dated dish, price and one link, offline too',
+        async platform => {
+            await startOnNearby({platform});
+            await network.goOffline();
+            await tap('Share: Chez Odile');
+            // No `url`: Android would drop it, and iOS's Copy takes the message alone.
+            expect(await lastShared()).toEqual({
+                title: 'Chez Odile',
+                message: `Chez Odile, menu of Tuesday 9 March\nBœuf bourguignon · €14.50\n${server.url}/r/${restaurant.id}`,
+            });
+        },
+    );
+
+    test('Detail shares in French, and the address where no menu is published', async () => {
+        const manager = await newManager(server);
+        const bare = await manager.createRestaurant();
+        await manager.publish(bare, {status: 'draft'});
+        locale.languages = ['fr'];
+        await openAs(manager, `dailymenu://r/${restaurant.id}`);
+        await tap(/^Partager/);
+        expect((await lastShared()).message).toMatch(
+            /^Chez Odile, menu du mardi 9 mars\nBœuf bourguignon · 14,50\s€\n/,
+        );
+
+        await linking.receive(`dailymenu://r/${bare.id}`);
+        await see('Brouillon');
+        await tap(/^Partager/);
+        expect((await lastShared()).message).toBe(`${bare.name}\n${bare.address}\n${server.url}/r/${bare.id}`);
+    });
+
+    test('inviting from a card takes two taps, and lands on the invitation', async () => {
+        await startOnNearby();
+        await tap('Invite to lunch: Chez Odile');
+        await type('Note (optional)', 'Meet in the lobby');
+        await tap('Send invitation');
+        expect((await lastShared()).message!.split('\n')).toEqual([
+            'Lunch at Chez Odile on Tuesday 9 March at 12:30?',
+            'Meet in the lobby',
+            'Bœuf bourguignon · €14.50',
+            'Answer here, no app needed:',
+            expect.stringMatching(`^${server.url}/i/[0-9a-f]{32}$`),
+        ]);
+        await see('Your invitation');
+        await goBack();
+        await see('Lyon 1er');
+    });
+
+    test("after lunch the preset is tomorrow's, and offline the note is kept", async () => {
+        await server.setTime('2027-03-09T13:30:00Z');
+        await startOnNearby();
+        await tap('Invite to lunch: Chez Odile');
+        await type('Note (optional)', 'Last day of Zoé');
+        await network.goOffline();
+        await tap('Send invitation');
+        await see("You're offline");
+        await network.goOnline();
+        await tap('Send invitation');
+        await see('Tomorrow at 12:30');
+        await see('Not posted yet');
+        expect((await lastShared()).message).toMatch(/Wednesday 10 March at 12:30\?\nLast day of Zoé\nAnswer/);
+    });
+});
+
+test('a guest sees names after answering, can change the answer, and finds the lunch in My menus', async () => {
+    const {url, answers} = await planLunch(server);
+    await answers('in', 'Inès');
+    await answers('out', 'Omar');
+    await openAs(await newDiner(server, 'Carl Dupont'), url);
+    for (const text of ['Bea invites you to lunch', 'Today at 12:30', 'Meet in the lobby', '2 people are in']) {
+        await see(text);
+    }
+    await see('Bœuf bourguignon');
+    await seeNo(/Inès/);
+
+    await tap("I'm in");
+    await see('3 people are in');
+    await see(/^Bea, (Inès, Carl \(you\)|Carl \(you\), Inès)$/);
+    await seeNo(/Omar|Cancel lunch|Book for/);
+
+    await openTab('myMenus');
+    await tap(/Invited by Bea · 3 people are in/);
+    await tap("Can't make it");
+    await see('2 people are in');
+    await goBack();
+    await seeNo('Upcoming lunches');
+});
+
+test('the host sees answers come in, books the headcount, and mends the table when it no longer fits', async () => {
+    const {host, manager, url, answers} = await planLunch(server);
+    await openAs(host, url);
+    await see('1 person is in');
+    await answers('in', 'Inès', 'Troll');
+    await answers('out', 'Omar');
+    await see("1 can't make it");
+    await tap('Book for 3');
+    await see('Pending');
+    await seeNo('Book for 3');
+
+    const [request] = (await manager.ok('GET', '/me/booking-requests')).items;
+    await manager.ok('PATCH', `/bookings/${request.id}`, {status: 'accepted'});
+    await see('Accepted');
+
+    await tap('Remove Troll');
+    await tap('Remove');
+    await see('The table is for 3, and 2 people are in.');
+    await tap('Book for 2');
+    await tap('Send a new request');
+    await see('Table for 2');
+    await seeNo(/The table is for/);
+    expect(await bookingsOf(host)).toEqual(['cancelled 12:30 3', 'pending 12:30 2']);
+});
+
+test('past twelve the host is told to call, and a declined request is said', async () => {
+    const {host, url, answers, book, restaurant} = await planLunch(server);
+    await book('declined');
+    await answers('in', ...'ABCDEFGHIJKL');
+    await openAs(host, url);
+    await see('The restaurant declined the booking request.');
+    await see('There are 13 of you, and a request takes 12 people at most. Call to book.');
+    await seeNo(/Book for/);
+    await tap('Call to book');
+    expect(linking.opened).toEqual([`tel:${restaurant.phone}`]);
+});
+
+test('a restaurant that takes no request offers Call', async () => {
+    const {host, manager, url} = await planLunch(server);
+    await manager.ok('DELETE', '/me');
+    await openAs(host, url);
+    await see('This restaurant takes no booking requests here. Call to book.');
+    await seeNo(/Book for/);
+});
+
+test('moving the lunch asks about the booking and offers to tell the guests', async () => {
+    const {host, url, book} = await planLunch(server);
+    await book();
+    await openAs(host, url);
+    await tap('Change time or note');
+    await tap('13:00');
+    await tap('Save');
+    await tap('Keep it as it is');
+    await see('The table is still booked for the old time.');
+    await tap('Tell them');
+    expect((await lastShared()).message).toMatch(new RegExp(`^New time: .* Tuesday 9 March at 13:00.*${url}$`, 's'));
+    await seeNo('Tell them');
+    await tap('Move the table');
+    await seeNo(/old time/);
+
+    await tap('Change time or note');
+    await tap('13:15');
+    await tap('Save');
+    await tap('Request the new time');
+    await see('Tell them');
+    expect(await bookingsOf(host)).toEqual(['cancelled 12:30 1', 'cancelled 13:00 1', 'pending 13:15 1']);
+});
+
+test.each([
+    ['Cancel lunch and booking', 'cancelled'],
+    ['Cancel lunch, keep booking', 'pending'],
+])('"%s" leaves the booking %s, and offers to tell the guests', async (choice, status) => {
+    const {host, url, book} = await planLunch(server);
+    await book();
+    await openAs(host, url);
+    await tap('Cancel lunch');
+    await tap(choice);
+    await see('This lunch was cancelled');
+    await tap('Tell them');
+    expect((await lastShared()).message).toBe(
+        `Cancelled: lunch at Le Bouchon des Canuts on Tuesday 9 March at 12:30.\n${url}`,
+    );
+    expect(await bookingsOf(host)).toEqual([`${status} 12:30 1`]);
+});
+
+test('a past, an expired and a hidden invitation each say so, and take no answer', async () => {
+    const past = await planLunch(server);
+    const hidden = await planLunch(server, {date: TOMORROW});
+    const guest = await newDiner(server);
+    await openAs(guest, hidden.url);
+    await see("I'm in");
+    await hidden.manager.ok('PATCH', `/restaurants/${hidden.restaurant.id}`, {closed: true});
+    await see('Restaurant unavailable');
+    await seeNo(/Canuts|lobby|I'm in/);
+
+    await server.setTime('2027-03-09T14:00:00Z');
+    await linking.receive(past.url);
+    await see('This lunch is over');
+    await seeNo("I'm in");
+    await server.setTime('2027-03-17T14:00:00Z');
+    await goBack();
+    await linking.receive(past.url);
+    await see('This invitation has expired');
+    await seeNo(/Bea|Canuts/);
+});
+
+test("an accepted lunch and its address are there offline after a restart, and answering says You're offline", async () => {
+    const {path, restaurant} = await planLunch(server);
+    const guest = await newDiner(server);
+    await guest.ok('PUT', `${path}/reply`, {answer: 'in'});
+    await startApp(server, {as: guest});
+    await openTab('myMenus');
+    await see('Upcoming lunches');
+    await SAVED;
+
+    await network.goOffline();
+    await startApp(server);
+    await openTab('myMenus');
+    await tap(/Invited by Bea/);
+    await see(restaurant.address);
+    await tap("Can't make it");
+    await see("You're offline");
+    expect(visible().getByText("You're in")).toBeTruthy();
+});

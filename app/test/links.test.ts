@@ -10,6 +10,7 @@ import {
     see,
     seeNo,
     serverForFile,
+    signIn,
     signInOnScreen,
     startApp,
     tap,
@@ -124,13 +125,13 @@ test('signed out, the link waits through the code, a killed app and the role cho
 });
 
 test('at sign-in the latest link wins, and a malformed one does not displace it', async () => {
-    const {user} = await newDiner(server);
+    await (await signIn(server, 'eli@example.com')).ok('PATCH', '/me', {displayName: 'Eli'});
     await startApp(server);
     await linking.receive(lunch.url);
     await linking.receive(`dailymenu://r/${other.id}`);
     await linking.receive('dailymenu://i/');
     await see("This link doesn't work. Ask for it again.");
-    await signInOnScreen(server, user.email);
+    await signInOnScreen(server, 'eli@example.com');
     await see('Chez Odile');
     await goBack();
     await see('Use my position');

@@ -14,6 +14,7 @@ import {
     share,
     START,
     startApp,
+    storage,
     tap,
     TOMORROW,
     type,
@@ -70,7 +71,7 @@ describe('sending', () => {
         const manager = await newManager(server);
         const bare = await manager.createRestaurant();
         await manager.publish(bare, {status: 'draft'});
-        locale.languages = ['fr'];
+        locale.language = 'fr';
         await openAs(manager, `dailymenu://r/${restaurant.id}`);
         await tap(/^Partager/);
         expect((await lastShared()).message).toMatch(
@@ -247,13 +248,13 @@ test('a past, an expired and a hidden invitation each say so, and take no answer
 });
 
 test("an accepted lunch and its address are there offline after a restart, and answering says You're offline", async () => {
-    const {path, restaurant} = await planLunch(server);
+    const {path, token, restaurant} = await planLunch(server);
     const guest = await newDiner(server);
     await guest.ok('PUT', `${path}/reply`, {answer: 'in'});
     await startApp(server, {as: guest});
     await openTab('myMenus');
     await see('Upcoming lunches');
-    await SAVED;
+    await waitFor(async () => expect(await storage.dump()).toContain(token));
 
     await network.goOffline();
     await startApp(server);

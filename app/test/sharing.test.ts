@@ -16,6 +16,7 @@ import {
     startApp,
     storage,
     tap,
+    TODAY,
     TOMORROW,
     type,
     visible,
@@ -101,37 +102,44 @@ describe('sending', () => {
         await see('Lyon 1er');
     });
 
-    test("after lunch the preset is tomorrow's, and offline the note is kept", async () => {
+    test("after lunch the preset is tomorrow's, and the note is kept through Back and a failed send", async () => {
         await server.setTime('2027-03-09T13:30:00Z');
         await startOnNearby();
         await tap('Invite to lunch: Chez Odile');
         await type('Note (optional)', 'Last day of Zoé');
+        await goBack();
+        await tap('Invite to lunch: Chez Odile');
         await network.goOffline();
         await tap('Send invitation');
         await see("You're offline");
         await network.goOnline();
         await tap('Send invitation');
         await see('Tomorrow at 12:30');
-        await see('Not posted yet');
+        await see(/not posted yet/);
         expect((await lastShared()).message).toMatch(/Wednesday 10 March at 12:30\?\nLast day of Zoé\nAnswer/);
+        await goBack();
+        await tap('Invite to lunch: Chez Odile');
+        expect((await waitFor(() => visible().getByLabelText('Note (optional)'))).props.value).toBe('');
     });
 });
 
 test('a guest sees names after answering, can change the answer, and finds the lunch in My menus', async () => {
-    const {url, answers} = await planLunch(server);
+    const {url, token, answers} = await planLunch(server);
     await answers('in', 'Inès');
     await answers('out', 'Omar');
     await openAs(await newDiner(server, 'Carl Dupont'), url);
     for (const text of ['Bea invites you to lunch', 'Today at 12:30', 'Meet in the lobby', '2 people are in']) {
         await see(text);
     }
-    await see('Bœuf bourguignon');
+    await see('Bœuf bourguignon · €14.50');
     await seeNo(/Inès/);
 
     await tap("I'm in");
     await see('3 people are in');
     await see(/^Bea, (Inès, Carl \(you\)|Carl \(you\), Inès)$/);
     await seeNo(/Omar|Cancel lunch|Book for/);
+    await tap('Add to calendar');
+    expect(linking.opened).toEqual([`${server.url}/calendar/${token}/lunch.ics`]);
 
     await openTab('myMenus');
     await tap(/Invited by Bea · 3 people are in/);
@@ -139,6 +147,20 @@ test('a guest sees names after answering, can change the answer, and finds the l
     await see('2 people are in');
     await goBack();
     await seeNo('Upcoming lunches');
+});
+
+test.each([
+    ["Yes, it's me", 2],
+    ['No, someone else', 3],
+])('a name that answered on the page asks "Is this you?": %s', async (choice, headcount) => {
+    const {host, url, path, answers} = await planLunch(server);
+    await answers('in', 'zoe');
+    await openAs(await newDiner(server, 'Zoé Martin'), url);
+    await tap("I'm in");
+    await see('Is this you?');
+    await tap(choice);
+    await see(`${headcount} people are in`);
+    expect(await host.ok('GET', path)).toMatchObject({headcount});
 });
 
 test('the host sees answers come in, books the headcount, and mends the table when it no longer fits', async () => {
@@ -176,6 +198,16 @@ test('past twelve the host is told to call, and a declined request is said', asy
     await seeNo(/Book for/);
     await tap('Call to book');
     expect(linking.opened).toEqual([`tel:${restaurant.phone}`]);
+});
+
+test('a request of their own for that day leads the host to My bookings', async () => {
+    const {host, url, restaurant} = await planLunch(server);
+    await host.ok('POST', '/bookings', {restaurantId: restaurant.id, date: TODAY, time: '13:00', partySize: 2});
+    await openAs(host, url);
+    await tap('Book for 1');
+    await see('You already have a pending request');
+    await tap('My bookings');
+    await see(/Today at 13:00/);
 });
 
 test('a restaurant that takes no request offers Call', async () => {

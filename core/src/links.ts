@@ -30,6 +30,11 @@ export function browserAppPath(link: Link): string {
     return BROWSER_APP + linkPath(link);
 }
 
+/** Outside the prefixes that the phone apps claim, so that they can hand it to the browser. */
+export function calendarPath(token: string): string {
+    return `/calendar/${token}/lunch.ics`;
+}
+
 function hostOf(url: string): string | undefined {
     return ADDRESS.exec(url)?.[2]
         ?.toLowerCase()

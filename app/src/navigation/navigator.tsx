@@ -18,7 +18,7 @@ let currentTab: string | undefined;
 /** The screens whose push is still under way, so that a double tap opens one screen. */
 const pushing = new Set<string>();
 
-function layoutOf(route: Route, stack: string, isRoot = false): Layout {
+function layoutOf(route: Route, stack: string, isRoot = false): Layout & {component: {id: string}} {
     const entry: Entry = {...route, id: `${stack}/${++screensMade}`, isRoot};
     liveScreens.set(entry.id, entry);
     return {component: {id: entry.id, name: route.name, passProps: {entry}, options: screenOptions(route.name)}};
@@ -26,6 +26,17 @@ function layoutOf(route: Route, stack: string, isRoot = false): Layout {
 
 function topOf(stack: string): Entry | undefined {
     return [...liveScreens.values()].filter(({id}) => stackOf(id) === stack).pop();
+}
+
+/** `target` is a stack, or a screen of one. */
+async function pushOnto(target: string, route: Route): Promise<void> {
+    const layout = layoutOf(route, stackOf(target));
+    try {
+        await Navigation.push(target, layout);
+    } catch (refusal) {
+        liveScreens.delete(layout.component.id);
+        throw refusal;
+    }
 }
 
 function stackFor(tab: Tab): Layout {
@@ -73,11 +84,11 @@ export const navigator: Navigator = {
     push(route, from) {
         if (from && !pushing.has(from)) {
             pushing.add(from);
-            void Navigation.push(from, layoutOf(route, stackOf(from)))
+            void pushOnto(from, route)
                 .catch(ignore)
                 .finally(() => pushing.delete(from));
         } else if (!from && currentTab) {
-            Navigation.push(currentTab, layoutOf(route, currentTab)).catch(ignore);
+            pushOnto(currentTab, route).catch(ignore);
         }
     },
 
@@ -86,13 +97,13 @@ export const navigator: Navigator = {
             navigator.switchTab(homeTabOf(route));
         }
         if (currentTab && !alreadyShows(topOf(currentTab), route)) {
-            await Navigation.push(currentTab, layoutOf(route, currentTab));
+            await pushOnto(currentTab, route);
         }
     },
 
     replace(route, from) {
         Navigation.pop(from, {animations: {pop: {enabled: false}}})
-            .then(() => Navigation.push(stackOf(from), layoutOf(route, stackOf(from))))
+            .then(() => pushOnto(stackOf(from), route))
             .catch(ignore);
     },
 

@@ -83,8 +83,8 @@ function useWrite<Input>(token: string, write: (input: Input) => Promise<Invitat
     });
 }
 
-export function useAnswer(token: string): Write<Answer> {
-    return useWrite(token, answer => api('PUT /invitations/:token/reply', {params: {token}, body: {answer}}));
+export function useAnswer(token: string): Write<{answer: Answer; isNamesake?: boolean}> {
+    return useWrite(token, body => api('PUT /invitations/:token/reply', {params: {token}, body}));
 }
 
 export function useRemoveReply(token: string): Write<string> {

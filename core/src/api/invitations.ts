@@ -27,6 +27,10 @@ const invitationSchema = z.object({
     replies: z
         .array(z.object({id: z.string(), name: z.string(), answer: answerField, isYou: z.boolean()}))
         .describe('All of them for the host; those who are in for someone who has answered; otherwise none'),
+    namesake: z
+        .string()
+        .nullable()
+        .describe('Once the caller has answered: their first name, if someone without an account answered under it'),
     booking: z
         .object({
             id: z.string(),
@@ -72,7 +76,13 @@ export const invitationEndpoints = {
     'PUT /invitations/:token/reply': {
         summary: 'Answer, or change an answer',
         params,
-        body: z.object({answer: answerField}),
+        body: z.object({
+            answer: answerField,
+            isNamesake: z
+                .boolean()
+                .optional()
+                .describe("The `namesake`'s reply is the caller's, and gives way to this one"),
+        }),
         response: invitationSchema,
     },
     'DELETE /invitations/:token/replies/:id': {

@@ -8,8 +8,6 @@ import {Refusal} from '../refusal';
 import {textsIn} from '../texts';
 import type {Lunch} from './lunch';
 
-export const CALENDAR_ROUTE = '/calendar/:token/lunch.ics';
-
 export function calendarFile(lunch: Lunch, language: Language, publicUrl: string, now: Date): string {
     if (!lunch.venue) {
         throw new Refusal(404, 'invitationMessages.invitationNotFound');

@@ -1,5 +1,6 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import {shownStatus} from '@dailymenu/core/bookings';
+import {fold} from '@dailymenu/core/folding';
 import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import type {BookingRow} from '../bookings/tables';
 import {HOUR_MS} from '../clock';
@@ -122,4 +123,9 @@ export function liveBookingOf(lunch: Lunch): Invitation['booking'] {
 
 export function replyOfBrowser({replies}: Lunch): Reply | undefined {
     return replies.find(({browser}) => browser);
+}
+
+/** A guest's reply under the name of that member's reply: perhaps the same person, on the page and then in the app. */
+export function guestNamesakeOf({replies}: Lunch, own: Reply | undefined): Reply | undefined {
+    return own?.userId ? replies.find(({userId, name}) => !userId && fold(name) === fold(own.name)) : undefined;
 }

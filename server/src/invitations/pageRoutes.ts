@@ -1,5 +1,5 @@
 import {idField} from '@dailymenu/core/api/fields';
-import {LINK_PREFIXES, linkPath} from '@dailymenu/core/links';
+import {calendarPath, LINK_PREFIXES, linkPath} from '@dailymenu/core/links';
 import {LANGUAGES} from '@dailymenu/core/vocabulary';
 import cookie from '@fastify/cookie';
 import formbody from '@fastify/formbody';
@@ -12,7 +12,7 @@ import {Refusal} from '../refusal';
 import {textsIn} from '../texts';
 import {newToken} from '../tokens';
 import {associationRoutes} from './association';
-import {CALENDAR_ROUTE, calendarFile} from './calendar';
+import {calendarFile} from './calendar';
 import {guestKeyOf, rememberGuest} from './guestCookie';
 import {asLunch, readGathering, type Lunch} from './lunch';
 import {invitationPage} from './pages/invitationPage';
@@ -123,7 +123,7 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context): Pr
             : reply.redirect(linkPath({kind: 'invitation', token}), 303);
     });
 
-    app.get(CALENDAR_ROUTE, open(), async (request, reply) => {
+    app.get(calendarPath(':token'), open(), async (request, reply) => {
         const lunch = await lunchAt(z.object({token: idField}).parse(request.params).token);
         const {language, publicUrl} = visitOf(request, settings, lunch.language);
         const file = calendarFile(lunch, language, publicUrl, clock());

@@ -4,7 +4,7 @@ import {randomUUID} from 'node:crypto';
 import type {Writer} from '../database/access';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
-import {assertOpen, firstName, readLunch, replyOfBrowser, type OpenLunch, type Reply} from './lunch';
+import {assertOpen, firstName, guestNamesakeOf, readLunch, replyOfBrowser, type OpenLunch, type Reply} from './lunch';
 import {tellHostOfReply} from './notices';
 import {asMember} from './present';
 import {Replies, ReplyBrowsers, type ReplyRow} from './tables';
@@ -43,6 +43,16 @@ export async function replyAsMember(db: Writer, token: string, userId: string, a
         await record(db, lunch, reply, {userId, guestName: null, answer});
     } else if (answer === 'out') {
         throw new Refusal(409, 'invitationMessages.hostIsIn');
+    }
+}
+
+/** The phone app cannot read the browser's cookie, so there the user vouches for it, as a guest may on the page. */
+export async function absorbNamesake(db: Writer, token: string, userId: string): Promise<void> {
+    const lunch = await readLunch(db, token);
+    assertOpen(lunch);
+    const namesake = guestNamesakeOf(lunch, asMember(lunch, userId).reply);
+    if (namesake) {
+        await db.delete(Replies, {id: namesake.id});
     }
 }
 

@@ -13,7 +13,7 @@ import {guestKeyOf} from './guestCookie';
 import {bookHeadcount, cancelInvitation, changeInvitation, createInvitation, removeReply} from './hosting';
 import {readLunch, type Lunch} from './lunch';
 import {asMember, presentInvitation} from './present';
-import {adoptReplies, replyAsMember} from './replying';
+import {absorbNamesake, adoptReplies, replyAsMember} from './replying';
 import {readComingLunches} from './upcoming';
 
 type SignedIn = FastifyRequest & {caller: Caller};
@@ -68,6 +68,9 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
             writeThenPresent(request, async (db, token) => {
                 await adoptReplies(db, request.caller.userId, guestKeyOf(request));
                 await replyAsMember(db, token, request.caller.userId, request.body.answer);
+                if (request.body.isNamesake) {
+                    await absorbNamesake(db, token, request.caller.userId);
+                }
             }),
         SPARINGLY,
     );

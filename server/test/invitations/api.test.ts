@@ -159,6 +159,21 @@ test('coming lunches are those sent and accepted, soonest first', async () => {
     expect(await coming()).toEqual([sent.token]);
 });
 
+test("in the phone app a user can claim the guest's reply under their name, and no other reply", async () => {
+    const {host, api, page} = await plannedLunch(server);
+    const [zoe, otherZoe] = [await newDiner(server, 'Zoé Martin'), await newDiner(server, 'Zoé Blanc')];
+    await new Guest(server).answer(page, {name: 'zoe'});
+    await new Guest(server).answer(page, {name: 'Marc'});
+    expect((await zoe.ok('GET', api)).namesake).toBeNull();
+    await otherZoe.ok('PUT', `${api}/reply`, IN);
+    expect(await zoe.ok('PUT', `${api}/reply`, IN)).toMatchObject({namesake: 'zoe', headcount: 5});
+
+    const claim = () => zoe.ok('PUT', `${api}/reply`, {...IN, isNamesake: true});
+    await claim();
+    expect(await claim()).toMatchObject({namesake: null, headcount: 4});
+    expect(namesIn(await host.ok('GET', api)).sort()).toEqual(['Marc', 'Zoé', 'Zoé']);
+});
+
 test('signing in from the browser adopts its reply, so nobody counts twice', async () => {
     const {host, api, page} = await plannedLunch(server);
     const signedInAfterAnswering = async (member, name) => {

@@ -6,12 +6,25 @@ import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {useAnswer} from '../../queries/invitations';
+import {confirm} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
 
 /** Both answers; then the one given, and the other to change it. */
 export function AnswerBar({lunch: {token, answer: given}}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
     const answering = useAnswer(token);
+
+    async function askAboutNamesake({namesake: name, answer}: Invitation): Promise<void> {
+        const question = {
+            title: t('sharing.namesake.question'),
+            message: t('sharing.namesake.detail', {name}),
+            label: t('sharing.namesake.yes'),
+            cancelLabel: t('sharing.namesake.no'),
+        };
+        if (name && answer && (await confirm(question))) {
+            answering.mutate({answer, isNamesake: true});
+        }
+    }
 
     // The answer given keeps its button's place, so that a double tap does not take it back.
     function half(answer: Answer): ReactNode {
@@ -20,8 +33,8 @@ export function AnswerBar({lunch: {token, answer: given}}: {lunch: Invitation}):
                 <Button
                     label={t(`sharing.answer.${answer}`)}
                     variant={answer === 'in' && !given ? 'primary' : 'secondary'}
-                    busy={answering.isPending && answering.variables === answer}
-                    onPress={ifOnline(() => answering.mutate(answer))}
+                    busy={answering.isPending && answering.variables.answer === answer}
+                    onPress={ifOnline(() => answering.mutate({answer}, {onSuccess: askAboutNamesake}))}
                     style={styles.half}
                 />
             );

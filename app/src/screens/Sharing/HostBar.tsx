@@ -2,7 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {openScreen} from '../../navigation/useNavigation';
 import {useBookHeadcount} from '../../queries/invitations';
+import {ApiError} from '../../services/apiError';
 import {useNow} from '../../services/clock';
 import {confirm} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
@@ -26,9 +28,18 @@ export function HostBar({lunch}: {lunch: OpenLunch}): ReactNode {
             label: t('sharing.table.replace'),
         });
 
+    function leadToOwnRequest(error: Error): void {
+        if (error instanceof ApiError && error.code === 'duplicateBooking') {
+            showToast(error.message, {label: t('bookings.title'), onPress: () => openScreen('Bookings/Mine')});
+        }
+    }
+
     async function book(): Promise<void> {
         if (booking?.status !== 'accepted' || (await givesUpTable())) {
-            request.mutate(undefined, {onSuccess: () => showToast(t('bookings.request.sent'))});
+            request.mutate(undefined, {
+                onSuccess: () => showToast(t('bookings.request.sent')),
+                onError: leadToOwnRequest,
+            });
         }
     }
 

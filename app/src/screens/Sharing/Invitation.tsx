@@ -8,6 +8,7 @@ import {useInvitation} from '../../queries/invitations';
 import {useRestaurant} from '../../queries/restaurant';
 import {DetailBody} from '../Restaurant/DetailBody';
 import {AnswerBar} from './AnswerBar';
+import {CalendarRow} from './CalendarRow';
 import {DeadEnd} from './DeadEnd';
 import {Guests} from './Guests';
 import {HostBar} from './HostBar';
@@ -25,6 +26,7 @@ function OverDetail({lunch, restaurant}: {lunch: Lunch; restaurant: Restaurant})
             <LunchHeading lunch={lunch} restaurant={restaurant} />
             {open && <Guests lunch={lunch} />}
             <Table lunch={lunch} />
+            {open && lunch.answer === 'in' && <CalendarRow token={lunch.token} />}
             <HostRows lunch={lunch} />
         </>
     );

@@ -9,26 +9,36 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {createInvitation} from '../../queries/invitations';
 import {useRestaurant} from '../../queries/restaurant';
 import {serverNow} from '../../services/clock';
+import {accountStore} from '../../services/stores';
 import {RestaurantState} from '../Restaurant/RestaurantState';
 import {LunchFields} from './LunchFields';
 import {shareInvitation} from './messages';
+
+/** A note that was typed and not sent, kept through Back. */
+const draft = accountStore('invitationNote', {restaurantId: '', note: ''});
 
 function InviteForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
+    const [unsent] = useState(draft.getState);
     const form = useForm({
         schema: invitationInputSchema,
-        initialValues: {restaurantId: restaurant.id, ...slot, note: ''},
+        initialValues: {
+            restaurantId: restaurant.id,
+            ...slot,
+            note: unsent.restaurantId === restaurant.id ? unsent.note : '',
+        },
         async onSubmit(input) {
             const invitation = await createInvitation(input);
+            draft.setState({note: ''});
             navigation.replace('Sharing/Invitation', {token: invitation.token});
             await shareInvitation(invitation);
         },
     });
     return (
         <FormScreen form={form} submitLabel={t('sharing.form.send')}>
-            <LunchFields restaurant={restaurant} />
+            <LunchFields restaurant={restaurant} onNote={note => draft.setState({restaurantId: restaurant.id, note})} />
         </FormScreen>
     );
 }

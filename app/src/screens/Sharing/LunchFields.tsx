@@ -9,8 +9,13 @@ import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
 import {Text} from '../../components/Text';
 import {useLanguage} from '../../services/language';
 
+interface Props {
+    restaurant: Restaurant;
+    onNote?: (note: string) => void;
+}
+
 /** Where, then the `date`, `time` and `note` of the form around it. */
-export function LunchFields({restaurant}: {restaurant: Restaurant}): ReactNode {
+export function LunchFields({restaurant, onNote}: Props): ReactNode {
     const {t} = useTranslation();
     const language = useLanguage();
     return (
@@ -32,6 +37,7 @@ export function LunchFields({restaurant}: {restaurant: Restaurant}): ReactNode {
                 label={t('sharing.form.note')}
                 placeholder={t('sharing.form.noteExample')}
                 hint={t('sharing.form.hint')}
+                onChangeText={onNote}
                 multiline
             />
         </>

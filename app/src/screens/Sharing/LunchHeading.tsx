@@ -2,12 +2,13 @@ import type {Invitation} from '@dailymenu/core/api/invitations';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {CalendarLeaf} from './CalendarLeaf';
+import {dishAndPrice} from './messages';
 
 /** Who invites, when and where, and their note. */
 export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant: Restaurant}): ReactNode {
@@ -16,6 +17,8 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
     const labels = useSlotLabels();
     const {status, isHost, hostName, note} = lunch;
     const ended = status !== 'open';
+    const when = labels.slot(lunch);
+    const dish = !ended && dishAndPrice(lunch.menu);
     const who = isHost ? t('sharing.yours') : hostName && t(ended ? 'sharing.from' : 'sharing.invites', {hostName});
     return (
         <View style={styles.heading}>
@@ -35,9 +38,16 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
                         heading={2}
                         color={ended ? 'muted' : 'text'}
                         style={status === 'cancelled' && styles.struck}>
-                        {labels.slot(lunch)}
+                        {when.charAt(0).toUpperCase() + when.slice(1)}
                     </Text>
-                    <Text variant="title">{restaurant.name}</Text>
+                    <Text variant="title" numberOfLines={2}>
+                        {restaurant.name}
+                    </Text>
+                    {dish ? (
+                        <Text variant="subtitle" color="muted">
+                            {dish}
+                        </Text>
+                    ) : null}
                 </View>
             </View>
             {note && !ended ? (
@@ -50,8 +60,8 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    heading: {padding: GUTTER, gap: 12},
-    line: {flexDirection: 'row', alignItems: 'center', gap: 14},
+    heading: {padding: GUTTER, gap: 12, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
+    line: {flexDirection: 'row', alignItems: 'flex-start', gap: 14},
     texts: {flex: 1},
     struck: {textDecorationLine: 'line-through'},
     note: {

@@ -15,7 +15,7 @@ import {useUntoldMoves} from './lunch';
 const language = (): Language => translator.language as Language;
 
 /** An owner also sees their drafts and hidden menus, which are not for their friends. */
-function dishAndPrice(menu: Menu | null): string | undefined {
+export function dishAndPrice(menu: Menu | null): string | undefined {
     if (menu?.status !== 'published' || menu.price === null) {
         return undefined;
     }

@@ -111,6 +111,13 @@ export const en = {
         title: 'Upcoming lunches',
         failed: 'Your invitations could not be loaded.',
     },
+    addToCalendar: 'Add to calendar',
+    namesake: {
+        question: 'Is this you?',
+        detail: 'Someone has already answered as {{name}}, without the app.',
+        yes: "Yes, it's me",
+        no: 'No, someone else',
+    },
 };
 
 export const fr: typeof en = {
@@ -200,8 +207,8 @@ export const fr: typeof en = {
         question: 'Annuler ce déjeuner ?',
         detail: 'Les invités qui ont l’appli seront prévenus.',
         tableToo: 'Vous avez aussi une réservation pour {{size}}.',
-        both: 'Annuler aussi la réservation',
-        keepTable: 'Annuler, mais garder la table',
+        both: 'Annuler les deux',
+        keepTable: 'Annuler le déjeuner seul',
         keepLunch: 'Maintenir le déjeuner',
     },
     tell: {
@@ -225,5 +232,12 @@ export const fr: typeof en = {
     upcoming: {
         title: 'Déjeuners à venir',
         failed: 'Vos invitations n’ont pas pu être chargées.',
+    },
+    addToCalendar: 'Ajouter à l’agenda',
+    namesake: {
+        question: 'Est-ce vous ?',
+        detail: 'Quelqu’un a déjà répondu au nom de {{name}}, sans l’appli.',
+        yes: 'Oui, c’est moi',
+        no: 'Non, c’est quelqu’un d’autre',
     },
 };

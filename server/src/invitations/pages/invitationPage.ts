@@ -1,8 +1,8 @@
+import {calendarPath} from '@dailymenu/core/links';
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import {formatDate} from '@dailymenu/core/format';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
-import {CALENDAR_ROUTE} from '../calendar';
 import {replyOfBrowser, type Lunch} from '../lunch';
 import {presentInvitation} from '../present';
 import {capitalised, describeWhen} from '../wording';
@@ -56,7 +56,7 @@ export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): P
         people: own ? [hostName, ...guests] : [],
         booking: seen.booking && bookingView(seen.booking, language),
         formHtml: replyForm(token, own, visit, attempt),
-        calendarPath: CALENDAR_ROUTE.replace(':token', token),
+        calendarPath: calendarPath(token),
     });
     return {status: 200, html};
 }

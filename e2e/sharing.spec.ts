@@ -27,7 +27,7 @@ test('a host invites, a guest without JavaScript and a new user answer, and the 
     const manager = await newManager(server);
     await manager.openWithMenu();
     const host = await open('/app/', {...withCentre(server, await newDiner(server, 'Bea')), ...CLIPBOARD});
-    await visible(host).getByText('Bœuf bourguignon').click();
+    await host.getByTestId('menu-card').getByText('Bœuf bourguignon').click();
     await button(host, 'Invite to lunch').click();
     await host.getByLabel('Note (optional)').fill('Meet in the <b>lobby</b>');
     await expectAccessible(host);

@@ -137,6 +137,19 @@ test('at sign-in the latest link wins, and a malformed one does not displace it'
     await see('Use my position');
 });
 
+test('a link that finds the sign-in expired opens after signing in again', async () => {
+    const member = await signIn(server, 'fay@example.com');
+    const user = await member.ok('PATCH', '/me', {displayName: 'Fay'});
+    member.hold({user, accessToken: 'stale', refreshToken: 'stale'});
+    linking.initialUrl = lunch.url;
+    await startApp(server, {as: member});
+    await see('Sign in to open your invitation.');
+    await signInOnScreen(server, 'fay@example.com');
+    await see(INVITES);
+    await goBack();
+    await see('Use my position');
+});
+
 test('a link left waiting for more than a day is dropped', async () => {
     linking.initialUrl = lunch.url;
     await startApp(server);

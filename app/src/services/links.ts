@@ -5,6 +5,7 @@ import {reportCrash} from './crashReports';
 import {dismissDialog} from './dialog';
 import {translator} from './language';
 import {SERVER_URL} from './serverUrl';
+import {useSession} from './session';
 import {startServices} from './startServices';
 import {deviceStore} from './stores';
 import {showToast} from './toast';
@@ -13,6 +14,8 @@ import {showToast} from './toast';
 const NOTIFIED_PATHS = ['/bookings', '/manager/bookings'];
 /** Someone who gave up signing in is not taken to that link days later. */
 const WAITS_MS = 24 * 60 * 60 * 1000;
+/** The time for the server to refuse a sign-in that the device still held. */
+const JUST_OPENED_MS = 60_000;
 const APP_ALONE = new RegExp(`^${APP_SCHEME}:/*$`, 'i');
 
 interface Pending {
@@ -20,12 +23,15 @@ interface Pending {
     until: number;
 }
 
+const NONE: Pending = {path: null, until: 0};
+
 /** On the device, since the system may end the app while the user fetches their code. */
-const usePending = deviceStore<Pending>('pendingLink', {path: null, until: 0});
+const usePending = deviceStore<Pending>('pendingLink', NONE);
 const waitingPath = ({path, until}: Pending): string | null => (Date.now() < until ? path : null);
 
 let stage: 'changing' | 'signIn' | 'tabs' = 'changing';
 let owesMessage = false;
+let justOpened: Pending = NONE;
 
 function pathOf(url: string): string | undefined {
     const link = parseLink(url, [SERVER_URL]);
@@ -33,7 +39,13 @@ function pathOf(url: string): string | undefined {
 }
 
 function forget(opened: string): void {
-    usePending.setState(({path}) => ({path: path === opened ? null : path}));
+    if (stage === 'tabs' && usePending.getState().path === opened) {
+        usePending.setState(NONE);
+    }
+}
+
+function hold(path: string): void {
+    usePending.setState({path, until: Date.now() + WAITS_MS});
 }
 
 function deliver(): void {
@@ -44,6 +56,7 @@ function deliver(): void {
     const path = stage === 'tabs' && waitingPath(usePending.getState());
     const route = path && routeAt(path);
     if (route) {
+        justOpened = {path, until: Date.now() + JUST_OPENED_MS};
         dismissDialog();
         navigator.follow(route).then(() => forget(path), reportCrash);
     }
@@ -52,6 +65,13 @@ function deliver(): void {
 /** Says what the root shows: a link waits for the tabs. */
 export function setLinkStage(shown: typeof stage): void {
     stage = shown;
+    if (stage === 'signIn') {
+        const interrupted = useSession.getState().ending === 'expired' && waitingPath(justOpened);
+        justOpened = NONE;
+        if (interrupted) {
+            hold(interrupted);
+        }
+    }
     deliver();
 }
 
@@ -63,7 +83,7 @@ export async function openLink(url: string): Promise<void> {
     await startServices();
     const path = pathOf(url);
     if (path) {
-        usePending.setState({path, until: Date.now() + WAITS_MS});
+        hold(path);
     } else if (!APP_ALONE.test(url)) {
         owesMessage = true;
     }

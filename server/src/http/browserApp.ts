@@ -1,3 +1,4 @@
+import {parseLink} from '@dailymenu/core/links';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
@@ -42,6 +43,7 @@ export async function browserAppRoutes(app: FastifyInstance, {settings}: Context
         if (path.startsWith('assets/')) {
             return reply.sendFile(path, {immutable: true, maxAge: '1y'});
         }
-        return reply.sendFile(extname(path) ? path : 'index.html');
+        // A link may end with the full stop of its sentence.
+        return reply.sendFile(extname(path) && !parseLink(`/${path}`) ? path : 'index.html');
     });
 }

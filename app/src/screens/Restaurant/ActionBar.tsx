@@ -25,7 +25,7 @@ function Action({icon, label, main, onPress}: ActionProps): ReactNode {
     return (
         <Touchable feedback="dim" onPress={onPress} style={[styles.action, {backgroundColor}]}>
             <Icon name={icon} size={16} color={ink} />
-            <Text variant="caption" color={ink} centred style={styles.label}>
+            <Text variant="caption" color={ink} centred maxFontSizeMultiplier={1.4} style={styles.label}>
                 {label}
             </Text>
         </Touchable>
@@ -58,6 +58,14 @@ export function ActionBar({restaurant}: {restaurant: Restaurant}): ReactNode {
 
 const styles = StyleSheet.create({
     bar: {flexDirection: 'row', gap: 8},
-    action: {flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: 8, borderRadius: RADIUS},
+    action: {
+        flexGrow: 1,
+        flexShrink: 1,
+        alignItems: 'center',
+        gap: 2,
+        paddingHorizontal: 8,
+        paddingVertical: 8,
+        borderRadius: RADIUS,
+    },
     label: {fontWeight: '600'},
 });

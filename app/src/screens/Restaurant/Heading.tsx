@@ -27,8 +27,8 @@ export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
                 </Text>
                 {isPublic(restaurant) ? (
                     <>
-                        <ShareButton restaurant={restaurant} menu={menu?.status === 'published' ? menu : null} />
                         <FavouriteButton restaurant={restaurant} />
+                        <ShareButton restaurant={restaurant} menu={menu?.status === 'published' ? menu : null} />
                     </>
                 ) : (
                     <View style={styles.labels}>

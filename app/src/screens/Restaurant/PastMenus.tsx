@@ -29,9 +29,11 @@ export function PastMenus({menus}: {menus: Menu[]}): ReactNode {
                         <Text style={styles.mains}>{dishes(menu, true)}</Text>
                         {menu.price !== null && <Text>{format.price(menu.price)}</Text>}
                     </View>
-                    <Text variant="subtitle" color="muted">
-                        {dishes(menu, false)}
-                    </Text>
+                    {dishes(menu, false) !== '' && (
+                        <Text variant="subtitle" color="muted">
+                            {dishes(menu, false)}
+                        </Text>
+                    )}
                 </View>
             ))}
         </>

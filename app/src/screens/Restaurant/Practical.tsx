@@ -12,6 +12,7 @@ import {Text} from '../../components/Text';
 import {useFormat} from '../../components/useFormat';
 import {useCentre} from '../../services/centre';
 import {useLanguage} from '../../services/language';
+import {useOnline} from '../../services/online';
 import {dial, openDirections} from '../../services/otherApps';
 
 /** Where, when and which number. What an import only guessed is left out. */
@@ -20,6 +21,7 @@ export function Practical({restaurant}: {restaurant: Restaurant}): ReactNode {
     const format = useFormat();
     const language = useLanguage();
     const centre = useCentre();
+    const online = useOnline();
     const {phone, defaulted} = restaurant;
     const metres = centre ? distanceM(centre, restaurant) : Infinity;
     const isNear = metres <= RADIUS_KM.max * 1000;
@@ -48,7 +50,7 @@ export function Practical({restaurant}: {restaurant: Restaurant}): ReactNode {
                 chevron={false}
                 onPress={() => openDirections(restaurant)}
             />
-            <MiniMap position={restaurant} from={isNear ? centre : undefined} />
+            {online && <MiniMap position={restaurant} from={centre} />}
             {lunch && <Row icon="clock" title={lunch} subtitle={duration} />}
             {phone && <Row icon="phone" title={formatPhone(phone)} onPress={() => dial(phone)} />}
         </>

@@ -1,10 +1,11 @@
-import {within} from '@testing-library/react-native';
+import {waitFor, within} from '@testing-library/react-native';
 import {suggestedSlot} from '../src/components/bookings/suggestedSlot';
 import {
     goBack,
     network,
     newDiner,
     newManager,
+    notifications,
     openTab,
     see,
     seeNo,
@@ -50,6 +51,36 @@ test.each([
     ['where lunch is early', '2027-03-09T09:00:00Z', '11:00', '12:15', TODAY, '11:00'],
 ])('the suggested slot %s', (_when, now, lunchOpen, lunchClose, date, time) => {
     expect(suggestedSlot({lunchOpen, lunchClose}, new Date(now))).toEqual({date, time});
+});
+
+test('acceptance check 9: a request is pending, then accepted, and the diner gets a push', async () => {
+    const {manager, diner, restaurant} = await scene();
+    await startOnDetail(server, diner, restaurant);
+    await tap('Request booking');
+    await tap('Tomorrow');
+    await tap('12:30');
+    await tap('2');
+    await tap('Send request');
+    await see('Tomorrow at 12:30 · 2 people');
+    await see('Pending');
+
+    await startApp(server, {as: manager});
+    await openTab('profile');
+    await tap(/^My restaurants/);
+    await tap(/^Booking requests/);
+    await tap('Accept: Bea, Tomorrow at 12:30');
+    await see('Accepted');
+
+    notifications.shown = [];
+    await startApp(server, {as: diner});
+    await waitFor(() =>
+        expect(notifications.shown).toMatchObject([
+            {title: restaurant.name, body: 'Booking accepted: a table for 2 on Wednesday 10 March at 12:30.'},
+        ]),
+    );
+    await notifications.tap(notifications.shown[0]);
+    await see('Tomorrow at 12:30 · 2 people');
+    await see('Accepted');
 });
 
 test('acceptance check 10: a second request for the same day is refused, and what was typed stays', async () => {

@@ -1,5 +1,4 @@
-import {act} from '@testing-library/react-native';
-import {appModule, newDiner, newManager, see, seeNo, serverForFile, startApp, tap, type} from './support';
+import {newDiner, newManager, openTab, see, seeNo, serverForFile, startApp, tap, type} from './support';
 import {startOnDetail} from './support/detail';
 
 const server = serverForFile();
@@ -8,7 +7,8 @@ async function openQueue() {
     const moderator = await newDiner(server, 'Maud');
     await server.makeModerator(moderator.user.authSubject);
     await startApp(server, {as: moderator});
-    await act(async () => appModule('navigation/useNavigation').openScreen('Moderation/Queue'));
+    await openTab('profile');
+    await tap('Moderation');
 }
 
 test('a reported menu is hidden from diners, labelled for its owner, and comes back when the Hide is undone', async () => {

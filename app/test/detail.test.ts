@@ -1,4 +1,4 @@
-import {waitFor, within} from '@testing-library/react-native';
+import {act, fireEvent, waitFor, within} from '@testing-library/react-native';
 import {
     appState,
     linking,
@@ -16,9 +16,10 @@ import {
     visible,
 } from './support';
 import {moveDeviceClock, startOnDetail} from './support/detail';
-import {gate, newDistrict} from './support/nearby';
+import {gate, newDistrict, seeOnCard} from './support/nearby';
 
 const server = serverForFile();
+const NAME = 'Le Bouchon des Canuts';
 const WEDNESDAY = '2027-03-10T09:00:00Z';
 
 afterEach(async () => {
@@ -36,10 +37,15 @@ async function scene(restaurantOverrides = {}, menuOverrides = {}) {
 /** Nearby, with one card. */
 async function startOnCard() {
     const district = await newDistrict(server);
-    const {restaurant} = await district.open('Le Bouchon des Canuts', 500);
+    const {restaurant} = await district.open(NAME, 500);
     await district.visit();
-    await see(/Bœuf bourguignon/);
+    await seeOnCard(NAME);
     return {manager: district.manager, restaurant};
+}
+
+async function openCard() {
+    const card = await seeOnCard(NAME);
+    await act(async () => fireEvent.press(card.getByText(NAME)));
 }
 
 test('Detail shows the whole menu and how to get there, and hands over to the dialer, the maps and sharing', async () => {
@@ -65,7 +71,7 @@ test('Detail shows the whole menu and how to get there, and hands over to the di
         'tel:+33465711234',
         `https://maps.apple.com/?daddr=${restaurant.lat.toFixed(6)},4.833500&dirflg=w`,
     ]);
-    expect(network.requests).toContain('POST /views');
+    await waitFor(() => expect(network.requests).toContain('POST /views'));
     await tap(/^Share/);
     expect(JSON.stringify(share.sent)).toContain(`/r/${restaurant.id}`);
 
@@ -138,7 +144,7 @@ test('a cached card opens before the server answers, and gives way when the rest
     const answer = gate();
     network.intercept = request => request === `GET /restaurants/${restaurant.id}` && answer.wait;
 
-    await tap(/Bœuf bourguignon/);
+    await openCard();
     await see("Today's menu");
     await see(/Bœuf bourguignon/);
 
@@ -152,7 +158,7 @@ test("offline, a cached card opens after a restart, booking says so, and tomorro
     await startOnCard();
     await network.goOffline();
     await startApp(server);
-    await tap(/Bœuf bourguignon/);
+    await openCard();
     await see('€14.50');
     await see('No connection. This may be out of date.');
     await tap('Request booking');
@@ -175,7 +181,7 @@ test('when the server does not answer, the cached card stays, with a retry', asy
     const {manager, restaurant} = await startOnCard();
     await manager.publish(restaurant, {price: 16});
     network.intercept = unreachable;
-    await tap(/Bœuf bourguignon/);
+    await openCard();
     await see('The server is not answering.');
     await see('€14.50');
 

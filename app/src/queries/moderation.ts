@@ -11,7 +11,7 @@ import {api} from '../services/api';
 import {queryClient} from '../services/queryClient';
 import {PAGED} from './paging';
 
-export interface Verdict {
+interface Verdict {
     id: string;
     action: ModerationAction;
 }

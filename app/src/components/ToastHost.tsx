@@ -6,8 +6,8 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** Clear of a button at the foot of a list. */
-const LOWEST = 84;
-const GAP = 8;
+const OVER_A_LIST = 84;
+const GAP = 12;
 
 export function ToastHost(): ReactNode {
     const styles = useStyles();
@@ -22,7 +22,7 @@ export function ToastHost(): ReactNode {
         return null;
     }
     const {message, action} = toast;
-    const bottom = Math.max(LOWEST, (foot?.height ?? 0) + GAP);
+    const bottom = foot ? foot.height + GAP : OVER_A_LIST;
     return (
         <View style={[styles.toast, {bottom}, !action && styles.passive]}>
             <Text role="alert" variant="subtitle" color="background" style={styles.message}>

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../components/useFormat';
@@ -13,12 +13,16 @@ const DISHES = [
     {name: 'Risotto aux cèpes', price: 13.5, icon: 'leaf', color: 'vegetarian'},
 ] as const;
 
+/** In a shorter window, the picture would push the e-mail field out of sight. */
+const ROOMY_HEIGHT = 700;
+
 /** The name and the promise, over a picture of a bill of fare. */
 export function Welcome(): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const format = useFormat();
     const today = useToday();
+    const {height, fontScale} = useWindowDimensions();
     return (
         <View style={styles.welcome}>
             <View style={styles.brand}>
@@ -30,7 +34,7 @@ export function Welcome(): ReactNode {
             <Text variant="headline" heading={1} style={styles.promise}>
                 {t('signIn.promise')}
             </Text>
-            <View aria-hidden style={styles.bill}>
+            <View aria-hidden style={[styles.bill, height / fontScale < ROOMY_HEIGHT && styles.hidden]}>
                 <Text variant="caption" color="muted" centred style={styles.date}>
                     {format.date(today)}
                 </Text>
@@ -63,6 +67,7 @@ const useStyles = makeStyles(({colors}) => ({
     brand: {flexDirection: 'row', alignItems: 'center', gap: 8},
     promise: {maxWidth: 330, fontSize: 32, lineHeight: 38},
     bill: {gap: 14, marginTop: 8, padding: GUTTER, borderRadius: RADIUS, backgroundColor: colors.background},
+    hidden: {display: 'none'},
     date: {fontWeight: '600', letterSpacing: 1, textTransform: 'uppercase'},
     line: {flexDirection: 'row', alignItems: 'center', gap: 8},
     tag: {width: 20, alignItems: 'center'},

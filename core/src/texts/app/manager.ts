@@ -135,6 +135,7 @@ export const en = {
         tooVague: 'Your position is only good to {{distance}}. Try again outside, or paste coordinates.',
         keepCurrent: 'Keep its current position',
         coordinates: 'Or paste coordinates',
+        example: 'e.g. 45.7675, 4.8335',
         coordinatesHint: 'In a map app, press and hold on the restaurant, then copy.',
         unreadable: 'No coordinates found in this. They look like 45.7675, 4.8335; a short link holds none.',
         placedAt: 'Placed at {{coordinates}}',
@@ -303,6 +304,7 @@ export const fr: typeof en = {
         tooVague: 'Votre position n’est connue qu’à {{distance}} près. Réessayez dehors, ou collez des coordonnées.',
         keepCurrent: 'Garder sa position actuelle',
         coordinates: 'Ou collez des coordonnées',
+        example: 'ex. 45.7675, 4.8335',
         coordinatesHint: 'Dans une application de cartes, appuyez longuement sur le restaurant, puis copiez.',
         unreadable:
             'Aucune coordonnée reconnue. Elles ressemblent à 45.7675, 4.8335 ; un lien court n’en contient pas.',

@@ -113,7 +113,7 @@ export function PositionField({current}: {current?: Position}): ReactNode {
                     error={unreadable ? t('manager.place.unreadable') : undefined}>
                     <Input
                         label={t('manager.place.coordinates')}
-                        placeholder="45.7675, 4.8335"
+                        placeholder={t('manager.place.example')}
                         value={pasted.text}
                         onChangeText={readPasted}
                         onBlur={() => setLeft(true)}

@@ -2,6 +2,7 @@ import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Menu, MenuInput} from '@dailymenu/core/api/menus';
 import type {Restaurant, RestaurantChanges, RestaurantInput, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
+import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {
     keepPreviousData,
     useInfiniteQuery,
@@ -33,7 +34,9 @@ export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQue
     useEffect(() => void queryClient.invalidateQueries({queryKey: LIST_KEY}, {cancelRefetch: false}), [today]);
     return useInfiniteQuery({
         queryKey: [...LIST_KEY, text],
-        queryFn: ({pageParam: cursor, signal}) => api('GET /me/restaurants', {query: {text, cursor}, signal}),
+        // Renewing the list asks for every loaded page again, so the later ones are large.
+        queryFn: ({pageParam: cursor, signal}) =>
+            api('GET /me/restaurants', {query: {text, cursor, limit: cursor ? MAX_PAGE_SIZE : undefined}, signal}),
         ...PAGED,
         ...(text === '' && PERSISTED),
         enabled: visible,
@@ -43,6 +46,7 @@ export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQue
 
 /** Shows a save at once in what the manager has on screen, and has every other list ask again. */
 function showSaved(restaurantId: string, change: Partial<RestaurantWithMenu>): void {
+    const isOfDay = (date: string): boolean => !change.menu || change.menu.date === date;
     queryClient.setQueriesData<MyRestaurants>(
         {queryKey: LIST_KEY},
         list =>
@@ -51,15 +55,13 @@ function showSaved(restaurantId: string, change: Partial<RestaurantWithMenu>): v
                 pages: list.pages.map(page => ({
                     ...page,
                     items: page.items.map(item =>
-                        item.restaurant.id === restaurantId && (!change.menu || change.menu.date === page.date)
-                            ? {...item, ...change}
-                            : item,
+                        item.restaurant.id === restaurantId && isOfDay(page.date) ? {...item, ...change} : item,
                     ),
                 })),
             },
     );
     queryClient.setQueriesData<RestaurantWithMenu & {date: string}>({queryKey: ['restaurant', restaurantId]}, detail =>
-        detail && (!change.menu || change.menu.date === detail.date) ? {...detail, ...change} : detail,
+        detail && isOfDay(detail.date) ? {...detail, ...change} : detail,
     );
     void queryClient.invalidateQueries({predicate: ({queryKey}) => AFFECTED.includes(String(queryKey[0]))});
 }

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {api} from '../services/api';
-import {messageOf} from '../services/apiError';
+import {ApiError, messageOf} from '../services/apiError';
 import type {PickedPhoto} from '../services/photoPicker';
 import {useSession} from '../services/session';
 import {showRestaurant} from './manager';
@@ -42,7 +42,7 @@ export async function sendWaitingPhotos(key: string, id: string): Promise<string
             showRestaurant(await api('POST /restaurants/:id/photos', {params: {id}, form}));
             settle(photo, []);
         } catch (error) {
-            settle(photo, [{...photo, failure: messageOf(error)}]);
+            settle(photo, [{...photo, failure: (error instanceof ApiError && error.fields.photo) || messageOf(error)}]);
         }
     }
     const left = waiting();

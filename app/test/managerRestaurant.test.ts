@@ -117,6 +117,10 @@ test('a town is no position, errors keep what was typed, and the draft is back a
     await tap('Keep its current position');
     await tap('Save');
     await see('5 rue Racine, Villeurbanne');
+    await tap('Edit Chez Paulette');
+    await tap('See its page');
+    await seeNo('See its page');
+    await see('5 rue Racine, Villeurbanne');
 });
 
 test('a failed upload loses no photo and creates no second restaurant', async () => {

@@ -13,7 +13,7 @@ import {dropDraft, leftoverDates, menuDraftKey, readDraft, useDrafts} from '../d
 import {useDraft, type Draft} from '../useDraft';
 import {menuFields, menuValues, type MenuValues} from './values';
 
-export interface MenuForm {
+interface MenuForm {
     /** Submitting it publishes. */
     form: Form<MenuValues>;
     draft: Draft;

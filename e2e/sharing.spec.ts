@@ -89,6 +89,20 @@ test('signing in from the browser that answered as a guest adopts the reply', as
     expect(await host.ok('GET', path)).toMatchObject({headcount: 2, replies: [{name: 'Zoé', answer: 'in'}]});
 });
 
+test('after moving the lunch from far down the screen, the offer to tell the guests is in sight', async ({
+    open,
+    server,
+}) => {
+    const {host, token, answers} = await planLunch(server);
+    await answers('in', 'Inès', 'Jean-Baptiste', 'Omar', 'Marie-Charlotte', 'Zoé', 'Maximilien');
+    const page = await open(`/app/i/${token}`, {as: host, viewport: {width: 320, height: 568}});
+    await button(page, 'Change time or note').click();
+    await page.getByRole('radio', {name: '13:00'}).click();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Tell them')).toBeInViewport();
+    await expectAccessible(page);
+});
+
 test('Share uses the system sheet, or else copies, or else shows the message', async ({open, server}) => {
     const {host, restaurant} = await planLunch(server);
     const page = await open(`/app/r/${restaurant.id}`, {as: host, ...CLIPBOARD});

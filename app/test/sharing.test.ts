@@ -230,6 +230,8 @@ test('moving the lunch asks about the booking and offers to tell the guests', as
     await tap('Tell them');
     expect((await lastShared()).message).toMatch(new RegExp(`^New time: .* Tuesday 9 March at 13:00.*${url}$`, 's'));
     await seeNo('Tell them');
+    await openTab('myMenus');
+    await tap(/The table no longer fits/);
     await tap('Move the table');
     await seeNo(/old time/);
 

@@ -35,3 +35,8 @@ export function formatDistance(metres: number, language: Language): string {
 export function formatDate(date: string, language: Language, length: keyof typeof days = 'long'): string {
     return days[length](language).format(new Date(`${date}T12:00:00Z`));
 }
+
+/** For a French date that starts a line. */
+export function capitalised(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -10,10 +10,6 @@ export function describeWhen({date, time}: {date: string; time: string}, languag
     return textsIn[language]('invitationMessages.when', {day: formatDate(date, language), time});
 }
 
-export function capitalised(text: string): string {
-    return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 function mainCourses(menu: Menu): string {
     return menu.courses.flatMap(({type, name}) => (type === 'main' ? [name] : [])).join(' · ');
 }

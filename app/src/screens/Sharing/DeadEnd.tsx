@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import type {IconName} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
 import {useNavigation} from '../../navigation/useNavigation';
-import {HostNotices, HostRows} from './HostTools';
+import {HostRows} from './HostTools';
 import {Table} from './Table';
 
 const ICONS = {
@@ -24,7 +24,6 @@ export function DeadEnd({lunch}: {lunch: Invitation | null}): ReactNode {
     const cause = status === 'open' || status === 'past' ? 'hidden' : status;
     return (
         <Screen>
-            {lunch && <HostNotices lunch={lunch} />}
             <EmptyState
                 icon={ICONS[cause]}
                 title={t(`sharing.ended.${cause}`)}

@@ -22,7 +22,6 @@ function OverDetail({lunch, restaurant}: {lunch: Lunch; restaurant: Restaurant})
     const open = isOpen(lunch);
     const top = (
         <>
-            <HostNotices lunch={lunch} />
             <LunchHeading lunch={lunch} restaurant={restaurant} />
             {open && <Guests lunch={lunch} />}
             <Table lunch={lunch} />
@@ -46,6 +45,7 @@ export default function Invitation({token}: {token: string}): ReactNode {
     return (
         <>
             <StaleBanner query={query} />
+            {query.data && <HostNotices lunch={query.data} />}
             <QueryState query={query}>
                 {lunch =>
                     lunch?.restaurant ? (

@@ -1,5 +1,6 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {capitalised} from '@dailymenu/core/format';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,7 +18,6 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
     const labels = useSlotLabels();
     const {status, isHost, hostName, note} = lunch;
     const ended = status !== 'open';
-    const when = labels.slot(lunch);
     const dish = !ended && dishAndPrice(lunch.menu);
     const who = isHost ? t('sharing.yours') : hostName && t(ended ? 'sharing.from' : 'sharing.invites', {hostName});
     return (
@@ -38,7 +38,7 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
                         heading={2}
                         color={ended ? 'muted' : 'text'}
                         style={status === 'cancelled' && styles.struck}>
-                        {when.charAt(0).toUpperCase() + when.slice(1)}
+                        {capitalised(labels.slot(lunch))}
                     </Text>
                     <Text variant="title" numberOfLines={2}>
                         {restaurant.name}

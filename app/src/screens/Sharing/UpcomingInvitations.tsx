@@ -6,6 +6,7 @@ import {Banner} from '../../components/Banner';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
 import {Icon} from '../../components/Icon';
 import {SectionHeader} from '../../components/SectionHeader';
+import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useScreenVisible} from '../../navigation/screenContext';
@@ -14,6 +15,7 @@ import {useComingInvitations} from '../../queries/invitations';
 import {useToday} from '../../services/clock';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {CalendarLeaf} from './CalendarLeaf';
+import {bookingFits} from './lunch';
 
 function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
@@ -21,10 +23,11 @@ function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
     const navigation = useNavigation();
     const labels = useSlotLabels();
     const {token, restaurant, isHost, hostName, headcount, booking} = lunch;
+    const fits = bookingFits(lunch);
     const facts = [
         isHost ? t('sharing.yours') : t('sharing.from', {hostName}),
         t('sharing.guests.in', {count: headcount}),
-        booking && t(`sharing.table.${booking.status}`, {size: booking.partySize}),
+        booking && fits && t(`sharing.table.${booking.status}`, {size: booking.partySize}),
     ];
     return (
         <Touchable onPress={() => navigation.push('Sharing/Invitation', {token})} style={styles.row}>
@@ -35,6 +38,7 @@ function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
                 <Text variant="subtitle" color="muted">
                     {facts.filter(Boolean).join(' · ')}
                 </Text>
+                {booking && !fits && <StatusLabel tone="warning" label={t('sharing.table.misfit')} />}
             </View>
             <Icon name="chevron-right" size={13} />
         </Touchable>
@@ -74,5 +78,5 @@ const useStyles = makeStyles(({colors}) => ({
         borderBottomWidth: StyleSheet.hairlineWidth,
         borderColor: colors.divider,
     },
-    texts: {flex: 1},
+    texts: {flex: 1, gap: 2},
 }));

@@ -27,7 +27,7 @@ export const en = {
     from: 'Invited by {{hostName}}',
     form: {
         note: 'Note (optional)',
-        noteExample: 'Meet in the lobby',
+        noteExample: 'For example: meet in the lobby',
         hint: 'Anyone with the link can answer, with or without the app.',
         send: 'Send invitation',
     },
@@ -71,6 +71,7 @@ export const en = {
         replaceQuestion: 'Replace the confirmed table?',
         replaceDetail: 'It will be cancelled, and the restaurant will have to accept the new request.',
         replace: 'Send a new request',
+        misfit: 'The table no longer fits',
     },
     change: {
         title: 'Change time or note',
@@ -91,7 +92,7 @@ export const en = {
     },
     tell: {
         moved: 'Lunch has moved. Guests without the app are not notified.',
-        cancelled: 'Guests without the app are not notified.',
+        cancelled: 'Lunch is cancelled. Guests without the app are not notified.',
         action: 'Tell them',
     },
     ended: {
@@ -149,7 +150,7 @@ export const fr: typeof en = {
     from: 'Proposé par {{hostName}}',
     form: {
         note: 'Un mot (facultatif)',
-        noteExample: 'Rendez-vous dans le hall',
+        noteExample: 'Par exemple : rendez-vous dans le hall',
         hint: 'Toute personne ayant le lien peut répondre, avec ou sans l’appli.',
         send: 'Envoyer l’invitation',
     },
@@ -193,6 +194,7 @@ export const fr: typeof en = {
         replaceQuestion: 'Remplacer la table confirmée ?',
         replaceDetail: 'Elle sera annulée, et le restaurant devra accepter la nouvelle demande.',
         replace: 'Envoyer une nouvelle demande',
+        misfit: 'La table est à revoir',
     },
     change: {
         title: 'Modifier l’horaire ou le mot',
@@ -213,7 +215,7 @@ export const fr: typeof en = {
     },
     tell: {
         moved: 'L’horaire a changé. Les invités sans l’appli ne sont pas prévenus.',
-        cancelled: 'Les invités sans l’appli ne sont pas prévenus.',
+        cancelled: 'C’est annulé. Les invités sans l’appli ne sont pas prévenus.',
         action: 'Les prévenir',
     },
     ended: {

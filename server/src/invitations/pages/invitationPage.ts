@@ -1,11 +1,11 @@
 import {calendarPath} from '@dailymenu/core/links';
 import type {Invitation} from '@dailymenu/core/api/invitations';
-import {formatDate} from '@dailymenu/core/format';
+import {capitalised, formatDate} from '@dailymenu/core/format';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
 import {replyOfBrowser, type Lunch} from '../lunch';
 import {presentInvitation} from '../present';
-import {capitalised, describeWhen} from '../wording';
+import {describeWhen} from '../wording';
 import {noticePage} from './noticePage';
 import {replyForm, type Attempt} from './replyForm';
 import {sharedParts} from './restaurantPage';

@@ -1,10 +1,10 @@
-import {formatDate} from '@dailymenu/core/format';
+import {capitalised, formatDate} from '@dailymenu/core/format';
 import {linkPath, type Link} from '@dailymenu/core/links';
 import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {digest} from '../../tokens';
 import type {Venue} from '../venue';
-import {capitalised, describeWhen, teaserOf} from '../wording';
+import {describeWhen, teaserOf} from '../wording';
 
 export const PICTURE_SIZE = {width: 1200, height: 630};
 

@@ -141,7 +141,7 @@ test('a failed upload loses no photo and creates no second restaurant', async ()
     await tap('Remove photo 6');
     await tap('Remove photo 1');
     await tap('Remove');
-    await waitFor(() => expect(visible().getAllByLabelText(/^Photo \d/)).toHaveLength(4));
+    await waitFor(() => expect(visible().getAllByLabelText(/^Photo \d/).length).toBe(4));
     expect((await owned(manager)).map(restaurant => restaurant.photoUrls.length)).toEqual([4]);
 });
 

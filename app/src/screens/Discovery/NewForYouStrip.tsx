@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import {STRIP_LENGTH, useSuggestions} from '../../queries/discovery';
-import {GUTTER, makeStyles, RADIUS, TARGET} from '../../styles/theme';
+import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
 import {StripCard} from './StripCard';
 import {StripNotice} from './StripNotice';
 import {CARD_GAP, useStripSize} from './stripSize';
@@ -61,9 +61,16 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
 
 const useStyles = makeStyles(({colors}) => ({
     strip: {paddingBottom: 12, backgroundColor: colors.canvas},
-    heading: {flexDirection: 'row', alignItems: 'center', minHeight: TARGET, paddingLeft: GUTTER},
-    title: {flex: 1},
-    seeAll: {justifyContent: 'center', paddingHorizontal: GUTTER, borderRadius: RADIUS},
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        minHeight: TARGET,
+        paddingLeft: GUTTER,
+    },
+    title: {flexGrow: 1},
+    seeAll: {justifyContent: 'center', paddingHorizontal: GUTTER},
     link: {fontWeight: '600'},
     cards: {gap: CARD_GAP, paddingHorizontal: GUTTER},
 }));

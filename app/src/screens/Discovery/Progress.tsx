@@ -9,7 +9,7 @@ import {useWishLabels} from '../Nearby/useWishLabels';
 export function Progress({places, discovered, radiusKm}: Standing['progress'] & {radiusKm: number}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
-    const sentence = t('discovery.progress', {discovered, count: places, radius: useWishLabels().radius(radiusKm)});
+    const sentence = t('discovery.progress', {discovered, places, radius: useWishLabels().radius(radiusKm)});
     return (
         <View style={styles.header}>
             <Text variant="title">{sentence}</Text>

@@ -8,7 +8,7 @@ import type {Suggestion} from '../../queries/discovery';
 import {makeStyles, RADIUS, TARGET} from '../../styles/theme';
 import {DismissButton} from './DismissButton';
 import {ReasonLine} from './ReasonLine';
-import {CARD_PADDING, DISH_LINES, useStripSize} from './stripSize';
+import {CARD_PADDING, useStripSize} from './stripSize';
 import {useFacts} from './useFacts';
 
 /** The texts are served first, and the picture takes what is left. */
@@ -18,9 +18,9 @@ const ARTWORK_WIDTH = {min: 52, max: 88};
 export const StripCard = memo(function StripCard({suggestion}: {suggestion: Suggestion}): ReactNode {
     const styles = useStyles();
     const {push} = useNavigation();
-    const {width, height, largeText} = useStripSize();
+    const {width, height, largeText, lines} = useStripSize();
     const {restaurant, reason} = suggestion;
-    const {dish, price, place} = useFacts(suggestion);
+    const {dish, price, walk, place} = useFacts(suggestion);
     const artworkWidth = Math.min(Math.max(ARTWORK_WIDTH.min, width - TEXTS_WIDTH), ARTWORK_WIDTH.max);
     return (
         <View testID="suggestion" style={{width, height}}>
@@ -33,26 +33,30 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
                         <CuisineArtwork restaurant={restaurant} size={artworkWidth} style={styles.artwork} />
                     )}
                     <View style={styles.texts}>
-                        <Text variant="title" numberOfLines={1} style={styles.clear}>
+                        <Text variant="title" numberOfLines={lines.name} style={styles.clear}>
                             {restaurant.name}
                         </Text>
-                        <Text variant="caption" color="muted" numberOfLines={1} style={styles.clear}>
-                            {place}
+                        <Text variant="caption" color="muted" numberOfLines={lines.place} style={styles.clear}>
+                            {largeText ? walk : place}
                         </Text>
                         <View style={styles.bill}>
                             <Text
                                 variant="caption"
                                 color={price ? 'text' : 'muted'}
-                                numberOfLines={DISH_LINES}
-                                style={[styles.dish, price !== undefined && styles.posted]}>
+                                numberOfLines={lines.dish}
+                                style={[styles.dish, price !== undefined && styles.strong]}>
                                 {dish}
                             </Text>
-                            {price && <Text variant="title">{price}</Text>}
+                            {price && (
+                                <Text variant={largeText ? 'caption' : 'title'} style={styles.strong}>
+                                    {price}
+                                </Text>
+                            )}
                         </View>
                     </View>
                 </View>
                 <View style={styles.reason}>
-                    <ReasonLine reason={reason} lines={largeText ? 2 : 1} />
+                    <ReasonLine reason={reason} lines={lines.reason} />
                 </View>
             </Touchable>
             <DismissButton restaurant={restaurant} />
@@ -63,11 +67,11 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
 const useStyles = makeStyles(({colors}) => ({
     card: {flex: 1, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: colors.background},
     top: {flex: 1, flexDirection: 'row'},
-    artwork: {height: 'auto', borderRadius: 0},
+    artwork: {height: 'auto', marginBottom: 1, borderRadius: 0},
     texts: {flex: 1, paddingHorizontal: 10, paddingVertical: CARD_PADDING},
     clear: {marginRight: TARGET / 2},
     bill: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
     dish: {flex: 1},
-    posted: {fontWeight: '600'},
+    strong: {fontWeight: '600'},
     reason: {paddingHorizontal: 10, paddingVertical: CARD_PADDING, backgroundColor: colors.infoTint},
 }));

@@ -3,27 +3,32 @@ import {COLUMN_WIDTH, GUTTER, typography} from '../../styles/theme';
 
 export const CARD_GAP = 8;
 export const CARD_PADDING = 6;
-export const DISH_LINES = 2;
 const CARD_WIDTH = 324;
 /** How much of the next card shows, to say that the strip scrolls. */
 const PEEK = 20;
+/** From this text size up, a card gives its whole width to the texts. */
 const LARGE_TEXT = 1.2;
 
-export interface StripSize {
+interface StripSize {
     width: number;
     height: number;
     largeText: boolean;
+    /** The most that each text may take. */
+    lines: Record<'name' | 'place' | 'dish' | 'reason', number>;
 }
 
 /** A card's size. It depends on the device alone, so that nothing that loads can move the list below. */
 export function useStripSize(): StripSize {
     const {width, fontScale} = useWindowDimensions();
-    const largeText = fontScale >= LARGE_TEXT;
-    const {title, caption} = typography;
-    const captionLines = DISH_LINES + 1 + (largeText ? 2 : 1);
+    const scale = Math.max(1, fontScale);
+    const lines = {name: Math.round(scale), place: 1, dish: 2, reason: Math.ceil(2 * scale - 1)};
+    const textHeight =
+        lines.name * typography.title.lineHeight +
+        (lines.place + lines.dish + lines.reason) * typography.caption.lineHeight;
     return {
-        width: Math.min(CARD_WIDTH * Math.max(1, fontScale), Math.min(width, COLUMN_WIDTH) - GUTTER - CARD_GAP - PEEK),
-        height: Math.ceil((title.lineHeight + captionLines * caption.lineHeight) * fontScale) + 4 * CARD_PADDING,
-        largeText,
+        width: Math.min(CARD_WIDTH * scale, Math.min(width, COLUMN_WIDTH) - GUTTER - CARD_GAP - PEEK),
+        height: Math.ceil(textHeight * scale) + 4 * CARD_PADDING,
+        largeText: scale >= LARGE_TEXT,
+        lines,
     };
 }

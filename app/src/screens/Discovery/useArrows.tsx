@@ -20,7 +20,7 @@ export function useArrows(step: number, count: number): Arrows {
     const {t} = useTranslation();
     const [scroller, setScroller] = useState<ScrollView | null>(null);
     const [scrolled, setScrolled] = useState({scroller, index: 0});
-    if (!HAS_MOUSE || count < 2) {
+    if (!HAS_MOUSE) {
         return {};
     }
     const index = scrolled.scroller === scroller ? Math.min(scrolled.index, count - 1) : 0;

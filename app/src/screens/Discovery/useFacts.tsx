@@ -16,6 +16,7 @@ interface Facts {
     /** Goes inside a Text. Without a menu, what stands in for it. */
     dish: ReactNode;
     price: string | undefined;
+    walk: string;
     /** "4 min walk · Japanese" */
     place: string;
 }
@@ -43,6 +44,7 @@ export function useFacts({restaurant, menu: suggested, walkMinutes}: Suggestion)
     const menu = suggested ?? listed?.menu;
     const course = menu && headlineOf(menu, filters);
     const noMenu = restaurant.claimed ? t('detail.notPosted') : formatAddress(restaurant.address, language);
+    const walk = t('nearby.card.walk', {minutes: walkMinutes});
     const cuisines = restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`));
     return {
         dish: course ? (
@@ -55,6 +57,7 @@ export function useFacts({restaurant, menu: suggested, walkMinutes}: Suggestion)
             noMenu
         ),
         price: typeof menu?.price === 'number' ? format.price(menu.price) : undefined,
-        place: [t('nearby.card.walk', {minutes: walkMinutes}), ...cuisines].join(' · '),
+        walk,
+        place: [walk, ...cuisines].join(' · '),
     };
 }

@@ -44,8 +44,9 @@ export const en = {
     dismiss: 'Not interested: {{name}}',
     dismissed: 'Not interested in {{name}}',
     discovered: 'Places discovered',
-    progress_one: "You've discovered {{discovered, number}} of {{count}} place within {{radius}}",
-    progress_other: "You've discovered {{discovered, number}} of {{count, number}} places within {{radius}}",
+    places_one: '{{count}} place',
+    places_other: '{{count, number}} places',
+    progress: `You've discovered {{discovered, number}} of $t(discovery.places, {"count": {{places}} }) within {{radius}}`,
     empty: {
         allSeen: "You've seen every place within {{radius}}",
         filtered: 'No new place matches your filters',
@@ -108,8 +109,10 @@ export const fr: typeof en = {
     dismiss: 'Ça ne m’intéresse pas\u00a0: {{name}}',
     dismissed: 'Suggestion masquée\u00a0: {{name}}',
     discovered: 'Adresses découvertes',
-    progress_one: 'Vous avez découvert {{discovered, number}} adresse sur {{count}} à {{radius}} à la ronde',
-    progress_other: 'Vous avez découvert {{discovered, number}} des {{count, number}} adresses à {{radius}} à la ronde',
+    places_one: '{{count}} adresse',
+    places_other: '{{count, number}} adresses',
+    progress:
+        'Vous avez découvert $t(discovery.places, {"count": {{discovered}} }) sur {{places, number}} à {{radius}} à la ronde',
     empty: {
         allSeen: 'Vous avez tout vu à {{radius}} à la ronde',
         filtered: 'Aucune nouvelle adresse avec ces filtres',

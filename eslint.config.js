@@ -66,6 +66,7 @@ export default defineConfig(
             '@typescript-eslint/no-require-imports': 'off',
         },
     },
+    {files: ['**/*.cjs'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
     {files: ['app/src/**'], rules: forbid(noServer)},
     {files: ['app/src/{screens,components}/**'], rules: forbid(noServer, noClient)},
     {files: ['app/web/**', 'e2e/**'], languageOptions: {globals: {...globals.browser, ...globals.serviceworker}}},

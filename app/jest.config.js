@@ -10,6 +10,7 @@ module.exports = {
     // Named, so that it also applies to core and to the server's test support.
     transform: {...transform, '^.+\\.(js|ts|tsx)$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}]},
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED.join('|')})`],
+    globalSetup: '../server/test/support/bundleChild.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     testTimeout: 120_000,
 };

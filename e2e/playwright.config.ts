@@ -7,6 +7,7 @@ const onPath = process.env
     .flatMap(folder => ['chromium', 'chromium-browser'].map(name => join(folder, name)));
 
 export default defineConfig({
+    globalSetup: '../server/test/support/bundleChild.cjs',
     outputDir: '../test-results',
     timeout: 120_000,
     expect: {timeout: 20_000},

@@ -1,21 +1,10 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
-import {existsSync} from 'node:fs';
-import {dirname, join} from 'node:path';
 import type {TestServerOptions} from './testServer';
 
-// Jest and Playwright load this file as different kinds of module, with no common way to know its own path.
-function findFromHere(path: string, folder = process.cwd()): string {
-    return existsSync(join(folder, path)) || folder === dirname(folder)
-        ? join(folder, path)
-        : findFromHere(path, dirname(folder));
-}
-
-/** The real server on a new database in a process of its own, for test runners that cannot load it. */
+/** The real server on a new database in a process of its own, for runners that set up with bundleChild.cjs. */
 export async function startChildServer(options: TestServerOptions = {}) {
-    const child = fork(findFromHere('server/test/support/childMain.ts'), [JSON.stringify(options)], {
-        execArgv: ['--import', 'tsx'],
-    });
+    const child = fork(process.env.TEST_SERVER_BUNDLE!, [JSON.stringify(options)], {execArgv: []});
     const exited = once(child, 'exit');
     const waiting = new Map<number, (result: any) => void>();
     child.on('message', ({id, result}: any) => waiting.get(id)!(result));

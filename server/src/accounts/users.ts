@@ -2,6 +2,7 @@ import type {User, UserChanges} from '@dailymenu/core/api/accounts';
 import {ROLES, type Role} from '@dailymenu/core/vocabulary';
 import {randomUUID} from 'node:crypto';
 import type {Reader, Writer} from '../database/access';
+import {selectById} from '../database/select';
 import {Refusal} from '../refusal';
 import type {Caller} from './authenticator';
 import {Sessions, Users, type UserRow} from './tables';
@@ -27,7 +28,7 @@ export async function findOrCreateUser(db: Writer, email: string): Promise<UserR
 
 /** The caller's account as it stands in the database, and no less than `role` if one is named. */
 export async function userOf(db: Reader, caller: Caller, role?: Exclude<Role, 'diner'>): Promise<UserRow> {
-    const user = await db.findOneBy(Users, {id: caller.userId});
+    const user = await selectById(db, Users, caller.userId);
     if (!user) {
         throw new Refusal(401, 'refusals.signInNeeded');
     }
@@ -54,7 +55,7 @@ export async function changeUser(db: Writer, caller: Caller, {roles: chosen, ...
 
 export async function presentCaller(db: Reader, caller: Caller): Promise<User> {
     const {id, email, displayName, roles, notifyEnabled, quietStart, quietEnd, createdAt} = await userOf(db, caller);
-    const session = await db.findOneBy(Sessions, {id: caller.sessionId});
+    const session = await selectById(db, Sessions, caller.sessionId);
     const pushEndpoint = session?.pushEndpoint ?? null;
     return {id, authSubject: email, displayName, roles, pushEndpoint, notifyEnabled, quietStart, quietEnd, createdAt};
 }

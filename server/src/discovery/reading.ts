@@ -3,6 +3,7 @@ import {maskOf} from '@dailymenu/core/matching';
 import {DISH_TAGS} from '@dailymenu/core/vocabulary';
 import {In} from 'typeorm';
 import type {Reader} from '../database/access';
+import {MENU_IS_ON_SHOW} from '../restaurants/visibility';
 import type {Deed} from './history';
 import {ViewTallies} from './tables';
 
@@ -27,8 +28,8 @@ function toDeed({kind, restaurantId, at, courses}: DeedRow): Deed {
 
 export async function readDeeds(db: Reader, userId: string): Promise<Deed[]> {
     const rows = await db.rows<DeedRow>(
-        `SELECT 'opening' AS kind, v."restaurantId", v.date AS at, m.courses FROM views v
-             LEFT JOIN menus m ON m."restaurantId" = v."restaurantId" AND m.date = v.date AND m.published AND NOT m.hidden
+        `SELECT 'opening' AS kind, v."restaurantId", v.date AS at, menus.courses FROM views v
+             LEFT JOIN menus ON menus."restaurantId" = v."restaurantId" AND menus.date = v.date AND ${MENU_IS_ON_SHOW}
              WHERE v."userId" = :userId
          UNION ALL SELECT 'like', m."restaurantId", l."createdAt", m.courses
              FROM likes l JOIN menus m ON m.id = l."menuId" WHERE l."userId" = :userId

@@ -1,4 +1,5 @@
 import iconv from 'iconv-lite';
+import {isAscii} from 'node:buffer';
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
 import {pipeline, type Readable} from 'node:stream';
@@ -9,7 +10,7 @@ import {createGunzip} from 'node:zlib';
 export type OnProgress = (share: number) => void;
 
 const CHUNK_BYTES = 64 * 1024;
-const SAMPLE_BYTES = 8 * 1024 * 1024;
+const SAMPLE_BYTES = 1024 * 1024;
 const ENCODINGS = ['utf-8', 'cp1252', 'utf-16', 'utf-16-le'];
 
 export function unreadable(path: string, cause: string): Error {
@@ -40,12 +41,15 @@ async function* readBytes(path: string, onProgress?: OnProgress): AsyncGenerator
     }
 }
 
+/** The file's start, then the parts that tell encodings apart, however late they come. */
 async function readSample(path: string): Promise<Buffer> {
     const chunks: Buffer[] = [];
     let length = 0;
     for await (const chunk of readBytes(path)) {
-        chunks.push(chunk);
-        length += chunk.length;
+        if (length === 0 || !isAscii(chunk)) {
+            chunks.push(chunk);
+            length += chunk.length;
+        }
         if (length >= SAMPLE_BYTES) {
             break;
         }

@@ -1,9 +1,10 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Reader} from '../database/access';
+import {selectById} from '../database/select';
+import {menuOn} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
-import {Menus} from '../menus/tables';
 import type {Day} from '../nearby/day';
-import {withMenus} from '../restaurants/reading';
+import {withMenu} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
 import {ANYONE, maySee} from '../restaurants/visibility';
 import type {InvitationRow} from './tables';
@@ -12,9 +13,10 @@ import type {InvitationRow} from './tables';
 export type Venue = RestaurantWithMenu;
 
 export async function readVenue(db: Reader, restaurantId: string, date: string): Promise<Venue | null> {
-    const restaurant = await db.findOneBy(Restaurants, {id: restaurantId});
-    const [venue] = restaurant && maySee(ANYONE, restaurant) ? await withMenus(db, ANYONE, [restaurant], date) : [];
-    return venue ?? null;
+    const restaurant = await selectById(db, Restaurants, restaurantId);
+    return restaurant && maySee(ANYONE, restaurant)
+        ? withMenu(ANYONE, restaurant, await menuOn(db, restaurantId, date))
+        : null;
 }
 
 /** The same without a query, for the day that Nearby holds in memory. */
@@ -30,7 +32,7 @@ export async function venueOfLunch(db: Reader, day: Day, {restaurantId, date}: I
     if (!venue || date === day.date) {
         return venue;
     }
-    const menu = await db.findOneBy(Menus, {restaurantId, date});
+    const menu = await menuOn(db, restaurantId, date);
     const {restaurant} = venue;
     const isVisible = menu && maySee(ANYONE, {...restaurant, hidden: restaurant.status === 'hidden'}, menu);
     return {restaurant, menu: isVisible ? presentMenu(menu) : null};

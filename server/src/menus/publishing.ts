@@ -3,7 +3,6 @@ import {MAX_MENU_DAYS_AHEAD} from '@dailymenu/core/limits';
 import {toCents} from '@dailymenu/core/money';
 import {addDays} from '@dailymenu/core/parisTime';
 import {randomUUID} from 'node:crypto';
-import {LessThan} from 'typeorm';
 import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
@@ -12,7 +11,7 @@ import {Refusal} from '../refusal';
 import {updateRestaurant} from '../restaurants/editing';
 import {ownedRestaurant} from '../restaurants/lookUp';
 import type {RestaurantRow} from '../restaurants/tables';
-import {visibleMenu} from './lookUp';
+import {menuOn, menusBefore, visibleMenu} from './lookUp';
 import {Menus, type MenuRow} from './tables';
 
 function assertPostable(db: Reader, date: string): void {
@@ -33,7 +32,7 @@ export async function saveMenu(
 ): Promise<MenuRow> {
     assertPostable(db, date);
     const published = input.status === 'published';
-    const before = await db.findOneBy(Menus, {restaurantId: restaurant.id, date});
+    const before = await menuOn(db, restaurant.id, date);
     if (before?.published && !published) {
         throw new Refusal(409, 'refusals.draftOverPublished');
     }
@@ -70,11 +69,6 @@ export async function readForEditing(
     {id: restaurantId}: RestaurantRow,
     date: string,
 ): Promise<{menu: MenuRow | null; previous: MenuRow | null}> {
-    return {
-        menu: await db.findOneBy(Menus, {restaurantId, date}),
-        previous: await db.findOne(Menus, {
-            where: {restaurantId, date: LessThan(date), published: true, hidden: false},
-            order: {date: 'DESC'},
-        }),
-    };
+    const [previous = null] = await menusBefore(db, restaurantId, date, 1);
+    return {menu: await menuOn(db, restaurantId, date), previous};
 }

@@ -31,6 +31,9 @@ export interface Message {
 type Preferences = Pick<UserRow, 'notifyEnabled' | 'quietStart' | 'quietEnd'>;
 type Device = Preferences & {id: string; pushEndpoint: string | null; createdAt: string};
 
+/** Pushes go out longest due first, and one about a booking or an invitation must not wait for thousands of others. */
+const AHEAD_OF_MENUS = new Date(0).toISOString();
+
 export function wantsNotifying(user: Preferences, timeInParis: string): boolean {
     return user.notifyEnabled && !isQuietAt(user, timeInParis);
 }
@@ -56,6 +59,7 @@ function newNotice(db: Writer, {kind, restaurant, text, values, personId, date, 
 /** Gives a notice to each device of those users that was signed in, and willing, when it was written. */
 export async function address(db: Writer, notice: NoticeRow, userIds: string[]): Promise<void> {
     const time = parisTime(new Date(notice.createdAt));
+    const pushAt = notice.kind === 'menu' ? db.now.toISOString() : AHEAD_OF_MENUS;
     for (const batch of inBatches(userIds)) {
         const devices = await db.rows<Device>(
             `SELECT s.id, s."pushEndpoint", s."createdAt", u."notifyEnabled", u."quietStart", u."quietEnd"
@@ -72,7 +76,7 @@ export async function address(db: Writer, notice: NoticeRow, userIds: string[]):
                     id: asId(first + index),
                     noticeId: notice.id,
                     sessionId: device.id,
-                    pushAt: device.pushEndpoint ? db.now.toISOString() : null,
+                    pushAt: device.pushEndpoint ? pushAt : null,
                     pushTries: 0,
                 })),
             );

@@ -1,6 +1,7 @@
 import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import type {Reader} from '../database/access';
+import {selectById} from '../database/select';
 import {Refusal} from '../refusal';
 import {Restaurants, type RestaurantRow} from './tables';
 import {maySee, type ANYONE, type Viewer} from './visibility';
@@ -10,7 +11,7 @@ export async function visibleRestaurant(
     viewer: Viewer | typeof ANYONE,
     id: string,
 ): Promise<RestaurantRow> {
-    const restaurant = await db.findOneBy(Restaurants, {id});
+    const restaurant = await selectById(db, Restaurants, id);
     if (!restaurant || !maySee(viewer, restaurant)) {
         throw new Refusal(404, 'refusals.restaurantNotFound');
     }

@@ -2,46 +2,45 @@ import type {AnswerOf, InputOf} from '@dailymenu/core/api/endpoints';
 import type {RestaurantDetail, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {fold} from '@dailymenu/core/folding';
 import {PAST_MENUS_SHOWN} from '@dailymenu/core/limits';
-import {In, LessThan, Like} from 'typeorm';
+import {In, Like} from 'typeorm';
 import type {Reader} from '../database/access';
 import {readPage} from '../database/paging';
+import {menuOn, menusBefore} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
-import {Menus} from '../menus/tables';
+import {Menus, type MenuRow} from '../menus/tables';
 import {visibleRestaurant} from './lookUp';
 import {presentRestaurant} from './present';
 import {Restaurants, type RestaurantRow} from './tables';
 import {maySee, type ANYONE, type Viewer} from './visibility';
 
-/** Pairs each restaurant with its menu of that day, where the viewer may see it. */
-export async function withMenus(
+/** Pairs a restaurant with a menu of its own, if the viewer may see that. */
+export function withMenu(
+    viewer: Viewer | typeof ANYONE,
+    restaurant: RestaurantRow,
+    menu: MenuRow | null | undefined,
+): RestaurantWithMenu {
+    return {
+        restaurant: presentRestaurant(restaurant),
+        menu: menu && maySee(viewer, restaurant, menu) ? presentMenu(menu) : null,
+    };
+}
+
+export async function withTodaysMenus(
     db: Reader,
     viewer: Viewer | typeof ANYONE,
     restaurants: RestaurantRow[],
-    date = db.today,
 ): Promise<RestaurantWithMenu[]> {
-    const menus = await db.findBy(Menus, {date, restaurantId: In(restaurants.map(({id}) => id))});
-    return restaurants.map(restaurant => {
-        const menu = menus.find(({restaurantId}) => restaurantId === restaurant.id);
-        return {
-            restaurant: presentRestaurant(restaurant),
-            menu: menu && maySee(viewer, restaurant, menu) ? presentMenu(menu) : null,
-        };
-    });
+    const menus = await db.findBy(Menus, {date: db.today, restaurantId: In(restaurants.map(({id}) => id))});
+    const menuOf = new Map(menus.map(menu => [menu.restaurantId, menu]));
+    return restaurants.map(restaurant => withMenu(viewer, restaurant, menuOf.get(restaurant.id)));
 }
 
 export async function readDetail(db: Reader, viewer: Viewer, id: string): Promise<RestaurantDetail> {
     const restaurant = await visibleRestaurant(db, viewer, id);
-    const menu = await db.findOneBy(Menus, {restaurantId: id, date: db.today});
-    const pastMenus = await db.find(Menus, {
-        where: {restaurantId: id, date: LessThan(db.today), published: true, hidden: false},
-        order: {date: 'DESC'},
-        take: PAST_MENUS_SHOWN,
-    });
     return {
         date: db.today,
-        restaurant: presentRestaurant(restaurant),
-        menu: menu && maySee(viewer, restaurant, menu) ? presentMenu(menu) : null,
-        pastMenus: pastMenus.map(presentMenu),
+        ...withMenu(viewer, restaurant, await menuOn(db, id, db.today)),
+        pastMenus: (await menusBefore(db, id, db.today, PAST_MENUS_SHOWN)).map(presentMenu),
     };
 }
 
@@ -57,7 +56,7 @@ export async function listOwned(
     return {
         date: db.today,
         total: await db.countBy(Restaurants, where),
-        items: await withMenus(db, owner, items),
+        items: await withTodaysMenus(db, owner, items),
         nextCursor,
     };
 }

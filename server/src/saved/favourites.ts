@@ -3,7 +3,7 @@ import type {Reader, Writer} from '../database/access';
 import {readPage, type PageRequest} from '../database/paging';
 import {readByIds} from '../database/readByIds';
 import {visibleRestaurant} from '../restaurants/lookUp';
-import {withMenus} from '../restaurants/reading';
+import {withTodaysMenus} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
 import {ANYONE, maySee, type Viewer} from '../restaurants/visibility';
 import {Favourites} from './tables';
@@ -38,5 +38,5 @@ export async function listFavourites(
         items.map(favourite => favourite.restaurantId),
     );
     const visible = [...restaurants.values()].filter(restaurant => maySee(ANYONE, restaurant));
-    return {date: db.today, items: await withMenus(db, ANYONE, visible), nextCursor};
+    return {date: db.today, items: await withTodaysMenus(db, ANYONE, visible), nextCursor};
 }

@@ -36,11 +36,11 @@ describe('a file gives the same rows when saved with', () => {
     });
 });
 
-test.each(['utf8', 'cp1252'])('a first accent after a megabyte is read right in %s', async encoding => {
-    const text = `name;latitude\r\n${'"Chez\r\nPaul";"48.123456"\r\n'.repeat(45_000)}Café;47`;
+test.each(['utf8', 'cp1252'])('a first accent after ten megabytes is read right in %s', async encoding => {
+    const text = `name;latitude\r\n${'"Chez\r\nPaul";"48.123456"\r\n'.repeat(400_000)}Café;47`;
     const records = await read(iconv.encode(text, encoding));
-    expect(records).toHaveLength(45_001);
-    expect(records.at(-1)).toEqual({line: 90_002, name: 'Café', lat: '47'});
+    expect(records).toHaveLength(400_001);
+    expect(records.at(-1)).toEqual({line: 800_002, name: 'Café', lat: '47'});
 });
 
 test.each([

@@ -3,7 +3,8 @@ import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {Eta} from 'eta';
 import {hash} from 'node:crypto';
-import {readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
+import {basename} from 'node:path';
 import {packageFile} from '../../packageFile';
 import {ICONS} from './icons';
 
@@ -20,7 +21,11 @@ export interface Page {
     html: string;
 }
 
-const eta = new Eta({views: packageFile('server/assets/pages'), cache: true, autoEscape: true});
+// Templates that are loaded under a name spare each rendering the resolving of paths.
+const eta = new Eta({autoEscape: true});
+for (const file of readdirSync(packageFile('server/assets/pages')).filter(name => name.endsWith('.eta'))) {
+    eta.loadTemplate(`@${basename(file, '.eta')}`, readFileSync(packageFile(`server/assets/pages/${file}`), 'utf8'));
+}
 
 const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(/\n\s*/g, '');
 
@@ -36,5 +41,13 @@ export const CONTENT_SECURITY_POLICY = [
 ].join('; ');
 
 export function render(template: string, {language, isSample}: Visit, values: object): string {
-    return eta.render(template, {language, isSample, css, logo, icons: ICONS, words: linkPages[language], ...values});
+    return eta.render(`@${template}`, {
+        language,
+        isSample,
+        css,
+        logo,
+        icons: ICONS,
+        words: linkPages[language],
+        ...values,
+    });
 }

@@ -3,6 +3,8 @@ import {createTranslator} from '@dailymenu/core/texts/translator';
 import type {Language} from '@dailymenu/core/vocabulary';
 import type {TFunction} from 'i18next';
 
-const translator = createTranslator(serverTexts, 'en');
-
-export const textsIn: Record<Language, TFunction> = {en: translator.getFixedT('en'), fr: translator.getFixedT('fr')};
+/** A translator each: those of `getFixedT` take five times as long over a text. */
+export const textsIn: Record<Language, TFunction> = {
+    en: createTranslator(serverTexts, 'en').t,
+    fr: createTranslator(serverTexts, 'fr').t,
+};

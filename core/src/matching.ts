@@ -2,7 +2,7 @@ import type {Menu} from './api/menus';
 import type {Filters} from './api/nearby';
 import type {Restaurant} from './api/restaurants';
 import {walkMinutes} from './distance';
-import {fold, foldedWords} from './folding';
+import {foldedWords} from './folding';
 import {toCents} from './money';
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from './vocabulary';
 
@@ -17,7 +17,7 @@ export interface MatchRecord {
     mainDishTags: number;
     priceCents: number;
     lunchMinutes: number;
-    /** The folded names of the restaurant and its dishes, each word after a space. */
+    /** The folded names of the restaurant and its dishes, as `markedWords` writes them. */
     words: string;
 }
 
@@ -28,7 +28,6 @@ export interface PreparedFilter {
     mainOnly: boolean;
     maxPriceCents: number;
     readyWithin: number;
-    /** Each after a space, so that it matches the start of a word: "riz" is not in "chorizo". */
     words: string[];
 }
 
@@ -38,6 +37,17 @@ const NO_PRICE = NO_LIMIT;
 
 export function maskOf<Value>(vocabulary: readonly Value[], values: readonly Value[] = []): number {
     return values.reduce((mask, value) => mask | (1 << vocabulary.indexOf(value)), 0);
+}
+
+/**
+ * Marks where each word starts, so that "Riz" is not found in "Chorizo": by a capital, which a search skips to far
+ * sooner than to a space, or by a space where the word starts with no Latin letter.
+ */
+function markedWords(text: string): string[] {
+    return foldedWords(text).map(word => {
+        const initial = word.charAt(0);
+        return initial >= 'a' && initial <= 'z' ? initial.toUpperCase() + word.slice(1) : ` ${word}`;
+    });
 }
 
 export function toMatchRecord(
@@ -57,7 +67,7 @@ export function toMatchRecord(
         mainDishTags: tagsOf(courses.filter(course => course.type === 'main')),
         priceCents: typeof menu?.price === 'number' ? toCents(menu.price) : NO_PRICE,
         lunchMinutes: restaurant.avgLunchMinutes,
-        words: ` ${fold([restaurant.name, ...courses.map(course => course.name)].join(' '))}`,
+        words: markedWords([restaurant.name, ...courses.map(course => course.name)].join(' ')).join(''),
     };
 }
 
@@ -69,7 +79,7 @@ export function prepareFilter(filters: Filters): PreparedFilter {
         mainOnly: filters.mainOnly ?? false,
         maxPriceCents: typeof filters.maxPrice === 'number' ? toCents(filters.maxPrice) : NO_LIMIT,
         readyWithin: filters.readyWithin ?? NO_LIMIT,
-        words: filters.text ? foldedWords(filters.text).map(word => ` ${word}`) : [],
+        words: filters.text ? markedWords(filters.text) : [],
     };
 }
 
@@ -94,28 +104,22 @@ export function minutesNeeded(record: MatchRecord, distanceM: number): number {
     return record.lunchMinutes + walkMinutes(distanceM);
 }
 
-/** The groups that the record fails, as `GROUP` bits. None is a match; exactly one feeds that group's counts. */
+function lacksAWord({words}: MatchRecord, filter: PreparedFilter): boolean {
+    return filter.words.some(word => !words.includes(word));
+}
+
+/**
+ * The groups that the record fails, as `GROUP` bits. None is a match; exactly one feeds that group's counts.
+ * It branches on the filter alone: a branch on the record would be mispredicted half the time.
+ */
 export function failingGroups(record: MatchRecord, distanceM: number, filter: PreparedFilter): number {
-    let failing = 0;
-    if (filter.cuisines !== 0 && (record.cuisines & filter.cuisines) === 0) {
-        failing |= GROUP.cuisines;
-    }
-    if (filter.atmospheres !== 0 && (record.atmospheres & filter.atmospheres) === 0) {
-        failing |= GROUP.atmospheres;
-    }
-    if (filter.dishTags !== 0 && (dishTagsInPlay(record, filter) & filter.dishTags) === 0) {
-        failing |= GROUP.dishTags;
-    }
-    if (record.priceCents > filter.maxPriceCents) {
-        failing |= GROUP.maxPrice;
-    }
-    if (minutesNeeded(record, distanceM) > filter.readyWithin) {
-        failing |= GROUP.readyWithin;
-    }
-    for (const word of filter.words) {
-        if (!record.words.includes(word)) {
-            return failing | GROUP.text;
-        }
-    }
-    return failing;
+    const {cuisines, atmospheres, dishTags} = filter;
+    return (
+        (cuisines && +((record.cuisines & cuisines) === 0) * GROUP.cuisines) |
+        (atmospheres && +((record.atmospheres & atmospheres) === 0) * GROUP.atmospheres) |
+        (dishTags && +((dishTagsInPlay(record, filter) & dishTags) === 0) * GROUP.dishTags) |
+        (+(record.priceCents > filter.maxPriceCents) * GROUP.maxPrice) |
+        (+(minutesNeeded(record, distanceM) > filter.readyWithin) * GROUP.readyWithin) |
+        (filter.words.length && +lacksAWord(record, filter) * GROUP.text)
+    );
 }

@@ -16,61 +16,67 @@ import {ATMOSPHERES, CUISINES, DISH_TAGS, READY_WITHIN_CHOICES} from './vocabula
 
 type CountByValue = Record<string, number>;
 
-/** Counts records under each value of a vocabulary that their mask holds. */
-class ValueCounter {
-    private readonly counts: number[];
+// Records count `times`, 0 or 1, where an `if` would do: a branch on the record would be mispredicted half the time.
 
-    constructor(private readonly vocabulary: readonly string[]) {
-        this.counts = new Array<number>(vocabulary.length).fill(0);
-    }
+/** How many records have each whole value, from 0 up. */
+type Histogram = number[];
 
-    add(mask: number, times = 1): void {
-        for (let rest = mask; rest !== 0; rest &= rest - 1) {
-            (this.counts[31 - Math.clz32(rest & -rest)] as number) += times;
-        }
-    }
+function histogram(size: number): Histogram {
+    return new Array<number>(size).fill(0);
+}
 
-    result(): CountByValue {
-        const result: CountByValue = {};
-        this.vocabulary.forEach((value, index) => {
-            if (this.counts[index]) {
-                result[value] = this.counts[index];
-            }
-        });
-        return result;
+/** A place for each bit of a mask, by the number of zeros before it, and one for no bit. */
+const BIT_PLACES = 33;
+
+function countBits(bits: Histogram, mask: number, times: number): void {
+    const second = mask & (mask - 1);
+    (bits[Math.clz32(mask & -mask)] as number) += times;
+    (bits[Math.clz32(second & -second)] as number) += times;
+    const rest = second & (second - 1);
+    if (rest !== 0) {
+        countBits(bits, rest, times);
     }
 }
 
-/** The same for a short vocabulary, with no branch per record: it counts whole masks, and splits them at the end. */
-class MaskCounter {
-    private readonly counts: number[];
+function splitMasks(masks: Histogram): Histogram {
+    const bits = histogram(BIT_PLACES);
+    masks.forEach((times, mask) => times > 0 && countBits(bits, mask, times));
+    return bits;
+}
 
-    constructor(private readonly vocabulary: readonly string[]) {
-        this.counts = new Array<number>(1 << vocabulary.length).fill(0);
-    }
+function nonZeroCounts<Value extends string | number>(
+    values: readonly Value[],
+    countOf: (value: Value, index: number) => number,
+): CountByValue {
+    const result: CountByValue = {};
+    values.forEach((value, index) => {
+        const count = countOf(value, index);
+        if (count > 0) {
+            result[value] = count;
+        }
+    });
+    return result;
+}
 
-    add(mask: number): void {
-        (this.counts[mask] as number)++;
-    }
+function byValue(vocabulary: readonly string[], bits: Histogram): CountByValue {
+    return nonZeroCounts(vocabulary, (_value, bit) => bits[31 - bit] as number);
+}
 
-    result(): CountByValue {
-        const values = new ValueCounter(this.vocabulary);
-        this.counts.forEach((times, mask) => values.add(mask, times));
-        return values.result();
-    }
+function countUpTo(counts: Histogram, last: number): number {
+    return counts.slice(0, last + 1).reduce((sum, count) => sum + count, 0);
 }
 
 /** Counts amounts under each of some rising limits that they stay within. */
 class LimitCounter {
     private readonly limits: number[];
-    private readonly firstMet: number[];
+    private readonly firstMet: Histogram;
 
     constructor(
         private readonly choices: readonly number[],
         toLimit: (choice: number) => number,
     ) {
         this.limits = choices.map(toLimit);
-        this.firstMet = new Array<number>(choices.length + 1).fill(0);
+        this.firstMet = histogram(choices.length + 1);
     }
 
     add(amount: number): void {
@@ -82,26 +88,26 @@ class LimitCounter {
     }
 
     result(): CountByValue {
-        const result: CountByValue = {};
-        let within = 0;
-        this.choices.forEach((choice, index) => {
-            within += this.firstMet[index] as number;
-            if (within > 0) {
-                result[choice] = within;
-            }
-        });
-        return result;
+        return nonZeroCounts(this.choices, (_choice, step) => countUpTo(this.firstMet, step));
     }
 }
+
+/** 1 if no other group than this one fails, else 0. */
+function passesBut(group: number, failing: number): number {
+    return +((failing & ~group) === 0);
+}
+
+const TOO_LONG_MINUTES = Math.max(...READY_WITHIN_CHOICES) + 1;
 
 /** The total, and what each filter option would give. Add every menu within the radius. */
 export class CountsTally {
     total = 0;
     private readonly filter: PreparedFilter;
-    private readonly cuisines = new ValueCounter(CUISINES);
-    private readonly atmospheres = new MaskCounter(ATMOSPHERES);
-    private readonly dishTags = new MaskCounter(DISH_TAGS);
-    private readonly readyWithin = new LimitCounter(READY_WITHIN_CHOICES, Number);
+    private readonly cuisineBits = histogram(BIT_PLACES);
+    // The masks of a short vocabulary are counted whole, and split at the end.
+    private readonly atmosphereMasks = histogram(1 << ATMOSPHERES.length);
+    private readonly dishTagMasks = histogram(1 << DISH_TAGS.length);
+    private readonly minutes = histogram(TOO_LONG_MINUTES + 1);
 
     constructor(filters: Filters) {
         this.filter = prepareFilter(filters);
@@ -110,30 +116,22 @@ export class CountsTally {
     /** Tells whether the menu matches. */
     add(record: MatchRecord, distanceM: number): boolean {
         const failing = failingGroups(record, distanceM, this.filter);
-        if ((failing & ~GROUP.cuisines) === 0) {
-            this.cuisines.add(record.cuisines);
-        }
-        if ((failing & ~GROUP.atmospheres) === 0) {
-            this.atmospheres.add(record.atmospheres);
-        }
-        if ((failing & ~GROUP.dishTags) === 0) {
-            this.dishTags.add(dishTagsInPlay(record, this.filter));
-        }
-        if ((failing & ~GROUP.readyWithin) === 0) {
-            this.readyWithin.add(minutesNeeded(record, distanceM));
-        }
-        if (failing === 0) {
-            this.total++;
-        }
+        const excess = minutesNeeded(record, distanceM) - TOO_LONG_MINUTES;
+        const cappedMinutes = TOO_LONG_MINUTES + (excess & (excess >> 31));
+        countBits(this.cuisineBits, record.cuisines, passesBut(GROUP.cuisines, failing));
+        (this.atmosphereMasks[record.atmospheres] as number) += passesBut(GROUP.atmospheres, failing);
+        (this.dishTagMasks[dishTagsInPlay(record, this.filter)] as number) += passesBut(GROUP.dishTags, failing);
+        (this.minutes[cappedMinutes] as number) += passesBut(GROUP.readyWithin, failing);
+        this.total += +(failing === 0);
         return failing === 0;
     }
 
     counts(): Counts {
         return {
-            cuisines: this.cuisines.result(),
-            dishTags: this.dishTags.result(),
-            atmospheres: this.atmospheres.result(),
-            readyWithin: this.readyWithin.result(),
+            cuisines: byValue(CUISINES, this.cuisineBits),
+            dishTags: byValue(DISH_TAGS, splitMasks(this.dishTagMasks)),
+            atmospheres: byValue(ATMOSPHERES, splitMasks(this.atmosphereMasks)),
+            readyWithin: nonZeroCounts(READY_WITHIN_CHOICES, limit => countUpTo(this.minutes, limit)),
         };
     }
 }
@@ -145,7 +143,7 @@ export class AlternativesTally {
     private readonly radiusM: number;
     private readonly radii = new LimitCounter(RADIUS_CHOICES_KM, radiusInMetres);
     private readonly budgets = new LimitCounter(BUDGET_CHOICES_EUROS, toCents);
-    private readonly without = new ValueCounter(Object.keys(GROUP));
+    private readonly without = histogram(BIT_PLACES);
     private unfiltered = 0;
 
     constructor(filters: Filters, radiusKm: number) {
@@ -163,20 +161,18 @@ export class AlternativesTally {
             return;
         }
         this.unfiltered++;
-        if ((failing & ~GROUP.maxPrice) === 0) {
+        if (passesBut(GROUP.maxPrice, failing)) {
             this.budgets.add(record.priceCents);
         }
         const failsOneAtMost = (failing & (failing - 1)) === 0;
-        if (failsOneAtMost) {
-            this.without.add(failing || this.groupsSet);
-        }
+        countBits(this.without, failing || this.groupsSet, +failsOneAtMost);
     }
 
     alternatives(): Omit<Alternatives, 'date'> {
         return {
             radiusKm: this.radii.result(),
             maxPrice: this.budgets.result(),
-            without: this.without.result(),
+            without: byValue(Object.keys(GROUP), this.without),
             unfiltered: this.unfiltered,
         };
     }

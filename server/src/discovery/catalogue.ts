@@ -1,9 +1,8 @@
-import {radiusInMetres} from '@dailymenu/core/distance';
 import type {MatchRecord} from '@dailymenu/core/matching';
 import {addDays, parisInstant} from '@dailymenu/core/parisTime';
-import {Bands, type Visit} from '../nearby/bands';
+import type {Scan} from '../nearby/band';
+import {Bands, type Circle} from '../nearby/bands';
 import type {Entry} from '../nearby/entries';
-import type {Circle} from '../nearby/layer';
 import {ticketOf} from './ticket';
 
 const NEW_FOR_DAYS = 7;
@@ -60,7 +59,7 @@ export class Catalogue {
             openings,
         };
         this.byId.set(place.id, spot);
-        this.bands.add(spot, place);
+        this.bands.add(spot, place, entry);
         this.latestMs = Math.max(this.latestMs, place.createdAtMs, entry.publishedAtMs);
     }
 
@@ -72,7 +71,7 @@ export class Catalogue {
         }
     }
 
-    within(circle: Circle, visit: Visit<Spot>): void {
-        this.bands.within(circle, radiusInMetres(circle.radiusKm), visit);
+    within(circle: Circle): Scan<Spot> {
+        return this.bands.within(circle);
     }
 }

@@ -3,7 +3,7 @@ import {setImmediate as letRequestsThrough} from 'node:timers/promises';
 import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
 import type {Day} from '../nearby/day';
-import type {Circle} from '../nearby/layer';
+import type {Circle} from '../nearby/bands';
 import {Catalogue} from './catalogue';
 import {recall, ruledOutOn, type Deed, type History} from './history';
 import {readDeeds, readOpeningsBefore} from './reading';
@@ -74,9 +74,7 @@ export class DayMemory {
         const key = Object.values(area).join();
         let filled = this.covered.get(key);
         if (!filled) {
-            const ids: string[] = [];
-            this.day.restaurantsWithin(area, entry => ids.push(entry.place.id));
-            filled = this.fill(ids);
+            filled = this.fill(this.day.restaurantIdsWithin(area));
             this.covered.set(key, filled);
             filled.catch(() => this.covered.delete(key));
         }

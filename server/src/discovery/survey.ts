@@ -1,6 +1,6 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import {failingGroups, type PreparedFilter} from '@dailymenu/core/matching';
-import type {Circle} from '../nearby/layer';
+import type {Circle} from '../nearby/bands';
 import type {Catalogue, Spot} from './catalogue';
 import {STANDING, type History} from './history';
 import {ticketOf} from './ticket';
@@ -55,11 +55,12 @@ export function survey(catalogue: Catalogue, {userId, history, circle, filter}: 
     let podium: Spot[] = [];
     let leaders: Spot[] = [];
 
-    catalogue.within(circle, (spot, distanceM) => {
+    for (const scan = catalogue.within(circle); scan.next();) {
+        const {item: spot, distanceM} = scan;
         const {entry} = spot;
         leaders = withContender(leaders, spot);
         if (spot.ownerTicket === userTicket && entry.place.ownerId === userId) {
-            return;
+            continue;
         }
         const standing = history.tickets.has(spot.ticket) ? (history.standings.get(entry.place.id) ?? 0) : 0;
         if (standing === 0 || standing & STANDING.discovered) {
@@ -67,15 +68,15 @@ export function survey(catalogue: Catalogue, {userId, history, circle, filter}: 
             progress.discovered += Number(standing !== 0);
         }
         const cameLate = someCameLate && entry.place.createdAtMs > asOfMs;
-        if (cameLate || standing & STANDING.unranked || failingGroups(spot, distanceM, filter) !== 0) {
-            return;
+        if (cameLate || standing & STANDING.unranked || failingGroups(scan, distanceM, filter) !== 0) {
+            continue;
         }
         const hasMenu = spot.hasMenu && !(someCameLate && entry.publishedAtMs > asOfMs);
         (hasMenu ? withMenu : withoutMenu).push({spot, distanceM, spent: standing !== 0});
         total += Number(standing === 0);
         openings += spot.openings;
         podium = withContender(podium, spot);
-    });
+    }
 
     const [first, second] = leaders;
     return {

@@ -21,9 +21,7 @@ export async function readVenue(db: Reader, restaurantId: string, date: string):
 
 /** The same without a query, for the day that Nearby holds in memory. */
 export function venueOn(day: Day, restaurantId: string): Venue | null {
-    const entry = day.entry(restaurantId);
-    const jsonBytes = entry && `{"restaurant":${entry.place.json},"menu":${entry.menuJson}}`;
-    return jsonBytes ? JSON.parse(Buffer.from(jsonBytes, 'latin1').toString()) : null;
+    return day.card(restaurantId) ?? null;
 }
 
 /** From memory, but for the menu of another day. */

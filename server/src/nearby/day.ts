@@ -1,9 +1,10 @@
 import type {Search} from '@dailymenu/core/api/nearby';
 import {failingGroups, prepareFilter} from '@dailymenu/core/matching';
 import {nextParisMidnight, parisInstant} from '@dailymenu/core/parisTime';
-import type {Visit} from './bands';
+import type {Scan} from './band';
+import type {Circle} from './bands';
 import type {Entry} from './entries';
-import {Layer, type Circle} from './layer';
+import {Layer} from './layer';
 
 /** What any diner may see on one date. */
 export class Day {
@@ -29,22 +30,21 @@ export class Day {
         return this.menus.get(restaurantId) ?? this.restaurants.get(restaurantId);
     }
 
-    matchingMenus(search: Search, visit: Visit<Entry>): void {
+    matchingMenus(search: Search, visit: (match: Scan<Entry>) => void): void {
         const filter = prepareFilter(search.filters);
-        this.menus.within(search, (entry, distanceM) => {
-            if (failingGroups(entry, distanceM, filter) === 0) {
-                visit(entry, distanceM);
+        for (const menu = this.menus.within(search); menu.next();) {
+            if (failingGroups(menu, menu.distanceM, filter) === 0) {
+                visit(menu);
             }
-        });
+        }
     }
 
-    /** Visits each restaurant once: first those with a menu, then the others. */
-    restaurantsWithin(circle: Circle, visit: Visit<Entry>): void {
-        this.menus.within(circle, visit);
-        this.restaurants.within(circle, (entry, distanceM) => {
-            if (!this.menus.get(entry.place.id)) {
-                visit(entry, distanceM);
-            }
-        });
+    /** With a menu or without. */
+    restaurantIdsWithin(circle: Circle): string[] {
+        const ids: string[] = [];
+        for (const restaurant = this.restaurants.within(circle); restaurant.next();) {
+            ids.push(restaurant.item.place.id);
+        }
+        return ids;
     }
 }

@@ -1,12 +1,11 @@
+import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {walkMinutes, type Position} from '@dailymenu/core/distance';
 import {toMatchRecord, type MatchRecord} from '@dailymenu/core/matching';
 import {presentMenu} from '../menus/present';
 import type {MenuRow} from '../menus/tables';
 import {presentRestaurant} from '../restaurants/present';
 import type {RestaurantRow} from '../restaurants/tables';
-
-/** JSON as UTF-8, a character per byte: the smallest form that V8 stores, and joined into an answer by plain copies. */
-type JsonBytes = string;
+import {expand, toShorthand, type Shorthand} from './shorthand';
 
 export interface Place extends Position {
     id: string;
@@ -16,7 +15,7 @@ export interface Place extends Position {
     /** From a file, or left without a manager: its creation date is not that of an opening. */
     imported: boolean;
     createdAtMs: number;
-    json: JsonBytes;
+    json: Shorthand;
 }
 
 /** A restaurant with one day's menu, or with none. */
@@ -25,7 +24,7 @@ export interface Entry extends MatchRecord {
     likeCount: number;
     /** 0 without a menu. */
     publishedAtMs: number;
-    menuJson: JsonBytes | null;
+    menuJson: Shorthand | null;
 }
 
 export interface Found {
@@ -33,10 +32,6 @@ export interface Found {
     distanceM: number;
     /** Further fields of the item. */
     extra?: object;
-}
-
-function toJsonBytes(value: unknown): JsonBytes {
-    return Buffer.from(JSON.stringify(value)).toString('latin1');
 }
 
 export function toPlace(row: RestaurantRow): Place {
@@ -48,7 +43,7 @@ export function toPlace(row: RestaurantRow): Place {
         priceBand: row.defaulted.includes('priceBand') ? 0 : row.priceBand,
         imported: row.sourceKey !== null || !row.claimed,
         createdAtMs: Date.parse(row.createdAt),
-        json: toJsonBytes(presentRestaurant(row)),
+        json: toShorthand(presentRestaurant(row)),
     };
 }
 
@@ -68,20 +63,24 @@ export function toEntry(place: Place, restaurant: RestaurantRow, menuRow?: MenuR
         place,
         likeCount: menu?.likeCount ?? 0,
         publishedAtMs: menu?.publishedAt ? Date.parse(menu.publishedAt) : 0,
-        menuJson: menu && toJsonBytes(menu),
+        menuJson: menu && toShorthand(menu),
     };
 }
 
-function itemJson({entry: {place, menuJson}, distanceM, extra}: Found): JsonBytes {
-    const end = extra ? `,${toJsonBytes(extra).slice(1)}` : '}';
+export function cardOf({place, menuJson}: Entry): RestaurantWithMenu {
+    return JSON.parse(expand(`{"restaurant":${place.json},"menu":${menuJson}}`).toString());
+}
+
+function itemJson({entry: {place, menuJson}, distanceM, extra}: Found): Shorthand {
+    const end = extra ? `,${toShorthand(extra).slice(1)}` : '}';
     return `{"restaurant":${place.json},"menu":${menuJson},"distanceM":${distanceM},"walkMinutes":${walkMinutes(distanceM)}${end}`;
 }
 
 /** The JSON of `{...head, items}`, each item being `{restaurant, menu, distanceM, walkMinutes, ...extra}`. */
 export function listAnswer<Head extends {date: string}>(head: Head, items: Found[]): Buffer {
-    let json = `${toJsonBytes(head).slice(0, -1)},"items":[`;
+    let json = `${toShorthand(head).slice(0, -1)},"items":[`;
     items.forEach((item, index) => {
         json += (index > 0 ? ',' : '') + itemJson(item);
     });
-    return Buffer.from(`${json}]}`, 'latin1');
+    return expand(`${json}]}`);
 }

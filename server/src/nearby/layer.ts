@@ -1,10 +1,6 @@
-import {radiusInMetres, type Position} from '@dailymenu/core/distance';
-import {Bands, type Visit} from './bands';
+import type {Scan} from './band';
+import {Bands, type Circle} from './bands';
 import type {Entry} from './entries';
-
-export interface Circle extends Position {
-    radiusKm: number;
-}
 
 /** At most one entry per restaurant, found by id or by position. */
 export class Layer {
@@ -23,13 +19,13 @@ export class Layer {
         }
         if (entry) {
             this.byId.set(entry.place.id, entry);
-            this.bands.add(entry, entry.place);
+            this.bands.add(entry, entry.place, entry);
         } else {
             this.byId.delete(restaurantId);
         }
     }
 
-    within(circle: Circle, visit: Visit<Entry>): void {
-        this.bands.within(circle, radiusInMetres(circle.radiusKm), visit);
+    within(circle: Circle): Scan<Entry> {
+        return this.bands.within(circle);
     }
 }

@@ -1,4 +1,5 @@
 import type {Alternatives, Search} from '@dailymenu/core/api/nearby';
+import {radiusInMetres} from '@dailymenu/core/distance';
 import {RADIUS_KM} from '@dailymenu/core/limits';
 import {AlternativesTally, CountsTally} from '@dailymenu/core/tally';
 import {z} from 'zod';
@@ -34,11 +35,19 @@ export function listNearby(day: Day, {limit, cursor, ...search}: Search & PageRe
     }
     const tally = new CountsTally(search.filters);
     const nearest: Found[] = [];
-    day.menus.within(search, (entry, distanceM) => {
-        if (tally.add(entry, distanceM) && (distanceM > afterM || (distanceM === afterM && entry.place.id > afterId))) {
-            keepIfNear(nearest, limit + 1, entry, distanceM);
+    let farthestM = radiusInMetres(search.radiusKm);
+    for (const menu = day.menus.within(search); menu.next();) {
+        const {distanceM} = menu;
+        const matches = tally.add(menu, distanceM);
+        if (
+            distanceM <= farthestM &&
+            matches &&
+            (distanceM > afterM || (distanceM === afterM && menu.item.place.id > afterId))
+        ) {
+            keepIfNear(nearest, limit + 1, menu.item, distanceM);
+            farthestM = nearest[limit]?.distanceM ?? farthestM;
         }
-    });
+    }
     const last = nearest.length > limit ? nearest[limit - 1] : undefined;
     const nextCursor = last && encodeCursor([date, last.distanceM, last.entry.place.id]);
     return listAnswer({date, total: tally.total, counts: tally.counts(), nextCursor}, nearest.slice(0, limit));
@@ -46,6 +55,8 @@ export function listNearby(day: Day, {limit, cursor, ...search}: Search & PageRe
 
 export function listAlternatives(day: Day, {lat, lon, radiusKm, filters}: Search): Alternatives {
     const tally = new AlternativesTally(filters, radiusKm);
-    day.menus.within({lat, lon, radiusKm: RADIUS_KM.max}, (entry, distanceM) => tally.add(entry, distanceM));
+    for (const menu = day.menus.within({lat, lon, radiusKm: RADIUS_KM.max}); menu.next();) {
+        tally.add(menu, menu.distanceM);
+    }
     return {date: day.date, ...tally.alternatives()};
 }

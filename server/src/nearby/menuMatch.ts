@@ -13,7 +13,9 @@ export function drawMenus(day: Day, {exclude, ...search}: Search & {exclude: str
     const previous = new Set(exclude.map(id => day.menus.get(id)));
     const fresh: Found[] = [];
     const repeats: Found[] = [];
-    day.matchingMenus(search, (entry, distanceM) => (previous.has(entry) ? repeats : fresh).push({entry, distanceM}));
+    day.matchingMenus(search, ({item: entry, distanceM}) =>
+        (previous.has(entry) ? repeats : fresh).push({entry, distanceM}),
+    );
     const total = fresh.length + repeats.length;
     const drawn = takeAtRandom(fresh, MENU_MATCH_CARDS);
     return listAnswer({date: day.date, total}, [...drawn, ...takeAtRandom(repeats, MENU_MATCH_CARDS - drawn.length)]);

@@ -123,7 +123,7 @@ function toPin({lat, lon, entries}: Cluster, zoom: number): Pin {
 export function listPins(day: Day, query: PinsQuery): AnswerOf<'GET /restaurants/nearby/pins'> {
     const inView: Entry[] = [];
     let total = 0;
-    day.matchingMenus(query, entry => {
+    day.matchingMenus(query, ({item: entry}) => {
         total++;
         if (isInView(entry.place, query)) {
             inView.push(entry);

@@ -52,7 +52,7 @@ function nonZeroCounts<Value extends string | number>(
     values.forEach((value, index) => {
         const count = countOf(value, index);
         if (count > 0) {
-            result[value] = count;
+            result[String(value)] = count;
         }
     });
     return result;

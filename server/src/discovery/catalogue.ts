@@ -7,8 +7,8 @@ import {ticketOf} from './ticket';
 
 const NEW_FOR_DAYS = 7;
 
-/** An entry of the index, with what a scan reads of it copied into one object. */
-export interface Spot extends MatchRecord {
+/** An entry of the index, with what the ranking reads of it copied into one object. */
+export interface Spot extends Pick<MatchRecord, 'cuisines' | 'atmospheres' | 'mainDishTags' | 'words'> {
     entry: Entry;
     hasMenu: boolean;
     likeCount: number;
@@ -40,14 +40,11 @@ export class Catalogue {
 
     add(entry: Entry, openings: number): void {
         const {place} = entry;
-        const {cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes, words, likeCount} = entry;
+        const {cuisines, atmospheres, mainDishTags, words, likeCount} = entry;
         const spot = {
             cuisines,
             atmospheres,
-            dishTags,
             mainDishTags,
-            priceCents,
-            lunchMinutes,
             words,
             likeCount,
             entry,

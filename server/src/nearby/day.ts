@@ -1,10 +1,12 @@
 import type {Search} from '@dailymenu/core/api/nearby';
+import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {failingGroups, prepareFilter} from '@dailymenu/core/matching';
 import {nextParisMidnight, parisInstant} from '@dailymenu/core/parisTime';
 import type {Scan} from './band';
 import type {Circle} from './bands';
-import type {Entry} from './entries';
+import {cardOf, toEntry, type Entry} from './entries';
 import {Layer} from './layer';
+import type {Places} from './places';
 
 /** What any diner may see on one date. */
 export class Day {
@@ -15,7 +17,7 @@ export class Day {
 
     constructor(
         readonly date: string,
-        private readonly restaurants: Layer,
+        private readonly places: Places,
     ) {
         const midnight = parisInstant(date, '00:00');
         this.start = midnight.getTime();
@@ -26,8 +28,15 @@ export class Day {
         return this.start <= instant.getTime() && instant.getTime() < this.end;
     }
 
+    card(restaurantId: string): RestaurantWithMenu | undefined {
+        const place = this.places.get(restaurantId);
+        return place && cardOf(place, this.menus.get(restaurantId)?.menuJson);
+    }
+
+    /** That of a restaurant without a menu is made anew at each call. */
     entry(restaurantId: string): Entry | undefined {
-        return this.menus.get(restaurantId) ?? this.restaurants.get(restaurantId);
+        const place = this.places.get(restaurantId);
+        return this.menus.get(restaurantId) ?? (place && toEntry(place, cardOf(place).restaurant));
     }
 
     matchingMenus(search: Search, visit: (match: Scan<Entry>) => void): void {
@@ -41,10 +50,6 @@ export class Day {
 
     /** With a menu or without. */
     restaurantIdsWithin(circle: Circle): string[] {
-        const ids: string[] = [];
-        for (const restaurant = this.restaurants.within(circle); restaurant.next();) {
-            ids.push(restaurant.item.place.id);
-        }
-        return ids;
+        return this.places.within(circle).map(place => place.id);
     }
 }

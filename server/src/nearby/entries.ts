@@ -15,6 +15,7 @@ export interface Place extends Position {
     /** From a file, or left without a manager: its creation date is not that of an opening. */
     imported: boolean;
     createdAtMs: number;
+    /** Its JSON, from after the id and the owner, which are held once. */
     json: Shorthand;
 }
 
@@ -24,6 +25,7 @@ export interface Entry extends MatchRecord {
     likeCount: number;
     /** 0 without a menu. */
     publishedAtMs: number;
+    /** Its JSON, from after the restaurant's id. */
     menuJson: Shorthand | null;
 }
 
@@ -34,23 +36,29 @@ export interface Found {
     extra?: object;
 }
 
+/** An object's JSON, to follow other fields. */
+function fieldsOf(value: object): string {
+    return `,${JSON.stringify(value).slice(1)}`;
+}
+
 export function toPlace(row: RestaurantRow): Place {
+    const {id, ownerId, ...rest} = presentRestaurant(row);
     return {
-        id: row.id,
+        id,
         lat: row.lat,
         lon: row.lon,
-        ownerId: row.ownerId,
+        ownerId,
         priceBand: row.defaulted.includes('priceBand') ? 0 : row.priceBand,
         imported: row.sourceKey !== null || !row.claimed,
         createdAtMs: Date.parse(row.createdAt),
-        json: toShorthand(presentRestaurant(row)),
+        json: toShorthand(fieldsOf(rest)),
     };
 }
 
-export function toEntry(place: Place, restaurant: RestaurantRow, menuRow?: MenuRow): Entry {
+export function toEntry(place: Place, restaurant: Parameters<typeof toMatchRecord>[0], menuRow?: MenuRow): Entry {
     const menu = menuRow ? presentMenu(menuRow) : null;
     const record = toMatchRecord(restaurant, menu);
-    // Listed, not spread: V8 then keeps every field inside the object, where a scan finds it in one read.
+    // Listed, not spread: V8 then keeps every field inside the object, which takes less memory.
     return {
         cuisines: record.cuisines,
         atmospheres: record.atmospheres,
@@ -63,22 +71,30 @@ export function toEntry(place: Place, restaurant: RestaurantRow, menuRow?: MenuR
         place,
         likeCount: menu?.likeCount ?? 0,
         publishedAtMs: menu?.publishedAt ? Date.parse(menu.publishedAt) : 0,
-        menuJson: menu && toShorthand(menu),
+        menuJson: menu && toShorthand(fieldsOf({...menu, restaurantId: undefined})),
     };
 }
 
-export function cardOf({place, menuJson}: Entry): RestaurantWithMenu {
-    return JSON.parse(expand(`{"restaurant":${place.json},"menu":${menuJson}}`).toString());
+/** An object's JSON, left open for more fields. Ids are UUIDs, which need no escaping. */
+function cardJson(place: Place, menuJson: Shorthand | null): Shorthand {
+    const {id, ownerId, json} = place;
+    const owner = ownerId && `"${ownerId}"`;
+    const menu = menuJson && `{"restaurantId":"${id}"${menuJson}`;
+    return `{"restaurant":{"id":"${id}","ownerId":${owner}${json},"menu":${menu}`;
+}
+
+export function cardOf(place: Place, menuJson: Shorthand | null = null): RestaurantWithMenu {
+    return JSON.parse(expand(`${cardJson(place, menuJson)}}`).toString());
 }
 
 function itemJson({entry: {place, menuJson}, distanceM, extra}: Found): Shorthand {
-    const end = extra ? `,${toShorthand(extra).slice(1)}` : '}';
-    return `{"restaurant":${place.json},"menu":${menuJson},"distanceM":${distanceM},"walkMinutes":${walkMinutes(distanceM)}${end}`;
+    const end = extra ? toShorthand(fieldsOf(extra)) : '}';
+    return `${cardJson(place, menuJson)},"distanceM":${distanceM},"walkMinutes":${walkMinutes(distanceM)}${end}`;
 }
 
 /** The JSON of `{...head, items}`, each item being `{restaurant, menu, distanceM, walkMinutes, ...extra}`. */
 export function listAnswer<Head extends {date: string}>(head: Head, items: Found[]): Buffer {
-    let json = `${toShorthand(head).slice(0, -1)},"items":[`;
+    let json = `${toShorthand(JSON.stringify(head).slice(0, -1))},"items":[`;
     items.forEach((item, index) => {
         json += (index > 0 ? ',' : '') + itemJson(item);
     });

@@ -5,7 +5,7 @@ import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
 import {Day} from './day';
 import {toEntry, toPlace} from './entries';
-import {Layer} from './layer';
+import {Places} from './places';
 import {readIdsAfter, readListings} from './reading';
 
 /** Few enough restaurants to read in some milliseconds, during which no request is answered. */
@@ -16,7 +16,7 @@ const SLICE = 100;
  * today's, so that midnight costs nothing.
  */
 export class NearbyIndex {
-    private readonly restaurants = new Layer();
+    private readonly places = new Places();
     private readonly days = new Map<string, {day: Day; loaded: Promise<void>}>();
     private current: Day | undefined;
 
@@ -60,7 +60,7 @@ export class NearbyIndex {
                 this.days.delete(date);
                 throw error;
             });
-            held = {day: new Day(date, this.restaurants), loaded};
+            held = {day: new Day(date, this.places), loaded};
             this.days.set(date, held);
         }
         await held.loaded;
@@ -86,7 +86,7 @@ export class NearbyIndex {
         for (const id of ids) {
             const listing = listings.get(id);
             const place = listing && toPlace(listing.restaurant);
-            this.restaurants.set(id, place && toEntry(place, listing.restaurant));
+            this.places.set(id, place);
             for (const day of days) {
                 const menu = listing?.menus.find(({date}) => date === day.date);
                 day.menus.set(id, listing && place && menu && toEntry(place, listing.restaurant, menu));

@@ -6,9 +6,8 @@ export type Shorthand = string;
 
 /** What most cards say, 31 phrases at most. One that goes out of use costs memory, and never a wrong answer. */
 const PHRASES = [
-    '","ownerId":null,"name":"',
-    '","ownerId":"',
     '","address":"',
+    ',"phone":"+33',
     ',"cuisines":[',
     '],"atmospheres":[',
     '],"priceBand":',
@@ -18,7 +17,6 @@ const PHRASES = [
     '","photoUrls":[],"status":"active","closed":false,"claimed":false,"defaulted":[',
     '],"status":"active","closed":false,"claimed":true,"defaulted":[],"createdAt":"',
     '"priceBand","avgLunchMinutes"',
-    '","restaurantId":"',
     '","courses":[{"type":"starter","name":"',
     '","courses":[{"type":"main","name":"',
     '","dishTags":[]},{"type":"main","name":"',
@@ -34,7 +32,7 @@ const PHRASES = [
 
 const END = 0;
 const CODES = new Map(PHRASES.map((phrase, index) => [phrase, String.fromCharCode(index + 1)]));
-const ANY_PHRASE = new RegExp(PHRASES.map(phrase => phrase.replace(/[[\]{}]/g, '\\$&')).join('|'), 'g');
+const ANY_PHRASE = new RegExp(PHRASES.map(phrase => phrase.replace(/[[\]{}+]/g, '\\$&')).join('|'), 'g');
 
 /** Each phrase lies in a slot of this many bytes, by its code. */
 const SLOT = 128;
@@ -44,9 +42,8 @@ const SLOTS = new DataView(new TextEncoder().encode(['', ...PHRASES].map(text =>
 /** Holds the shorthand, then its expansion. Only the pages that get written take memory. */
 let workspace = Buffer.alloc(0);
 
-export function toShorthand(value: unknown): Shorthand {
-    const json = JSON.stringify(value).replace(ANY_PHRASE, phrase => CODES.get(phrase) as string);
-    return Buffer.from(json).toString('latin1');
+export function toShorthand(json: string): Shorthand {
+    return Buffer.from(json.replace(ANY_PHRASE, phrase => CODES.get(phrase) as string)).toString('latin1');
 }
 
 /** Expands the shorthand at the start of `bytes` to `to`, and tells where that ends. Its copies overshoot freely. */

@@ -1,12 +1,5 @@
 import type {Assertion, NewCredential, Passkey} from '@dailymenu/core/api/passkeys';
-import {
-    generateAuthenticationOptions,
-    generateRegistrationOptions,
-    verifyAuthenticationResponse,
-    verifyRegistrationResponse,
-    type WebAuthnCredential,
-} from '@simplewebauthn/server';
-import {decodeAttestationObject} from '@simplewebauthn/server/helpers';
+import type {WebAuthnCredential} from '@simplewebauthn/server';
 import {randomUUID} from 'node:crypto';
 import type {UserRow} from '../accounts/tables';
 import type {Reader, Writer} from '../database/access';
@@ -44,6 +37,7 @@ export async function beginAdding(db: Writer, party: RelyingParty, user: UserRow
     if (held.length >= MAX_PASSKEYS) {
         throw new Refusal(409, 'passkeyMessages.tooManyPasskeys', {values: {count: MAX_PASSKEYS}});
     }
+    const {generateRegistrationOptions} = await import('@simplewebauthn/server');
     const options = await generateRegistrationOptions({
         rpName: 'Daily Menu',
         rpID: party.expectedRPID,
@@ -63,6 +57,8 @@ async function verifyNew(
     userId: string,
     answer: NewCredential,
 ): Promise<WebAuthnCredential | undefined> {
+    const {verifyRegistrationResponse} = await import('@simplewebauthn/server');
+    const {decodeAttestationObject} = await import('@simplewebauthn/server/helpers');
     // No attestation is asked for. Checking a certificate all the same would fetch the revocation list that it names.
     const attestation = decodeAttestationObject(
         new Uint8Array(Buffer.from(answer.response.attestationObject, 'base64url')),
@@ -102,6 +98,7 @@ export async function finishAdding(
 }
 
 export async function beginSignIn(db: Writer, party: RelyingParty): Promise<{challenge: string}> {
+    const {generateAuthenticationOptions} = await import('@simplewebauthn/server');
     const options = await generateAuthenticationOptions({rpID: party.expectedRPID, userVerification: 'required'});
     await keepChallenge(db, options.challenge, 'sign-in');
     return options;
@@ -109,6 +106,7 @@ export async function beginSignIn(db: Writer, party: RelyingParty): Promise<{cha
 
 /** Gives the id of the user whose passkey signed the challenge. */
 export async function finishSignIn(db: Writer, party: RelyingParty, answer: Assertion): Promise<string> {
+    const {verifyAuthenticationResponse} = await import('@simplewebauthn/server');
     const passkey = await db.findOneBy(Passkeys, {credentialId: answer.id});
     const verdict =
         passkey &&

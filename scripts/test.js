@@ -1,21 +1,28 @@
-// Every check that this machine allows. `--no-skips` makes a missing Chromium or PostgreSQL a failure.
-import {spawnSync} from 'node:child_process';
+// Every check that this machine allows, after a build. `--no-skips` makes a missing Chromium or PostgreSQL a failure.
+import {spawn, spawnSync} from 'node:child_process';
+import {once} from 'node:events';
 import {existsSync} from 'node:fs';
+import {text} from 'node:stream/consumers';
+import pLimit from 'p-limit';
 
-const run = (command, stdio = 'inherit') =>
-    spawnSync(command, {shell: true, stdio, env: {...process.env, NODE_ENV: undefined}}).status === 0;
+// Tests spend much of their time waiting, so it takes three steps to keep two cores busy.
+const STEPS_AT_ONCE = 3;
 
-const hasChromium = Boolean(process.env.CHROMIUM_PATH) || run('command -v chromium', 'ignore');
-const canStartPostgres = !process.env.TEST_DATABASE_URL && run('ls /usr/lib/postgresql/*/bin/initdb', 'ignore');
+const succeeds = command => spawnSync(command, {shell: true}).status === 0;
+
+const hasChromium = Boolean(process.env.CHROMIUM_PATH) || succeeds('command -v chromium');
+const canStartPostgres = !process.env.TEST_DATABASE_URL && succeeds('ls /usr/lib/postgresql/*/bin/initdb');
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL) || canStartPostgres;
 
-const steps = {
+const testRunners = {
+    'core and server': `${canStartPostgres ? 'scripts/with-postgres.sh ' : ''}npx vitest run --reporter=dot --no-color`,
+    'phone flows': 'npm test -w app',
+    ...(hasChromium && {'browser journeys': 'npx playwright test -c e2e --reporter=dot'}),
+};
+const otherChecks = {
+    'phone build checks': 'node app/scripts/check-phone.js',
     'lint and format': 'npm run lint',
     types: 'npm run types',
-    'core and server': `${canStartPostgres ? 'scripts/with-postgres.sh ' : ''}npx vitest run`,
-    'phone flows': 'npm test -w app',
-    'phone build checks': 'node app/scripts/check-phone.js',
-    ...(hasChromium && {'browser journeys': 'npx playwright test -c e2e'}),
 };
 const missingTools = [
     !hasChromium && 'the browser journeys: no chromium on PATH, and no CHROMIUM_PATH',
@@ -23,19 +30,28 @@ const missingTools = [
 ].filter(Boolean);
 const missingData = existsSync('../shared/data') ? [] : ['the tests on real data: there is no ../shared/data'];
 
-const outcomes = Object.entries(steps).map(([name, command]) => {
-    console.log(`\n=== ${name}: ${command}`);
-    const start = performance.now();
-    const passed = run(command);
-    return {
-        passed,
-        line: `${passed ? 'passed' : 'FAILED'}   ${name} (${Math.round((performance.now() - start) / 1000)} s)`,
-    };
-});
-
-console.log(`\n${outcomes.map(outcome => outcome.line).join('\n')}`);
-for (const reason of [...missingTools, ...missingData]) {
-    console.log(`skipped  ${reason}`);
+if (process.argv.includes('--no-skips') && missingTools.length > 0) {
+    console.error(missingTools.map(reason => `FAILED   ${reason}`).join('\n'));
+    process.exit(1);
 }
-const skipsFail = process.argv.includes('--no-skips') && missingTools.length > 0;
-process.exitCode = skipsFail || outcomes.some(outcome => !outcome.passed) ? 1 : 0;
+
+async function run([name, command]) {
+    console.log(`started  ${name}`);
+    const start = performance.now();
+    const env = {...process.env, NODE_ENV: undefined, ALREADY_BUILT: 'yes', npm_config_loglevel: 'silent'};
+    const child = spawn(`(${command}) 2>&1`, {shell: true, stdio: ['ignore', 'pipe', 'inherit'], env});
+    const [output, [status]] = await Promise.all([text(child.stdout), once(child, 'exit')]);
+    const passed = status === 0;
+    console.log(`${passed ? 'passed' : 'FAILED'}   ${name} (${Math.round((performance.now() - start) / 1000)} s)`);
+    return {name, passed, report: `\n=== ${name}: ${command}\n${output.trim()}`};
+}
+
+// The long steps start first, and report last.
+const outcomes = await pLimit(STEPS_AT_ONCE).map(Object.entries({...testRunners, ...otherChecks}), run);
+const failed = outcomes.filter(outcome => !outcome.passed).map(outcome => outcome.name);
+
+outcomes.toReversed().forEach(outcome => console.log(outcome.report));
+console.log();
+[...missingTools, ...missingData].forEach(reason => console.log(`skipped  ${reason}`));
+console.log(failed.length > 0 ? `FAILED   ${failed.join(', ')}` : `passed   all ${outcomes.length} steps`);
+process.exitCode = failed.length > 0 ? 1 : 0;

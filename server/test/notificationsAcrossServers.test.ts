@@ -1,8 +1,7 @@
-import {addDays, parisDate} from '@dailymenu/core/parisTime';
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {Notifications} from '../src/notifications/tables';
-import {Member, newManager} from './support/cast';
-import {serve} from './support/commands';
+import {Member, newManager, TOMORROW} from './support/cast';
+import {commandTime, serve} from './support/commands';
 import {addFavouriters} from './support/favouriters';
 import {ALLOW_LOCAL_PUSH} from './support/pushService';
 import {newStorage} from './support/storage';
@@ -33,7 +32,7 @@ test('two servers tell each favouriter once, wake each other’s fetches, and th
     // Two connections to one SQLite file would block each other within a single process.
     const other = await serve({...storage.env, ...ALLOW_LOCAL_PUSH});
     running.push(other);
-    const server = await start(new Date().toISOString());
+    const server = await start(commandTime());
     const manager = await newManager(server);
     const restaurant = await manager.createRestaurant();
     const fan = await newFan(server, restaurant);
@@ -43,7 +42,7 @@ test('two servers tell each favouriter once, wake each other’s fetches, and th
         restaurant.id,
         devices.map(device => device.subscription),
     );
-    const date = addDays(parisDate(new Date()), 1);
+    const date = TOMORROW;
     const managers = [manager, through(other, manager)];
     const waiting = [fan, through(other, fan)].map(member => fetched(member, 'waitSeconds=60'));
 
@@ -63,13 +62,13 @@ test('what a killed server was sending, or had yet to send, goes out from the ne
     const manager = await newManager(killed);
     const [first, second] = [await manager.createRestaurant(), await manager.createRestaurant()];
     const [interrupted, untold] = [await newFan(killed, first, 'hang'), await newFan(killed, second)];
-    const date = addDays(parisDate(new Date()), 1);
+    const date = TOMORROW;
     await manager.publish(first, {date});
     await until(() => interrupted.pushed().length === 1);
     await manager.publish(second, {date});
 
     await killed.stop('SIGKILL');
-    const next = await start(new Date(Date.now() + 60_000).toISOString());
+    const next = await start(commandTime(60_000));
     await settled(next);
 
     expect(interrupted.pushed()).toEqual(Array(2).fill(interrupted.pushed()[0]));

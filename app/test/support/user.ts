@@ -8,26 +8,44 @@ type Name = string | RegExp;
 /** Testing Library's queries on the screen that is visible now. */
 export const visible = () => within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
 
+/** Waits for an element. A `getBy` query would print the whole app at each failed look, and starve it. */
+function find(name: Name, query: () => any) {
+    const look = () => {
+        const element = query();
+        if (!element) {
+            throw new Error(`Nothing on screen matches ${name}`);
+        }
+        return element;
+    };
+    return waitFor(look).catch(error => {
+        const texts = visible().queryAllByText(/./);
+        throw new Error(`${error.message}. It shows: ${texts.map(textOf).join(' | ')}`);
+    });
+}
+
+const textOf = node => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
 /** Waits for a text, following any change of screen. */
-export const see = (text: Name) => waitFor(() => visible().getAllByText(text)[0]);
+export const see = (text: Name) => find(text, () => visible().queryAllByText(text)[0]);
 
-export const seeNo = (text: Name) => waitFor(() => expect(visible().queryAllByText(text)).toHaveLength(0));
+// A count: printing the elements at each failed look would take seconds.
+export const seeNo = (text: Name) => waitFor(() => expect(visible().queryAllByText(text).length).toBe(0));
 
-async function press(find: () => any) {
-    const control = await waitFor(find);
+async function press(name: Name, query: () => any) {
+    const control = await find(name, query);
     await act(async () => void fireEvent.press(control));
 }
 
 /** Waits for the one control of that accessible name, and taps it. An open dialog covers the screen. */
 export function tap(name: Name, role: Name = /button|checkbox|radio|link|tab/) {
-    return press(() =>
-        within(screen.queryByTestId('dialog') ?? screen.getByTestId(VISIBLE_SCREEN_TEST_ID)).getByRole(role, {name}),
+    return press(name, () =>
+        within(screen.queryByTestId('dialog') ?? screen.getByTestId(VISIBLE_SCREEN_TEST_ID)).queryByRole(role, {name}),
     );
 }
 
 /** Replaces the text of the field with that label. */
 export async function type(label: Name, text: string) {
-    const field = await waitFor(() => visible().getByLabelText(label));
+    const field = await find(label, () => visible().queryByLabelText(label));
     await act(async () => fireEvent.changeText(field, text));
 }
 
@@ -42,10 +60,10 @@ export async function pick(label: Name, value: string) {
 }
 
 export const openTab = (tab: 'nearby' | 'match' | 'myMenus' | 'profile') =>
-    press(() => visible().getByTestId(`tab-${tab}`));
+    press(tab, () => visible().queryByTestId(`tab-${tab}`));
 
 /** The top bar's back button. */
-export const goBack = () => press(() => visible().getByTestId('back'));
+export const goBack = () => press('back', () => visible().queryByTestId('back'));
 
 /** From the first screen to the end of the code step. */
 export async function signInOnScreen(server: Backend, email: string) {

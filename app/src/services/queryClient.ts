@@ -1,7 +1,8 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {MutationCache, QueryClient} from '@tanstack/react-query';
-import {persistQueryClient} from '@tanstack/react-query-persist-client';
+import {persistQueryClient, type PersistedClient} from '@tanstack/react-query-persist-client';
 import {isTransient, messageOf} from './apiError';
+import {savedFormat} from './savedFormat';
 import {storage} from './storage';
 import {showToast} from './toast';
 
@@ -14,8 +15,7 @@ declare module '@tanstack/react-query' {
 }
 
 const SAVED_KEY = 'queries';
-/** Raise it when a saved answer changes shape. */
-const FORMAT_VERSION = 1;
+const format = savedFormat<PersistedClient>(0);
 const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Spread into a query's options to keep its answer for the next start, and for offline use. */
@@ -42,10 +42,13 @@ export function openQueryCache(accountId: string): {restored: Promise<void>; clo
     let open = true;
     const [stopSaving, restored] = persistQueryClient({
         queryClient,
-        buster: `${FORMAT_VERSION}/${accountId}`,
+        buster: accountId,
         maxAge: KEPT_MS,
         persister: createAsyncStoragePersister({
             key: SAVED_KEY,
+            serialize: format.serialize,
+            // The library takes undefined for nothing saved, though its types do not say so.
+            deserialize: text => format.deserialize(text) as PersistedClient,
             // Saving is throttled, so a last save can come after the sign-out.
             storage: {...storage, setItem: (key, value) => open && storage.setItem(key, value)},
         }),

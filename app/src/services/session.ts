@@ -2,9 +2,11 @@ import type {SignedIn, User} from '@dailymenu/core/api/accounts';
 import {useState} from 'react';
 import {create} from 'zustand';
 import {reportCrash} from './crashReports';
+import {savedFormat} from './savedFormat';
 import {openVault} from './vault';
 
 export const vault = openVault('session');
+const format = savedFormat<SignedIn>(0);
 
 export type Ending = 'chosen' | 'expired';
 
@@ -27,13 +29,12 @@ export function useUser(): User {
 }
 
 export async function loadSession(): Promise<void> {
-    const secret = await vault.read();
-    useSession.setState({session: secret ? (JSON.parse(secret) as SignedIn) : null, ending: undefined});
+    useSession.setState({session: format.deserialize(await vault.read()) ?? null, ending: undefined});
 }
 
 export async function saveSession(session: SignedIn): Promise<void> {
     useSession.setState({session, ending: undefined});
-    await vault.write(JSON.stringify(session)).catch(reportCrash);
+    await vault.write(format.serialize(session)).catch(reportCrash);
 }
 
 export async function saveUser(user: User): Promise<void> {

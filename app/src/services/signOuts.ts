@@ -3,24 +3,26 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {ApiError, isTransient} from './apiError';
 import {reportCrash} from './crashReports';
 import {send} from './http';
+import {savedFormat} from './savedFormat';
 import {openVault} from './vault';
 
 const RETRY_MS = 60_000;
 
 /** Refresh tokens, which belong in the keychain until they are dead. */
 const vault = openVault('signOuts');
+const format = savedFormat<{tokens: string[]}>(0);
 let retry: ReturnType<typeof setTimeout> | undefined;
 let edits: Promise<unknown> = Promise.resolve();
 
 async function readTokens(): Promise<string[]> {
-    return JSON.parse((await vault.read()) ?? '[]');
+    return format.deserialize(await vault.read())?.tokens ?? [];
 }
 
 function editTokens(edit: (tokens: string[]) => string[]): Promise<unknown> {
     return (edits = edits
         .then(async () => {
             const tokens = edit(await readTokens());
-            await vault.write(tokens.length > 0 ? JSON.stringify(tokens) : null);
+            await vault.write(tokens.length > 0 ? format.serialize({tokens}) : null);
         })
         .catch(reportCrash));
 }

@@ -4,9 +4,11 @@ import {reportCrash} from './crashReports';
 /** Read whole at start-up, so that a screen's first render already has what was saved. */
 const saved = new Map<string, string | null>();
 
+/** Key by key, so that one that cannot be read (Android refuses a value over 2 MB) does not take the rest with it. */
 export async function loadStorage(): Promise<void> {
-    const entries = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
-    Object.entries(entries).forEach(([key, value]) => saved.set(key, value));
+    const load = (key: string): Promise<unknown> =>
+        AsyncStorage.getItem(key).then(value => saved.set(key, value), reportCrash);
+    await Promise.all((await AsyncStorage.getAllKeys()).map(load));
 }
 
 export const storage = {

@@ -1,5 +1,6 @@
 import {create, type StoreApi, type UseBoundStore} from 'zustand';
-import {createJSONStorage, persist, type StateStorage} from 'zustand/middleware';
+import {persist, type StorageValue} from 'zustand/middleware';
+import {savedFormat} from './savedFormat';
 import {storage, wipeStorage} from './storage';
 
 type Store<State> = UseBoundStore<StoreApi<State>>;
@@ -7,17 +8,28 @@ type Store<State> = UseBoundStore<StoreApi<State>>;
 const reloaders = {device: [] as (() => unknown)[], account: [] as (() => unknown)[]};
 let accountId: string | undefined;
 
-const accountStorage: StateStorage = {
+const accountStorage: typeof storage = {
     getItem: name => (accountId ? storage.getItem(`${accountId}/${name}`) : null),
     setItem: (name, value) => accountId && storage.setItem(`${accountId}/${name}`, value),
     removeItem: name => accountId && storage.removeItem(`${accountId}/${name}`),
 };
 
-function savedStore<State extends object>(scope: keyof typeof reloaders, name: string, initial: State): Store<State> {
+function savedStore<State extends object>(
+    scope: keyof typeof reloaders,
+    name: string,
+    initial: State,
+    version: number,
+): Store<State> {
+    const {getItem, setItem, removeItem} = scope === 'device' ? storage : accountStorage;
+    const format = savedFormat<StorageValue<State>>(version);
     const store = create<State>()(
         persist(() => initial, {
             name,
-            storage: createJSONStorage(() => (scope === 'device' ? storage : accountStorage)),
+            storage: {
+                getItem: key => format.deserialize(getItem(key)) ?? null,
+                setItem: (key, value) => setItem(key, format.serialize(value)),
+                removeItem,
+            },
             merge: saved => ({...initial, ...(saved as Partial<State> | undefined)}),
         }),
     );
@@ -26,13 +38,13 @@ function savedStore<State extends object>(scope: keyof typeof reloaders, name: s
 }
 
 /** A zustand store of JSON data that is remembered on this device, whoever is signed in. */
-export function deviceStore<State extends object>(name: string, initial: State): Store<State> {
-    return savedStore('device', name, initial);
+export function deviceStore<State extends object>(name: string, initial: State, version = 0): Store<State> {
+    return savedStore('device', name, initial, version);
 }
 
 /** The same for the signed-in account. Choosing to sign out wipes it; an expired sign-in keeps it. */
-export function accountStore<State extends object>(name: string, initial: State): Store<State> {
-    return savedStore('account', name, initial);
+export function accountStore<State extends object>(name: string, initial: State, version = 0): Store<State> {
+    return savedStore('account', name, initial, version);
 }
 
 export function openDeviceStores(): void {

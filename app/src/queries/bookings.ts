@@ -9,9 +9,10 @@ import {
 } from '@tanstack/react-query';
 import {api} from '../services/api';
 import {PERSISTED, queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
 import {PAGED} from './paging';
 
-const queryKey = ['bookings'];
+const queryKey = KEYS.bookings;
 /** For the diner who waits on the list for an answer. */
 const POLL_MS = 15_000;
 

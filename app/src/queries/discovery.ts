@@ -13,6 +13,7 @@ import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {isOnline} from '../services/online';
 import {queryClient} from '../services/queryClient';
+import {distinctItems} from './answers';
 import {
     FOLLOWS_HISTORY,
     forgetHistory,
@@ -39,11 +40,6 @@ const PAGES_KEY = ['discovery'];
 const PAGE_SIZE = 2 * STRIP_LENGTH;
 const POLL_WHILE_EMPTY_MS = 60_000;
 const NEW_VISIT_AFTER_MS = 15 * 60_000;
-
-/** Without repeats: a card comes twice when a restaurant ahead of it changes between two pages. */
-function suggestionsIn(data: Pages | undefined): Suggestion[] {
-    return [...new Map(data?.pages.flatMap(page => page.items).map(item => [item.restaurant.id, item])).values()];
-}
 
 /** Back after a long absence, a diner starts afresh: most menus are posted late in the morning. */
 function renewAtEachVisit(): () => void {
@@ -75,7 +71,10 @@ export function useSuggestions(search: Search): Suggestions {
 
     const following = useScreenVisible() && data !== undefined;
     const isRuledOut = useIsRuledOut(following);
-    const left = useMemo(() => suggestionsIn(data).filter(item => !isRuledOut(item.restaurant.id)), [data, isRuledOut]);
+    const left = useMemo(
+        () => distinctItems(data?.pages).filter(item => !isRuledOut(item.restaurant.id)),
+        [data, isRuledOut],
+    );
     const noneLeft = data !== undefined && left.length === 0 && !hasNextPage;
     const {data: standing} = useQuery({
         queryKey: standingKey,
@@ -109,7 +108,8 @@ export async function undoDismissal(restaurantId: string): Promise<void> {
     // Pages that were asked for in the meantime came without it.
     await queryClient.invalidateQueries({
         queryKey: PAGES_KEY,
-        predicate: ({state}) => !suggestionsIn(state.data as Pages).some(item => item.restaurant.id === restaurantId),
+        predicate: ({state}) =>
+            !distinctItems((state.data as Pages | undefined)?.pages).some(item => item.restaurant.id === restaurantId),
     });
 }
 

@@ -5,13 +5,14 @@ import {useEffect, useMemo, useRef} from 'react';
 import {create} from 'zustand';
 import {useScreenVisible} from '../navigation/screenContext';
 import {api} from '../services/api';
-import {ApiError} from '../services/apiError';
 import {useClock, useToday} from '../services/clock';
 import {queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
 import {accountStore} from '../services/stores';
+import {unlessGone} from './answers';
 
 /** Starts the key of every query that follows the history, so that a favourite makes them stale too. */
-export const HISTORY_KEY = ['favourites', 'discovery'];
+export const HISTORY_KEY = [...KEYS.favourites, 'discovery'];
 /** Another device may have added to the history while this one was away. */
 export const FOLLOWS_HISTORY = {refetchOnWindowFocus: 'always', refetchOnReconnect: 'always'} as const;
 const RESEND_MS = 30_000;
@@ -48,14 +49,8 @@ async function sendOldestView(): Promise<void> {
     if (!restaurantId) {
         return;
     }
-    try {
-        await api('POST /views', {body: {restaurantId}});
-    } catch (error) {
-        // A restaurant that is gone would block the queue for ever.
-        if (!(error instanceof ApiError && [404, 422].includes(error.status))) {
-            throw error;
-        }
-    }
+    // A restaurant that is gone would block the queue for ever.
+    await unlessGone(api('POST /views', {body: {restaurantId}}));
     confirm(ids => [...ids, restaurantId]);
     useUnsentViews.setState(({ids}) => ({ids: ids.filter(id => id !== restaurantId)}));
     sendViews();

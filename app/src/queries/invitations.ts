@@ -1,25 +1,19 @@
 import type {Answer, Invitation, InvitationChanges, InvitationInput} from '@dailymenu/core/api/invitations';
 import {useMutation, useQuery, type UseMutationResult, type UseQueryResult} from '@tanstack/react-query';
 import {api} from '../services/api';
-import {ApiError} from '../services/apiError';
 import {PERSISTED, queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
+import {unlessGone} from './answers';
 import {guestRepliesAdopted} from './guestReplies';
 
-const COMING = ['invitations', 'coming'];
-const keyOf = (token: string): string[] => ['invitations', token];
+const COMING = [...KEYS.invitations, 'coming'];
+const keyOf = (token: string): string[] => [...KEYS.invitations, token];
 /** The host watches the answers come in. */
 const POLL_MS = 5000;
 
 async function fetchInvitation(token: string, signal: AbortSignal): Promise<Invitation | null> {
     await guestRepliesAdopted();
-    try {
-        return await api('GET /invitations/:token', {params: {token}, signal});
-    } catch (error) {
-        if (error instanceof ApiError && error.status === 404) {
-            return null;
-        }
-        throw error;
-    }
+    return unlessGone(api('GET /invitations/:token', {params: {token}, signal}));
 }
 
 /** Null for an unknown link. It starts from the saved list, so the address is there offline. */

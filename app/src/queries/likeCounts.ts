@@ -3,6 +3,7 @@ import type {Menu} from '@dailymenu/core/api/menus';
 import type {InfiniteData} from '@tanstack/react-query';
 import {queryClient} from '../services/queryClient';
 import {accountStore} from '../services/stores';
+import {holding} from './answers';
 
 const MENUS_KEPT = 500;
 
@@ -19,13 +20,6 @@ function note(heard: [menuId: string, count: number][]): void {
     useLatest.setState({counts: Object.fromEntries([...others, ...heard].slice(-MENUS_KEPT))});
 }
 
-function menusIn(answer: unknown): Menu[] {
-    if (typeof answer !== 'object' || answer === null) {
-        return [];
-    }
-    return 'likeCount' in answer ? [answer as Menu] : Object.values(answer).flatMap(menusIn);
-}
-
 queryClient.getQueryCache().subscribe(event => {
     if (event.type !== 'updated') {
         return;
@@ -38,7 +32,9 @@ queryClient.getQueryCache().subscribe(event => {
             ? (action.data as InfiniteData<unknown>).pages.at(-1)
             : action.data;
         // An answer that crossed a like may or may not include it.
-        const menus = menusIn(answer).filter(menu => (toggledAt.get(menu.id) ?? 0) < (askedAt.get(query) ?? 0));
+        const menus = holding<Menu>('likeCount', answer).filter(
+            menu => (toggledAt.get(menu.id) ?? 0) < (askedAt.get(query) ?? 0),
+        );
         if (menus.length > 0) {
             note(menus.map(menu => [menu.id, menu.likeCount]));
         }

@@ -16,6 +16,7 @@ import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {useOnline} from '../services/online';
 import {PERSISTED, queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
 import {currentSession} from '../services/session';
 import {updateUser} from './account';
 import {PAGED} from './paging';
@@ -23,9 +24,9 @@ import {PAGED} from './paging';
 type MyRestaurants = InfiniteData<AnswerOf<'GET /me/restaurants'>>;
 type DayMenus = AnswerOf<'GET /restaurants/:id/menus/:date'>;
 
-const LIST_KEY = ['manager', 'restaurants'];
-/** The queries that show a restaurant or its menu, by the first word of their keys. */
-const AFFECTED = ['manager', 'restaurant', 'nearby', 'pins', 'favourites', 'likes'];
+const LIST_KEY = [...KEYS.manager, 'restaurants'];
+/** The queries that show a restaurant or its menu. */
+const AFFECTED = [KEYS.manager, KEYS.restaurant, KEYS.nearby, KEYS.pins, KEYS.favourites, KEYS.likes];
 
 /** Each page carries its date: offline, an earlier day's list still leads to the editors. */
 export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQueryResult<MyRestaurants> {
@@ -60,10 +61,11 @@ function showSaved(restaurantId: string, change: Partial<RestaurantWithMenu>): v
                 })),
             },
     );
-    queryClient.setQueriesData<RestaurantWithMenu & {date: string}>({queryKey: ['restaurant', restaurantId]}, detail =>
-        detail && isOfDay(detail.date) ? {...detail, ...change} : detail,
+    queryClient.setQueriesData<RestaurantWithMenu & {date: string}>(
+        {queryKey: [...KEYS.restaurant, restaurantId]},
+        detail => (detail && isOfDay(detail.date) ? {...detail, ...change} : detail),
     );
-    void queryClient.invalidateQueries({predicate: ({queryKey}) => AFFECTED.includes(String(queryKey[0]))});
+    AFFECTED.forEach(queryKey => void queryClient.invalidateQueries({queryKey}));
 }
 
 export function showRestaurant(restaurant: Restaurant): Restaurant {
@@ -71,7 +73,7 @@ export function showRestaurant(restaurant: Restaurant): Restaurant {
     return restaurant;
 }
 
-const dayKey = (restaurantId: string, date: string): string[] => ['manager', 'menus', restaurantId, date];
+const dayKey = (restaurantId: string, date: string): string[] => [...KEYS.manager, 'menus', restaurantId, date];
 
 function showMenu(menu: Menu): Menu {
     queryClient.setQueryData<DayMenus>(dayKey(menu.restaurantId, menu.date), day => day && {...day, menu});

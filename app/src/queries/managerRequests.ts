@@ -10,9 +10,10 @@ import {
 } from '@tanstack/react-query';
 import {api} from '../services/api';
 import {PERSISTED, queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
 import {PAGED} from './paging';
 
-const KEY = ['manager', 'requests'];
+const KEY = [...KEYS.manager, 'requests'];
 const LIVE = {staleTime: 0, refetchInterval: 15_000};
 
 export function useBookingRequests(

@@ -8,10 +8,12 @@ import {ApiError} from '../services/apiError';
 import {serverNow, useToday} from '../services/clock';
 import {useOnline} from '../services/online';
 import {queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
+import {distinctItems} from './answers';
 import {PAGED} from './paging';
 import {saveListing, searchSaved, useSavedMenus, type Listing} from './savedMenus';
 
-const LIST_KEY = ['nearby', 'list'];
+const LIST_KEY = [...KEYS.nearby, 'list'];
 const PAGE_SIZE = 30;
 const POLL_MS = 60_000;
 /** A poll renews every loaded page, so a long list is polled less often. */
@@ -30,8 +32,7 @@ export interface NearbyList {
 
 function listingOf({pages}: Pages): Listing | undefined {
     const [first, last] = [pages[0], pages.at(-1)];
-    // A restaurant that moves between two requests comes twice.
-    const items = [...new Map(pages.flatMap(page => page.items).map(item => [item.restaurant.id, item])).values()];
+    const items = distinctItems(pages);
     const total = last?.nextCursor ? Math.max(last.total, items.length + 1) : items.length;
     return first && {date: first.date, time: first.time, items, total};
 }

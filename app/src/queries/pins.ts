@@ -5,6 +5,7 @@ import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {boundsOf, scaled, type Viewport} from '../components/maps/area';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
+import {KEYS} from '../services/queryKeys';
 
 /** Pins are loaded beyond the edges, so that a short drag finds them there. */
 const OVERSCAN = 1.5;
@@ -22,7 +23,7 @@ export function usePins(
         zoom: Math.max(0, Math.min(MAX_MAP_ZOOM, Math.floor(viewport.zoom))),
     };
     return useQuery({
-        queryKey: ['pins', subject, view],
+        queryKey: [...KEYS.pins, subject, view],
         queryFn: view
             ? ({signal}) => api('GET /restaurants/nearby/pins', {query: {...search, ...view}, signal})
             : skipToken,

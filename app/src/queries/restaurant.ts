@@ -3,9 +3,10 @@ import type {Restaurant, RestaurantDetail, RestaurantWithMenu} from '@dailymenu/
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api} from '../services/api';
-import {ApiError} from '../services/apiError';
 import {useToday} from '../services/clock';
 import {queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
+import {holding, unlessGone} from './answers';
 import {findCachedCard} from './nearby';
 
 export interface KnownRestaurant {
@@ -22,12 +23,7 @@ export type RestaurantQuery = Pick<UseQueryResult, 'error' | 'fetchStatus' | 're
 
 type Card = Pick<RestaurantWithMenu, 'restaurant'> & Partial<RestaurantWithMenu>;
 
-function cardsIn(answer: unknown): Card[] {
-    if (typeof answer !== 'object' || answer === null) {
-        return [];
-    }
-    return 'restaurant' in answer && answer.restaurant ? [answer as Card] : Object.values(answer).flatMap(cardsIn);
-}
+const cardsIn = (answer: unknown): Card[] => holding<Card>('restaurant', answer);
 
 /** The restaurant as any list last showed it, which is enough to open Detail at once and offline. */
 function recall(id: string, today: string): KnownRestaurant | undefined {
@@ -45,25 +41,20 @@ function holds(answer: unknown, id: string): boolean {
 }
 
 async function fetchDetail(id: string, signal: AbortSignal): Promise<RestaurantDetail | null> {
-    try {
-        return await api('GET /restaurants/:id', {params: {id}, signal});
-    } catch (error) {
-        // An answer, not a failure: it must replace what was cached. A mangled id gets 422.
-        if (error instanceof ApiError && [404, 422].includes(error.status)) {
-            void queryClient.invalidateQueries({
-                predicate: ({queryKey, state}) => queryKey[0] !== 'restaurant' && holds(state.data, id),
-            });
-            return null;
-        }
-        throw error;
+    const detail = await unlessGone(api('GET /restaurants/:id', {params: {id}, signal}));
+    if (!detail) {
+        void queryClient.invalidateQueries({
+            predicate: ({queryKey, state}) => queryKey[0] !== KEYS.restaurant[0] && holds(state.data, id),
+        });
     }
+    return detail;
 }
 
 /** Asks again each time that it becomes `visible`. */
 export function useRestaurant(id: string, visible = true): RestaurantQuery {
     const today = useToday();
     const {data, error, fetchStatus, refetch} = useQuery({
-        queryKey: ['restaurant', id, today],
+        queryKey: [...KEYS.restaurant, id, today],
         queryFn: ({signal}) => fetchDetail(id, signal),
         enabled: visible,
         staleTime: 0,

@@ -8,11 +8,11 @@ import {api} from '../services/api';
 import {messageOf} from '../services/apiError';
 import {ifOnline} from '../services/ifOnline';
 import {PERSISTED, queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
 import {useUser} from '../services/session';
 import {showToast} from '../services/toast';
 import {followLike, useLikeCount} from './likeCounts';
 
-/** Each name is also the start of the query keys of the lists that a change makes stale. */
 const KINDS = {
     likes: {
         ids: 'GET /me/like-ids',
@@ -65,7 +65,7 @@ async function saveTaps(kind: Kind, id: string): Promise<void> {
         void queryClient.invalidateQueries({queryKey: idsKey(kind)});
     }
     useTaps.setState({[key]: undefined});
-    void queryClient.invalidateQueries({queryKey: [kind]});
+    void queryClient.invalidateQueries({queryKey: KEYS[kind]});
 }
 
 /** Reads the stores, not what was last rendered: an answer may have come in since. */

@@ -7,6 +7,7 @@ import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {useOnline} from '../services/online';
+import {KEYS} from '../services/queryKeys';
 import {measuredFrom, useSavedMenus} from './savedMenus';
 
 interface SearchCounts extends Counts, Omit<Alternatives, 'date'> {
@@ -40,7 +41,7 @@ function countSaved(search: Search): SearchCounts {
 export function useSearchCounts(search: Search | null): {counts: SearchCounts | undefined; current: boolean} {
     const online = useOnline();
     const {data, isError, isPlaceholderData} = useQuery({
-        queryKey: ['nearby', 'counts', useToday(), search],
+        queryKey: [...KEYS.nearby, 'counts', useToday(), search],
         queryFn: search ? ({signal}) => askServer(search, signal) : skipToken,
         placeholderData: keepPreviousData,
         staleTime: 0,

@@ -1,0 +1,11 @@
+/** The starts of the query keys that more than one module knows. Each hook adds the rest of its own. */
+export const KEYS = {
+    nearby: ['nearby'],
+    pins: ['pins'],
+    restaurant: ['restaurant'],
+    likes: ['likes'],
+    favourites: ['favourites'],
+    bookings: ['bookings'],
+    invitations: ['invitations'],
+    manager: ['manager'],
+};

@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FavouriteButton} from '../../components/menus/SaveButtons';
+import {ShareButton} from '../../components/sharing/ShareButtons';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import type {KnownRestaurant} from '../../queries/restaurant';
 import {GUTTER, TARGET} from '../../styles/theme';
-import {ShareButton} from '../Sharing/ShareButtons';
 import {isPublic} from './visibility';
 
 export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {

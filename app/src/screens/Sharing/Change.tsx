@@ -6,12 +6,13 @@ import {EmptyState} from '../../components/EmptyState';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {useForm} from '../../components/forms/useForm';
 import {QueryState} from '../../components/QueryState';
+import {useUntoldMoves} from '../../components/sharing/messages';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {changeInvitation, useInvitation} from '../../queries/invitations';
 import {serverNow} from '../../services/clock';
 import {choose} from '../../services/dialog';
-import {bookingObstacle, isOpen, useUntoldMoves, type OpenLunch} from './lunch';
+import {bookingObstacle, isOpen, type OpenLunch} from './lunch';
 import {LunchFields} from './LunchFields';
 
 const schema = invitationInputSchema.omit({restaurantId: true});

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {shareInvitation} from '../../components/sharing/messages';
 import {openScreen} from '../../navigation/useNavigation';
 import {useBookHeadcount} from '../../queries/invitations';
 import {ApiError} from '../../services/apiError';
@@ -11,7 +12,6 @@ import {ifOnline} from '../../services/ifOnline';
 import {dial} from '../../services/otherApps';
 import {showToast} from '../../services/toast';
 import {bookingFits, bookingObstacle, type OpenLunch} from './lunch';
-import {shareInvitation} from './messages';
 
 /** Share again and, until there is a table that fits, the way to get one. */
 export function HostBar({lunch}: {lunch: OpenLunch}): ReactNode {

@@ -3,13 +3,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Row} from '../../components/Row';
+import {shareInvitation, useUntoldMoves} from '../../components/sharing/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useCancelLunch} from '../../queries/invitations';
 import {useToday} from '../../services/clock';
 import {choose} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
-import {useUntoldMoves} from './lunch';
-import {shareInvitation} from './messages';
 
 /** Guests with an account are notified of a change. The others hear of it from the host alone. */
 export function HostNotices({lunch}: {lunch: Invitation}): ReactNode {

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {suggestedSlot} from '../../components/bookings/suggestedSlot';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {useForm} from '../../components/forms/useForm';
+import {shareInvitation} from '../../components/sharing/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {createInvitation} from '../../queries/invitations';
 import {useRestaurant} from '../../queries/restaurant';
@@ -12,7 +13,6 @@ import {serverNow} from '../../services/clock';
 import {accountStore} from '../../services/stores';
 import {RestaurantState} from '../Restaurant/RestaurantState';
 import {LunchFields} from './LunchFields';
-import {shareInvitation} from './messages';
 
 /** A note that was typed and not sent, kept through Back. */
 const draft = accountStore('invitationNote', {restaurantId: '', note: ''});

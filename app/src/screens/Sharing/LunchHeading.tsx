@@ -5,11 +5,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
+import {dishAndPrice} from '../../components/sharing/messages';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {CalendarLeaf} from './CalendarLeaf';
-import {dishAndPrice} from './messages';
 
 /** Who invites, when and where, and their note. */
 export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant: Restaurant}): ReactNode {

@@ -1,7 +1,6 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {isComing, PARTY_SIZE, takesBookings} from '@dailymenu/core/bookings';
-import {create} from 'zustand';
 
 export type OpenLunch = Invitation & {restaurant: Restaurant};
 
@@ -23,6 +22,3 @@ export function bookingObstacle(lunch: OpenLunch, now: Date): 'notBookable' | 't
     }
     return isComing(lunch, now) ? undefined : 'begun';
 }
-
-/** By token, the lunches that the host has moved and not shared since: guests without the app don't know yet. */
-export const useUntoldMoves = create<Record<string, boolean>>(() => ({}));

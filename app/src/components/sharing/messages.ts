@@ -5,12 +5,15 @@ import {formatDate, formatPrice} from '@dailymenu/core/format';
 import {webLink} from '@dailymenu/core/links';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {Language} from '@dailymenu/core/vocabulary';
+import {create} from 'zustand';
 import {publicUrl} from '../../queries/serverConfig';
 import {translator} from '../../services/language';
 import {share} from '../../services/share';
-import {useUntoldMoves} from './lunch';
 
 // A message stays in a chat for days, so it names the date and never says "today".
+
+/** By token, the lunches that the host has moved and not shared since: guests without the app don't know yet. */
+export const useUntoldMoves = create<Record<string, boolean>>(() => ({}));
 
 const language = (): Language => translator.language as Language;
 

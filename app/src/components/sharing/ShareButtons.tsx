@@ -2,8 +2,8 @@ import type {Menu} from '@dailymenu/core/api/menus';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components/IconButton';
 import {useNavigation} from '../../navigation/useNavigation';
+import {IconButton} from '../IconButton';
 import {shareRestaurant} from './messages';
 
 export function ShareButton({restaurant, menu}: {restaurant: Restaurant; menu: Menu | null}): ReactNode {

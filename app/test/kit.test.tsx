@@ -72,7 +72,7 @@ test("a form shows the server's refusal beside its field until that field change
     const {useForm} = appModule('components/forms/useForm');
     const {FormScreen} = appModule('components/forms/FormScreen');
     const {TextField} = appModule('components/forms/TextField');
-    const {TimeField} = appModule('components/forms/PickerFields');
+    const {TimeField} = appModule('components/forms/TimeField');
     const {updateUser} = appModule('queries/account');
     const schema = require('zod').z.any();
     await openScreenOf(function Settings() {

@@ -49,10 +49,10 @@ export async function type(label: Name, text: string) {
     await act(async () => fireEvent.changeText(field, text));
 }
 
-/** Sets a DateField (YYYY-MM-DD) or a TimeField (HH:MM). */
+/** Sets a TimeField (HH:MM). */
 export async function pick(label: Name, value: string) {
     await tap(label);
-    const picked = new Date(value.includes(':') ? `2000-01-01T${value}:00Z` : `${value}T12:00:00Z`);
+    const picked = new Date(`2000-01-01T${value}:00Z`);
     await act(async () => fireEvent(visible().getByTestId('picker'), 'valueChange', {}, picked));
     if (visible().queryByTestId('picker')) {
         await tap(label);

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {TimeField} from '../../components/forms/PickerFields';
+import {TimeField} from '../../components/forms/TimeField';
 import {useForm} from '../../components/forms/useForm';
 import {Text} from '../../components/Text';
 import {useNavigation} from '../../navigation/useNavigation';

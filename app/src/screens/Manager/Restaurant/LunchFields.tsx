@@ -2,7 +2,7 @@ import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
-import {TimeField} from '../../../components/forms/PickerFields';
+import {TimeField} from '../../../components/forms/TimeField';
 import {TextField} from '../../../components/forms/TextField';
 
 const PRICE_BANDS = [1, 2, 3, 4];

@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
 import {RADIUS, useColors} from '../../styles/theme';
-import type {PickerProps} from './Picker';
+import type {TimePickerProps} from './TimePicker';
 
-export function Picker({mode, label, onChange, invalid, ...input}: PickerProps): ReactNode {
+export function TimePicker({label, onChange, invalid, ...input}: TimePickerProps): ReactNode {
     const colors = useColors();
     return (
         <input
             {...input}
-            type={mode}
+            type="time"
             className="picker"
             aria-label={label}
             aria-invalid={invalid}

@@ -2,37 +2,28 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {useToday} from '../../services/clock';
 import {useLanguage} from '../../services/language';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {useFormat} from '../useFormat';
 import {useInputStyles} from './Input';
 
-export interface PickerProps {
-    mode: 'date' | 'time';
+export interface TimePickerProps {
     label: string;
-    /** YYYY-MM-DD or HH:MM; empty when unset. */
+    /** HH:MM; empty when unset. */
     value: string;
     onChange: (value: string) => void;
-    /** The first and last day on offer. */
-    min?: string;
-    max?: string;
     invalid?: boolean;
 }
 
-// The picker runs in UTC, so that the phone's time zone cannot shift a day or an hour.
-const instant = (date: string, time = '12:00'): Date => new Date(`${date}T${time}:00Z`);
+// The picker runs in UTC, so that the phone's time zone cannot shift the hour.
+const instant = (time: string): Date => new Date(`2000-01-01T${time}:00Z`);
 
-export function Picker({mode, label, value, onChange, min, max, invalid}: PickerProps): ReactNode {
+export function TimePicker({label, value, onChange, invalid}: TimePickerProps): ReactNode {
     const {t} = useTranslation();
     const styles = useInputStyles();
-    const format = useFormat();
     const language = useLanguage();
-    const today = useToday();
     const [open, setOpen] = useState(false);
-    const isDate = mode === 'date';
-    const shown = value && isDate ? format.date(value) : value || t('common.choose');
+    const shown = value || t('common.choose');
     // Android shows a dialog; iOS unfolds the picker under the field until the field is tapped again.
     const isInline = Platform.OS === 'ios';
     return (
@@ -49,18 +40,16 @@ export function Picker({mode, label, value, onChange, min, max, invalid}: Picker
             {open && (
                 <DateTimePicker
                     testID="picker"
-                    mode={mode}
+                    mode="time"
                     display={isInline ? 'spinner' : 'default'}
                     locale={language}
                     timeZoneName="UTC"
                     is24Hour
-                    value={isDate ? instant(value || today) : instant(today, value || undefined)}
-                    minimumDate={min ? instant(min, '00:00') : undefined}
-                    maximumDate={max ? instant(max, '23:59') : undefined}
+                    value={instant(value || '12:00')}
                     onDismiss={() => setOpen(false)}
                     onValueChange={(_event, picked) => {
                         setOpen(isInline);
-                        onChange(isDate ? picked.toISOString().slice(0, 10) : picked.toISOString().slice(11, 16));
+                        onChange(picked.toISOString().slice(11, 16));
                     }}
                 />
             )}

@@ -21,7 +21,7 @@ export function SwitchRow({value, onChange, ...row}: Props): ReactNode {
             {...row}
             end={
                 <Switch
-                    aria-label={row.title}
+                    accessibilityLabel={row.title}
                     value={value}
                     onValueChange={onChange}
                     hitSlop={HIT_SLOP}

@@ -96,7 +96,9 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
                 />
                 <View style={styles.controls}>
                     <View style={styles.side}>
-                        {pins.isLoading && <ActivityIndicator aria-label={t('common.loading')} color={primary} />}
+                        {pins.isLoading && (
+                            <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={primary} />
+                        )}
                     </View>
                     {isAway && !chosen && (
                         <Button

@@ -1,8 +1,13 @@
 import {createPublicKey, verify} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {Sessions} from '../src/accounts/tables';
-import {Notifications} from '../src/notifications/tables';
+import {announceBooking} from '../src/bookings/announcing';
+import {address} from '../src/notifications/outbox';
+import {leasePushes} from '../src/notifications/pushQueue';
+import {Notices, Notifications} from '../src/notifications/tables';
+import {Favourites} from '../src/saved/tables';
 import {newDiner, newManager, signIn, TODAY} from './support/cast';
+import {addFavouriters} from './support/favouriters';
 import {ALLOW_LOCAL_PUSH, startPushService} from './support/pushService';
 import {fetched, settled, until, usePushService} from './support/useNotifications';
 import {useServer} from './support/useServer';
@@ -45,6 +50,30 @@ test('a push is signed with the published key, lives until the end of lunch, and
         verify('sha256', Buffer.from(signed), {key, dsaEncoding: 'ieee-p1363'}, Buffer.from(signature, 'base64url')),
     ).toBe(true);
     expect(JSON.parse(atob(signed.split('.')[1])).aud).toBe(`http://127.0.0.1:${service.port}`);
+});
+
+test("a booking's push goes ahead of the menu pushes that wait", async () => {
+    const {restaurant, publish} = await scene();
+    const fan = await newFan(server, restaurant);
+    const menu = await publish();
+    await settled(server);
+    await addFavouriters(
+        server.database,
+        restaurant.id,
+        Array.from({length: 120}, () => service.subscribe().subscription),
+    );
+    const booking: any = {userId: fan.user.id, status: 'accepted', date: TODAY, time: '12:30', partySize: 2};
+
+    const leasing = server.database.write(async db => {
+        const favourites = await db.findBy(Favourites, {restaurantId: restaurant.id});
+        const latecomers = favourites.map(({userId}) => userId).filter(id => id !== fan.user.id);
+        await address(db, await db.findOneByOrFail(Notices, {menuId: menu.id}), latecomers);
+        await announceBooking(db, booking, restaurant);
+        // Rolled back, so that nothing is left waiting for the next test.
+        throw (await leasePushes(db))[0].notification;
+    });
+
+    await expect(leasing).rejects.toMatchObject({kind: 'booking'});
 });
 
 test('404 and 410 drop the endpoint; a refusal or a redirect ends the push and keeps it', async () => {

@@ -24,9 +24,7 @@ export async function deleteAccount(db: Writer, {id, email}: UserRow): Promise<v
     const liked = await likedMenuIds(db, id);
     await db.delete(SignInCodes, {email});
     await db.delete(Users, {id});
-    for (const menuId of liked) {
-        await recountLikes(db, menuId);
-    }
+    await recountLikes(db, liked);
     db.changed('sign-ins', id);
     db.changed('history', id);
 }

@@ -19,8 +19,9 @@ export async function transferRestaurant(db: Writer, id: string, email: string):
          WHERE menus."restaurantId" = :id AND likes."userId" IN (:former, :current)`,
         {id, former: restaurant.ownerId, current: owner.id},
     );
-    for (const menu of likedByEither) {
-        await recountLikes(db, menu.id);
-    }
+    await recountLikes(
+        db,
+        likedByEither.map(menu => menu.id),
+    );
     return transferred;
 }

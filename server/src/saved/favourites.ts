@@ -2,6 +2,7 @@ import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Reader, Writer} from '../database/access';
 import {readPage, type PageRequest} from '../database/paging';
 import {readByIds} from '../database/readByIds';
+import {selectRows} from '../database/select';
 import {visibleRestaurant} from '../restaurants/lookUp';
 import {withTodaysMenus} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
@@ -22,7 +23,8 @@ export async function removeFavourite(db: Writer, userId: string, restaurantId: 
 }
 
 export async function favouriteIds(db: Reader, userId: string): Promise<string[]> {
-    return (await db.findBy(Favourites, {userId})).map(favourite => favourite.restaurantId);
+    const favourites = await selectRows(db, Favourites, '"userId" = :userId', {userId});
+    return favourites.map(favourite => favourite.restaurantId);
 }
 
 export async function listFavourites(

@@ -1,5 +1,6 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Reader, Writer} from '../database/access';
+import {inBatches} from '../database/batches';
 import {readPage, type PageRequest} from '../database/paging';
 import {readByIds} from '../database/readByIds';
 import {visibleMenu} from '../menus/lookUp';
@@ -10,19 +11,18 @@ import {Restaurants} from '../restaurants/tables';
 import {ANYONE, maySee, type Viewer} from '../restaurants/visibility';
 import {Likes} from './tables';
 
-/** Counts a menu's likes again, leaving out the owner's. */
-export async function recountLikes(db: Writer, menuId: string): Promise<number> {
-    const [menu] = await db.rows<{restaurantId: string; likeCount: number}>(
-        `UPDATE menus SET "likeCount" = (
-            SELECT count(*) FROM likes JOIN restaurants ON restaurants.id = menus."restaurantId"
-            WHERE likes."menuId" = menus.id AND likes."userId" <> coalesce(restaurants."ownerId", '')
-         ) WHERE id = :menuId RETURNING "restaurantId", "likeCount"`,
-        {menuId},
-    );
-    if (menu) {
-        db.changed('restaurant', menu.restaurantId);
+/** Counts the likes of those menus again, leaving out the owner's. */
+export async function recountLikes(db: Writer, menuIds: string[]): Promise<void> {
+    for (const batch of inBatches(menuIds)) {
+        const menus = await db.rows<{restaurantId: string}>(
+            `UPDATE menus SET "likeCount" = (
+                SELECT count(*) FROM likes JOIN restaurants ON restaurants.id = menus."restaurantId"
+                WHERE likes."menuId" = menus.id AND likes."userId" <> coalesce(restaurants."ownerId", '')
+             ) WHERE id IN (:...batch) RETURNING "restaurantId"`,
+            {batch},
+        );
+        new Set(menus.map(menu => menu.restaurantId)).forEach(id => db.changed('restaurant', id));
     }
-    return menu?.likeCount ?? 0;
 }
 
 export async function setLiked(db: Writer, user: Viewer, menuId: string, liked: boolean): Promise<number> {
@@ -33,11 +33,13 @@ export async function setLiked(db: Writer, user: Viewer, menuId: string, liked: 
     }
     await (liked ? db.insert(Likes, {...like, createdAt: db.now.toISOString()}) : db.delete(Likes, like));
     db.changed('history', user.id);
-    return recountLikes(db, menuId);
+    await recountLikes(db, [menuId]);
+    return (await visibleMenu(db, user, menuId)).menu.likeCount;
 }
 
 export async function likedMenuIds(db: Reader, userId: string): Promise<string[]> {
-    return (await db.findBy(Likes, {userId})).map(like => like.menuId);
+    const likes = await db.rows<{menuId: string}>('SELECT "menuId" FROM likes WHERE "userId" = :userId', {userId});
+    return likes.map(like => like.menuId);
 }
 
 export async function listLiked(db: Reader, userId: string, page: PageRequest): Promise<AnswerOf<'GET /me/likes'>> {

@@ -4,6 +4,7 @@ import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
 import type {Day} from '../nearby/day';
 import type {Circle} from '../nearby/bands';
+import type {Cell} from '../nearby/places';
 import {Catalogue} from './catalogue';
 import {recall, ruledOutOn, type Deed, type History} from './history';
 import {readDeeds, readOpeningsBefore} from './reading';
@@ -11,10 +12,6 @@ import {readDeeds, readOpeningsBefore} from './reading';
 const DEEDS_HELD = 100_000;
 /** What a user with no deeds costs, in deeds. */
 const DEEDS_PER_USER = 5;
-
-/** The catalogue is filled around the nearest point of this grid, which is never further off than the margin. */
-const GRID_DEGREES = 0.02;
-const GRID_MARGIN_KM = 1.6;
 
 interface Recalled {
     deeds: Deed[];
@@ -24,7 +21,7 @@ interface Recalled {
 /** What discovery holds for one day, read when first asked for. Any other server would read the same. */
 export class DayMemory {
     private readonly catalogue: Catalogue;
-    private readonly covered = new LRUCache<string, Promise<void>>({max: 20_000});
+    private readonly filled = new Map<Cell, Promise<void>>();
     private readonly users = new LRUCache<string, Recalled>({
         maxSize: DEEDS_HELD,
         sizeCalculation: ({deeds}) => deeds.length + DEEDS_PER_USER,
@@ -68,18 +65,19 @@ export class DayMemory {
     }
 
     /** The catalogue, once it holds every restaurant in the circle. */
-    async covering({lat, lon, radiusKm}: Circle): Promise<Catalogue> {
-        const onGrid = (degrees: number): number => Math.round(degrees / GRID_DEGREES) * GRID_DEGREES;
-        const area = {lat: onGrid(lat), lon: onGrid(lon), radiusKm: Math.ceil(radiusKm) + GRID_MARGIN_KM};
-        const key = Object.values(area).join();
-        let filled = this.covered.get(key);
-        if (!filled) {
-            filled = this.fill(this.day.restaurantIdsWithin(area));
-            this.covered.set(key, filled);
-            filled.catch(() => this.covered.delete(key));
-        }
-        await filled;
+    async covering(circle: Circle): Promise<Catalogue> {
+        await Promise.all(this.day.places.cellsAround(circle).map(cell => this.fillOnce(cell)));
         return this.catalogue;
+    }
+
+    private fillOnce(cell: Cell): Promise<void> {
+        let filled = this.filled.get(cell);
+        if (!filled) {
+            filled = this.fill(cell.map(place => place.id));
+            this.filled.set(cell, filled);
+            filled.catch(() => this.filled.delete(cell));
+        }
+        return filled;
     }
 
     private fill(restaurantIds: string[]): Promise<void> {

@@ -1,9 +1,9 @@
 import type {Course} from '@dailymenu/core/api/menus';
 import {maskOf} from '@dailymenu/core/matching';
 import {DISH_TAGS} from '@dailymenu/core/vocabulary';
-import {In} from 'typeorm';
 import type {Reader} from '../database/access';
 import {MENU_IS_ON_SHOW} from '../restaurants/visibility';
+import {selectRows} from '../database/select';
 import type {Deed} from './history';
 import {ViewTallies} from './tables';
 
@@ -44,7 +44,7 @@ export async function readDeeds(db: Reader, userId: string): Promise<Deed[]> {
 /** How many diners had opened each of these restaurants when that day began. None is left out. */
 export async function readOpeningsBefore(db: Reader, date: string, ids: string[]): Promise<Map<string, number>> {
     const openings = new Map(ids.map(id => [id, 0]));
-    for (const tally of await db.findBy(ViewTallies, {restaurantId: In(ids)})) {
+    for (const tally of await selectRows(db, ViewTallies, '"restaurantId" IN (:...ids)', {ids})) {
         openings.set(tally.restaurantId, tally.lastDate < date ? tally.total : tally.beforeLastDate);
     }
     return openings;

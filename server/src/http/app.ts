@@ -21,6 +21,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     const app = Fastify({
         ...ODD_REQUEST_OPTIONS,
         logger: discreetLogger(print),
+        // No line is ever matched with a request's id, and a logger per request costs every answer.
+        childLoggerFactory: logger => logger,
         bodyLimit: MAX_BODY_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
         pluginTimeout: 0,

@@ -3,7 +3,6 @@ import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {failingGroups, prepareFilter} from '@dailymenu/core/matching';
 import {nextParisMidnight, parisInstant} from '@dailymenu/core/parisTime';
 import type {Scan} from './band';
-import type {Circle} from './bands';
 import {cardOf, toEntry, type Entry} from './entries';
 import {Layer} from './layer';
 import type {Places} from './places';
@@ -17,7 +16,7 @@ export class Day {
 
     constructor(
         readonly date: string,
-        private readonly places: Places,
+        readonly places: Places,
     ) {
         const midnight = parisInstant(date, '00:00');
         this.start = midnight.getTime();
@@ -46,10 +45,5 @@ export class Day {
                 visit(menu);
             }
         }
-    }
-
-    /** With a menu or without. */
-    restaurantIdsWithin(circle: Circle): string[] {
-        return this.places.within(circle).map(place => place.id);
     }
 }

@@ -1,19 +1,27 @@
-import {distanceM, EARTH_RADIUS_M, RADIANS, radiusInMetres} from '@dailymenu/core/distance';
+import {EARTH_RADIUS_M, RADIANS, radiusInMetres} from '@dailymenu/core/distance';
 import type {Circle} from './bands';
 import type {Place} from './entries';
 
-const CELL_DEGREES = 0.04;
-/** No point of a cell is further from its middle, even at the equator. */
-const CELL_REACH_M = 3200;
+/** The places in one square of a grid. It stays the same array for as long as the index lasts. */
+export type Cell = readonly Place[];
 
-function cellOf(degrees: number): number {
+/** About 5.5 km by 3.8 in France. */
+const CELL_DEGREES = 0.05;
+const COLUMNS = 360 / CELL_DEGREES;
+
+function lineOf(degrees: number): number {
     return Math.floor(degrees / CELL_DEGREES);
 }
 
-/** Every visible restaurant. It is seldom searched by position, so a coarse grid does, at little cost in memory. */
+/** Columns go round the world. */
+function keyOf(row: number, column: number): number {
+    return row * COLUMNS + ((column + COLUMNS) % COLUMNS);
+}
+
+/** Every visible restaurant. Those around a position are only ever wanted roughly, so a coarse grid does. */
 export class Places {
     private readonly byId = new Map<string, Place>();
-    private readonly rows = new Map<number, Map<number, Place[]>>();
+    private readonly cells = new Map<number, Place[]>();
 
     get(id: string): Place | undefined {
         return this.byId.get(id);
@@ -34,25 +42,26 @@ export class Places {
         }
     }
 
-    within(circle: Circle): Place[] {
-        const radiusM = radiusInMetres(circle.radiusKm);
-        const reach = (radiusM + 1) / EARTH_RADIUS_M / RADIANS;
-        const cells: Place[][] = [];
-        for (let row = cellOf(circle.lat - reach); row <= cellOf(circle.lat + reach); row++) {
-            for (const [column, cell] of this.rows.get(row) ?? []) {
-                const middle = {lat: (row + 0.5) * CELL_DEGREES, lon: (column + 0.5) * CELL_DEGREES};
-                if (distanceM(circle, middle) <= radiusM + CELL_REACH_M) {
+    /** They hold every place in the circle, and others. */
+    cellsAround({lat, lon, radiusKm}: Circle): Cell[] {
+        const latReach = (radiusInMetres(radiusKm) + 1) / EARTH_RADIUS_M / RADIANS;
+        const lonReach = Math.min(180, latReach / Math.cos(Math.min(90, Math.abs(lat) + latReach) * RADIANS));
+        const cells: Cell[] = [];
+        for (let row = lineOf(lat - latReach); row <= lineOf(lat + latReach); row++) {
+            for (let column = lineOf(lon - lonReach); column <= lineOf(lon + lonReach); column++) {
+                const cell = this.cells.get(keyOf(row, column));
+                if (cell) {
                     cells.push(cell);
                 }
             }
         }
-        return cells.flatMap(cell => cell.filter(place => distanceM(circle, place) <= radiusM));
+        return cells;
     }
 
     private cellAt({lat, lon}: Place): Place[] {
-        const row = this.rows.get(cellOf(lat)) ?? new Map<number, Place[]>();
-        const cell = row.get(cellOf(lon)) ?? [];
-        this.rows.set(cellOf(lat), row.set(cellOf(lon), cell));
+        const key = keyOf(lineOf(lat), lineOf(lon));
+        const cell = this.cells.get(key) ?? [];
+        this.cells.set(key, cell);
         return cell;
     }
 }

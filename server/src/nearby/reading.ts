@@ -1,5 +1,5 @@
-import {In} from 'typeorm';
 import type {Reader} from '../database/access';
+import {selectRows} from '../database/select';
 import {Menus, type MenuRow} from '../menus/tables';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
 import {ANYONE, maySee} from '../restaurants/visibility';
@@ -12,12 +12,13 @@ export interface Listing {
 /** Of these restaurants, the ones that anyone may see, each with its visible menus of these dates. */
 export async function readListings(db: Reader, ids: string[], dates: string[]): Promise<Map<string, Listing>> {
     const listings = new Map<string, Listing>();
-    for (const restaurant of await db.findBy(Restaurants, {id: In(ids)})) {
+    for (const restaurant of await selectRows(db, Restaurants, 'id IN (:...ids)', {ids})) {
         if (maySee(ANYONE, restaurant)) {
             listings.set(restaurant.id, {restaurant, menus: []});
         }
     }
-    for (const menu of await db.findBy(Menus, {restaurantId: In(ids), date: In(dates)})) {
+    const ofThoseDays = '"restaurantId" IN (:...ids) AND date IN (:...dates)';
+    for (const menu of dates.length > 0 ? await selectRows(db, Menus, ofThoseDays, {ids, dates}) : []) {
         const listing = listings.get(menu.restaurantId);
         if (listing && maySee(ANYONE, listing.restaurant, menu)) {
             listing.menus.push(menu);

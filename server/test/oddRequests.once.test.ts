@@ -49,6 +49,25 @@ test.each([
     expect((await fetch(server.url + path, {method, headers, body})).status).toBe(status);
 });
 
+test.each(['application/x-www-form-urlencoded', 'text/plain'])('%s is refused only with a body', async type => {
+    const headers = {...manager.headers, 'content-type': type};
+    const withBody = await fetch(`${server.url}/me`, {method: 'PATCH', headers, body: '{}'});
+    const without = await fetch(`${server.url}/me/invitations/adopt`, {method: 'POST', headers, body: ''});
+
+    expect([withBody.status, (await withBody.json()).code, without.ok]).toEqual([422, 'unreadable', true]);
+});
+
+test('an optional value may be null, or empty in a query', async () => {
+    const restaurant = await manager.createRestaurant();
+    const menu = await manager.publish(restaurant, {courses: [{type: 'main', name: 'Quenelle', dishTags: null}]});
+    const edited = await manager.ok('PATCH', `/restaurants/${restaurant.id}`, {lat: null, lon: null});
+    const filters = {cuisines: null, text: null, mainOnly: null, maxPrice: null};
+
+    expect(edited).toEqual(restaurant);
+    expect((await manager.nearby({filters, cursor: ''})).items).toMatchObject([{restaurant, menu}]);
+    expect(await manager.ok('GET', '/me/notifications?after=')).toEqual({items: []});
+});
+
 test('without TRUST_PROXY, forwarded headers change neither the client nor the links', async () => {
     const visitor = new Visitor(server);
     const statuses: number[] = [];

@@ -83,3 +83,13 @@ test("a manager's restaurants come by name, page by page, and can be searched", 
     expect(names(await list('text=ETO'))).toEqual(['Étoile']);
     expect((await manager.get('/me/restaurants?cursor=nonsense')).status).toBe(422);
 });
+
+test('paging gets past a long name in any script', async () => {
+    const manager = await newManager(server);
+    for (const name of ['한'.repeat(79), '한'.repeat(80)]) {
+        await manager.createRestaurant({name});
+    }
+    const {nextCursor} = await manager.ok('GET', '/me/restaurants?limit=1');
+
+    expect((await manager.ok('GET', `/me/restaurants?cursor=${nextCursor}`)).items).toHaveLength(1);
+});

@@ -41,7 +41,7 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 export const userChangesSchema = z
     .object({
         displayName: displayNameField,
-        roles: setField(['diner', 'manager']),
+        roles: setField(ROLES),
         notifyEnabled: z.boolean(),
         quietStart: timeField.nullable(),
         quietEnd: timeField.nullable(),

@@ -46,10 +46,11 @@ export function limitField(usual: number): z.ZodDefault<z.ZodType<number, string
     return queryNumber(z.number().int().min(1).max(MAX_PAGE_SIZE)).default(usual);
 }
 
+/** It may hold a restaurant's name, which takes many bytes in some scripts. */
 export const cursorField = z
     .string()
-    .max(400)
-    .regex(/^[\w.:~-]+$/, because('validation.cursor'))
+    .max(4000)
+    .regex(/^[\w.:~-]*$/, because('validation.cursor'))
     .optional();
 export const pageQuery = z.object({limit: limitField(30), cursor: cursorField});
 

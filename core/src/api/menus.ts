@@ -26,13 +26,18 @@ const courseInputSchema = z.object({
     name: textField(1, MAX_LENGTH.courseName),
     dishTags: setField(DISH_TAGS)
         .refine(tags => !tags.includes('vegetarian') || tags.length === 1, because('validation.vegetarianClash'))
-        .default([]),
+        .nullish()
+        .transform(tags => tags ?? []),
 });
 
 export const menuInputSchema = z
     .object({
         restaurantId: idField,
-        courses: z.array(courseInputSchema).max(MAX_COURSES).default([]),
+        courses: z
+            .array(courseInputSchema)
+            .max(MAX_COURSES)
+            .nullish()
+            .transform(courses => courses ?? []),
         price: priceField.nullable().default(null),
         formulaPrice: priceField.nullable().default(null),
         status: z.enum(['draft', 'published']),

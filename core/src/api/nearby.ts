@@ -32,9 +32,10 @@ const filtersSchema = z
     .partial();
 export type Filters = z.infer<typeof filtersSchema>;
 
+/** Many clients write an unset key as null. */
 const jsonField = z.string().transform((json, context): unknown => {
     try {
-        return JSON.parse(json || '{}');
+        return JSON.parse(json || '{}', (_key, value: unknown) => value ?? undefined);
     } catch {
         context.issues.push({code: 'custom', input: json, message: because('validation.json').error});
         return z.NEVER;

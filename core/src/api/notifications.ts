@@ -33,7 +33,7 @@ export const notificationEndpoints = {
         query: z.object({
             after: z
                 .string()
-                .regex(/^\d{1,16}$/)
+                .regex(/^\d{0,16}$/)
                 .optional(),
             waitSeconds: queryNumber(z.number().min(0).max(MAX_WAIT_SECONDS)).default(0),
         }),

@@ -48,8 +48,8 @@ const phoneField = z
 export const restaurantFields = z.object({
     name: textField(2, MAX_LENGTH.restaurantName),
     address: textField(1, MAX_LENGTH.address),
-    lat: latField.optional(),
-    lon: lonField.optional(),
+    lat: latField.nullish(),
+    lon: lonField.nullish(),
     phone: phoneField.nullish(),
     cuisines: setField(CUISINES),
     atmospheres: setField(ATMOSPHERES),
@@ -71,10 +71,13 @@ const agreementChecks = [
         path: ['lunchClose'],
         ...because('validation.lunchHours'),
     }),
-    z.refine<Partial<z.infer<typeof restaurantFields>>>(({lat, lon}) => (lat === undefined) === (lon === undefined), {
-        path: ['lat'],
-        ...because('validation.bothCoordinates'),
-    }),
+    z.refine<Partial<z.infer<typeof restaurantFields>>>(
+        ({lat, lon}) => (typeof lat === 'number') === (typeof lon === 'number'),
+        {
+            path: ['lat'],
+            ...because('validation.bothCoordinates'),
+        },
+    ),
 ];
 
 export const restaurantInputSchema = restaurantFields.check(...agreementChecks);

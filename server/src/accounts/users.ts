@@ -44,7 +44,10 @@ export async function grantRole(db: Writer, user: UserRow, granted: Role): Promi
 
 export async function changeUser(db: Writer, caller: Caller, {roles: chosen, ...changes}: UserChanges): Promise<void> {
     const user = await userOf(db, caller);
-    // Everyone is a diner, and only the operator makes a moderator.
+    if (chosen?.includes('moderator') && !user.roles.includes('moderator')) {
+        throw new Refusal(422, 'refusals.moderatorByOperator', {field: 'roles'});
+    }
+    // Everyone is a diner, and a moderator stays one.
     const holds: Record<Role, boolean> = {
         diner: true,
         manager: (chosen ?? user.roles).includes('manager'),

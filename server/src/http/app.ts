@@ -10,7 +10,7 @@ import {addCompression} from './compression';
 import {answerError} from './errors';
 import {addGuards} from './guards';
 import {discreetLogger} from './logging';
-import {acceptEmptyJson, ODD_REQUEST_OPTIONS} from './oddRequests';
+import {acceptJsonOrNothing, ODD_REQUEST_OPTIONS} from './oddRequests';
 import {subjects} from './subjects';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -28,7 +28,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
         pluginTimeout: 0,
         trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     });
-    acceptEmptyJson(app);
+    acceptJsonOrNothing(app);
     app.setValidatorCompiler<ZodType>(({schema}) => input => {
         const {data, error} = schema.safeParse(input);
         return error ? {error} : {value: data};

@@ -2,6 +2,7 @@ import type {ErrorBody} from '@dailymenu/core/api/fields';
 import type {ConnectionError, FastifyInstance, FastifyServerOptions} from 'fastify';
 import {maxHeaderSize, STATUS_CODES} from 'node:http';
 import type {Socket} from 'node:net';
+import {Refusal} from '../refusal';
 import {textsIn} from '../texts';
 
 /** There is no request to take a language from. */
@@ -30,8 +31,13 @@ export const ODD_REQUEST_OPTIONS = {
     return503OnClosing: false,
 } satisfies FastifyServerOptions;
 
-/** Many clients label every request as JSON, also one that has no body. */
-export function acceptEmptyJson(app: FastifyInstance): void {
+/** A body is JSON or absent. Many clients give a type, JSON or a form, even to a request that has none. */
+export function acceptJsonOrNothing(app: FastifyInstance): void {
+    app.removeContentTypeParser('text/plain');
+    app.addContentTypeParser('*', ({headers}, _payload, done) => {
+        const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+        done(hasBody ? new Refusal(422, 'refusals.unreadable') : null);
+    });
     const parse = app.getDefaultJsonParser('error', 'error');
     app.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
         body === '' ? done(null, undefined) : parse(request, body, done),

@@ -43,13 +43,12 @@ export async function updateRestaurant(
     return {...restaurant, ...changes};
 }
 
-async function locate(
-    db: Reader,
-    geocoder: Geocoder,
-    address: string,
-    {lat, lon}: Partial<Position>,
-): Promise<Position> {
-    const position = lat === undefined || lon === undefined ? await geocoder.resolve(db, address) : {lat, lon};
+function givenPosition({lat, lon}: RestaurantChanges): Position | undefined {
+    return typeof lat === 'number' && typeof lon === 'number' ? {lat, lon} : undefined;
+}
+
+async function locate(db: Reader, geocoder: Geocoder, address: string): Promise<Position> {
+    const position = await geocoder.resolve(db, address);
     if (!position) {
         throw new Refusal(422, 'refusals.addressUnknown', {field: 'address'});
     }
@@ -63,11 +62,8 @@ export async function createRestaurant(
     input: RestaurantInput,
 ): Promise<RestaurantRow> {
     const owner = await userOf(db, caller, 'manager');
-    const restaurant = newRestaurant(
-        {...input, ...(await locate(db, geocoder, input.address, input))},
-        owner.id,
-        db.now,
-    );
+    const position = givenPosition(input) ?? (await locate(db, geocoder, input.address));
+    const restaurant = newRestaurant({...input, ...position}, owner.id, db.now);
     await db.insert(Restaurants, restaurant);
     db.changed('restaurant', restaurant.id);
     return restaurant;
@@ -90,9 +86,12 @@ export async function editRestaurant(
     if (!lunchEndsAfterItStarts(edited)) {
         throw new Refusal(422, 'validation.lunchHours', {field: 'lunchClose'});
     }
+    const hasMoved = edited.address !== restaurant.address;
+    const {lat, lon} = givenPosition(changes) ?? (hasMoved ? await locate(db, geocoder, edited.address) : restaurant);
     return updateRestaurant(db, restaurant, {
         ...changes,
-        ...(edited.address !== restaurant.address && (await locate(db, geocoder, edited.address, changes))),
+        lat,
+        lon,
         foldedName: fold(edited.name),
         claimed: true,
         defaulted: stillDefaulted(restaurant, changes),

@@ -4,7 +4,7 @@ import {addDays} from '@dailymenu/core/parisTime';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {afterAll, beforeAll, expect, test} from 'vitest';
-import {menuInput, newDiner, restaurantInput, searching} from './support/cast';
+import {menuInput, newDiner, restaurantInput, searching, Visitor} from './support/cast';
 import {serve} from './support/commands';
 import {addPasskey, newPeople, newScene, photoForm, SCENE_SETTINGS} from './support/scene';
 import {newStorage} from './support/storage';
@@ -128,6 +128,14 @@ test('a network address has 200 unused codes at most, and 3,000 calls a minute',
     expect(called.filter(({status}) => status === 200).length).toBeGreaterThan(2700);
     expect(called.at(-1)).toMatchObject({status: 429, body: {code: 'tooManyRequests'}});
     expect((await diner.get('/me')).status).toBe(200);
+});
+
+test('a network address may try 3,000 bad tokens a minute, and those who are signed in there carry on', async () => {
+    const guesser = Object.assign(new Visitor(server), {headers: {authorization: 'Bearer made-up'}});
+    const tried = await inParallel(3000, () => guesser.get('/me'));
+
+    expect(tried.filter(({status}) => status === 401).length).toBeGreaterThan(2700);
+    expect([(await guesser.get('/me')).status, (await people.diner.get('/me')).status]).toEqual([429, 200]);
 });
 
 test.runIf(process.platform === 'linux')('through all that, the server stayed under 400 MB', () => {

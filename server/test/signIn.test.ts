@@ -1,6 +1,7 @@
 import {request} from 'node:http';
 import {describe, expect, onTestFinished, test} from 'vitest';
-import {SignInCodes} from '../src/accounts/tables';
+import {SignInCodes, TokenPairs} from '../src/accounts/tables';
+import {digest} from '../src/tokens';
 import {newDiner, signIn, TODAY, Visitor} from './support/cast';
 import {startMailServer} from './support/mailServer';
 import {startTestServer} from './support/testServer';
@@ -124,6 +125,14 @@ describe('tokens', () => {
         expect([(await refresh(first)).status, (await refresh(lost.refreshToken)).status]).toEqual([401, 401]);
     });
 
+    test('a refresh token used again and again keeps 50 successors, the latest among them', async () => {
+        const {refreshToken} = await newDiner(server);
+        const answers = await times(55, () => refresh(refreshToken));
+
+        expect(await server.database.read(db => db.countBy(TokenPairs, {parentHash: digest(refreshToken)}))).toBe(50);
+        expect((await refresh(answers.at(-1).body.refreshToken)).status).toBe(200);
+    });
+
     test('an access token lasts an hour', async () => {
         const {accessToken} = await newDiner(server);
         await server.setTime(`${TODAY}T09:59:00Z`);
@@ -148,6 +157,8 @@ describe('tokens', () => {
         await server.makeModerator(diner.user.authSubject);
 
         expect((await diner.ok('PATCH', '/me', {roles: ['manager']})).roles).toEqual(['diner', 'manager', 'moderator']);
+        const moderator = await diner.ok('GET', '/me');
+        expect(await diner.ok('PATCH', '/me', moderator)).toEqual(moderator);
     });
 });
 

@@ -26,6 +26,11 @@ export class Authenticator {
         database.changes.on('sign-ins', userIds => this.forget(new Set(userIds)));
     }
 
+    /** Whether `identify` would answer without a query. */
+    remembers(accessToken: string): boolean {
+        return this.known.has(accessToken);
+    }
+
     async identify(accessToken: string): Promise<Caller | null> {
         const access = this.known.get(accessToken) ?? (await this.lookUp(accessToken));
         return access && access.expiresAt > this.clock().getTime() ? access : null;

@@ -10,6 +10,8 @@ import {Sessions, TokenPairs, type SessionRow} from './tables';
 import {presentCaller} from './users';
 
 const IDLE_LIFE_MS = 365 * DAY_MS;
+/** Of one refresh token: far more than lost answers and racing tabs need. */
+const MAX_SUCCESSORS = 50;
 
 async function issueTokens(db: Writer, session: SessionRow, parentHash: string | null): Promise<SignedIn> {
     const [accessToken, refreshToken] = [newToken(), newToken()];
@@ -52,7 +54,10 @@ export async function refreshSession(db: Writer, refreshToken: string): Promise<
     }
     await db.rows(
         `DELETE FROM token_pairs
-         WHERE "sessionId" = :id AND "refreshHash" <> :hash AND coalesce("parentHash", '') <> :hash`,
+         WHERE "sessionId" = :id AND "refreshHash" <> :hash AND "refreshHash" NOT IN (
+            SELECT "refreshHash" FROM token_pairs WHERE "sessionId" = :id AND "parentHash" = :hash
+            ORDER BY "createdAt" DESC LIMIT ${MAX_SUCCESSORS - 1}
+        )`,
         {id: session.id, hash},
     );
     await db.update(Sessions, {id: session.id}, {refreshedAt: db.now.toISOString()});

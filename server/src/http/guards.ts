@@ -25,14 +25,50 @@ const refuseOutsiders: onRequestHookHandler = (request, _reply, done) => {
     done(forwarded || !isLoopback(request.hostname) ? new Refusal(403, 'refusals.loopbackOnly') : undefined);
 };
 
-function requireSignIn(authenticator: Authenticator): (request: FastifyRequest) => Promise<void> {
+type Counter = ReturnType<FastifyInstance['createRateLimit']>;
+
+/** A made-up token has no account to count against, yet costs a query: those are counted by network address. */
+async function identifyAnew(
+    authenticator: Authenticator,
+    token: string,
+    request: FastifyRequest,
+    badTokens: Counter,
+): Promise<Caller | null> {
+    const count = await badTokens(request, {increment: false});
+    if (!count.isAllowed && count.isExceeded) {
+        throw new Refusal(429, 'refusals.tooManyRequests');
+    }
+    const caller = await authenticator.identify(token);
+    if (!caller) {
+        await badTokens(request);
+    }
+    return caller;
+}
+
+function requireSignIn(authenticator: Authenticator, badTokens?: Counter): (request: FastifyRequest) => Promise<void> {
     return async request => {
         const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        request.caller = token ? await authenticator.identify(token) : null;
+        if (token) {
+            request.caller = await (badTokens && !authenticator.remembers(token)
+                ? identifyAnew(authenticator, token, request, badTokens)
+                : authenticator.identify(token));
+        }
         if (!request.caller) {
             throw new Refusal(401, 'refusals.signInNeeded');
         }
     };
+}
+
+/** Limits every route, and gives a counter of its own for bad tokens. */
+async function limitRates(app: FastifyInstance): Promise<Counter> {
+    await app.register(rateLimit, {
+        timeWindow: MINUTE_MS,
+        cache: 100_000,
+        keyGenerator: request => request.caller?.userId ?? clientOf(request),
+        max: request => (request.caller ? REQUESTS_A_MINUTE.account : REQUESTS_A_MINUTE.client),
+        errorResponseBuilder: () => new Refusal(429, 'refusals.tooManyRequests'),
+    });
+    return app.createRateLimit({max: REQUESTS_A_MINUTE.client});
 }
 
 /** What stands before every route: who may reach this server, who is calling, and how often. */
@@ -40,20 +76,11 @@ export async function addGuards(app: FastifyInstance, {settings, authenticator}:
     if (isUnguarded(settings)) {
         app.addHook('onRequest', refuseOutsiders);
     }
-    const signInGuard = requireSignIn(authenticator);
+    const signInGuard = requireSignIn(authenticator, settings.RATE_LIMITS === 'on' ? await limitRates(app) : undefined);
     app.decorateRequest('caller', null);
     app.addHook('onRoute', route => {
         if (!route.config?.public) {
             route.onRequest = [signInGuard, ...[route.onRequest ?? []].flat()];
         }
     });
-    if (settings.RATE_LIMITS === 'on') {
-        await app.register(rateLimit, {
-            timeWindow: MINUTE_MS,
-            cache: 100_000,
-            keyGenerator: request => request.caller?.userId ?? clientOf(request),
-            max: request => (request.caller ? REQUESTS_A_MINUTE.account : REQUESTS_A_MINUTE.client),
-            errorResponseBuilder: () => new Refusal(429, 'refusals.tooManyRequests'),
-        });
-    }
 }

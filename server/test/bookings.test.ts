@@ -176,6 +176,15 @@ test('an unclaimed restaurant takes no request', async () => {
     }
 });
 
+test('nor does one whose owner has given up the role, until they take it again', async () => {
+    const {manager, diner, input} = await scene();
+    await manager.ok('PATCH', '/me', {roles: ['diner']});
+    expect(outcome(await diner.post('/bookings', input()))).toBe('409 notBookable');
+
+    await manager.ok('PATCH', '/me', {roles: ['manager']});
+    expect(outcome(await diner.post('/bookings', input()))).toBe('pending');
+});
+
 test("the sample's own restaurants accept by themselves, except on a live server", async () => {
     const {diner, input, book, alter} = await scene();
     const caller = {userId: diner.user.id, sessionId: ''};

@@ -2,6 +2,7 @@ import type {BookingInput} from '@dailymenu/core/api/bookings';
 import {BOOKING_DAYS_AHEAD, bookingDates, bookingSlots, isComing, takesBookings} from '@dailymenu/core/bookings';
 import {randomUUID} from 'node:crypto';
 import type {Caller} from '../accounts/authenticator';
+import {Users} from '../accounts/tables';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
 import {Refusal} from '../refusal';
@@ -12,8 +13,13 @@ import type {Settings} from '../settings';
 import {announceBooking} from './announcing';
 import {Bookings, type BookingRow} from './tables';
 
-function assertBookable(db: Reader, restaurant: RestaurantRow, {date, time}: BookingInput): void {
-    if (!takesBookings(restaurant)) {
+/** Such an owner could not answer a request. */
+async function ownerHasLeftRole(db: Reader, {ownerId}: RestaurantRow): Promise<boolean> {
+    return ownerId !== null && !(await db.findOneByOrFail(Users, {id: ownerId})).roles.includes('manager');
+}
+
+async function assertBookable(db: Reader, restaurant: RestaurantRow, {date, time}: BookingInput): Promise<void> {
+    if (!takesBookings(restaurant) || (await ownerHasLeftRole(db, restaurant))) {
         throw new Refusal(409, 'bookingMessages.notBookable');
     }
     if (!bookingDates(db.now).includes(date)) {
@@ -44,7 +50,7 @@ export async function requestBooking(
 ): Promise<BookingRow> {
     const diner = await userOf(db, caller);
     const restaurant = await visibleRestaurant(db, ANYONE, input.restaurantId);
-    assertBookable(db, restaurant, input);
+    await assertBookable(db, restaurant, input);
     const acceptsByItself = mode !== 'live' && restaurant.sourceKey?.startsWith('sample:');
     const booking: BookingRow = {
         ...input,

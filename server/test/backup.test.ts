@@ -53,7 +53,7 @@ test('restored into the other kind of database, it gives the same rows and answe
 
     expect((await dailymenu(['restore', file], storage.env)).code).toBe(0);
 
-    expect(emptyTablesOf(original)).toEqual(['streets', 'address_towns']);
+    expect(emptyTablesOf(original)).toEqual(['skipped_twins', 'streets', 'address_towns']);
     expect(await contentsOf(storage.env)).toEqual({...original, ...NOT_BACKED_UP});
     const moved = await startTestServer({storage, env: SCENE_SETTINGS, time: server.context.clock().toISOString()});
     onTestFinished(moved.stop);

@@ -1,6 +1,7 @@
-import {emailField} from '@dailymenu/core/api/accounts';
 import {InvalidArgumentError, Option, type Command} from 'commander';
+import {countApplied} from '../database/migrate';
 import {withProgress} from '../imports/progress';
+import {unreadable} from '../imports/textFile';
 import {closestTownFinder} from '../places/closestTown';
 import {locatedTowns} from '../places/towns';
 import {parseMinutes, parsePriceBand} from '../restaurants/import/details';
@@ -8,7 +9,8 @@ import {placeByAddress} from '../restaurants/import/geocoding';
 import {parseLunchHours, type LunchHours} from '../restaurants/import/lunchHours';
 import {planImport} from '../restaurants/import/plan';
 import {storeCandidates} from '../restaurants/import/storing';
-import type {CommandOptions} from '../settings';
+import {readSettings, type CommandOptions} from '../settings';
+import {parseEmail} from './powers';
 import {databaseCommand, withDatabase} from './withDatabase';
 
 interface ImportOptions extends CommandOptions {
@@ -18,6 +20,9 @@ interface ImportOptions extends CommandOptions {
     priceBand: number;
     allRows?: boolean;
 }
+
+const NOTHING_PLACED =
+    'no row has a position, or an address among those imported: run "dailymenu import addresses" first';
 
 function checked<Value>(parse: (typed: string) => Value | undefined, advice: string): (typed: string) => Value {
     return typed => {
@@ -36,8 +41,16 @@ async function importRestaurants(path: string, options: ImportOptions): Promise<
     const {candidates, report} = await withProgress('Checking', onProgress =>
         planImport(path, {defaults, towns, listsAllRows: allRows}, onProgress),
     );
+    const isAnyPlaced = (): boolean => candidates.some(({position}) => position);
+    // A new database would hold no address to place the rows by.
+    if (!isAnyPlaced() && (await countApplied(readSettings(process.env, options).database)) === 0) {
+        throw unreadable(path, NOTHING_PLACED);
+    }
     await withDatabase(options, 'create', async database => {
         await withProgress('Placing addresses', onProgress => placeByAddress(database, candidates, onProgress));
+        if (!isAnyPlaced()) {
+            throw unreadable(path, NOTHING_PLACED);
+        }
         const destination = {database, ownerEmail: owner, closestTown: closestTownFinder(towns)};
         await withProgress('Adding', onProgress => storeCandidates(candidates, destination, report, onProgress));
         console.log(report.describe());
@@ -47,11 +60,7 @@ async function importRestaurants(path: string, options: ImportOptions): Promise<
 export function addImportRestaurantsCommand(parent: Command): void {
     databaseCommand(parent, 'restaurants <file>')
         .description('add the restaurants of a CSV or GeoJSON file')
-        .requiredOption(
-            '--owner <email>',
-            'the manager who holds them until they are claimed',
-            checked(typed => emailField.safeParse(typed).data, 'Use an e-mail address.'),
-        )
+        .requiredOption('--owner <email>', 'the manager who holds them until they are claimed', parseEmail)
         .addOption(
             new Option('--lunch-hours <from-to>', 'for rows without lunch hours')
                 .argParser(checked(parseLunchHours, 'Use a start and a later end, such as 12:00-14:00.'))

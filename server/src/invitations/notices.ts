@@ -8,7 +8,7 @@ async function tell(
     db: Writer,
     userIds: string[],
     {restaurantId, date, time, token}: Lunch,
-    wording: Pick<Message, 'text' | 'values' | 'personId'>,
+    wording: Pick<Message, 'text' | 'values' | 'personId' | 'replyId'>,
 ): Promise<void> {
     const restaurant = await db.findOneByOrFail(Restaurants, {id: restaurantId});
     const link = linkPath({kind: 'invitation', token});
@@ -20,7 +20,7 @@ export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string)
     if (reply && lunch.hostId) {
         await tell(db, [lunch.hostId], lunch, {
             text: reply.answer === 'in' ? 'invitationMessages.replyIn' : 'invitationMessages.replyOut',
-            personId: reply.userId ?? undefined,
+            ...(reply.userId ? {personId: reply.userId} : {replyId}),
             values: {headcount: headcountOf(lunch), ...(!reply.userId && {name: reply.name})},
         });
     }

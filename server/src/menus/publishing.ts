@@ -49,7 +49,7 @@ export async function saveMenu(
     if (published && !before?.publishedAt) {
         await announceMenu(db, restaurant, menu);
     }
-    if (!restaurant.claimed) {
+    if (published && !restaurant.claimed) {
         await updateRestaurant(db, restaurant, {claimed: true});
     }
     return menu;

@@ -21,6 +21,8 @@ export interface Message {
     values?: NoticeRow['textValues'];
     /** The account whose display name is `{{name}}`. Never put that name in `values`, where it would outlive it. */
     personId?: string;
+    /** The guest's reply that `values.name` comes from, and that the message must not outlive. */
+    replyId?: string;
     /** The lunch after which the message is dropped. */
     date: string;
     time?: string;
@@ -38,7 +40,8 @@ export function wantsNotifying(user: Preferences, timeInParis: string): boolean 
     return user.notifyEnabled && !isQuietAt(user, timeInParis);
 }
 
-function newNotice(db: Writer, {kind, restaurant, text, values, personId, date, time, link}: Message): NoticeRow {
+function newNotice(db: Writer, message: Message): NoticeRow {
+    const {kind, restaurant, text, values, personId, replyId, date, time, link} = message;
     const lunchEnd = time && time > restaurant.lunchClose ? time : restaurant.lunchClose;
     return {
         id: randomUUID(),
@@ -46,6 +49,7 @@ function newNotice(db: Writer, {kind, restaurant, text, values, personId, date, 
         restaurantId: restaurant.id,
         menuId: null,
         personId: personId ?? null,
+        replyId: replyId ?? null,
         text,
         textValues: {...(time && {time}), ...values},
         link,

@@ -10,6 +10,8 @@ export interface NoticeRow {
     menuId: string | null;
     /** Whom the text names. The name is read at delivery, so that it goes with the account. */
     personId: string | null;
+    /** The guest's reply whose name is in `textValues`. The notice is deleted with it. */
+    replyId: string | null;
     /** The key of the body's text. */
     text: string;
     textValues: Record<string, string | number>;
@@ -28,6 +30,7 @@ export const Notices = table<NoticeRow>('notices', {
     restaurantId: column.text,
     menuId: column.text,
     personId: column.text,
+    replyId: column.text,
     text: column.text,
     textValues: column.json,
     link: column.text,

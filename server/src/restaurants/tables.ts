@@ -34,4 +34,7 @@ export const Restaurants = table<RestaurantRow>('restaurants', {
     createdAt: column.text,
 });
 
-export const restaurantTables = [Restaurants];
+/** Rows that an import took for a stored restaurant. They stay skipped when that one is renamed or moved. */
+export const SkippedTwins = table<{sourceKey: string}>('skipped_twins', {sourceKey: column.key});
+
+export const restaurantTables = [Restaurants, SkippedTwins];

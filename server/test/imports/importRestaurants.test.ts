@@ -75,6 +75,27 @@ test('a second run adds nothing, and undoes no edit, transfer or Hide', async ()
     expect(await everything()).toEqual(before);
 });
 
+test("a row skipped as a manager's twin stays skipped once that restaurant is renamed", async () => {
+    const manager = await newManager(server);
+    const {id} = await manager.createRestaurant({name: 'Tre', ...northOf(CENTRE, 8000)});
+    const path = file(`name;lat;lon\n${row('Tre', 8010)}`);
+    await run(path, 'twin@example.com');
+    await manager.ok('PATCH', `/restaurants/${id}`, {name: 'Terzo'});
+
+    expect((await run(path, 'twin@example.com')).stdout).toContain('Added 0, skipped 1.');
+});
+
+test('a published menu claims a restaurant; a draft, which diners cannot see, does not', async () => {
+    await run(file(`name;lat;lon\n${row('Quattro', 8500)}`), 'draft@example.com');
+    const owner = await signIn(server, 'draft@example.com');
+    const [restaurant] = await owned(owner);
+
+    await owner.publish(restaurant, {status: 'draft'});
+    expect(await owned(owner)).toMatchObject([{claimed: false}]);
+    await owner.publish(restaurant);
+    expect(await owned(owner)).toMatchObject([{claimed: true}]);
+});
+
 test('two imports of one file at once add each row once', async () => {
     const path = file(`name;lat;lon\n${Array.from({length: 1200}, (_, n) => row(`Table ${n}`, 9000 + n)).join('')}`);
     const before = await countRestaurants();
@@ -97,6 +118,8 @@ test("a row without a position is placed by its address, and never at a town's c
     expect(await owned(await signIn(server, 'quimper@example.com'))).toMatchObject([
         {name: 'Ar Billig', lat: 47.9956, lon: -4.1041},
     ]);
+    const nowhere = await run(file(`Nom;Adresse;CP;Ville\n${rows[2]}`), 'quimper@example.com');
+    expect(nowhere).toMatchObject({code: 1, stderr: expect.stringContaining('no row has a position')});
 });
 
 test('a damaged file is refused with its cause, or every row that is reported added is stored', async () => {

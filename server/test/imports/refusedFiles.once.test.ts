@@ -17,6 +17,7 @@ test.each([
     ['line 3 has a quotation mark', () => file(`name;lat;lon\nUno;45;4\n"Due;45;4`)],
     ['not valid JSON', () => file('{"features": [\n{"type"')],
     ['no row is usable: latitude and longitude are swapped', () => file('name;lat;lon\nUno;4.83;45.76')],
+    ['no row has a position', () => file('nom;adresse\nUno;12 rue Terme, 69001 Lyon')],
     ['more than 500,000 rows', () => file(`name;lat;lon\n${'a;1;2\n'.repeat(500_001)}`)],
     ['larger than 200 MB', hugeFile],
     ['larger than 200 MB', () => file(Buffer.concat(Array(201).fill(gzipSync('a'.repeat(1e6)))), 'csv.gz')],

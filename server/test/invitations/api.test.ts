@@ -250,3 +250,18 @@ test('seven calendar days after the lunch, across a clock change, names are eras
     await server.database.write(eraseExpiredInvitations);
     expect((await new Guest(server).get(page)).status).toBe(404);
 });
+
+test("a guest's name leaves the host's notifications with the reply, be it removed or erased", async () => {
+    const {host, api, page} = await plannedLunch(server, {date: '2027-03-23'});
+    await new Guest(server).answer(page, {name: 'Inès'});
+    await new Guest(server).answer(page, {name: 'Noé'});
+    const ines = (await host.ok('GET', api)).replies.find(({name}) => name === 'Inès');
+
+    await host.ok('DELETE', `${api}/replies/${ines.id}`);
+    expect(await invitationNotices(host)).toEqual([expect.stringContaining('Noé')]);
+
+    await host.ok('PATCH', api, {date: TODAY});
+    await server.setTime('2027-03-17T09:00:00Z');
+    await server.database.write(eraseExpiredInvitations);
+    expect(await invitationNotices(host)).toEqual([]);
+});

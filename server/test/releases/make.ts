@@ -7,6 +7,7 @@ import {version} from '../../../package.json';
 import {writeBackup} from '../../src/backup/writing';
 import {readAddresses} from '../../src/places/addressFile';
 import {importAddresses} from '../../src/places/addressImport';
+import {SkippedTwins} from '../../src/restaurants/tables';
 import {contentsOf, emptyTablesOf, rowCountsOf} from '../support/contents';
 import {hostsView, newPeople, SCENE_SETTINGS, useEverything} from '../support/scene';
 import {newStorage} from '../support/storage';
@@ -25,6 +26,7 @@ await importAddresses(
     readAddresses(addresses, () => undefined),
 );
 
+await server.database.write(db => db.insert(SkippedTwins, {sourceKey: 'osm:n1'}));
 mkdirSync(folder);
 await writeBackup(server.database, join(folder, 'backup.gz'), new AbortController().signal);
 const answers = await hostsView(people.host, {restaurant, invitation});

@@ -26,6 +26,7 @@ export default sqlMigration(2, 'Restaurants', ({byteOrderedText}) => [
     )`,
     'CREATE INDEX restaurants_by_owner ON restaurants ("ownerId", "foldedName", id)',
     'CREATE INDEX restaurants_by_name ON restaurants ("foldedName", lat)',
+    'CREATE TABLE skipped_twins ("sourceKey" text PRIMARY KEY)',
     `CREATE TABLE menus (
         id text PRIMARY KEY,
         "restaurantId" text NOT NULL REFERENCES restaurants ON DELETE CASCADE,

@@ -36,4 +36,6 @@ export default sqlMigration(6, 'Invitations', () => [
         PRIMARY KEY (browser, "replyId")
     )`,
     'CREATE INDEX reply_browsers_by_reply ON reply_browsers ("replyId")',
+    'ALTER TABLE notices ADD COLUMN "replyId" text REFERENCES replies ON DELETE CASCADE',
+    'CREATE INDEX notices_by_reply ON notices ("replyId")',
 ]);

@@ -9,7 +9,7 @@ import type {Database} from '../../database/database';
 import {bulkInsert} from '../../imports/bulkInsert';
 import type {OnProgress} from '../../imports/textFile';
 import {newRestaurant} from '../editing';
-import {Restaurants, type RestaurantRow} from '../tables';
+import {Restaurants, SkippedTwins, type RestaurantRow} from '../tables';
 import {TwinIndex} from '../twins';
 import type {Candidate} from './candidates';
 import type {Report} from './report';
@@ -24,6 +24,12 @@ type Placed = Candidate & Position & {foldedName: string};
 
 /** SQLite has no queue for its write lock: a running server retries at least this often at first. */
 const PAUSE_MS = 25;
+
+const KNOWN = {
+    imported: 'already imported',
+    twin: 'a restaurant of that name already stands within 100 m',
+    skipped: 'an earlier import found a restaurant of that name within 100 m',
+};
 
 /** Settled from the file alone, so that a second run leaves out the same rows whatever was edited since. */
 function withoutRepeats(candidates: Candidate[], report: Report): Placed[] {
@@ -45,18 +51,23 @@ function withoutRepeats(candidates: Candidate[], report: Report): Placed[] {
     });
 }
 
+/** Also records the twins that it finds, so that a later run skips them whatever was edited since. */
 async function withoutKnown(db: Writer, batch: Placed[], stored: TwinIndex, report: Report): Promise<Placed[]> {
-    const known = await db.rows<{sourceKey: string}>(
-        'SELECT "sourceKey" FROM restaurants WHERE "sourceKey" IN (:...keys)',
+    const known = await db.rows<{sourceKey: string; reason: keyof typeof KNOWN}>(
+        `SELECT "sourceKey", 'imported' AS reason FROM restaurants WHERE "sourceKey" IN (:...keys)
+        UNION ALL SELECT "sourceKey", 'skipped' FROM skipped_twins WHERE "sourceKey" IN (:...keys)`,
         {keys: batch.map(({sourceKey}) => sourceKey)},
     );
-    const keys = new Set(known.map(({sourceKey}) => sourceKey));
-    return batch.filter(placed => {
-        const reason = keys.has(placed.sourceKey)
-            ? 'already imported'
-            : stored.hasTwinOf(placed) && 'a restaurant of that name already stands within 100 m';
+    const reasons = new Map(known.map(({sourceKey, reason}) => [sourceKey, KNOWN[reason]]));
+    const twins = batch.filter(placed => !reasons.has(placed.sourceKey) && stored.hasTwinOf(placed));
+    if (twins.length > 0) {
+        await bulkInsert(db, SkippedTwins, twins);
+        twins.forEach(({sourceKey}) => reasons.set(sourceKey, KNOWN.twin));
+    }
+    return batch.filter(({sourceKey, line}) => {
+        const reason = reasons.get(sourceKey);
         if (reason) {
-            report.skipped.add(reason, placed.line);
+            report.skipped.add(reason, line);
         }
         return !reason;
     });

@@ -8,7 +8,7 @@ import type {Reader} from '../database/access';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
 import type {InvitationRow, ReplyRow} from './tables';
-import {readVenue, type Venue} from './venue';
+import {readVenues, type Venue} from './venue';
 
 export const DAYS_KEPT = 7;
 
@@ -37,39 +37,57 @@ export function firstName(displayName: string): string {
     return displayName.replace(/\s.*/s, '') || '?';
 }
 
-async function readReplies(db: Reader, invitationId: string, guestKey: string | undefined): Promise<Reply[]> {
-    const rows = await db.rows<Reply>(
-        `SELECT r.id, r."userId", r.answer, coalesce(r."guestName", u."displayName") AS name, b.browser
+/** By invitation. */
+async function readReplies(db: Reader, ids: string[], guestKey: string | undefined): Promise<Map<string, Reply[]>> {
+    const rows = await db.rows<Reply & {invitationId: string}>(
+        `SELECT r.id, r."invitationId", r."userId", r.answer, coalesce(r."guestName", u."displayName") AS name, b.browser
          FROM replies r LEFT JOIN users u ON u.id = r."userId"
          LEFT JOIN reply_browsers b ON b."replyId" = r.id AND b.browser = :browser
-         WHERE r."invitationId" = :invitationId ORDER BY r."createdAt", r.id`,
-        {invitationId, browser: guestKey ? digest(guestKey) : ''},
+         WHERE r."invitationId" IN (:...ids) ORDER BY r."createdAt", r.id`,
+        {ids, browser: guestKey ? digest(guestKey) : ''},
     );
-    return rows.map(reply => (reply.userId ? {...reply, name: firstName(reply.name)} : reply));
+    const replies = new Map(ids.map((id): [string, Reply[]] => [id, []]));
+    for (const {invitationId, id, userId, answer, name, browser} of rows) {
+        replies.get(invitationId)?.push({id, userId, answer, name: userId ? firstName(name) : name, browser});
+    }
+    return replies;
 }
 
 type Joined = InvitationRow & {hostName: string | null} & Pick<BookingRow, 'status' | 'partySize'> &
     Record<'bookedDate' | 'bookedTime', string>;
 
-/** With a guest's key, the reply that their browser speaks for is marked. */
-export async function readGathering(db: Reader, token: string, guestKey?: string): Promise<Gathering> {
-    const [found] = await db.rows<Joined>(
+/** Soonest first. With a guest's key, the reply that their browser speaks for is marked. */
+export async function readGatherings(db: Reader, tokens: string[], guestKey?: string): Promise<Gathering[]> {
+    const rows = await db.rows<Joined>(
         `SELECT i.*, u."displayName" AS "hostName", b.status, b."partySize", b.date AS "bookedDate", b.time AS "bookedTime"
          FROM invitations i LEFT JOIN users u ON u.id = i."hostId" LEFT JOIN bookings b ON b.id = i."bookingId"
-         WHERE i.token = :token`,
-        {token},
+         WHERE i.token IN (:...tokens) ORDER BY i.date, i.time, i.id`,
+        {tokens},
     );
+    if (rows.length === 0) {
+        return [];
+    }
+    const replies = await readReplies(
+        db,
+        rows.map(({id}) => id),
+        guestKey,
+    );
+    return rows.map(({hostName, status, partySize, bookedDate: date, bookedTime: time, ...invitation}) => {
+        const booking = invitation.bookingId ? {id: invitation.bookingId, status, partySize, date, time} : null;
+        return Object.assign(invitation, {
+            hostName: hostName === '' ? '?' : hostName,
+            booking: booking && shownStatus(booking, db.now) !== 'notConfirmed' ? booking : null,
+            replies: replies.get(invitation.id) ?? [],
+        });
+    });
+}
+
+export async function readGathering(db: Reader, token: string, guestKey?: string): Promise<Gathering> {
+    const [found] = await readGatherings(db, [token], guestKey);
     if (!found) {
         throw new Refusal(404, 'invitationMessages.invitationNotFound');
     }
-    const {hostName, status, partySize, bookedDate: date, bookedTime: time, ...invitation} = found;
-    const booking = found.bookingId ? {id: found.bookingId, status, partySize, date, time} : null;
-    return {
-        ...invitation,
-        hostName: hostName === '' ? '?' : hostName,
-        booking: booking && shownStatus(booking, db.now) !== 'notConfirmed' ? booking : null,
-        replies: await readReplies(db, found.id, guestKey),
-    };
+    return found;
 }
 
 /** An expired lunch holds nothing, whether or not its rows have been erased yet. */
@@ -88,7 +106,8 @@ export function asLunch(gathering: Gathering, venue: Venue | null, now: Date): L
 
 export async function readLunch(db: Reader, token: string, guestKey?: string): Promise<Lunch> {
     const gathering = await readGathering(db, token, guestKey);
-    return asLunch(gathering, await readVenue(db, gathering.restaurantId, gathering.date), db.now);
+    const [venue = null] = await readVenues(db, [gathering]);
+    return asLunch(gathering, venue, db.now);
 }
 
 const CLOSED_BECAUSE = {

@@ -1,5 +1,6 @@
 import type {Reader} from '../database/access';
-import {readLunch, type Lunch} from './lunch';
+import {asLunch, readGatherings, type Lunch} from './lunch';
+import {readVenues} from './venue';
 
 const MAX_LISTED = 200;
 
@@ -14,9 +15,15 @@ export async function readComingLunches(db: Reader, userId: string): Promise<Lun
          ) mine WHERE date >= :today AND "cancelledAt" IS NULL ORDER BY date, time, id LIMIT ${MAX_LISTED}`,
         {userId, today: db.today},
     );
-    const lunches: Lunch[] = [];
-    for (const {token} of found) {
-        lunches.push(await readLunch(db, token));
+    if (found.length === 0) {
+        return [];
     }
-    return lunches.filter(({status}) => status !== 'past');
+    const gatherings = await readGatherings(
+        db,
+        found.map(({token}) => token),
+    );
+    const venues = await readVenues(db, gatherings);
+    return gatherings
+        .map((gathering, index) => asLunch(gathering, venues[index] ?? null, db.now))
+        .filter(({status}) => status !== 'past');
 }

@@ -1,8 +1,10 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Reader} from '../database/access';
-import {selectById} from '../database/select';
+import {readByIds} from '../database/readByIds';
+import {selectRows} from '../database/select';
 import {menuOn} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
+import {Menus} from '../menus/tables';
 import type {Day} from '../nearby/day';
 import {withMenu} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
@@ -12,11 +14,20 @@ import type {InvitationRow} from './tables';
 /** A restaurant and its menu of one day, as anyone may see them. */
 export type Venue = RestaurantWithMenu;
 
-export async function readVenue(db: Reader, restaurantId: string, date: string): Promise<Venue | null> {
-    const restaurant = await selectById(db, Restaurants, restaurantId);
-    return restaurant && maySee(ANYONE, restaurant)
-        ? withMenu(ANYONE, restaurant, await menuOn(db, restaurantId, date))
-        : null;
+/** One for each lunch, of which there must be some. */
+export async function readVenues(
+    db: Reader,
+    lunches: Pick<InvitationRow, 'restaurantId' | 'date'>[],
+): Promise<(Venue | null)[]> {
+    const ids = lunches.map(({restaurantId}) => restaurantId);
+    const dates = [...new Set(lunches.map(({date}) => date))];
+    const restaurants = await readByIds(db, Restaurants, ids);
+    const menus = await selectRows(db, Menus, '"restaurantId" IN (:...ids) AND date IN (:...dates)', {ids, dates});
+    return lunches.map(({restaurantId, date}) => {
+        const restaurant = restaurants.get(restaurantId);
+        const menu = menus.find(each => each.restaurantId === restaurantId && each.date === date);
+        return restaurant && maySee(ANYONE, restaurant) ? withMenu(ANYONE, restaurant, menu) : null;
+    });
 }
 
 /** The same without a query, for the day that Nearby holds in memory. */

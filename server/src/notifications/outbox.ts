@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import type {UserRow} from '../accounts/tables';
 import type {Writer} from '../database/access';
 import {inBatches} from '../database/batches';
+import {bulkInsert} from '../database/bulkInsert';
 import type {MenuRow} from '../menus/tables';
 import type {RestaurantRow} from '../restaurants/tables';
 import {ANYONE, maySee} from '../restaurants/visibility';
@@ -74,7 +75,8 @@ export async function address(db: Writer, notice: NoticeRow, userIds: string[]):
             notice.fanOutAfter !== null && device.createdAt > notice.createdAt;
         for (const some of inBatches(devices.filter(each => wantsNotifying(each, time) && !signedInSince(each)))) {
             const first = await nextIdNumber(db);
-            await db.insert(
+            await bulkInsert(
+                db,
                 Notifications,
                 some.map((device, index) => ({
                     id: asId(first + index),

@@ -6,7 +6,7 @@ import {findOrCreateUser, grantRole} from '../../accounts/users';
 import type {Writer} from '../../database/access';
 import {inBatches} from '../../database/batches';
 import type {Database} from '../../database/database';
-import {bulkInsert} from '../../imports/bulkInsert';
+import {bulkInsert} from '../../database/bulkInsert';
 import type {OnProgress} from '../../imports/textFile';
 import {newRestaurant} from '../editing';
 import {Restaurants, SkippedTwins, type RestaurantRow} from '../tables';

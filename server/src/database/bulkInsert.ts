@@ -1,5 +1,5 @@
 import type {EntitySchema} from 'typeorm';
-import type {Writer} from '../database/access';
+import type {Writer} from './access';
 
 /** Inserts one batch of whole rows. The query builder would take longer than the database does. */
 export async function bulkInsert<Row>(db: Writer, {options}: EntitySchema<Row>, rows: Row[]): Promise<void> {

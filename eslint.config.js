@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import a11y from 'eslint-plugin-jsx-a11y';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
@@ -15,6 +16,32 @@ const noClient = {
     message: 'A screen calls a query hook, which calls the client.',
 };
 const noTables = {regex: '(^typeorm|/tables)$', allowTypeImports: true, message: "A route calls its subject's logic."};
+const noScreens = {regex: '^[./]+/screens/', message: 'What more than one area needs belongs outside the screens.'};
+const noComponents = {
+    regex: '^[./]+/components/',
+    allowTypeImports: true,
+    message: 'Only what draws imports a component.',
+};
+const noQueries = {regex: '^[./]+/queries/', message: 'A query calls a service, not the reverse.'};
+
+// The types and the tests have all of these. A phone lacks them, or has half of them.
+const message = 'Hermes or React Native does not provide this in full.';
+const LACKING_GLOBALS = [
+    'URL',
+    'crypto',
+    'structuredClone',
+    'document',
+    'location',
+    'history',
+    'navigator',
+    'localStorage',
+];
+const LACKING_PROPERTIES = [
+    {object: 'Intl', allowProperties: ['NumberFormat', 'DateTimeFormat', 'Collator']},
+    {object: 'AbortSignal'},
+    {property: 'throwIfAborted'},
+    {property: 'formatToParts'},
+];
 
 export default defineConfig(
     globalIgnores(['**/dist/', 'app/android/', 'app/ios/', 'test-results/', 'dailymenu-data/']),
@@ -68,7 +95,38 @@ export default defineConfig(
     },
     {files: ['**/*.cjs'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
     {files: ['app/src/**'], rules: forbid(noServer)},
-    {files: ['app/src/{screens,components}/**'], rules: forbid(noServer, noClient)},
+    {files: ['app/src/screens/**'], rules: forbid(noServer, noClient)},
+    {files: ['app/src/components/**'], rules: forbid(noServer, noClient, noScreens)},
+    {files: ['app/src/queries/**'], rules: forbid(noServer, noScreens, noComponents)},
+    {files: ['app/src/services/**'], rules: forbid(noServer, noScreens, noComponents, noQueries)},
+    {
+        files: ['app/src/**/*.tsx'],
+        plugins: {a11y},
+        settings: {'jsx-a11y': {components: {View: 'div', Text: 'span', Touchable: 'button'}}},
+        rules: {
+            'a11y/aria-props': 'error',
+            'a11y/aria-role': 'error',
+            'a11y/no-aria-hidden-on-focusable': 'error',
+            'a11y/role-has-required-aria-props': 'error',
+            'a11y/role-supports-aria-props': 'error',
+            'a11y/tabindex-no-positive': 'error',
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: "JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > [name.name='aria-label']",
+                    message: 'On a phone, this component reads accessibilityLabel alone.',
+                },
+            ],
+        },
+    },
+    {
+        files: ['{app,core}/src/**'],
+        ignores: ['**/*.web.*', 'app/src/navigation/browser/**', 'app/src/components/maps/leaflet/**'],
+        rules: {
+            'no-restricted-globals': ['error', ...LACKING_GLOBALS.map(name => ({name, message}))],
+            'no-restricted-properties': ['error', ...LACKING_PROPERTIES.map(property => ({...property, message}))],
+        },
+    },
     {files: ['app/web/**', 'e2e/**'], languageOptions: {globals: {...globals.browser, ...globals.serviceworker}}},
     {
         files: ['**/test/**', 'e2e/**'],

@@ -2,9 +2,9 @@ import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Search} from '@dailymenu/core/api/nearby';
 import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
 import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {boundsOf, scaled, type Viewport} from '../components/maps/area';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
+import {boundsOf, scaled, type Viewport} from '../services/mapArea';
 import {KEYS} from '../services/queryKeys';
 
 /** Pins are loaded beyond the edges, so that a short drag finds them there. */

@@ -31,7 +31,7 @@ export function TimePicker({label, value, onChange, invalid}: TimePickerProps): 
             <Touchable
                 feedback="dim"
                 aria-label={label}
-                aria-valuetext={shown}
+                accessibilityValue={{text: shown}}
                 aria-expanded={open}
                 onPress={() => setOpen(!open)}
                 style={[styles.box, {justifyContent: 'center'}, invalid && styles.invalid]}>

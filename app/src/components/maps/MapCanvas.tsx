@@ -3,8 +3,8 @@ import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
 import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
 import {StyleSheet, useColorScheme, useWindowDimensions, View} from 'react-native';
 import MapView, {Circle, Marker, type LatLng, type Region} from 'react-native-maps';
+import {degreesPerPoint, type Area} from '../../services/mapArea';
 import {useColors} from '../../styles/theme';
-import {degreesPerPoint, type Area} from './area';
 import {ringStyle} from './ringStyle';
 import type {MapCanvasProps} from './types';
 

@@ -2,9 +2,9 @@ import {distanceM, WALK_METRES_PER_MINUTE, type Position} from '@dailymenu/core/
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {areaAround, awayFrom} from '../../services/mapArea';
 import {makeStyles} from '../../styles/theme';
 import {Icon} from '../Icon';
-import {areaAround, awayFrom} from './area';
 import {canShowMap} from './canShowMap';
 import {centreMarker, ringMarker} from './landmarks';
 import {MapCanvas} from './MapCanvas';

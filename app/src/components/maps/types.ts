@@ -1,6 +1,6 @@
 import type {Position} from '@dailymenu/core/distance';
 import type {ReactNode} from 'react';
-import type {Area, Viewport} from './area';
+import type {Area, Viewport} from '../../services/mapArea';
 
 export interface MapMarker extends Position {
     id: string;

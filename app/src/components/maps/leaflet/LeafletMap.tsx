@@ -5,9 +5,9 @@ import {useEffect, useEffectEvent, useRef, useState, type MouseEvent, type React
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServerConfig} from '../../../queries/serverConfig';
+import {boundsOf, type Viewport} from '../../../services/mapArea';
 import {useColors} from '../../../styles/theme';
 import {Text} from '../../Text';
-import {boundsOf, type Viewport} from '../area';
 import {MapButton} from '../MapButton';
 import type {MapCanvasProps} from '../types';
 import {MarkerLayer, RingLayer, TileLayer} from './layers';

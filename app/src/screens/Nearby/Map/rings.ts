@@ -1,7 +1,7 @@
 import {RADIANS, type Position} from '@dailymenu/core/distance';
-import {awayFrom, contains, degreesPerPoint, type Viewport} from '../../../components/maps/area';
 import {ringMarker} from '../../../components/maps/landmarks';
 import type {MapMarker, Ring} from '../../../components/maps/types';
+import {awayFrom, contains, degreesPerPoint, type Viewport} from '../../../services/mapArea';
 
 const STEPS_M = [250, 500, 1000, 2000, 5000];
 /** Where a label may sit on its ring, best first. The buttons are at the top right. */

@@ -5,6 +5,7 @@ import {
     goBack,
     killApp,
     linking,
+    network,
     newDiner,
     openTab,
     see,
@@ -18,6 +19,7 @@ import {
     visible,
 } from './support';
 import {rememberCentre} from './support/centre';
+import {gate} from './support/nearby';
 
 const server = serverForFile();
 const INVITES = 'Bea invites you to lunch';
@@ -183,5 +185,20 @@ test("a notification's link opens its screen, and no other screen can be linked 
     await open('/bookings');
     await see('No bookings yet');
     await open(`/i/${lunch.token}`);
+    await see(INVITES);
+});
+
+test('a form that is answered after a link has covered it does not close the link', async () => {
+    await startSignedIn();
+    await linking.receive(`dailymenu://r/${other.id}`);
+    await tap('Report this restaurant');
+    await type('What is wrong?', 'It has moved.');
+    const report = gate();
+    network.intercept = request => request === 'POST /reports' && report.wait;
+    await tap('Send report');
+    await linking.receive(lunch.url);
+    await see(INVITES);
+    report.open();
+    await see('Thank you. A moderator will look at it.');
     await see(INVITES);
 });

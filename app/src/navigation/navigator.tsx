@@ -1,5 +1,5 @@
 import {Appearance} from 'react-native';
-import {Navigation, type Layout} from 'react-native-navigation';
+import {Navigation, type Layout, type Options} from 'react-native-navigation';
 import {translator} from '../services/language';
 import {defaultOptions, screenOptions, tabOptions} from './nativeOptions';
 import {liveScreens, NativeScreen, useVisibleScreen} from './NativeScreen';
@@ -11,12 +11,15 @@ import type {Entry, Navigator} from './types';
 // A stack's id is its tab's name, and a screen's id is "stack/number".
 const TABS_ID = 'tabs';
 const stackOf = (screenId: string): string => screenId.replace(/\/.*/, '');
+const numberOf = (screenId: string): number => Number(screenId.replace(/.*\//, ''));
 
 let screensMade = 0;
 /** Undefined while a screen is shown alone. */
 let currentTab: string | undefined;
 /** The screens whose push is still under way, so that a double tap opens one screen. */
 const pushing = new Set<string>();
+/** By stack, the number of the screen that appeared last. */
+const appeared = new Map<string, number>();
 
 function layoutOf(route: Route, stack: string, isRoot = false): Layout & {component: {id: string}} {
     const entry: Entry = {...route, id: `${stack}/${++screensMade}`, isRoot};
@@ -26,6 +29,14 @@ function layoutOf(route: Route, stack: string, isRoot = false): Layout & {compon
 
 function topOf(stack: string): Entry | undefined {
     return [...liveScreens.values()].filter(({id}) => stackOf(id) === stack).pop();
+}
+
+/** The library pops the top of the stack whichever screen asks, and a link may have opened another over it. */
+async function pop(screenId: string, options?: Options): Promise<void> {
+    if ((appeared.get(stackOf(screenId)) ?? 0) > numberOf(screenId)) {
+        throw new Error('The screen is covered.');
+    }
+    await Navigation.pop(screenId, options);
 }
 
 /** `target` is a stack, or a screen of one. */
@@ -56,6 +67,7 @@ export const navigator: Navigator = {
         }
         Navigation.events().registerComponentDidAppearListener(({componentId}) => {
             useVisibleScreen.setState({id: componentId});
+            appeared.set(stackOf(componentId), numberOf(componentId));
             currentTab &&= TAB_NAMES.find(tab => tab === stackOf(componentId)) ?? currentTab;
         });
         translator.on('languageChanged', () => {
@@ -102,13 +114,13 @@ export const navigator: Navigator = {
     },
 
     replace(route, from) {
-        Navigation.pop(from, {animations: {pop: {enabled: false}}})
+        pop(from, {animations: {pop: {enabled: false}}})
             .then(() => pushOnto(stackOf(from), route))
             .catch(ignore);
     },
 
     back(from) {
-        Navigation.pop(from).catch(ignore);
+        pop(from).catch(ignore);
     },
 
     switchTab(tab) {

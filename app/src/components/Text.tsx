@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {AccessibilityInfo, Text as NativeText, type TextProps} from 'react-native';
 import {typography, useColors, type ColorName} from '../styles/theme';
 
 interface Props extends TextProps {
@@ -10,13 +10,22 @@ interface Props extends TextProps {
     heading?: 1 | 2 | 3;
 }
 
+/** A browser reads an alert out by itself. A phone has to be asked. */
+function Announcement({text}: {text: string}): null {
+    useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+    return null;
+}
+
 export function Text({variant = 'body', color = 'text', centred, heading, style, ...props}: Props): ReactNode {
     const colors = useColors();
     return (
-        <NativeText
-            {...(heading && {role: 'heading', 'aria-level': heading})}
-            style={[typography[variant], {color: colors[color]}, centred && {textAlign: 'center'}, style]}
-            {...props}
-        />
+        <>
+            {props.role === 'alert' && typeof props.children === 'string' && <Announcement text={props.children} />}
+            <NativeText
+                {...(heading && {role: 'heading', 'aria-level': heading})}
+                style={[typography[variant], {color: colors[color]}, centred && {textAlign: 'center'}, style]}
+                {...props}
+            />
+        </>
     );
 }

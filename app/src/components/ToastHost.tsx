@@ -1,5 +1,5 @@
-import {useEffect, type ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
 import {hideToast, useToast} from '../services/toast';
 import {GUTTER, makeStyles, RADIUS} from '../styles/theme';
 import {Text} from './Text';
@@ -12,12 +12,6 @@ const GAP = 12;
 export function ToastHost(): ReactNode {
     const styles = useStyles();
     const {toast, foot} = useToast();
-    useEffect(() => {
-        if (toast) {
-            AccessibilityInfo.announceForAccessibility(toast.message);
-        }
-    }, [toast]);
-
     if (!toast) {
         return null;
     }

@@ -3,6 +3,9 @@ const {transform} = require('@react-native/jest-preset');
 /** The packages that ship code which Node cannot run as it is. */
 const TRANSFORMED = ['@?react-native', '@rneui', '@notifee', '@shopify', 'react-error-boundary'];
 
+// A zone far from Paris shows up any use of the device's.
+process.env.TZ = 'America/Los_Angeles';
+
 module.exports = {
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/test'],
@@ -12,5 +15,8 @@ module.exports = {
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED.join('|')})`],
     globalSetup: '../server/test/support/bundleChild.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    // A worker keeps some of each file's memory.
+    workerIdleMemoryLimit: '2GB',
+    maxWorkers: 1,
     testTimeout: 120_000,
 };

@@ -35,10 +35,18 @@ if (process.argv.includes('--no-skips') && missingTools.length > 0) {
     process.exit(1);
 }
 
+const env = {
+    ...process.env,
+    NODE_ENV: undefined,
+    // With Node's usual 16 MB, compilers and renderers spend much of their time collecting garbage.
+    NODE_OPTIONS: '--max-semi-space-size=64',
+    ALREADY_BUILT: 'yes',
+    npm_config_loglevel: 'silent',
+};
+
 async function run([name, command]) {
     console.log(`started  ${name}`);
     const start = performance.now();
-    const env = {...process.env, NODE_ENV: undefined, ALREADY_BUILT: 'yes', npm_config_loglevel: 'silent'};
     const child = spawn(`(${command}) 2>&1`, {shell: true, stdio: ['ignore', 'pipe', 'inherit'], env});
     const [output, [status]] = await Promise.all([text(child.stdout), once(child, 'exit')]);
     const passed = status === 0;

@@ -8,7 +8,7 @@ import {keychain} from './device/keychain';
 export const VISIBLE_SCREEN_TEST_ID = 'VISIBLE_SCREEN_TEST_ID';
 
 // Every start loads the app's modules anew. These must stay the ones that the renderer holds, or hold no state.
-for (const name of ['react', 'react/jsx-runtime', 'remx', 'zod']) {
+for (const name of ['react', 'react/jsx-runtime', 'remx', 'zod', 'lodash', 'i18next', 'libphonenumber-js/min']) {
     const module = jest.requireActual(name);
     jest.doMock(name, () => module);
 }

@@ -3,6 +3,9 @@ import {crashlytics, killApp} from './index';
 
 configure({asyncUtilTimeout: 20_000});
 
+// React takes a stack trace for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 // A flow waits on a real server, whose answers cannot arrive inside act().
 const logError = console.error;
 console.error = (message, ...rest) => /not wrapped in act|support act/.test(message) || logError(message, ...rest);

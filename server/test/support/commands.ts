@@ -8,7 +8,7 @@ import {lastCodeIn, START} from './cast';
 
 const COMMAND = ['--import', new URL('shiftClock.js', import.meta.url).href, packageFile('dist/server/dailymenu.js')];
 const SHIFT_MS = Date.parse(START) - Date.now();
-const BASE_ENV = {PATH: process.env.PATH, CLOCK_SHIFT_MS: String(SHIFT_MS)};
+const BASE_ENV = {PATH: process.env.PATH, TZ: process.env.TZ, CLOCK_SHIFT_MS: String(SHIFT_MS)};
 
 /** Commands share one clock, which runs on from START. This is what it will show after that delay. */
 export const commandTime = (inMs = 0) => new Date(Date.now() + SHIFT_MS + inMs).toISOString();

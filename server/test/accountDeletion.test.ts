@@ -1,7 +1,10 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {expect, test} from 'vitest';
 import {allTables} from '../src/database/allTables';
 import {Restaurants} from '../src/restaurants/tables';
 import {newDiner, newManager, signIn, TOMORROW} from './support/cast';
+import {onPostgres} from './support/storage';
 import {useServer} from './support/useServer';
 
 const server = useServer();
@@ -59,4 +62,16 @@ test("a manager's restaurants are left unclaimed, and a hidden one stays hidden"
     });
     expect((await diner.get(`/restaurants/${hidden.id}`)).status).toBe(404);
     expect((await diner.ok('GET', '/me/bookings')).items).toMatchObject([{status: 'declined'}]);
+});
+
+test.skipIf(onPostgres)('the address cannot be read in the free space of the SQLite file', async () => {
+    const diner = await signIn(server, 'gone@example.com');
+    const isInFile = async () => {
+        await server.database.read(db => db.rows('PRAGMA wal_checkpoint(TRUNCATE)'));
+        return readFileSync(join(server.env.DATA_DIR, 'dailymenu.sqlite')).includes('gone@example.com');
+    };
+
+    expect(await isInFile()).toBe(true);
+    await diner.ok('DELETE', '/me');
+    expect(await isInFile()).toBe(false);
 });

@@ -59,6 +59,8 @@ export function createDataSource(location: DatabaseLocation): DataSource {
             connection.pragma('journal_mode = WAL');
             // WAL's usual NORMAL can lose acknowledged writes in a power cut.
             connection.pragma('synchronous = FULL');
+            // Otherwise a deleted account stays readable in the file's free space.
+            connection.pragma('secure_delete = ON');
             // In KiB. The system caches the file too, and better-sqlite3 would hold 16 MB of it a second time.
             connection.pragma('cache_size = -4000');
         },

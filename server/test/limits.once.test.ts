@@ -4,6 +4,7 @@ import {addDays} from '@dailymenu/core/parisTime';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {afterAll, beforeAll, expect, test} from 'vitest';
+import {newAuthenticator} from './support/authenticator';
 import {menuInput, newDiner, restaurantInput, searching, Visitor} from './support/cast';
 import {serve} from './support/commands';
 import {addPasskey, newPeople, newScene, photoForm, SCENE_SETTINGS} from './support/scene';
@@ -95,12 +96,15 @@ test('a photo past 10 MB or 50 megapixels is refused, as is a seventh', async ()
     expect(answers.map(({status}) => status).sort()).toEqual([200, 200, 200, 200, 200, 422]);
 });
 
-test('an account holds 20 passkeys', async () => {
+test('an account holds 20 passkeys, even if the ceremony began before', async () => {
+    const early = await people.otherManager.ok('POST', '/me/passkeys/options');
     for (let count = 0; count < 20; count++) {
         await addPasskey(people.otherManager);
     }
 
     await expect(addPasskey(people.otherManager)).rejects.toThrow('tooManyPasskeys');
+    const credential = newAuthenticator(SCENE_SETTINGS.PUBLIC_URL).create(early);
+    expect((await people.otherManager.post('/me/passkeys', credential)).status).toBe(409);
 });
 
 test.each([

@@ -1,28 +1,28 @@
 import {linkPath} from '@dailymenu/core/links';
 import type {Writer} from '../database/access';
-import {notify, type Message} from '../notifications/outbox';
+import {expireWith, notify, type Message} from '../notifications/outbox';
 import {Restaurants} from '../restaurants/tables';
 import {headcountOf, type Lunch} from './lunch';
 
-async function tell(
+async function messageAbout(
     db: Writer,
-    userIds: string[],
     {restaurantId, date, time, token}: Lunch,
     wording: Pick<Message, 'text' | 'values' | 'personId' | 'replyId'>,
-): Promise<void> {
+): Promise<Message> {
     const restaurant = await db.findOneByOrFail(Restaurants, {id: restaurantId});
     const link = linkPath({kind: 'invitation', token});
-    await notify(db, userIds, {kind: 'invitation', restaurant, date, time, link, ...wording});
+    return {kind: 'invitation', restaurant, date, time, link, ...wording};
 }
 
 export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string): Promise<void> {
     const reply = lunch.replies.find(({id}) => id === replyId);
     if (reply && lunch.hostId) {
-        await tell(db, [lunch.hostId], lunch, {
+        const message = await messageAbout(db, lunch, {
             text: reply.answer === 'in' ? 'invitationMessages.replyIn' : 'invitationMessages.replyOut',
             ...(reply.userId ? {personId: reply.userId} : {replyId}),
             values: {headcount: headcountOf(lunch), ...(!reply.userId && {name: reply.name})},
         });
+        await notify(db, [lunch.hostId], message);
     }
 }
 
@@ -30,5 +30,9 @@ export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string)
 export async function tellGuests(db: Writer, lunch: Lunch, news: 'moved' | 'cancelled'): Promise<void> {
     const concerned = lunch.replies.filter(({answer}) => news === 'moved' || answer === 'in');
     const userIds = concerned.flatMap(({userId}) => userId ?? []);
-    await tell(db, userIds, lunch, {text: `invitationMessages.${news}`});
+    const message = await messageAbout(db, lunch, {text: `invitationMessages.${news}`});
+    if (news === 'moved') {
+        await expireWith(db, message);
+    }
+    await notify(db, userIds, message);
 }

@@ -2,6 +2,7 @@ import {parisInstant, parisTime} from '@dailymenu/core/parisTime';
 import {isQuietAt} from '@dailymenu/core/quietHours';
 import type {ParseKeys} from 'i18next';
 import {randomUUID} from 'node:crypto';
+import {MoreThan} from 'typeorm';
 import type {UserRow} from '../accounts/tables';
 import type {Writer} from '../database/access';
 import {inBatches} from '../database/batches';
@@ -41,9 +42,12 @@ export function wantsNotifying(user: Preferences, timeInParis: string): boolean 
     return user.notifyEnabled && !isQuietAt(user, timeInParis);
 }
 
+function endOfLunch({restaurant: {lunchClose}, date, time}: Message): string {
+    return parisInstant(date, time && time > lunchClose ? time : lunchClose).toISOString();
+}
+
 function newNotice(db: Writer, message: Message): NoticeRow {
     const {kind, restaurant, text, values, personId, replyId, date, time, link} = message;
-    const lunchEnd = time && time > restaurant.lunchClose ? time : restaurant.lunchClose;
     return {
         id: randomUUID(),
         kind,
@@ -57,7 +61,7 @@ function newNotice(db: Writer, message: Message): NoticeRow {
         date,
         fanOutAfter: null,
         createdAt: db.now.toISOString(),
-        expiresAt: parisInstant(date, lunchEnd).toISOString(),
+        expiresAt: endOfLunch(message),
     };
 }
 
@@ -98,6 +102,12 @@ export async function notify(db: Writer, userIds: string[], message: Message): P
         await db.insert(Notices, notice);
         await address(db, notice, [...new Set(userIds)]);
     }
+}
+
+/** For a lunch that was brought forward: earlier notices with this message's link last no longer than it does. */
+export async function expireWith(db: Writer, message: Message): Promise<void> {
+    const expiresAt = endOfLunch(message);
+    await db.update(Notices, {link: message.link, expiresAt: MoreThan(expiresAt)}, {expiresAt});
 }
 
 function menuNotice(db: Writer, restaurant: RestaurantRow, {id, date}: MenuRow): NoticeRow {

@@ -32,11 +32,15 @@ export async function removePasskey(db: Writer, userId: string, id: string): Pro
     await db.delete(Passkeys, {userId, id});
 }
 
-export async function beginAdding(db: Writer, party: RelyingParty, user: UserRow): Promise<{challenge: string}> {
-    const held = await listPasskeys(db, user.id);
+function assertRoomBeside(held: PasskeyRow[]): void {
     if (held.length >= MAX_PASSKEYS) {
         throw new Refusal(409, 'passkeyMessages.tooManyPasskeys', {values: {count: MAX_PASSKEYS}});
     }
+}
+
+export async function beginAdding(db: Writer, party: RelyingParty, user: UserRow): Promise<{challenge: string}> {
+    const held = await listPasskeys(db, user.id);
+    assertRoomBeside(held);
     const {generateRegistrationOptions} = await import('@simplewebauthn/server');
     const options = await generateRegistrationOptions({
         rpName: 'Daily Menu',
@@ -80,6 +84,7 @@ export async function finishAdding(
     userId: string,
     answer: NewCredential,
 ): Promise<Passkey> {
+    assertRoomBeside(await listPasskeys(db, userId));
     const credential = await verifyNew(db, party, userId, answer).catch(() => undefined);
     if (!credential || (await db.existsBy(Passkeys, {credentialId: credential.id}))) {
         throw new Refusal(422, 'passkeyMessages.passkeyNotAdded');

@@ -251,7 +251,7 @@ test('seven calendar days after the lunch, across a clock change, names are eras
     expect((await new Guest(server).get(page)).status).toBe(404);
 });
 
-test("a guest's name leaves the host's notifications with the reply, be it removed or erased", async () => {
+test("the host's notification of a guest goes with the reply, and with a lunch that was brought forward", async () => {
     const {host, api, page} = await plannedLunch(server, {date: '2027-03-23'});
     await new Guest(server).answer(page, {name: 'Inès'});
     await new Guest(server).answer(page, {name: 'Noé'});
@@ -261,7 +261,8 @@ test("a guest's name leaves the host's notifications with the reply, be it remov
     expect(await invitationNotices(host)).toEqual([expect.stringContaining('Noé')]);
 
     await host.ok('PATCH', api, {date: TODAY});
-    await server.setTime('2027-03-17T09:00:00Z');
-    await server.database.write(eraseExpiredInvitations);
+    await server.setTime(`${TODAY}T12:59:00Z`);
+    expect(await invitationNotices(host)).toHaveLength(1);
+    await server.setTime(`${TODAY}T13:00:00Z`);
     expect(await invitationNotices(host)).toEqual([]);
 });

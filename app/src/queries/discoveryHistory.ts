@@ -1,6 +1,7 @@
 // What has left "New for you": the server's word for today, and ahead of it what this device has yet to send.
 import type {Page} from '@dailymenu/core/api/fields';
 import {focusManager, onlineManager, useQuery} from '@tanstack/react-query';
+import {Mutex} from 'async-mutex';
 import {useEffect, useMemo, useRef} from 'react';
 import {create} from 'zustand';
 import {useScreenVisible} from '../navigation/screenContext';
@@ -23,14 +24,8 @@ const useUnsentViews = accountStore<{ids: string[]}>('unsentViews', {ids: []});
 /** The last "Not interested" or Undo on each restaurant, until the server has answered it. */
 const useTaps = create<Record<string, {dismissed: boolean} | undefined>>(() => ({}));
 
-let lastWrite: Promise<unknown> = Promise.resolve();
-
 /** One write at a time, so that an Undo never overtakes its dismissal, nor an opening the clearing after it. */
-function inTurn(write: () => Promise<unknown>): Promise<unknown> {
-    const written = lastWrite.then(write);
-    lastWrite = written.catch(() => undefined);
-    return written;
-}
+const writes = new Mutex();
 
 export function renewHistory(): void {
     void queryClient.invalidateQueries({queryKey: HISTORY_KEY});
@@ -57,7 +52,7 @@ async function sendOldestView(): Promise<void> {
 }
 
 function sendViews(): void {
-    inTurn(sendOldestView).catch(() => undefined);
+    writes.runExclusive(sendOldestView).catch(() => undefined);
 }
 
 /** Sends the openings that are waiting, whenever the server may have come within reach. */
@@ -91,7 +86,7 @@ export async function setDismissed(restaurantId: string, dismissed: boolean): Pr
     useTaps.setState({[restaurantId]: tap});
     const endpoint = dismissed ? 'PUT /dismissals/:restaurantId' : 'DELETE /dismissals/:restaurantId';
     try {
-        await inTurn(() => api(endpoint, {params: {restaurantId}}));
+        await writes.runExclusive(() => api(endpoint, {params: {restaurantId}}));
         confirm(ids => (dismissed ? [...ids, restaurantId] : ids.filter(id => id !== restaurantId)));
     } finally {
         if (useTaps.getState()[restaurantId] === tap) {
@@ -116,7 +111,7 @@ export function useIsRuledOut(enabled: boolean): (restaurantId: string) => boole
 }
 
 export function forgetHistory(): Promise<unknown> {
-    return inTurn(async () => {
+    return writes.runExclusive(async () => {
         await api('DELETE /me/discovery-history');
         useUnsentViews.setState({ids: []});
         confirm(() => []);

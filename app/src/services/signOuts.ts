@@ -1,5 +1,6 @@
 // A sign-out that the server has not heard of leaves that sign-in, and its pushes, alive. So it is kept until it has.
 import {focusManager, onlineManager} from '@tanstack/react-query';
+import {Mutex} from 'async-mutex';
 import {ApiError, isTransient} from './apiError';
 import {reportCrash} from './crashReports';
 import {send} from './http';
@@ -12,19 +13,19 @@ const RETRY_MS = 60_000;
 const vault = openVault('signOuts');
 const format = savedFormat<{tokens: string[]}>(0);
 let retry: ReturnType<typeof setTimeout> | undefined;
-let edits: Promise<unknown> = Promise.resolve();
+const edits = new Mutex();
 
 async function readTokens(): Promise<string[]> {
     return format.deserialize(await vault.read())?.tokens ?? [];
 }
 
 function editTokens(edit: (tokens: string[]) => string[]): Promise<unknown> {
-    return (edits = edits
-        .then(async () => {
+    return edits
+        .runExclusive(async () => {
             const tokens = edit(await readTokens());
             await vault.write(tokens.length > 0 ? format.serialize({tokens}) : null);
         })
-        .catch(reportCrash));
+        .catch(reportCrash);
 }
 
 async function report(refreshToken: string): Promise<void> {

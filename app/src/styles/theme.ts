@@ -81,6 +81,8 @@ export const GUTTER = 16;
 export const RADIUS = 10;
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
+/** From this text scale up, a card makes room for its texts. */
+export const LARGE_TEXT = 1.2;
 export const COLUMN_WIDTH = 560;
 
 export function useColors(): Colors {

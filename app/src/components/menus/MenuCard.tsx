@@ -2,7 +2,7 @@ import type {Filters, NearbyItem} from '@dailymenu/core/api/nearby';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
+import {GUTTER, LARGE_TEXT, makeStyles, TARGET} from '../../styles/theme';
 import {InviteButton, ShareButton} from '../sharing/ShareButtons';
 import {StatusLabel} from '../StatusLabel';
 import {Text} from '../Text';
@@ -11,6 +11,7 @@ import {useFormat} from '../useFormat';
 import {BillOfFare} from './BillOfFare';
 import {CuisineArtwork} from './CuisineArtwork';
 import {Highlighted} from './Highlighted';
+import {restaurantTags} from './restaurantTags';
 import {FavouriteButton, LikeButton} from './SaveButtons';
 import {ServiceNotice} from './ServiceNotice';
 import {unbroken} from './unbroken';
@@ -25,9 +26,6 @@ interface Props {
     onOpen: (restaurantId: string) => void;
 }
 
-/** From this text size up, the buttons get a line of their own. */
-const LARGE_TEXT = 1.2;
-
 function joined(phrases: (string | false)[], sign: string): string {
     return phrases.flatMap(phrase => (phrase ? unbroken(phrase) : [])).join(`\u00a0${sign} `);
 }
@@ -39,11 +37,7 @@ export const MenuCard = memo(function MenuCard({item, filters, isNew, onOpen}: P
     const styles = useStyles();
     const {fontScale} = useWindowDimensions();
     const {restaurant, menu, distanceM, walkMinutes} = item;
-    const tags = [
-        distanceM !== undefined && format.distance(distanceM),
-        ...restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
-        ...restaurant.atmospheres.map(atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
-    ];
+    const tags = [distanceM !== undefined && format.distance(distanceM), ...restaurantTags(restaurant, t)];
     const times = [
         walkMinutes !== undefined && t('nearby.card.walk', {minutes: walkMinutes}),
         !restaurant.defaulted.includes('avgLunchMinutes') &&

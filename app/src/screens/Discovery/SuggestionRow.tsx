@@ -1,6 +1,6 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {RestaurantLine} from '../../components/menus/RestaurantLine';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -22,16 +22,10 @@ export const SuggestionRow = memo(function SuggestionRow({suggestion}: {suggesti
                     <ReasonLine reason={reason} />
                 </View>
                 <View style={styles.place}>
-                    <CuisineArtwork restaurant={restaurant} size={48} />
-                    <View style={styles.texts}>
-                        <Text variant="title">{restaurant.name}</Text>
-                        <Text variant="caption" color="muted">
-                            {place}
-                        </Text>
-                    </View>
+                    <RestaurantLine restaurant={restaurant} size={48} detail={place} detailVariant="caption" />
                 </View>
                 <View style={styles.bill}>
-                    <Text variant={price ? 'dish' : 'subtitle'} color={price ? 'text' : 'muted'} style={styles.texts}>
+                    <Text variant={price ? 'dish' : 'subtitle'} color={price ? 'text' : 'muted'} style={styles.dish}>
                         {dish}
                     </Text>
                     {price && <Text variant="dish">{price}</Text>}
@@ -47,6 +41,6 @@ const useStyles = makeStyles(({colors}) => ({
     body: {gap: 10, paddingHorizontal: GUTTER, paddingVertical: 13},
     reason: {marginRight: TARGET - GUTTER},
     place: {flexDirection: 'row', alignItems: 'center', gap: 12},
-    texts: {flex: 1, gap: 2},
+    dish: {flex: 1},
     bill: {flexDirection: 'row', gap: 12},
 }));

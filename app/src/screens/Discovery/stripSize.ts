@@ -1,13 +1,11 @@
 import {useWindowDimensions} from 'react-native';
-import {COLUMN_WIDTH, GUTTER, typography} from '../../styles/theme';
+import {COLUMN_WIDTH, GUTTER, LARGE_TEXT, typography} from '../../styles/theme';
 
 export const CARD_GAP = 8;
 export const CARD_PADDING = 6;
 const CARD_WIDTH = 324;
 /** How much of the next card shows, to say that the strip scrolls. */
 const PEEK = 20;
-/** From this text size up, a card gives its whole width to the texts. */
-const LARGE_TEXT = 1.2;
 
 interface StripSize {
     width: number;

@@ -5,9 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {BillOfFare} from '../../components/menus/BillOfFare';
-import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {RestaurantLine} from '../../components/menus/RestaurantLine';
 import {StatusLabel} from '../../components/StatusLabel';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {KnownRestaurant} from '../../queries/restaurant';
@@ -33,13 +32,11 @@ export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
                 aria-label={t('manager.dashboard.edit', {name})}
                 onPress={() => navigation.push('Manager/Restaurant', {id})}
                 style={styles.head}>
-                <CuisineArtwork restaurant={restaurant} size={44} />
-                <View style={styles.names}>
-                    <Text variant="title">{name}</Text>
-                    <Text variant="subtitle" color="muted">
-                        {formatAddress(restaurant.address, useLanguage())}
-                    </Text>
-                </View>
+                <RestaurantLine
+                    restaurant={restaurant}
+                    size={44}
+                    detail={formatAddress(restaurant.address, useLanguage())}
+                />
                 <Icon name="chevron-right" size={13} />
             </Touchable>
             <View style={styles.body}>
@@ -71,7 +68,6 @@ export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
 const useStyles = makeStyles(({colors}) => ({
     row: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
     head: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: GUTTER, paddingBottom: 12},
-    names: {flex: 1},
     body: {gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER},
     labels: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
 }));

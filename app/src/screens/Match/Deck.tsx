@@ -10,7 +10,7 @@ import {useScreenVisible} from '../../navigation/screenContext';
 import {useDraw} from '../../queries/match';
 import {useSearch} from '../../queries/search';
 import {messageOf} from '../../services/apiError';
-import {isOnline} from '../../services/online';
+import {ifOnline} from '../../services/ifOnline';
 import {showToast} from '../../services/toast';
 import {LocationBanner} from '../Location/LocationBanner';
 import {LocationPrompt} from '../Location/LocationPrompt';
@@ -23,10 +23,6 @@ function Draw({search}: {search: Search}): ReactNode {
     const draw = useDraw(search, useScreenVisible());
 
     async function shuffle(): Promise<void> {
-        if (!isOnline()) {
-            showToast(t('common.offline'));
-            return;
-        }
         const {error} = await draw.refetch();
         if (error) {
             showToast(messageOf(error));
@@ -46,7 +42,7 @@ function Draw({search}: {search: Search}): ReactNode {
                         items={items}
                         total={total}
                         filters={search.filters}
-                        shuffle={{busy: draw.isFetching, onPress: shuffle}}
+                        shuffle={{busy: draw.isFetching, onPress: ifOnline(shuffle)}}
                     />
                 )
             }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {BillOfFare} from '../../components/menus/BillOfFare';
 import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {restaurantTags} from '../../components/menus/restaurantTags';
 import {ServiceNotice} from '../../components/menus/ServiceNotice';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../components/useFormat';
@@ -28,8 +29,7 @@ export function MatchCard({item, filters, active}: Props): ReactNode {
     const facts = [
         format.distance(distanceM),
         t('nearby.card.walk', {minutes: walkMinutes}),
-        ...restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
-        ...restaurant.atmospheres.map(atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
+        ...restaurantTags(restaurant, t),
     ];
     return (
         <View testID="match-card" style={styles.card}>

@@ -1,9 +1,8 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {RestaurantLine} from '../../components/menus/RestaurantLine';
 import {FavouriteButton} from '../../components/menus/SaveButtons';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import {GUTTER, makeStyles} from '../../styles/theme';
@@ -14,13 +13,7 @@ export function FavouriteRow({restaurant, subtitle}: {restaurant: Restaurant; su
     return (
         <View testID="favourite" style={styles.row}>
             <Touchable onPress={() => navigation.push('Restaurant/Detail', {id: restaurant.id})} style={styles.body}>
-                <CuisineArtwork restaurant={restaurant} size={40} />
-                <View style={styles.texts}>
-                    <Text variant="title">{restaurant.name}</Text>
-                    <Text variant="subtitle" color="muted">
-                        {subtitle}
-                    </Text>
-                </View>
+                <RestaurantLine restaurant={restaurant} size={40} detail={subtitle} />
             </Touchable>
             <FavouriteButton restaurant={restaurant} />
         </View>
@@ -36,5 +29,4 @@ const useStyles = makeStyles(({colors}) => ({
         borderColor: colors.divider,
     },
     body: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: GUTTER, paddingVertical: 12},
-    texts: {flex: 1},
 }));

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {restaurantTags} from '../../components/menus/restaurantTags';
 import {FavouriteButton} from '../../components/menus/SaveButtons';
 import {ShareButton} from '../../components/sharing/ShareButtons';
 import {StatusLabel} from '../../components/StatusLabel';
@@ -12,8 +13,7 @@ import {isPublic} from './visibility';
 export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
     const {t} = useTranslation();
     const tags = [
-        ...restaurant.cuisines.map(cuisine => t(`vocabulary.cuisine.${cuisine}`)),
-        ...restaurant.atmospheres.map(atmosphere => t(`vocabulary.atmosphere.${atmosphere}`)),
+        ...restaurantTags(restaurant, t),
         !restaurant.defaulted.includes('priceBand') && '€'.repeat(restaurant.priceBand),
     ];
     return (

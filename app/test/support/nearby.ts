@@ -25,7 +25,7 @@ export async function newDistrict(server: Backend) {
     };
 }
 
-export const cards = () => visible().queryAllByTestId('menu-card');
+const cards = () => visible().queryAllByTestId('menu-card');
 
 /** Queries on the card that shows this text. */
 export function cardOf(text: string) {

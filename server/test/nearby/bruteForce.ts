@@ -1,9 +1,9 @@
-// The spec read literally, over plain lists. It shares no logic with the product.
+// The matching rules read literally, over plain lists. It shares no logic with the product.
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
 
 const radians = degrees => (degrees * Math.PI) / 180;
 
-export function haversine(from, to) {
+function haversine(from, to) {
     const share =
         Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
         Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * Math.sin(radians(to.lon - from.lon) / 2) ** 2;

@@ -49,7 +49,7 @@ test('a menu published 500 m away is in the very next answer, as is each edit, l
     expect((await diner.nearby(here)).items).toMatchObject([{restaurant: {name: 'Chez Aline'}, distanceM: 1200}]);
 });
 
-test('cuisine, atmosphere, price and time filter as the spec shows', async () => {
+test('cuisine, atmosphere, price and time filter the list', async () => {
     await open('Italian', {cuisines: ['italian'], atmospheres: ['terrace'], avgLunchMinutes: 20}, {price: 12});
     const far = {...northOf(here, 1600), cuisines: ['mexican'], atmospheres: ['afterwork'], avgLunchMinutes: 20};
     await open('Mexican', far, {price: 18, formulaPrice: 14});

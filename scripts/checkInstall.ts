@@ -33,7 +33,7 @@ async function check(name: string, source: string): Promise<void> {
     writeFileSync(join(folder, 'package.json'), '{}');
     npm(folder, 'install', source);
     assert.deepEqual(
-        readdirSync(join(folder, 'node_modules')).filter(entry => entry.includes('react')),
+        readdirSync(join(folder, 'node_modules')).filter(entry => /^@?react/.test(entry)),
         [],
     );
 

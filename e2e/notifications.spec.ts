@@ -68,8 +68,8 @@ test('acceptance check 6: nothing comes for a menu published in quiet hours', as
     const {diner, restaurant, publish} = await withFavourite(server);
     const page = await open('/app/profile/notifications', {as: diner});
     await button(page, /^Quiet hours/).click();
-    await page.getByLabel('From').fill('11:00');
-    await page.getByLabel('Until').fill('12:00');
+    await page.getByLabel('From').selectOption('11:00');
+    await page.getByLabel('Until').selectOption('12:00');
     await expectAccessible(page);
     await button(page, 'Save').click();
     await expect(visible(page).getByText('11:00 to 12:00, Paris time')).toBeVisible();

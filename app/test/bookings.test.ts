@@ -89,9 +89,12 @@ test('acceptance check 10: a second request for the same day is refused, and wha
     await startOnDetail(server, diner, restaurant);
 
     await tap('Request booking');
+    await type('Note (optional)', 'Une chaise haute');
+    // The note is kept through Back, too.
+    await goBack();
+    await tap('Request booking');
     await tap('Tomorrow');
     await tap('13:00');
-    await type('Note (optional)', 'Une chaise haute');
     await tap('Send request');
     await see('You already have a pending request');
     expect(await booked()).toHaveLength(1);

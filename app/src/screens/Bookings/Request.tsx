@@ -9,6 +9,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
+import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
 import {Text} from '../../components/Text';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -25,11 +26,13 @@ function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
+    const note = unsentText('booking', restaurant.id);
     const form = useForm({
         schema: bookingInputSchema,
-        initialValues: {restaurantId: restaurant.id, ...slot, partySize: USUAL_PARTY, note: ''},
+        initialValues: {restaurantId: restaurant.id, ...slot, partySize: USUAL_PARTY, note: note.read() ?? ''},
         async onSubmit(input) {
             await requestBooking(input);
+            note.forget();
             showToast(t('bookings.request.sent'));
             navigation.replace('Bookings/Mine');
         },
@@ -45,7 +48,13 @@ function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
                 label={t('bookings.request.partySize')}
                 choices={PARTY_SIZES.map(value => ({value, label: String(value)}))}
             />
-            <TextField name="note" label={t('bookings.request.note')} hint={t('bookings.request.noteHint')} multiline />
+            <TextField
+                name="note"
+                label={t('bookings.request.note')}
+                hint={t('bookings.request.noteHint')}
+                onChangeText={note.keep}
+                multiline
+            />
         </FormScreen>
     );
 }

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
+import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
 import {useTopBar} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -13,11 +14,13 @@ export default function Report({targetType, targetId}: Omit<ReportInput, 'reason
     const {t} = useTranslation();
     const navigation = useNavigation();
     useTopBar({title: t(targetType === 'menu' ? 'detail.report.menu' : 'detail.report.restaurant')});
+    const reason = unsentText('report', targetId);
     const form = useForm({
         schema: reportInputSchema,
-        initialValues: {targetType, targetId, reason: ''},
+        initialValues: {targetType, targetId, reason: reason.read() ?? ''},
         async onSubmit(input) {
             await fileReport(input);
+            reason.forget();
             showToast(t('detail.report.sent'));
             navigation.back();
         },
@@ -28,6 +31,7 @@ export default function Report({targetType, targetId}: Omit<ReportInput, 'reason
                 name="reason"
                 label={t('detail.report.reason')}
                 hint={t('detail.report.hint')}
+                onChangeText={reason.keep}
                 multiline
                 autoFocus
             />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
 import {EmptyState} from '../../components/EmptyState';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
 import {QueryState} from '../../components/QueryState';
 import {useUntoldMoves} from '../../components/sharing/messages';
@@ -44,15 +45,17 @@ function ChangeForm({lunch}: {lunch: OpenLunch}): ReactNode {
         });
     }
 
+    const newNote = unsentText('invitationChange', token);
     const form = useForm({
         schema,
-        initialValues: {date, time, note},
+        initialValues: {date, time, note: newNote.read() ?? note},
         async onSubmit(changes) {
             const decision = await askAboutBooking(changes);
             if (!decision) {
                 return;
             }
             await changeInvitation(token, {...changes, booking: decision});
+            newNote.forget();
             if (!isSameSlot(changes, lunch)) {
                 useUntoldMoves.setState({[token]: true});
             }
@@ -61,7 +64,7 @@ function ChangeForm({lunch}: {lunch: OpenLunch}): ReactNode {
     });
     return (
         <FormScreen form={form} submitLabel={t('common.save')}>
-            <LunchFields restaurant={restaurant} />
+            <LunchFields restaurant={restaurant} onNote={newNote.keep} />
         </FormScreen>
     );
 }

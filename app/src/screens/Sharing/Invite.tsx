@@ -4,41 +4,34 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {suggestedSlot} from '../../components/bookings/suggestedSlot';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
 import {shareInvitation} from '../../components/sharing/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {createInvitation} from '../../queries/invitations';
 import {useRestaurant} from '../../queries/restaurant';
 import {serverNow} from '../../services/clock';
-import {accountStore} from '../../services/stores';
 import {RestaurantState} from '../Restaurant/RestaurantState';
 import {LunchFields} from './LunchFields';
-
-/** A note that was typed and not sent, kept through Back. */
-const draft = accountStore('invitationNote', {restaurantId: '', note: ''});
 
 function InviteForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
-    const [unsent] = useState(draft.getState);
+    const note = unsentText('invitation', restaurant.id);
     const form = useForm({
         schema: invitationInputSchema,
-        initialValues: {
-            restaurantId: restaurant.id,
-            ...slot,
-            note: unsent.restaurantId === restaurant.id ? unsent.note : '',
-        },
+        initialValues: {restaurantId: restaurant.id, ...slot, note: note.read() ?? ''},
         async onSubmit(input) {
             const invitation = await createInvitation(input);
-            draft.setState({note: ''});
+            note.forget();
             navigation.replace('Sharing/Invitation', {token: invitation.token});
             await shareInvitation(invitation);
         },
     });
     return (
         <FormScreen form={form} submitLabel={t('sharing.form.send')}>
-            <LunchFields restaurant={restaurant} onNote={note => draft.setState({restaurantId: restaurant.id, note})} />
+            <LunchFields restaurant={restaurant} onNote={note.keep} />
         </FormScreen>
     );
 }

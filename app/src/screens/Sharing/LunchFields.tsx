@@ -11,7 +11,7 @@ import {useLanguage} from '../../services/language';
 
 interface Props {
     restaurant: Restaurant;
-    onNote?: (note: string) => void;
+    onNote: (note: string) => void;
 }
 
 /** Where, then the `date`, `time` and `note` of the form around it. */

@@ -1,0 +1,24 @@
+import {accountStore} from '../../services/stores';
+
+type FormName = 'booking' | 'invitation' | 'invitationChange' | 'report';
+
+/** The latest text of each form, and the id of what it was about. */
+const texts = accountStore<Partial<Record<FormName, {about: string; text: string}>>>('unsentTexts', {});
+
+interface UnsentText {
+    read(): string | undefined;
+    keep(text: string): void;
+    forget(): void;
+}
+
+/** A text that was typed and not sent, kept through Back and a restart. */
+export function unsentText(form: FormName, about: string): UnsentText {
+    return {
+        read() {
+            const kept = texts.getState()[form];
+            return kept?.about === about ? kept.text : undefined;
+        },
+        keep: text => void texts.setState({[form]: {about, text}}),
+        forget: () => void texts.setState({[form]: undefined}),
+    };
+}

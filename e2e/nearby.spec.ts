@@ -120,6 +120,26 @@ test('the list keeps its place through Detail, the map and other menus, until th
     await expect(card('Newcomer')).toBeInViewport({ratio: 0.95});
 });
 
+test('a pull refreshes the list, and losing the connection moves nothing', async ({open, server}) => {
+    const manager = await newManager(server);
+    await manager.openWithMenu(at('First', 100));
+    const page = await open('/app/', {...withCentre(server, await newDiner(server)), hasTouch: true});
+    const {y} = (await cards(page).boundingBox())!;
+
+    await manager.openWithMenu(at('Second', 200));
+    const finger = await page.context().newCDPSession(page);
+    for (const down of [0, 50, 100, 150]) {
+        const type = down === 0 ? 'touchStart' : 'touchMove';
+        await finger.send('Input.dispatchTouchEvent', {type, touchPoints: [{x: 200, y: y + 20 + down}]});
+    }
+    await finger.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await expect(cards(page)).toHaveCount(2);
+
+    await page.context().setOffline(true);
+    await expect(page.getByText(/^No connection\. Menus as of/)).toBeVisible();
+    await expect.poll(async () => (await cards(page).first().boundingBox())!.y).toBe(y);
+});
+
 test('Nearby shows with at most 300 kB of gzipped JavaScript and 50 kB of fonts', async ({open, server}) => {
     await (await newManager(server)).openWithMenu();
     const page = await open('about:blank', withCentre(server, await newDiner(server)));

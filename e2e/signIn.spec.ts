@@ -2,7 +2,7 @@ import {button, expect, expectAccessible, newDiner, openTab, settled, signInOnSc
 
 test('a new user signs in, lands on the address that they opened, and signs out', async ({open, server}) => {
     const page = await open('/app/profile');
-    await expect(page.getByText('the code appears in the server’s terminal')).toBeVisible();
+    await expect(page.getByText("the code appears in the server's terminal")).toBeVisible();
     await expectAccessible(page);
     await page.getByLabel('E-mail address').fill('camille@example.com');
     await page.keyboard.press('Enter');

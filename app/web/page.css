@@ -1,6 +1,12 @@
+html {
+    /* Pulling a list refreshes that list; the browser would reload the whole app. */
+    overscroll-behavior-y: none;
+}
+
 body {
     margin: 0;
-    font-family: system-ui, sans-serif;
+    /* As react-native-web sets its own text. */
+    font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 
 #app,
@@ -22,6 +28,21 @@ textarea {
 .screen[inert] {
     visibility: hidden;
     opacity: 0;
+}
+
+.pullable {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    min-height: 0;
+}
+
+.pull {
+    display: flex;
+    flex: none;
+    align-items: center;
+    justify-content: center;
+    overflow: hidden;
 }
 
 .picker {

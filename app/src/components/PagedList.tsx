@@ -7,6 +7,7 @@ import {messageOf} from '../services/apiError';
 import {isOnline} from '../services/online';
 import {showToast} from '../services/toast';
 import {Banner} from './Banner';
+import {PullToRefresh} from './PullToRefresh';
 import {QueryState} from './QueryState';
 import {Skeleton} from './Skeleton';
 
@@ -64,8 +65,7 @@ export function PagedList<Item>({query, empty, items, onRefreshed, ...list}: Pro
     return (
         <FlashList
             data={data}
-            refreshing={refreshing}
-            onRefresh={refresh}
+            refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
             onEndReached={loadMore}
             onEndReachedThreshold={1}
             keyboardShouldPersistTaps="handled"

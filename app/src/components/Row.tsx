@@ -20,24 +20,27 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
 export function Row({title, subtitle, icon, end, destructive, chevron, ...props}: RowProps): ReactNode {
     const styles = useStyles();
     const content = (
-        <ListItemBase pad={12} containerStyle={styles.row}>
-            {icon && (
-                <View style={styles.icon}>
-                    <Icon name={icon} color={destructive ? 'error' : 'muted'} />
-                </View>
-            )}
-            <View style={styles.texts}>
-                <Text variant="title" color={destructive ? 'error' : 'text'}>
-                    {title}
-                </Text>
-                {subtitle ? (
-                    <Text variant="subtitle" color="muted">
-                        {subtitle}
+        <ListItemBase containerStyle={styles.row}>
+            {/* One child: the list item pads between its children, absent ones included. */}
+            <>
+                {icon && (
+                    <View style={styles.icon}>
+                        <Icon name={icon} color={destructive ? 'error' : 'muted'} />
+                    </View>
+                )}
+                <View style={styles.texts}>
+                    <Text variant="title" color={destructive ? 'error' : 'text'}>
+                        {title}
                     </Text>
-                ) : null}
-            </View>
-            {typeof end === 'string' ? <Text color="muted">{end}</Text> : end}
-            {(chevron ?? (props.onPress && !destructive)) ? <Icon name="chevron-right" size={13} /> : null}
+                    {subtitle ? (
+                        <Text variant="subtitle" color="muted">
+                            {subtitle}
+                        </Text>
+                    ) : null}
+                </View>
+                {typeof end === 'string' ? <Text color="muted">{end}</Text> : end}
+                {(chevron ?? (props.onPress && !destructive)) ? <Icon name="chevron-right" size={13} /> : null}
+            </>
         </ListItemBase>
     );
     return props.onPress ? <Touchable {...props}>{content}</Touchable> : content;
@@ -45,6 +48,7 @@ export function Row({title, subtitle, icon, end, destructive, chevron, ...props}
 
 const useStyles = makeStyles(({colors}) => ({
     row: {
+        gap: 12,
         minHeight: 52,
         paddingHorizontal: GUTTER,
         paddingVertical: 12,

@@ -9,7 +9,10 @@ interface Props {
     query: {data: unknown; error: unknown; refetch: () => unknown};
 }
 
-/** Says why the answer on screen could not be renewed. With no answer at all, QueryState says it. */
+/**
+ * Says why the answer on screen could not be renewed. With no answer at all, QueryState says it.
+ * It goes under the content, which it would otherwise push down from under a thumb.
+ */
 export function StaleBanner({query: {data, error, refetch}}: Props): ReactNode {
     const {t} = useTranslation();
     const online = useOnline();

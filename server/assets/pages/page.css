@@ -50,9 +50,8 @@ body {
     margin: auto;
     background: var(--canvas);
     color: var(--text);
-    font:
-        1rem/1.4 system-ui,
-        sans-serif;
+    font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+    line-height: 1.4;
     overflow-wrap: anywhere;
 }
 header,

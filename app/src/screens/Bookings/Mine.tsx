@@ -60,7 +60,6 @@ export default function Mine(): ReactNode {
     const query = useMyBookings(useScreenVisible());
     return (
         <>
-            <StaleBanner query={query} />
             <PagedList
                 query={query}
                 keyExtractor={booking => booking.id}
@@ -75,6 +74,7 @@ export default function Mine(): ReactNode {
                     />
                 }
             />
+            <StaleBanner query={query} />
         </>
     );
 }

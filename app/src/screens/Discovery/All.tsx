@@ -30,7 +30,6 @@ function SuggestionList({search}: {search: Search}): ReactNode {
     return (
         <>
             <FilterBar />
-            <OfflineBanner />
             <PagedList
                 key={hashKey([search.radiusKm, search.filters])}
                 testID="suggestions"
@@ -43,6 +42,7 @@ function SuggestionList({search}: {search: Search}): ReactNode {
                 }
                 empty={<QueryState query={{...query, data: cards}}>{() => empty}</QueryState>}
             />
+            <OfflineBanner />
         </>
     );
 }

@@ -62,7 +62,6 @@ export default function Dashboard(): ReactNode {
 
     return (
         <>
-            <StaleBanner query={query} />
             {searchable && (
                 <View style={styles.search}>
                     <Input
@@ -87,6 +86,7 @@ export default function Dashboard(): ReactNode {
                 ListHeaderComponent={header || null}
                 empty={empty}
             />
+            <StaleBanner query={query} />
         </>
     );
 }

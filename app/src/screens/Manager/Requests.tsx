@@ -60,7 +60,6 @@ export default function Requests(): ReactNode {
     const query = useBookingRequests(useScreenVisible());
     return (
         <>
-            <StaleBanner query={query} />
             <PagedList
                 query={query}
                 keyExtractor={request => request.id}
@@ -75,6 +74,7 @@ export default function Requests(): ReactNode {
                     />
                 }
             />
+            <StaleBanner query={query} />
         </>
     );
 }

@@ -56,9 +56,9 @@ export default function Deck(): ReactNode {
         <>
             <FilterBar />
             <SampleBanner />
-            <OfflineBanner />
             <LocationBanner />
             <Draw search={search} />
+            <OfflineBanner />
         </>
     ) : (
         <LocationPrompt />

@@ -37,7 +37,6 @@ export default function Queue(): ReactNode {
                     ))}
                 </ChipGroup>
             </View>
-            <StaleBanner query={query} />
             <PagedList
                 key={status}
                 query={query}
@@ -58,6 +57,7 @@ export default function Queue(): ReactNode {
                     />
                 }
             />
+            <StaleBanner query={query} />
         </>
     );
 }

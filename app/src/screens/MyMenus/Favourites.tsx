@@ -13,7 +13,6 @@ export default function Favourites(): ReactNode {
     const query = useFavourites(useScreenVisible());
     return (
         <>
-            <StaleBanner query={query} />
             <PagedList
                 query={query}
                 keyExtractor={({restaurant}) => restaurant.id}
@@ -23,6 +22,7 @@ export default function Favourites(): ReactNode {
                 maintainVisibleContentPosition={{disabled: true}}
                 empty={<NothingSaved kind="noFavourite" />}
             />
+            <StaleBanner query={query} />
         </>
     );
 }

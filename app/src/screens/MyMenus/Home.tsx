@@ -44,7 +44,6 @@ export default function Home(): ReactNode {
     );
     return (
         <>
-            <StaleBanner query={query} />
             <PagedList
                 query={query}
                 items={postedFirst}
@@ -62,6 +61,7 @@ export default function Home(): ReactNode {
                 ListHeaderComponent={Header}
                 empty={<NothingSaved kind="noFavourite" />}
             />
+            <StaleBanner query={query} />
         </>
     );
 }

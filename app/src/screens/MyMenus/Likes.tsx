@@ -18,7 +18,6 @@ export default function Likes(): ReactNode {
     const open = useCallback((id: string) => navigation.push('Restaurant/Detail', {id}), [navigation]);
     return (
         <>
-            <StaleBanner query={query} />
             <PagedList
                 query={query}
                 keyExtractor={({menu}) => menu.id}
@@ -31,6 +30,7 @@ export default function Likes(): ReactNode {
                 maintainVisibleContentPosition={{disabled: true}}
                 empty={<NothingSaved kind="noLike" />}
             />
+            <StaleBanner query={query} />
         </>
     );
 }

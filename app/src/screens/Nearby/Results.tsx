@@ -48,7 +48,7 @@ export function Results({search}: {search: Search}): ReactNode {
             </Header>
             <FilterBar />
             <LocationBanner />
-            {onMap ? <SampleBanner /> : <TroubleBanner list={list} />}
+            {onMap && <SampleBanner />}
             <View style={styles.body}>
                 {onMap && <NearbyMap search={search} />}
                 {/* Under the map the list keeps its layout, and so its place. */}
@@ -56,6 +56,7 @@ export function Results({search}: {search: Search}): ReactNode {
                     <MenuList search={search} list={list} />
                 </Covered>
             </View>
+            {!onMap && <TroubleBanner list={list} />}
         </>
     );
 }

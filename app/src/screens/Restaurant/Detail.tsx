@@ -10,10 +10,10 @@ export default function Detail({id}: {id: string}): ReactNode {
     useTopBar({title: query.data?.restaurant.name});
     return (
         <>
-            <StaleBanner query={query} />
             <RestaurantState query={query}>
                 {known => <DetailBody {...known} loading={query.fetchStatus === 'fetching'} />}
             </RestaurantState>
+            <StaleBanner query={query} />
         </>
     );
 }

@@ -44,7 +44,6 @@ export default function Invitation({token}: {token: string}): ReactNode {
     const query = useInvitation(token, useScreenVisible());
     return (
         <>
-            <StaleBanner query={query} />
             {query.data && <HostNotices lunch={query.data} />}
             <QueryState query={query}>
                 {lunch =>
@@ -55,6 +54,7 @@ export default function Invitation({token}: {token: string}): ReactNode {
                     )
                 }
             </QueryState>
+            <StaleBanner query={query} />
         </>
     );
 }

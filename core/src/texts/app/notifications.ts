@@ -4,7 +4,7 @@ export const en = {
     off: 'Off',
     notAllowed: 'Not allowed on this device',
     enable: 'Send me notifications',
-    subjects: 'Your favourites’ menus, bookings and invitations',
+    subjects: "Your favourites' menus, bookings and invitations",
     channel: 'Menus, bookings and invitations',
     open: 'Open',
     allow: 'Allow',
@@ -13,7 +13,7 @@ export const en = {
         undecided: 'Allow notifications on this device to get them outside the app.',
         refused: 'Notifications are blocked on this phone. Allow them in its settings.',
         refusedInBrowser:
-            'This browser blocks notifications. Allow them in the site’s settings, next to the address bar.',
+            "This browser blocks notifications. Allow them in the site's settings, next to the address bar.",
         unavailable:
             'Here, notifications only appear inside the app. On an iPhone, add it to the Home Screen from the Share menu to get them outside.',
     },
@@ -28,7 +28,7 @@ export const en = {
         remove: 'Remove quiet hours',
     },
     scripted: {
-        menu: 'Scripted notification: today’s menu is out.',
+        menu: "Scripted notification: today's menu is out.",
         booking: 'Scripted notification: see your bookings.',
     },
 };

@@ -2,7 +2,7 @@ export const en = {
     sections: {restaurant: 'Restaurant', settings: 'Settings', account: 'Account'},
     becomeManager: {
         title: 'Become a manager',
-        subtitle: 'Post your restaurant’s daily menu',
+        subtitle: "Post your restaurant's daily menu",
         message: 'You can then add your restaurant, post its menus and answer bookings. Nothing else changes.',
     },
     language: {title: 'Language', device: 'Same as the device', en: 'English', fr: 'Français'},

@@ -1,11 +1,11 @@
 export const en = {
     title: 'Sign in',
-    promise: 'Today’s lunch menus, a short walk away.',
+    promise: "Today's lunch menus, a short walk away.",
     email: 'E-mail address',
     emailExample: 'name@example.com',
     emailHint: {
         mail: 'We will send you a code to sign in or to create your account. No password needed.',
-        terminal: 'Any address will do: the code appears in the server’s terminal.',
+        terminal: "Any address will do: the code appears in the server's terminal.",
         standIn: 'Any address will do: the code is 000000.',
     },
     expired: 'Your sign-in has expired. Sign in again to carry on.',
@@ -24,7 +24,7 @@ export const en = {
     name: 'Your name',
     nameHint: 'Friends see it on your invitations, and restaurants on your bookings.',
     role: 'What brings you here?',
-    diner: 'I’m looking for lunch',
+    diner: "I'm looking for lunch",
     dinerHint: 'You can add a restaurant later, from Profile.',
     manager: 'I also run a restaurant',
     managerHint: 'You will post your menus from Profile.',

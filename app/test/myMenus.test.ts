@@ -87,5 +87,5 @@ test('a liked menu is listed under its own day, and a coming lunch above the fav
     await see('Menu of Tuesday 9 March');
     await see('Bœuf bourguignon');
     await tap(/^Like:/);
-    await see('No liked menu yet');
+    await see('No liked menus yet');
 });

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {GUTTER, RADIUS, useColors, type ColorName} from '../styles/theme';
+import {GUTTER, LIMITED_SCALE, RADIUS, useColors, type ColorName} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -36,7 +36,7 @@ export function Button({label, variant = 'primary', icon, busy, disabled, onPres
             ) : (
                 icon && <Icon name={icon} size={16} color={ink} />
             )}
-            <Text variant="title" color={ink} centred style={styles.label}>
+            <Text variant="title" color={ink} centred maxFontSizeMultiplier={LIMITED_SCALE} style={styles.label}>
                 {label}
             </Text>
         </Touchable>

@@ -5,20 +5,24 @@ import {GUTTER, makeStyles} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+import {useLargeText} from './useLargeText';
 
 export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
     title: string;
     subtitle?: string;
     icon?: IconName;
-    /** At the right: a value, a status or, in a row that cannot be tapped, a control. */
+    /** Words at the right, such as a status. Large text puts them under the title. */
+    aside?: ReactNode;
+    /** At the right: an icon or, in a row that cannot be tapped, a control. */
     end?: ReactNode;
     destructive?: boolean;
     /** On by default in a row that can be tapped, unless it is destructive. */
     chevron?: boolean;
 }
 
-export function Row({title, subtitle, icon, end, destructive, chevron, ...props}: RowProps): ReactNode {
+export function Row({title, subtitle, icon, aside, end, destructive, chevron, ...props}: RowProps): ReactNode {
     const styles = useStyles();
+    const largeText = useLargeText();
     const content = (
         <ListItemBase containerStyle={styles.row}>
             {/* One child: the list item pads between its children, absent ones included. */}
@@ -37,8 +41,10 @@ export function Row({title, subtitle, icon, end, destructive, chevron, ...props}
                             {subtitle}
                         </Text>
                     ) : null}
+                    {largeText && aside}
                 </View>
-                {typeof end === 'string' ? <Text color="muted">{end}</Text> : end}
+                {!largeText && aside}
+                {end}
                 {(chevron ?? (props.onPress && !destructive)) ? <Icon name="chevron-right" size={13} /> : null}
             </>
         </ListItemBase>
@@ -57,5 +63,5 @@ const useStyles = makeStyles(({colors}) => ({
         borderColor: colors.divider,
     },
     icon: {width: 24, alignItems: 'center'},
-    texts: {flex: 1},
+    texts: {flex: 1, alignItems: 'flex-start'},
 }));

@@ -1,6 +1,6 @@
 import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo, Text as NativeText, type TextProps} from 'react-native';
-import {typography, useColors, type ColorName} from '../styles/theme';
+import {LIMITED_SCALE, typography, useColors, type ColorName} from '../styles/theme';
 
 interface Props extends TextProps {
     variant?: keyof typeof typography;
@@ -23,6 +23,7 @@ export function Text({variant = 'body', color = 'text', centred, heading, style,
             {props.role === 'alert' && typeof props.children === 'string' && <Announcement text={props.children} />}
             <NativeText
                 {...(heading && {role: 'heading', 'aria-level': heading})}
+                maxFontSizeMultiplier={variant === 'headline' ? LIMITED_SCALE : undefined}
                 style={[typography[variant], {color: colors[color]}, centred && {textAlign: 'center'}, style]}
                 {...props}
             />

@@ -4,6 +4,7 @@ import {hideToast, useToast} from '../services/toast';
 import {GUTTER, makeStyles, RADIUS} from '../styles/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useLargeText} from './useLargeText';
 
 /** Clear of a button at the foot of a list. */
 const OVER_A_LIST = 84;
@@ -12,14 +13,19 @@ const GAP = 12;
 export function ToastHost(): ReactNode {
     const styles = useStyles();
     const {toast, foot} = useToast();
+    const stacked = useLargeText();
     if (!toast) {
         return null;
     }
     const {message, action} = toast;
     const bottom = foot ? foot.height + GAP : OVER_A_LIST;
     return (
-        <View style={[styles.toast, {bottom}, !action && styles.passive]}>
-            <Text role="alert" variant="subtitle" color="background" style={styles.message}>
+        <View style={[styles.toast, {bottom}, !stacked && styles.inLine, !action && styles.passive]}>
+            <Text
+                role="alert"
+                variant="subtitle"
+                color="background"
+                style={[styles.message, !stacked && styles.besideAction]}>
                 {message}
             </Text>
             {action && (
@@ -44,12 +50,12 @@ const useStyles = makeStyles(({colors}) => ({
         position: 'absolute',
         left: GUTTER,
         right: GUTTER,
-        flexDirection: 'row',
-        alignItems: 'center',
         borderRadius: RADIUS,
         backgroundColor: colors.text,
     },
+    inLine: {flexDirection: 'row', alignItems: 'center'},
+    besideAction: {flex: 1},
     passive: {pointerEvents: 'none'},
-    message: {flex: 1, paddingHorizontal: GUTTER, paddingVertical: 14},
-    action: {justifyContent: 'center', paddingHorizontal: GUTTER},
+    message: {paddingHorizontal: GUTTER, paddingVertical: 14},
+    action: {justifyContent: 'center', alignItems: 'flex-end', paddingHorizontal: GUTTER},
 }));

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Button} from '../components/Button';
 import {DialogHost} from '../components/DialogHost';
 import {EmptyState} from '../components/EmptyState';
+import {Skeleton} from '../components/Skeleton';
 import {ToastHost} from '../components/ToastHost';
 import {reportCrash} from '../services/crashReports';
 import {useOnline} from '../services/online';
@@ -13,6 +14,18 @@ import {ScreenContext, VisibleContext} from './screenContext';
 import {definitionOf, loadedScreens, loadScreen, type Route} from './screens';
 import type {Entry, TopBar} from './types';
 
+const NOTICEABLE_MS = 200;
+
+/** For a screen that a slow network holds up. One that comes at once shows no flash. */
+function LateSkeleton(): ReactNode {
+    const [late, setLate] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setLate(true), NOTICEABLE_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return late && <Skeleton />;
+}
+
 /** Not React.lazy: Suspense holds a loaded screen back for 300 ms, and remembers a failed load for good. */
 function LazyScreen({name, params}: Route): ReactNode {
     const {showBoundary} = useErrorBoundary();
@@ -20,7 +33,7 @@ function LazyScreen({name, params}: Route): ReactNode {
     useEffect(() => {
         loadScreen(name).then(() => setComponent(() => loadedScreens.get(name)), showBoundary);
     }, [name, showBoundary]);
-    return Component && <Component {...params} />;
+    return Component ? <Component {...params} /> : <LateSkeleton />;
 }
 
 function Crashed({onRetry, onBack}: {onRetry: () => void; onBack?: () => void}): ReactNode {

@@ -77,6 +77,9 @@ export const typography = {
     caption: {fontSize: 13, lineHeight: 18},
 } satisfies Record<string, TextStyle>;
 
+/** How far headlines and pinned controls follow the phone's text size. Beyond it their words would break. */
+export const LIMITED_SCALE = 1.5;
+
 export const GUTTER = 16;
 export const RADIUS = 10;
 /** The smallest side of anything that can be tapped. */

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../Text';
 import {useFormat} from '../useFormat';
+import {useLargeText} from '../useLargeText';
 import {DishTagIcons} from './DishTagIcons';
 import {answersWish, Highlighted, Mark} from './Highlighted';
 import {unbroken} from './unbroken';
@@ -47,6 +48,7 @@ function Dish({course: {type, name, dishTags}, wish, wanted}: DishProps): ReactN
 export function BillOfFare({menu, filters = {}}: Props): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
+    const largeText = useLargeText();
     const tagOf = (course: Course): DishTag | undefined => course.dishTags.find(tag => filters.dishTags?.includes(tag));
     const mainMatches = menu.courses.some(course => course.type === 'main' && tagOf(course));
     // A matching main course says all. Without one, the card names the lesser course that it is listed for.
@@ -58,15 +60,15 @@ export function BillOfFare({menu, filters = {}}: Props): ReactNode {
 
     return (
         <View style={styles.bill}>
-            <View style={styles.head}>
-                <View style={styles.mains}>
+            <View style={!largeText && styles.head}>
+                <View style={[styles.mains, !largeText && styles.besidePrices]}>
                     {coursesOf('main').map((course, index) => (
                         <Text key={index} variant="dish">
                             <Dish course={course} wish={filters.text} wanted={wantedIn(course)} />
                         </Text>
                     ))}
                 </View>
-                <View style={styles.prices}>
+                <View style={largeText ? styles.pricesBelow : styles.prices}>
                     {menu.price !== null && <Text variant="dish">{format.price(menu.price)}</Text>}
                     {menu.formulaPrice !== null && (
                         <Text variant="caption" color="muted" style={styles.formula}>
@@ -95,8 +97,10 @@ export function BillOfFare({menu, filters = {}}: Props): ReactNode {
 const styles = StyleSheet.create({
     bill: {gap: 4},
     head: {flexDirection: 'row', gap: 12},
-    mains: {flex: 1, gap: 4},
+    mains: {gap: 4},
+    besidePrices: {flex: 1},
     prices: {alignItems: 'flex-end', maxWidth: '50%'},
+    pricesBelow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12},
     formula: {textAlign: 'right'},
     wanted: {fontWeight: '600'},
 });

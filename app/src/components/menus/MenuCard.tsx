@@ -1,13 +1,14 @@
 import type {Filters, NearbyItem} from '@dailymenu/core/api/nearby';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {GUTTER, LARGE_TEXT, makeStyles, TARGET} from '../../styles/theme';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
 import {InviteButton, ShareButton} from '../sharing/ShareButtons';
 import {StatusLabel} from '../StatusLabel';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {useFormat} from '../useFormat';
+import {useLargeText} from '../useLargeText';
 import {BillOfFare} from './BillOfFare';
 import {CuisineArtwork} from './CuisineArtwork';
 import {Highlighted} from './Highlighted';
@@ -35,7 +36,7 @@ export const MenuCard = memo(function MenuCard({item, filters, isNew, onOpen}: P
     const {t} = useTranslation();
     const format = useFormat();
     const styles = useStyles();
-    const {fontScale} = useWindowDimensions();
+    const largeText = useLargeText();
     const {restaurant, menu, distanceM, walkMinutes} = item;
     const tags = [distanceM !== undefined && format.distance(distanceM), ...restaurantTags(restaurant, t)];
     const times = [
@@ -65,7 +66,7 @@ export const MenuCard = memo(function MenuCard({item, filters, isNew, onOpen}: P
                         <ServiceNotice restaurant={restaurant} date={menu.date} walkMinutes={walkMinutes} />
                     </View>
                 </View>
-                <View style={[styles.times, fontScale < LARGE_TEXT ? styles.besideActions : styles.aboveActions]}>
+                <View style={[styles.times, largeText ? styles.aboveActions : styles.besideActions]}>
                     <Text variant="caption" color="muted">
                         {joined(times, '+')}
                     </Text>

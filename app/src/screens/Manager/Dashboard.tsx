@@ -1,3 +1,4 @@
+import {capitalised} from '@dailymenu/core/format';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -56,7 +57,7 @@ export default function Dashboard(): ReactNode {
     const header = total > 0 && (
         <>
             <RequestsRow />
-            <SectionHeader title={heading.filter(Boolean).join(' · ')} />
+            <SectionHeader title={capitalised(heading.filter(Boolean).join(' · '))} />
         </>
     );
 

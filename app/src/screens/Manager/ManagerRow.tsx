@@ -12,7 +12,7 @@ function RowWithPending(row: RowProps): ReactNode {
     return (
         <Row
             {...row}
-            end={count > 0 && <StatusLabel tone="warning" label={t('manager.requests.pending', {count})} />}
+            aside={count > 0 && <StatusLabel tone="warning" label={t('manager.requests.pending', {count})} />}
         />
     );
 }

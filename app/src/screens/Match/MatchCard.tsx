@@ -24,7 +24,8 @@ export function MatchCard({item, filters, active}: Props): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const styles = useStyles();
-    const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+    const {height, fontScale} = useWindowDimensions();
+    const roomy = height / fontScale >= ROOMY_HEIGHT;
     const {restaurant, menu, distanceM, walkMinutes} = item;
     const facts = [
         format.distance(distanceM),

@@ -7,6 +7,7 @@ import type {IconName} from '../../components/Icon';
 import {DISH_TAG_ICONS} from '../../components/menus/DishTagIcons';
 import {useNavigation} from '../../navigation/useNavigation';
 import {NO_WISHES, setWishes, useWishes, type Wishes} from '../../queries/search';
+import {HAS_MOUSE} from '../../services/hasMouse';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {useWishLabels} from './useWishLabels';
 
@@ -45,7 +46,7 @@ export function FilterBar(): ReactNode {
         <ScrollView
             ref={bar}
             horizontal
-            showsHorizontalScrollIndicator={false}
+            showsHorizontalScrollIndicator={HAS_MOUSE}
             style={styles.bar}
             contentContainerStyle={styles.chips}>
             <Chip

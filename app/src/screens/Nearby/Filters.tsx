@@ -115,6 +115,14 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
                 onChange={mainOnly => change({mainOnly})}
             />
             <FilterGroup
+                title={t('filters.cuisines')}
+                options={CUISINES.map(value => oneOfMany('cuisines', value, t(`vocabulary.cuisine.${value}`)))}
+            />
+            <FilterGroup
+                title={t('filters.atmospheres')}
+                options={ATMOSPHERES.map(value => oneOfMany('atmospheres', value, t(`vocabulary.atmosphere.${value}`)))}
+            />
+            <FilterGroup
                 single
                 title={t('filters.maxPrice')}
                 options={limits('maxPrice', BUDGET_CHOICES_EUROS, labels.euros)}>
@@ -134,14 +142,6 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
                     count: counts && (counts.radiusKm[choice] ?? 0),
                     onPress: () => setDraft({radiusKm: choice, filters}),
                 }))}
-            />
-            <FilterGroup
-                title={t('filters.atmospheres')}
-                options={ATMOSPHERES.map(value => oneOfMany('atmospheres', value, t(`vocabulary.atmosphere.${value}`)))}
-            />
-            <FilterGroup
-                title={t('filters.cuisines')}
-                options={CUISINES.map(value => oneOfMany('cuisines', value, t(`vocabulary.cuisine.${value}`)))}
             />
         </Screen>
     );

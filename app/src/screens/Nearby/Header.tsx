@@ -6,7 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
-import {GUTTER} from '../../styles/theme';
+import {GUTTER, LIMITED_SCALE} from '../../styles/theme';
 import {useCentreName} from '../Location/useCentreName';
 
 interface Props {
@@ -28,12 +28,17 @@ export function Header({summary, children}: Props): ReactNode {
                 onPress={() => push('Location/Change')}
                 style={styles.place}>
                 <View style={styles.line}>
-                    <Text variant="dish" heading={1} numberOfLines={1} style={styles.name}>
+                    <Text
+                        variant="dish"
+                        heading={1}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={LIMITED_SCALE}
+                        style={styles.name}>
                         {name}
                     </Text>
                     <Icon name="chevron-down" size={13} color="primary" />
                 </View>
-                <Text variant="caption" color="muted">
+                <Text variant="caption" color="muted" maxFontSizeMultiplier={LIMITED_SCALE}>
                     {summary}
                 </Text>
             </Touchable>

@@ -9,7 +9,7 @@ import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import {ifOnline} from '../../services/ifOnline';
 import {dial} from '../../services/otherApps';
-import {RADIUS, useColors} from '../../styles/theme';
+import {LIMITED_SCALE, RADIUS, useColors} from '../../styles/theme';
 
 interface ActionProps {
     icon: IconName;
@@ -25,7 +25,7 @@ function Action({icon, label, main, onPress}: ActionProps): ReactNode {
     return (
         <Touchable feedback="dim" onPress={onPress} style={[styles.action, {backgroundColor}]}>
             <Icon name={icon} size={16} color={ink} />
-            <Text variant="caption" color={ink} centred maxFontSizeMultiplier={1.4} style={styles.label}>
+            <Text variant="caption" color={ink} centred maxFontSizeMultiplier={LIMITED_SCALE} style={styles.label}>
                 {label}
             </Text>
         </Touchable>

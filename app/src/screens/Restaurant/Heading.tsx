@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
 import {restaurantTags} from '../../components/menus/restaurantTags';
 import {FavouriteButton} from '../../components/menus/SaveButtons';
 import {ShareButton} from '../../components/sharing/ShareButtons';
@@ -10,6 +11,9 @@ import type {KnownRestaurant} from '../../queries/restaurant';
 import {GUTTER, TARGET} from '../../styles/theme';
 import {isPublic} from './visibility';
 
+/** A longer name would fill a small phone's screen as a headline. */
+const SHORT_NAME = 40;
+
 export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
     const {t} = useTranslation();
     const tags = [
@@ -18,9 +22,15 @@ export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
     ];
     return (
         <View style={styles.heading}>
-            <Text variant="headline" heading={2} style={styles.name}>
-                {restaurant.name}
-            </Text>
+            <View style={styles.title}>
+                {restaurant.photoUrls.length === 0 && <CuisineArtwork restaurant={restaurant} size={48} />}
+                <Text
+                    variant={restaurant.name.length > SHORT_NAME ? 'dish' : 'headline'}
+                    heading={2}
+                    style={styles.name}>
+                    {restaurant.name}
+                </Text>
+            </View>
             <View style={styles.line}>
                 <Text variant="subtitle" color="muted" style={styles.tags}>
                     {tags.filter(Boolean).join(' · ')}
@@ -45,7 +55,8 @@ export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
 
 const styles = StyleSheet.create({
     heading: {paddingLeft: GUTTER, paddingRight: 4, paddingTop: GUTTER, paddingBottom: 4},
-    name: {marginRight: GUTTER - 4},
+    title: {flexDirection: 'row', alignItems: 'center', gap: 12, marginRight: GUTTER - 4},
+    name: {flex: 1},
     line: {flexDirection: 'row', alignItems: 'center', minHeight: TARGET},
     tags: {flex: 1, paddingVertical: 4, marginRight: 8},
     labels: {gap: 4, marginRight: GUTTER - 4},

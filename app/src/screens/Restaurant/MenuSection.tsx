@@ -23,6 +23,8 @@ interface Props {
     loading?: boolean;
 }
 
+const isOnOffer = (restaurant: Restaurant, menu: Menu): boolean => menu.status === 'published' && isPublic(restaurant);
+
 function Posted({restaurant, menu}: {restaurant: Restaurant; menu: Menu}): ReactNode {
     const {t} = useTranslation();
     return (
@@ -34,14 +36,7 @@ function Posted({restaurant, menu}: {restaurant: Restaurant; menu: Menu}): React
                 />
             )}
             <FullMenu menu={menu} />
-            {menu.status === 'published' && isPublic(restaurant) && (
-                <View style={styles.foot}>
-                    <View style={styles.notice}>
-                        <ServiceNotice restaurant={restaurant} date={menu.date} />
-                    </View>
-                    <LikeButton menu={menu} restaurant={restaurant} />
-                </View>
-            )}
+            {isOnOffer(restaurant, menu) && <ServiceNotice restaurant={restaurant} date={menu.date} />}
         </View>
     );
 }
@@ -67,6 +62,7 @@ export function MenuSection({date, ...props}: Props): ReactNode {
         <>
             <SectionHeader
                 title={day === useToday() ? t('detail.todaysMenu') : t('detail.menuOf', {date: format.date(day)})}
+                end={menu && isOnOffer(restaurant, menu) && <LikeButton menu={menu} restaurant={restaurant} />}
             />
             {menu ? <Posted restaurant={restaurant} menu={menu} /> : <Missing {...props} />}
         </>
@@ -75,6 +71,4 @@ export function MenuSection({date, ...props}: Props): ReactNode {
 
 const styles = StyleSheet.create({
     body: {padding: GUTTER, gap: 8},
-    foot: {flexDirection: 'row', alignItems: 'center', marginTop: -8, marginRight: -8, marginBottom: -12},
-    notice: {flex: 1},
 });

@@ -15,7 +15,7 @@ export function Photos({restaurant}: {restaurant: Restaurant}): ReactNode {
     const window = useWindowDimensions();
     const {photoUrls} = restaurant;
     if (photoUrls.length === 0) {
-        return <CuisineArtwork restaurant={restaurant} size={96} style={styles.artwork} />;
+        return null;
     }
     const width = Math.min(window.width, COLUMN_WIDTH) * SHARE_OF_WIDTH;
     // On a small phone the menu must still start on the first screen.

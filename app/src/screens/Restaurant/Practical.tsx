@@ -42,7 +42,7 @@ export function Practical({restaurant}: {restaurant: Restaurant}): ReactNode {
                         ? t('detail.fromCentre', {distance: format.distance(metres), minutes: walkMinutes(metres)})
                         : undefined
                 }
-                end={
+                aside={
                     <Text variant="subtitle" color="primary">
                         {t('detail.directions')}
                     </Text>

@@ -47,7 +47,7 @@ export function Table({lunch}: {lunch: Invitation}): ReactNode {
                     icon="chair"
                     title={t('sharing.table.for', {size: booking.partySize})}
                     subtitle={labels.slot(booking)}
-                    end={<BookingStatusLabel booking={booking} />}
+                    aside={<BookingStatusLabel booking={booking} />}
                     onPress={isHost ? () => navigation.push('Bookings/Mine') : undefined}
                 />
             )}

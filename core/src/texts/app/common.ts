@@ -39,5 +39,5 @@ export const fr: typeof en = {
     unreachable: 'Le serveur ne répond pas.',
     unexpected: 'Une erreur est survenue.',
     checkFields: 'Vérifiez les champs signalés en rouge.',
-    sample: 'Démonstration : ces restaurants sont fictifs.',
+    sample: 'Démo : ces restaurants sont fictifs.',
 };

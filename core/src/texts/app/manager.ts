@@ -34,7 +34,7 @@ export const en = {
         decline: 'Decline',
         answerFor: '{{answer}}: {{name}}, {{when}}',
         declineTitle: 'Decline this request?',
-        emptyTitle: 'No booking request yet',
+        emptyTitle: 'No booking requests yet',
         emptyMessage: 'When a diner asks for a table, you will answer here.',
     },
     draft: {
@@ -59,7 +59,7 @@ export const en = {
         keep: 'Keep it for {{date}}',
         group: {starter: 'Starters', main: 'Main courses', dessert: 'Desserts', drink: 'Drinks'},
         example: {
-            starter: 'e.g. Leek vinaigrette',
+            starter: 'e.g. Leeks in vinaigrette',
             main: 'e.g. Veal blanquette',
             dessert: 'e.g. Apple tart',
             drink: 'e.g. Coffee',
@@ -98,7 +98,7 @@ export const en = {
         cuisines: 'Cuisines',
         atmospheres: 'Atmosphere',
         priceBand: 'Price range',
-        minutes: 'Time that lunch takes (minutes)',
+        minutes: 'Average lunch duration (minutes)',
         minutesHint: 'From sitting down to paying. Diners in a hurry filter by it.',
         lunchOpen: 'Lunch starts',
         lunchClose: 'Lunch ends',

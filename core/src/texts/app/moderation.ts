@@ -11,7 +11,7 @@ export const en = {
     done: {hide: 'Diners no longer see it.', dismiss: 'Report dismissed.', unhide: 'It is no longer hidden.'},
     empty: {
         open: {title: 'Nothing to review', message: 'What diners report appears here.'},
-        resolved: {title: 'No resolved report', message: 'What you hide or dismiss moves here.'},
+        resolved: {title: 'No resolved reports', message: 'What you hide or dismiss moves here.'},
     },
 };
 

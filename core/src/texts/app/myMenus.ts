@@ -6,7 +6,7 @@ export const en = {
         title: 'Add favourites to see their menus here',
         message: 'Tap the star on a restaurant that you like.',
     },
-    noLike: {title: 'No liked menu yet', message: 'Tap the heart on a menu to keep it here.'},
+    noLike: {title: 'No liked menus yet', message: 'Tap the heart on a menu to keep it here.'},
     browse: 'See menus nearby',
 };
 

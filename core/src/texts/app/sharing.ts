@@ -149,7 +149,7 @@ export const fr: typeof en = {
     invites: '{{hostName}} vous propose de déjeuner',
     from: 'Proposé par {{hostName}}',
     form: {
-        note: 'Un mot (facultatif)',
+        note: 'Message (facultatif)',
         noteExample: 'Par exemple : rendez-vous dans le hall',
         hint: 'Toute personne ayant le lien peut répondre, avec ou sans l’appli.',
         send: 'Envoyer l’invitation',
@@ -168,7 +168,7 @@ export const fr: typeof en = {
         out_one: '{{count}} personne ne peut pas',
         out_other: '{{count}} personnes ne peuvent pas',
         answerToSee: 'Répondez pour voir qui vient.',
-        onlyYou: 'Vous, pour l’instant. Les réponses s’afficheront ici.',
+        onlyYou: 'Il n’y a que vous pour l’instant. Les réponses s’afficheront ici.',
         youAnd: 'Vous, avec :',
         self: '{{name}} (vous)',
         remove: 'Retirer',
@@ -197,7 +197,7 @@ export const fr: typeof en = {
         misfit: 'La table est à revoir',
     },
     change: {
-        title: 'Modifier l’horaire ou le mot',
+        title: 'Modifier l’horaire ou le message',
         question: 'Et la réservation ?',
         moveBooking: 'Demander le nouvel horaire',
         keepBooking: 'La garder telle quelle',

@@ -54,8 +54,8 @@ export const en = {
 };
 
 export const fr: typeof en = {
-    sample: 'Exemple : ce restaurant et ses menus sont fictifs.',
-    sampleTag: 'Exemple',
+    sample: 'Démo : ce restaurant et ses menus sont fictifs.',
+    sampleTag: 'Démo',
     menuOf: 'Menu du {{day}}',
     notPosted: 'Le menu de ce jour n’est pas encore publié.',
     noMenuHere: 'Ce restaurant ne publie pas ses menus ici.',

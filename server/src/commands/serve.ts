@@ -8,8 +8,6 @@ import {databaseCommand} from './withDatabase';
 const V8_FLAGS = [
     // The heap is mostly the index, which lasts. By default V8 lets garbage grow to several times that.
     '--heap-growing-percent=10',
-    // Keeps the space for new objects at its present size, which a request's garbage fits many times over.
-    '--semi-space-growth-factor=1',
     // Lets a whole scan, its matching and its counting included, be compiled as one loop.
     '--max-inlined-bytecode-size-cumulative=3000',
     '--max-inlined-bytecode-size=1000',

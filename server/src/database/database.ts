@@ -1,7 +1,7 @@
 import {parisDate} from '@dailymenu/core/parisTime';
 import {Mutex} from 'async-mutex';
 import type {DataSource, EntityManager, QueryRunner} from 'typeorm';
-import {MINUTE_MS, type Clock} from '../clock';
+import {MINUTE_MS, oncePer, type Clock} from '../clock';
 import type {Reader, Writer} from './access';
 import {ChangeFeed, recordChanges, type Change} from './changeFeed';
 import {createDataSource, describeLocation, type DatabaseLocation} from './dataSource';
@@ -44,7 +44,7 @@ export class Database {
     readonly changes = new ChangeFeed(this);
     private readonly turn = new Mutex();
     private latestOutage: {error: DatabaseUnavailable; at: number} | undefined;
-    private latestDate: {minute: number; date: string} | undefined;
+    private readonly dateAt = oncePer(MINUTE_MS, parisDate);
 
     private constructor(
         private readonly source: DataSource,
@@ -151,15 +151,6 @@ export class Database {
             stopWatching?.();
             await runner.release();
         }
-    }
-
-    /** Working a date out costs as much as a small query, and it can only change with the minute. */
-    private dateAt(now: Date): string {
-        const minute = Math.floor(now.getTime() / MINUTE_MS);
-        if (this.latestDate?.minute !== minute) {
-            this.latestDate = {minute, date: parisDate(now)};
-        }
-        return this.latestDate.date;
     }
 
     private equip(runner: QueryRunner): EntityManager & Reader {

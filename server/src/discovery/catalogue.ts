@@ -2,8 +2,8 @@ import type {MatchRecord} from '@dailymenu/core/matching';
 import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import type {Scan} from '../nearby/band';
 import {Bands, type Circle} from '../nearby/bands';
-import type {Entry} from '../nearby/entries';
-import {ticketOf} from './ticket';
+import {cardOf, type Entry} from '../nearby/entries';
+import {ticketOf} from '../nearby/ticket';
 
 const NEW_FOR_DAYS = 7;
 
@@ -20,6 +20,12 @@ export interface Spot extends Pick<MatchRecord, 'cuisines' | 'atmospheres' | 'ma
     isNew: boolean;
     /** How many diners had opened it when the day began. */
     openings: number;
+}
+
+/** Tells the restaurants of that user. */
+export function ownedBy(userId: string): (spot: Spot) => boolean {
+    const ticket = ticketOf(userId);
+    return spot => spot.ownerTicket === ticket && cardOf(spot.entry.place).restaurant.ownerId === userId;
 }
 
 /** One day's restaurants, with or without a menu, found by id or by position. */
@@ -50,7 +56,7 @@ export class Catalogue {
             entry,
             hasMenu: entry.menuJson !== null,
             ticket: ticketOf(place.id),
-            ownerTicket: ticketOf(place.ownerId ?? ''),
+            ownerTicket: place.ownerTicket,
             priceBand: (1 << place.priceBand) >> 1,
             isNew: !place.imported && place.createdAtMs >= this.newSinceMs,
             openings,

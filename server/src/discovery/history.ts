@@ -1,5 +1,5 @@
 import {parisInstant} from '@dailymenu/core/parisTime';
-import {ticketOf} from './ticket';
+import {ticketOf} from '../nearby/ticket';
 
 /** Something that a diner did about a restaurant. */
 export type Deed = {

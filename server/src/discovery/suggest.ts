@@ -6,7 +6,7 @@ import {rank} from './ranking';
 import {reasonFor} from './reasons';
 import {survey, type Seeker} from './survey';
 import {learnTaste} from './taste';
-import {ticketOf} from './ticket';
+import {ticketOf} from '../nearby/ticket';
 
 /** Where a page ended, and what the first page's order rested on that can change during the day. */
 interface Bookmark {

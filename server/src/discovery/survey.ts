@@ -1,9 +1,8 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import {failingGroups, type PreparedFilter} from '@dailymenu/core/matching';
 import type {Circle} from '../nearby/bands';
-import type {Catalogue, Spot} from './catalogue';
+import {ownedBy, type Catalogue, type Spot} from './catalogue';
 import {STANDING, type History} from './history';
-import {ticketOf} from './ticket';
 
 export const PODIUM_SIZE = 3;
 
@@ -48,7 +47,7 @@ export function survey(catalogue: Catalogue, {userId, history, circle, filter}: 
     const withMenu: Candidate[] = [];
     const withoutMenu: Candidate[] = [];
     const progress = {places: 0, discovered: 0};
-    const userTicket = ticketOf(userId);
+    const isOwn = ownedBy(userId);
     const someCameLate = catalogue.latestMs > asOfMs;
     let total = 0;
     let openings = 0;
@@ -59,7 +58,7 @@ export function survey(catalogue: Catalogue, {userId, history, circle, filter}: 
         const {item: spot, distanceM} = scan;
         const {entry} = spot;
         leaders = withContender(leaders, spot);
-        if (spot.ownerTicket === userTicket && entry.place.ownerId === userId) {
+        if (isOwn(spot)) {
             continue;
         }
         const standing = history.tickets.has(spot.ticket) ? (history.standings.get(entry.place.id) ?? 0) : 0;

@@ -1,5 +1,5 @@
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
-import type {Catalogue} from './catalogue';
+import {ownedBy, type Catalogue} from './catalogue';
 import type {Deed} from './history';
 
 const LESSON_WEIGHT: Record<Deed['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
@@ -43,10 +43,11 @@ export function learnTaste(userId: string, lessons: Deed[], catalogue: Catalogue
     const atmospheres = noEvidence(ATMOSPHERES.length);
     const dishTags = noEvidence(DISH_TAGS.length);
     const priceBands = noEvidence(PRICE_BANDS);
+    const isOwn = ownedBy(userId);
     let habits = 0;
     for (const lesson of lessons) {
         const spot = catalogue.get(lesson.restaurantId);
-        if (spot && spot.entry.place.ownerId !== userId) {
+        if (spot && !isOwn(spot)) {
             const weight = LESSON_WEIGHT[lesson.kind];
             credit(cuisines, spot.cuisines, weight);
             credit(atmospheres, spot.atmospheres, weight);

@@ -2,8 +2,9 @@ import accepts from '@fastify/accepts';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {jsonSchemaTransform, serializerCompiler} from 'fastify-type-provider-zod';
-import type {ZodType} from 'zod';
+import {compile, type ZodType} from 'zod';
 import {version} from '../../../package.json';
+import {oncePer, SECOND_MS} from '../clock';
 import type {Context} from '../context';
 import {Refusal} from '../refusal';
 import {addCompression} from './compression';
@@ -29,18 +30,22 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
         trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     });
     acceptJsonOrNothing(app);
-    app.setValidatorCompiler<ZodType>(({schema}) => input => {
-        const {data, error} = schema.safeParse(input);
-        return error ? {error} : {value: data};
+    app.setValidatorCompiler<ZodType>(({schema}) => {
+        let compiled: ZodType | undefined;
+        return input => {
+            const {data, error} = (compiled ??= compile(schema)).safeParse(input);
+            return error ? {error} : {value: data};
+        };
     });
     app.setSerializerCompiler(serializerCompiler);
     app.setErrorHandler(answerError);
     app.setNotFoundHandler(() => {
         throw new Refusal(404, 'refusals.notFound');
     });
+    const httpDate = oncePer(SECOND_MS, now => now.toUTCString());
     app.addHook('onRequest', (_request, reply, done) => {
         // Apps set their idea of today by this header.
-        reply.header('date', clock().toUTCString()).header('x-content-type-options', 'nosniff');
+        reply.header('date', httpDate(clock())).header('x-content-type-options', 'nosniff');
         done();
     });
     await app.register(accepts);

@@ -1,6 +1,7 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {walkMinutes, type Position} from '@dailymenu/core/distance';
 import {toMatchRecord, type MatchRecord} from '@dailymenu/core/matching';
+import {ticketOf} from './ticket';
 import {presentMenu} from '../menus/present';
 import type {MenuRow} from '../menus/tables';
 import {presentRestaurant} from '../restaurants/present';
@@ -9,13 +10,14 @@ import {expand, toShorthand, type Shorthand} from './shorthand';
 
 export interface Place extends Position {
     id: string;
-    ownerId: string | null;
+    /** A hash, in place of an id that the JSON holds already. */
+    ownerTicket: number;
     /** 0 where an import only guessed it. */
     priceBand: number;
     /** From a file, or left without a manager: its creation date is not that of an opening. */
     imported: boolean;
     createdAtMs: number;
-    /** Its JSON, from after the id and the owner, which are held once. */
+    /** Its JSON, from after the id. */
     json: Shorthand;
 }
 
@@ -25,7 +27,6 @@ export interface Entry extends MatchRecord {
     likeCount: number;
     /** 0 without a menu. */
     publishedAtMs: number;
-    /** Its JSON, from after the restaurant's id. */
     menuJson: Shorthand | null;
 }
 
@@ -42,16 +43,16 @@ function fieldsOf(value: object): string {
 }
 
 export function toPlace(row: RestaurantRow): Place {
-    const {id, ownerId, ...rest} = presentRestaurant(row);
+    const {id, ...rest} = presentRestaurant(row);
     return {
         id,
         lat: row.lat,
         lon: row.lon,
-        ownerId,
+        ownerTicket: ticketOf(row.ownerId ?? ''),
         priceBand: row.defaulted.includes('priceBand') ? 0 : row.priceBand,
         imported: row.sourceKey !== null || !row.claimed,
         createdAtMs: Date.parse(row.createdAt),
-        json: toShorthand(fieldsOf(rest)),
+        json: toShorthand(`"${fieldsOf(rest)}`),
     };
 }
 
@@ -71,16 +72,13 @@ export function toEntry(place: Place, restaurant: Parameters<typeof toMatchRecor
         place,
         likeCount: menu?.likeCount ?? 0,
         publishedAtMs: menu?.publishedAt ? Date.parse(menu.publishedAt) : 0,
-        menuJson: menu && toShorthand(fieldsOf({...menu, restaurantId: undefined})),
+        menuJson: menu && toShorthand(JSON.stringify(menu)),
     };
 }
 
 /** An object's JSON, left open for more fields. Ids are UUIDs, which need no escaping. */
-function cardJson(place: Place, menuJson: Shorthand | null): Shorthand {
-    const {id, ownerId, json} = place;
-    const owner = ownerId && `"${ownerId}"`;
-    const menu = menuJson && `{"restaurantId":"${id}"${menuJson}`;
-    return `{"restaurant":{"id":"${id}","ownerId":${owner}${json},"menu":${menu}`;
+function cardJson({id, json}: Place, menuJson: Shorthand | null): Shorthand {
+    return `{"restaurant":{"id":"${id}${json},"menu":${menuJson}`;
 }
 
 export function cardOf(place: Place, menuJson: Shorthand | null = null): RestaurantWithMenu {

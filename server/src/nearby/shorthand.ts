@@ -6,6 +6,9 @@ export type Shorthand = string;
 
 /** What most cards say, 31 phrases at most. One that goes out of use costs memory, and never a wrong answer. */
 const PHRASES = [
+    '","ownerId":null,"name":"',
+    '","ownerId":"',
+    '","restaurantId":"',
     '","address":"',
     ',"phone":"+33',
     ',"cuisines":[',

@@ -118,6 +118,10 @@ test('the list keeps its place through Detail, the map and other menus, until th
 
     await button(page, '1 new menu').click();
     await expect(card('Newcomer')).toBeInViewport({ratio: 0.95});
+
+    // The keyboard reaches the tabs without crossing the list.
+    await button(page, /^Lyon 1er/).press('Shift+Tab');
+    await expect(button(page, 'Profile')).toBeFocused();
 });
 
 test('a pull refreshes the list, and losing the connection moves nothing', async ({open, server}) => {

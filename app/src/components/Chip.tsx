@@ -63,7 +63,7 @@ export function ChipGroup({
 
 const useStyles = makeStyles(({colors}) => ({
     group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
-    target: {justifyContent: 'center', maxWidth: '100%', paddingVertical: 4},
+    target: {justifyContent: 'center', maxWidth: '100%', paddingVertical: 4, borderRadius: 22},
     pill: {
         flexDirection: 'row',
         alignItems: 'center',

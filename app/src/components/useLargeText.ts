@@ -1,6 +1,5 @@
 import {useWindowDimensions} from 'react-native';
-
-const LARGE_TEXT = 1.2;
+import {LARGE_TEXT} from '../styles/theme';
 
 /** Whether the phone's text is set so large that what stands side by side must be stacked. */
 export function useLargeText(): boolean {

@@ -38,7 +38,7 @@ export function FavouriteButton({restaurant}: {restaurant: Pick<Restaurant, 'id'
             aria-checked={on}
             label={t('nearby.card.favourite', {name: restaurant.name})}
             icon="star"
-            color={on ? 'warning' : 'muted'}
+            color={on ? 'favourite' : 'muted'}
             outline={!on}
             onPress={toggle}
         />

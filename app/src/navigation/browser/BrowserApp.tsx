@@ -35,12 +35,13 @@ export function BrowserApp(): ReactNode {
     return (
         <View style={styles.page}>
             <View style={styles.column}>
+                {/* First for the keyboard, which would never get past an endless list. */}
+                {top && !alone && <TabBar current={tab} />}
                 <View role="main" style={styles.main}>
                     {(alone ? [alone] : Object.values(stacks).flat()).map(entry => (
                         <Layer key={entry.id} entry={entry} visible={entry === top} />
                     ))}
                 </View>
-                {top && !alone && <TabBar current={tab} />}
             </View>
         </View>
     );
@@ -48,6 +49,6 @@ export function BrowserApp(): ReactNode {
 
 const useStyles = makeStyles(({colors}) => ({
     page: {flex: 1, alignItems: 'center', backgroundColor: colors.canvas},
-    column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH},
+    column: {flex: 1, flexDirection: 'column-reverse', width: '100%', maxWidth: COLUMN_WIDTH},
     main: {flex: 1, overflow: 'hidden'},
 }));

@@ -57,8 +57,8 @@ export default function Deck(): ReactNode {
             <FilterBar />
             <SampleBanner />
             <LocationBanner />
-            <Draw search={search} />
             <OfflineBanner />
+            <Draw search={search} />
         </>
     ) : (
         <LocationPrompt />

@@ -9,11 +9,14 @@ export default function Detail({id}: {id: string}): ReactNode {
     const query = useRestaurant(id, useScreenVisible());
     useTopBar({title: query.data?.restaurant.name});
     return (
-        <>
-            <RestaurantState query={query}>
-                {known => <DetailBody {...known} loading={query.fetchStatus === 'fetching'} />}
-            </RestaurantState>
-            <StaleBanner query={query} />
-        </>
+        <RestaurantState query={query}>
+            {known => (
+                <DetailBody
+                    {...known}
+                    loading={query.fetchStatus === 'fetching'}
+                    notice={<StaleBanner query={query} />}
+                />
+            )}
+        </RestaurantState>
     );
 }

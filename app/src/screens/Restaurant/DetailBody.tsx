@@ -27,12 +27,14 @@ interface Props extends KnownRestaurant {
     loading?: boolean;
     /** Above the photos. */
     top?: ReactNode;
+    /** A banner pinned just above the footer. */
+    notice: ReactNode;
     /** In place of Call, Request booking and Invite; null for no footer. */
     footer?: ReactNode;
 }
 
 /** A whole screen about a restaurant. */
-export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top, footer}: Props): ReactNode {
+export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top, notice, footer}: Props): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
@@ -46,7 +48,7 @@ export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top
     }
 
     return (
-        <Screen footer={footer === undefined ? actions : footer}>
+        <Screen notice={notice} footer={footer === undefined ? actions : footer}>
             <SampleBanner />
             {!isPublic(restaurant) && <Banner tone="warning" icon="eye-slash" message={t('detail.notPublic')} />}
             {top}

@@ -17,7 +17,7 @@ import {isOpen} from './lunch';
 import {LunchHeading} from './LunchHeading';
 import {Table} from './Table';
 
-function OverDetail({lunch, restaurant}: {lunch: Lunch; restaurant: Restaurant}): ReactNode {
+function OverDetail({lunch, restaurant, notice}: {lunch: Lunch; restaurant: Restaurant; notice: ReactNode}): ReactNode {
     const {data: today, fetchStatus} = useRestaurant(restaurant.id, useScreenVisible());
     const open = isOpen(lunch);
     const top = (
@@ -37,7 +37,7 @@ function OverDetail({lunch, restaurant}: {lunch: Lunch; restaurant: Restaurant})
               footer: lunch.isHost ? <HostBar lunch={lunch} /> : <AnswerBar lunch={lunch} />,
           }
         : {menu: today?.menu, loading: fetchStatus === 'fetching'};
-    return <DetailBody restaurant={restaurant} pastMenus={today?.pastMenus} top={top} {...shown} />;
+    return <DetailBody restaurant={restaurant} pastMenus={today?.pastMenus} top={top} notice={notice} {...shown} />;
 }
 
 export default function Invitation({token}: {token: string}): ReactNode {
@@ -48,13 +48,16 @@ export default function Invitation({token}: {token: string}): ReactNode {
             <QueryState query={query}>
                 {lunch =>
                     lunch?.restaurant ? (
-                        <OverDetail lunch={lunch} restaurant={lunch.restaurant} />
+                        <OverDetail
+                            lunch={lunch}
+                            restaurant={lunch.restaurant}
+                            notice={<StaleBanner query={query} />}
+                        />
                     ) : (
                         <DeadEnd lunch={lunch} />
                     )
                 }
             </QueryState>
-            <StaleBanner query={query} />
         </>
     );
 }

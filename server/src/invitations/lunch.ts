@@ -7,6 +7,7 @@ import {HOUR_MS} from '../clock';
 import type {Reader} from '../database/access';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
+import {remembered} from './remembered';
 import type {InvitationRow, ReplyRow} from './tables';
 import {readVenues, type Venue} from './venue';
 
@@ -90,10 +91,12 @@ export async function readGathering(db: Reader, token: string, guestKey?: string
     return found;
 }
 
+const startMs = remembered((date: string, time: string) => parisInstant(date, time).getTime());
+
 /** An expired lunch holds nothing, whether or not its rows have been erased yet. */
 export function asLunch(gathering: Gathering, venue: Venue | null, now: Date): Lunch {
     const {date, time, cancelledAt} = gathering;
-    const isPast = now.getTime() >= parisInstant(date, time).getTime() + OPEN_AFTER_START_MS;
+    const isPast = now.getTime() >= startMs(date, time) + OPEN_AFTER_START_MS;
     if (isPast && now >= parisInstant(addDays(date, DAYS_KEPT), time)) {
         const erased = {hostId: null, hostName: null, note: '', replies: [], booking: null};
         return {...gathering, ...erased, status: 'expired', venue: null};

@@ -3,11 +3,16 @@ import {formatDate, formatPrice} from '@dailymenu/core/format';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../texts';
+import {remembered} from './remembered';
 import type {Venue} from './venue';
+
+const describeSlot = remembered((date: string, time: string, language: Language) =>
+    textsIn[language]('invitationMessages.when', {day: formatDate(date, language), time}),
+);
 
 /** Chats and notification trays keep a text for days, so it names the date and never says "today". */
 export function describeWhen({date, time}: {date: string; time: string}, language: Language): string {
-    return textsIn[language]('invitationMessages.when', {day: formatDate(date, language), time});
+    return describeSlot(date, time, language);
 }
 
 function mainCourses(menu: Menu): string {

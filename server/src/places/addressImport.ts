@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {Reader, Writer} from '../database/access';
 import {inBatches} from '../database/batches';
+import {bulkInsert} from '../database/bulkInsert';
 import type {Database} from '../database/database';
 import {readByIds} from '../database/readByIds';
 import type {Address} from './addressFile';
@@ -36,7 +37,8 @@ async function storeStreets(db: Writer, streets: [string, Address[]][]): Promise
         .map(([id, addresses]) => mergedStreet(id, addresses, stored.get(id)))
         .filter(street => !isDeepStrictEqual(street, stored.get(street.id)));
     if (changed.length > 0) {
-        await db.upsert(Streets, changed, ['id']);
+        await db.rows('DELETE FROM streets WHERE id IN (:...ids)', {ids: changed.map(({id}) => id)});
+        await bulkInsert(db, Streets, changed);
         new Set(changed.map(({id}) => townCodeOf(id))).forEach(code => db.changed('addresses', code));
     }
     return changed.reduce((added, street) => added + sizeOf(street) - sizeOf(stored.get(street.id)), 0);

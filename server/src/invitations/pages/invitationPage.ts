@@ -5,11 +5,16 @@ import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
 import {replyOfBrowser, type Lunch} from '../lunch';
 import {presentInvitation} from '../present';
+import {remembered} from '../remembered';
 import {describeWhen} from '../wording';
 import {noticePage} from './noticePage';
 import {replyForm, type Attempt} from './replyForm';
 import {sharedParts} from './restaurantPage';
 import {render, type Page, type Visit} from './templates';
+
+const describeHeadcount = remembered((count: number, language: Language) =>
+    textsIn[language]('linkPages.headcount', {count}),
+);
 
 function bookingView(booking: NonNullable<Invitation['booking']>, language: Language): {text: string; tone: string} {
     const t = textsIn[language];
@@ -52,7 +57,7 @@ export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): P
         time,
         leaf: {weekday: day.slice(0, 3), day: Number(date.slice(-2))},
         note: seen.note,
-        headcount: t('linkPages.headcount', {count: seen.headcount}),
+        headcount: describeHeadcount(seen.headcount, language),
         people: own ? [hostName, ...guests] : [],
         booking: seen.booking && bookingView(seen.booking, language),
         formHtml: replyForm(token, own, visit, attempt),

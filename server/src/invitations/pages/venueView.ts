@@ -5,8 +5,9 @@ import {formatPhone} from '@dailymenu/core/phone';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import * as vocabulary from '@dailymenu/core/texts/vocabulary';
-import {COURSE_TYPES} from '@dailymenu/core/vocabulary';
+import {COURSE_TYPES, type Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
+import {remembered} from '../remembered';
 import type {Venue} from '../venue';
 import {render, type Visit} from './templates';
 
@@ -17,6 +18,13 @@ export interface VenueView {
     /** The menu and how to get there. */
     html: string;
 }
+
+const menuTitle = remembered((date: string, language: Language) =>
+    textsIn[language]('linkPages.menuOf', {day: formatDate(date, language)}),
+);
+const describeHours = remembered((open: string, close: string, language: Language) =>
+    textsIn[language]('linkPages.lunchHours', {open, close}),
+);
 
 function traitsOf({cuisines, atmospheres, priceBand, defaulted}: Restaurant, {language}: Visit): string {
     const labels = vocabulary[language];
@@ -29,7 +37,6 @@ function traitsOf({cuisines, atmospheres, priceBand, defaulted}: Restaurant, {la
 
 export function venueView({restaurant, menu}: Venue, date: string, visit: Visit): VenueView {
     const {language, mapsApp} = visit;
-    const t = textsIn[language];
     // Fixed texts are read directly: a translator's look-up would be most of the page's time.
     const [words, labels] = [linkPages[language], vocabulary[language]];
     const {name, photoUrls, phone, lat, lon, lunchOpen, lunchClose} = restaurant;
@@ -39,7 +46,7 @@ export function venueView({restaurant, menu}: Venue, date: string, visit: Visit)
         {label: words.menuPrice, euros: menu?.price ?? null},
     ];
     const html = render('venue', visit, {
-        menuTitle: t('linkPages.menuOf', {day: formatDate(date, language)}),
+        menuTitle: menuTitle(date, language),
         courses: courses.map(course => ({
             ...course,
             label: labels.course[course.type],
@@ -50,9 +57,7 @@ export function venueView({restaurant, menu}: Venue, date: string, visit: Visit)
         ),
         noMenu: restaurant.claimed ? words.notPosted : words.noMenuHere,
         address: formatAddress(restaurant.address, language),
-        hours:
-            !restaurant.defaulted.includes('lunchHours') &&
-            t('linkPages.lunchHours', {open: lunchOpen, close: lunchClose}),
+        hours: !restaurant.defaulted.includes('lunchHours') && describeHours(lunchOpen, lunchClose, language),
         phone: phone && {e164: phone, shown: formatPhone(phone)},
         directions: directionsUrl({lat, lon}, mapsApp),
     });

@@ -1,5 +1,5 @@
 import {parisInstant} from '@dailymenu/core/parisTime';
-import {ticketOf} from '../nearby/ticket';
+import {ticketOf, TicketSieve} from '../nearby/ticket';
 
 /** Something that a diner did about a restaurant. */
 export type Deed = {
@@ -19,7 +19,7 @@ export const STANDING = {
 export interface History {
     standings: Map<string, number>;
     /** Of the restaurants that have a standing: a quick first check. */
-    tickets: Set<number>;
+    tickets: TicketSieve;
     /** The deeds that teach taste. */
     lessons: Deed[];
     /** When the latest favourite, like or booking among them was made. */
@@ -36,13 +36,12 @@ const STANDING_AFTER: Record<Deed['kind'], number> = {
 
 /** Openings and dismissals bear on the order from the next day; the other deeds do unless they came after `asOfMs`. */
 export function recall(deeds: Deed[], today: string, asOfMs = Infinity): History {
-    const history: History = {standings: new Map(), tickets: new Set(), lessons: [], latestMs: 0};
+    const history: Omit<History, 'tickets'> = {standings: new Map(), lessons: [], latestMs: 0};
     for (const deed of deeds) {
         const counts = 'date' in deed ? deed.date < today : deed.atMs <= asOfMs;
         const standing = STANDING_AFTER[deed.kind];
         if (standing !== 0) {
             const earlier = history.standings.get(deed.restaurantId) ?? 0;
-            history.tickets.add(ticketOf(deed.restaurantId));
             history.standings.set(deed.restaurantId, earlier | standing | (counts ? STANDING.unranked : 0));
         }
         if (counts) {
@@ -50,7 +49,7 @@ export function recall(deeds: Deed[], today: string, asOfMs = Infinity): History
             history.latestMs = Math.max(history.latestMs, 'atMs' in deed ? deed.atMs : 0);
         }
     }
-    return history;
+    return {...history, tickets: new TicketSieve([...history.standings.keys()].map(ticketOf))};
 }
 
 /** The restaurants that may have left the suggestions since a device asked for today's. */

@@ -61,7 +61,7 @@ export function survey(catalogue: Catalogue, {userId, history, circle, filter}: 
         if (isOwn(spot)) {
             continue;
         }
-        const standing = history.tickets.has(spot.ticket) ? (history.standings.get(entry.place.id) ?? 0) : 0;
+        const standing = history.tickets.mayHold(spot.ticket) ? (history.standings.get(entry.place.id) ?? 0) : 0;
         if (standing === 0 || standing & STANDING.discovered) {
             progress.places += 1;
             progress.discovered += Number(standing !== 0);

@@ -57,5 +57,5 @@ const useStyles = makeStyles(({colors}) => ({
     besideAction: {flex: 1},
     passive: {pointerEvents: 'none'},
     message: {paddingHorizontal: GUTTER, paddingVertical: 14},
-    action: {justifyContent: 'center', alignItems: 'flex-end', paddingHorizontal: GUTTER},
+    action: {justifyContent: 'center', alignItems: 'flex-end', paddingHorizontal: GUTTER, paddingVertical: 8},
 }));

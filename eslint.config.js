@@ -110,6 +110,12 @@ export default defineConfig(
             'a11y/role-has-required-aria-props': 'error',
             'a11y/role-supports-aria-props': 'error',
             'a11y/tabindex-no-positive': 'error',
+        },
+    },
+    {
+        files: ['{app,core}/src/**'],
+        ignores: ['**/*.web.*', 'app/src/navigation/browser/**', 'app/src/components/maps/leaflet/**'],
+        rules: {
             'no-restricted-syntax': [
                 'error',
                 {
@@ -117,12 +123,6 @@ export default defineConfig(
                     message: 'On a phone, this component reads accessibilityLabel alone.',
                 },
             ],
-        },
-    },
-    {
-        files: ['{app,core}/src/**'],
-        ignores: ['**/*.web.*', 'app/src/navigation/browser/**', 'app/src/components/maps/leaflet/**'],
-        rules: {
             'no-restricted-globals': ['error', ...LACKING_GLOBALS.map(name => ({name, message}))],
             'no-restricted-properties': ['error', ...LACKING_PROPERTIES.map(property => ({...property, message}))],
         },

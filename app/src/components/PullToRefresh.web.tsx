@@ -48,7 +48,7 @@ export function PullToRefresh({refreshing, onRefresh, children}: RefreshControlP
     return (
         <div className="pullable" onTouchStart={begin} onTouchMove={follow} onTouchEnd={finish} onTouchCancel={letGo}>
             <div className="pull" style={{height: refreshing ? ENOUGH : pulled}}>
-                {refreshing && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+                {refreshing && <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />}
                 {!refreshing && pulled > 0 && (
                     <Icon name={pulled === ENOUGH ? 'arrows-rotate' : 'arrow-down'} color="primary" />
                 )}

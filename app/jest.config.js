@@ -17,6 +17,6 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     // A worker keeps some of each file's memory.
     workerIdleMemoryLimit: '2GB',
-    maxWorkers: 1,
+    maxWorkers: 2,
     testTimeout: 120_000,
 };

@@ -17,5 +17,5 @@ module.exports = function bundleChild() {
         banner: {js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);"},
     });
     process.env.TEST_SERVER_BUNDLE = outfile;
-    process.on('exit', () => rmSync(outfile));
+    process.on('exit', () => rmSync(outfile, {force: true}));
 };

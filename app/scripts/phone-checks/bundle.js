@@ -15,6 +15,8 @@ function checkBundle(platform, scratch) {
         `--platform=${platform}`,
         '--dev=false',
         '--minify=false',
+        // Each further worker would load and warm up Babel again, beside tests that need the cores.
+        '--max-workers=1',
         '--entry-file=index.js',
         `--bundle-output=${bundle}`,
         `--assets-dest=${scratch}`,

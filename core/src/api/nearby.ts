@@ -33,9 +33,14 @@ const filtersSchema = z
 export type Filters = z.infer<typeof filtersSchema>;
 
 /** Many clients write an unset key as null. */
+function withoutNull(_key: string, value: unknown): unknown {
+    return value ?? undefined;
+}
+
 const jsonField = z.string().transform((json, context): unknown => {
     try {
-        return JSON.parse(json || '{}', (_key, value: unknown) => value ?? undefined);
+        // A reviver makes parsing several times slower.
+        return JSON.parse(json || '{}', json.includes('null') ? withoutNull : undefined);
     } catch {
         context.issues.push({code: 'custom', input: json, message: because('validation.json').error});
         return z.NEVER;

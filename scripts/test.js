@@ -5,8 +5,8 @@ import {existsSync} from 'node:fs';
 import {text} from 'node:stream/consumers';
 import pLimit from 'p-limit';
 
-// Tests spend much of their time waiting, so it takes four steps to keep two cores busy.
-const STEPS_AT_ONCE = 4;
+// Tests spend much of their time waiting, so it takes three steps to keep two cores busy.
+const STEPS_AT_ONCE = 3;
 
 const succeeds = command => spawnSync(command, {shell: true}).status === 0;
 

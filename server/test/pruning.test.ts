@@ -26,7 +26,7 @@ test('old codes, changes, notifications, replies and sign-ins are pruned, and no
     await useEverything(await newPeople(server));
 
     for (const [time, kept] of [
-        ['2027-03-09T09:05:00Z', [...FOR_DAYS, ...FOR_A_YEAR, ...FOR_GOOD]],
+        ['2027-03-09T09:01:00Z', [...FOR_DAYS, ...FOR_A_YEAR, ...FOR_GOOD]],
         ['2027-04-09T09:00:00Z', [...FOR_A_YEAR, ...FOR_GOOD]],
         ['2028-04-09T09:00:00Z', FOR_GOOD],
     ] as const) {

@@ -3,17 +3,18 @@ import {withCentre} from './support/centre';
 
 const PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
-function photoForm() {
+/** Files that differ in their last bytes are different photos. */
+function photoForm(end: string) {
     const form = new FormData();
-    form.append('file', new Blob([Buffer.from(PIXEL, 'base64')], {type: 'image/png'}), 'photo.png');
+    form.append('file', new Blob([Buffer.from(PIXEL, 'base64'), end], {type: 'image/png'}), 'photo.png');
     return form;
 }
 
 test('Detail opens from a card offline, fills in once online, and leads to My menus', async ({open, server}) => {
     const manager = await newManager(server);
     const {restaurant} = await manager.openWithMenu();
-    await manager.ok('POST', `/restaurants/${restaurant.id}/photos`, photoForm());
-    await manager.ok('POST', `/restaurants/${restaurant.id}/photos`, photoForm());
+    await manager.ok('POST', `/restaurants/${restaurant.id}/photos`, photoForm('1'));
+    await manager.ok('POST', `/restaurants/${restaurant.id}/photos`, photoForm('2'));
     const page = await open('/app/', withCentre(server, await newDiner(server)));
     const screen = visible(page);
     await expect(screen.getByTestId('menu-card')).toBeVisible();

@@ -23,7 +23,9 @@ import {cardOf, expectListed, newDistrict} from './support/nearby';
 
 const server = serverForFile();
 
-const PHOTO = join(__dirname, '../assets/web/icon-512.png');
+const PHOTOS = ['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'].map(density =>
+    join(__dirname, `../android/app/src/main/res/mipmap-${density}/ic_launcher.png`),
+);
 const NOT_A_PHOTO = __filename;
 const owned = async manager => (await manager.ok('GET', '/me/restaurants')).items.map(item => item.restaurant);
 
@@ -126,7 +128,7 @@ test('a town is no position, errors keep what was typed, and the draft is back a
 test('a failed upload loses no photo and creates no second restaurant', async () => {
     const {manager, centre} = await startCreating();
     await describeRestaurant('La Mère Jean', centre);
-    imagePicker.files = [PHOTO, PHOTO, NOT_A_PHOTO, PHOTO, PHOTO, PHOTO, PHOTO];
+    imagePicker.files = [...PHOTOS.slice(0, 2), NOT_A_PHOTO, ...PHOTOS.slice(2), PHOTOS[0]];
     await tap('Add photos');
     await see(/at most 6 photos/);
     let uploads = 0;

@@ -7,7 +7,7 @@ import {afterAll, beforeAll, expect, test} from 'vitest';
 import {newAuthenticator} from './support/authenticator';
 import {menuInput, newDiner, restaurantInput, searching, Visitor} from './support/cast';
 import {serve} from './support/commands';
-import {addPasskey, newPeople, newScene, photoForm, SCENE_SETTINGS} from './support/scene';
+import {addPasskey, newPeople, newScene, photoForm, PICTURE, SCENE_SETTINGS} from './support/scene';
 import {newStorage} from './support/storage';
 
 const MB = 1024 * 1024;
@@ -92,7 +92,7 @@ test('a photo past 10 MB or 50 megapixels is refused, as is a seventh', async ()
 
     expect((await upload(Buffer.alloc(10 * MB + 1))).body.code).toBe('photoTooLarge');
     expect((await upload(vast)).body.code).toBe('photoTooLarge');
-    const answers = await Promise.all(Array.from({length: 6}, () => upload(undefined)));
+    const answers = await Promise.all([1, 2, 3, 4, 5, 6].map(end => upload(Buffer.from([...PICTURE, end]))));
     expect(answers.map(({status}) => status).sort()).toEqual([200, 200, 200, 200, 200, 422]);
 });
 

@@ -12,6 +12,15 @@ beforeAll(async () => {
 
 const canvas = (width, height) => sharp({create: {width, height, channels: 3, background: 'tomato'}});
 
+const distinctPhotos = length =>
+    Promise.all(
+        Array.from({length}, (_, index) =>
+            canvas(20 + index, 20)
+                .png()
+                .toBuffer(),
+        ),
+    );
+
 function upload(restaurant, bytes) {
     const form = new FormData();
     form.set('photo', new Blob([bytes], {type: 'image/jpeg'}), 'photo.jpg');
@@ -37,14 +46,29 @@ test('a photo is turned upright, stripped of its metadata, and kept in two sizes
 
 test('there are six at most, also when more arrive together, and removing one makes room', async () => {
     const restaurant = await manager.createRestaurant();
-    const small = await canvas(20, 20).png().toBuffer();
 
-    const answers = await Promise.all(Array.from({length: 8}, () => upload(restaurant, small)));
+    const answers = await Promise.all((await distinctPhotos(8)).map(photo => upload(restaurant, photo)));
     expect(answers.map(answer => answer.status).sort()).toEqual([200, 200, 200, 200, 200, 200, 422, 422]);
 
     const [first] = answers.find(answer => answer.status === 200).body.photoUrls;
     expect((await manager.ok('DELETE', `/restaurants/${restaurant.id}${first}`)).photoUrls).toHaveLength(5);
     expect(await statusOf(first)).toBe(404);
+});
+
+test('a photo that is sent again is added once, even the sixth, and another restaurant can have it too', async () => {
+    const [restaurant, other] = [await manager.createRestaurant(), await manager.createRestaurant()];
+    const photos = await distinctPhotos(6);
+
+    for (const [index, photo] of photos.entries()) {
+        const [first, again] = await Promise.all([upload(restaurant, photo), upload(restaurant, photo)]);
+        expect(first.body.photoUrls).toHaveLength(index + 1);
+        expect(again.body).toEqual(first.body);
+    }
+
+    const [own] = (await upload(restaurant, photos[0])).body.photoUrls;
+    const [others] = (await upload(other, photos[0])).body.photoUrls;
+    await manager.ok('DELETE', `/restaurants/${restaurant.id}${own}`);
+    expect([await statusOf(own), await statusOf(others)]).toEqual([404, 200]);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import {restaurantSchema} from './restaurants';
 
 export const photoEndpoints = {
     'POST /restaurants/:id/photos': {
-        summary: 'Add a photo, sent as the one file of a multipart form',
+        summary: 'Add a photo, sent as the one file of a multipart form. The same file again adds nothing',
         params: idParams,
         response: restaurantSchema,
     },

@@ -50,7 +50,16 @@ async function cancelBookingOf(db: Writer, {booking}: Lunch): Promise<void> {
     }
 }
 
-/** Gives the new invitation's token. */
+/** The host's same invitation, if nothing has happened to it yet: the answer that gave its link may have been lost. */
+function untouchedTwin(db: Reader, same: FindOptionsWhere<InvitationRow>): Promise<InvitationRow | null> {
+    return db
+        .createQueryBuilder(Invitations, 'invitation')
+        .where({...same, revision: 0, bookingId: IsNull()})
+        .andWhere('NOT EXISTS (SELECT 1 FROM replies WHERE replies."invitationId" = invitation.id)')
+        .getOne();
+}
+
+/** Gives the invitation's token. */
 export async function createInvitation(
     db: Writer,
     caller: Caller,
@@ -60,19 +69,20 @@ export async function createInvitation(
     const host = await userOf(db, caller);
     await visibleRestaurant(db, ANYONE, restaurantId);
     assertPlannable(db, {date, time});
+    const planned = {restaurantId, hostId: host.id, date, time, note: note ?? ''};
+    const twin = await untouchedTwin(db, planned);
+    if (twin) {
+        return twin.token;
+    }
     if ((await db.countBy(Invitations, hostedFromToday(db, host.id))) >= MAX_COMING) {
         throw new Refusal(409, 'invitationMessages.tooManyInvitations', {values: {max: MAX_COMING}});
     }
     // Hexadecimal, because chats take a "_" for formatting and leave a final "-" out of the link.
     const token = randomBytes(TOKEN_BYTES).toString('hex');
     await db.insert(Invitations, {
+        ...planned,
         id: randomUUID(),
         token,
-        restaurantId,
-        hostId: host.id,
-        date,
-        time,
-        note: note ?? '',
         language,
         revision: 0,
         createdAt: db.now.toISOString(),

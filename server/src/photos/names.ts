@@ -1,6 +1,12 @@
+import {createHmac} from 'node:crypto';
 import type {RestaurantRow} from '../restaurants/tables';
 import {ANYONE, maySee} from '../restaurants/visibility';
 import {digest} from '../tokens';
+
+/** The same for the same file, so that sending it again after a lost answer adds nothing. The file is not kept. */
+export function photoIdOf(restaurantId: string, upload: Buffer): string {
+    return createHmac('sha256', restaurantId).update(upload).digest('base64url');
+}
 
 /**
  * A picture is fetched with no token, so its URL is its permission. The public name works while the restaurant is

@@ -1,25 +1,26 @@
 import {PHOTO_LIMITS} from '@dailymenu/core/limits';
-import type {Caller} from '../accounts/authenticator';
 import type {Reader, Writer} from '../database/access';
 import {Refusal} from '../refusal';
 import {updateRestaurant} from '../restaurants/editing';
-import {ownedRestaurant, visibleRestaurant} from '../restaurants/lookUp';
+import {visibleRestaurant} from '../restaurants/lookUp';
 import type {RestaurantRow} from '../restaurants/tables';
 import {ANYONE} from '../restaurants/visibility';
-import {newToken} from '../tokens';
 import {publicNameOf} from './names';
 import {Photos, type PhotoSizes} from './tables';
 
-export async function restaurantWithRoom(db: Reader, caller: Caller, id: string): Promise<RestaurantRow> {
-    const restaurant = await ownedRestaurant(db, caller, id);
+/** A photo that the restaurant has already is left as it is. */
+export async function addPhoto(
+    db: Writer,
+    restaurant: RestaurantRow,
+    id: string,
+    sizes: PhotoSizes,
+): Promise<RestaurantRow> {
+    if (restaurant.photoIds.includes(id)) {
+        return restaurant;
+    }
     if (restaurant.photoIds.length >= PHOTO_LIMITS.count) {
         throw new Refusal(422, 'photoMessages.tooManyPhotos', {field: 'photo', values: {count: PHOTO_LIMITS.count}});
     }
-    return restaurant;
-}
-
-export async function addPhoto(db: Writer, restaurant: RestaurantRow, sizes: PhotoSizes): Promise<RestaurantRow> {
-    const id = newToken();
     await db.insert(Photos, {publicName: publicNameOf(id), restaurantId: restaurant.id, ...sizes});
     return updateRestaurant(db, restaurant, {photoIds: [...restaurant.photoIds, id], claimed: true});
 }

@@ -11,7 +11,8 @@ import {Refusal} from '../refusal';
 import {ownedRestaurant} from '../restaurants/lookUp';
 import {presentRestaurant} from '../restaurants/present';
 import {encodePhoto} from './encode';
-import {addPhoto, readPhoto, removePhoto, restaurantWithRoom} from './photos';
+import {photoIdOf} from './names';
+import {addPhoto, readPhoto, removePhoto} from './photos';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
@@ -58,10 +59,12 @@ export async function photoRoutes(app: FastifyInstance, {database}: Context): Pr
         'POST /restaurants/:id/photos',
         async request => {
             const {caller, params} = request;
-            await database.read(db => restaurantWithRoom(db, caller, params.id));
-            const sizes = await oneAtATime(encodePhoto, await receiveUpload(request));
+            await database.read(db => ownedRestaurant(db, caller, params.id));
+            const upload = await receiveUpload(request);
+            const id = photoIdOf(params.id, upload);
+            const sizes = await oneAtATime(encodePhoto, upload);
             return presentRestaurant(
-                await database.write(async db => addPhoto(db, await restaurantWithRoom(db, caller, params.id), sizes)),
+                await database.write(async db => addPhoto(db, await ownedRestaurant(db, caller, params.id), id, sizes)),
             );
         },
         {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}},

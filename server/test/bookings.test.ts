@@ -4,6 +4,7 @@ import {cancelComingBookings} from '../src/bookings/changing';
 import {requestBooking} from '../src/bookings/requesting';
 import {Bookings} from '../src/bookings/tables';
 import {Restaurants} from '../src/restaurants/tables';
+import {transferRestaurant} from '../src/restaurants/transfer';
 import {newDiner, newManager, TODAY, TOMORROW} from './support/cast';
 import {ALLOW_LOCAL_PUSH} from './support/pushService';
 import {fetched, settled, usePushService} from './support/useNotifications';
@@ -254,4 +255,22 @@ test("a manager's account goes with an answer to every request, and leaves accep
 
     expect((await diner.ok('GET', '/me/bookings')).items.map(item => item.status)).toEqual(['accepted', 'declined']);
     expect((await bodies(diner)).at(-1)).toContain('Booking declined');
+});
+
+test('a transfer tells the new owner, once, of the requests that await an answer there', async () => {
+    const {manager, restaurant, book} = await scene();
+    const {manager: heir, book: bookAtTheHeirs} = await scene();
+    await change(manager, await book({partySize: 5}), 'accepted');
+    await book({partySize: 3});
+    await bookAtTheHeirs({partySize: 4});
+    const {authSubject} = await heir.ok('GET', '/me');
+    const transfer = () => server.database.write(db => transferRestaurant(db, restaurant.id, authSubject));
+
+    await transfer();
+    await transfer();
+
+    expect(await bodies(heir)).toEqual([
+        'Bea asks for a table for 4 on Wednesday 10 March at 12:30.',
+        'Bea asks for a table for 3 on Wednesday 10 March at 12:30.',
+    ]);
 });

@@ -1,6 +1,7 @@
 import type {Writer} from '../database/access';
 import {notify} from '../notifications/outbox';
 import type {RestaurantRow} from '../restaurants/tables';
+import {awaitingAnswer} from './queries';
 import type {BookingRow} from './tables';
 
 /** The diner hears of each change; the manager, of a new or a cancelled request. */
@@ -17,5 +18,13 @@ export async function announceBooking(db: Writer, booking: BookingRow, restauran
             personId: userId,
             link: '/manager/bookings',
         });
+    }
+}
+
+/** For a new owner: each request that is now theirs to answer. */
+export async function announcePendingRequests(db: Writer, restaurant: RestaurantRow, ownerId: string): Promise<void> {
+    const pending = awaitingAnswer(db, ownerId).andWhere({restaurantId: restaurant.id});
+    for (const booking of await pending.orderBy('booking.date').addOrderBy('booking.time').getMany()) {
+        await announceBooking(db, booking, restaurant);
     }
 }

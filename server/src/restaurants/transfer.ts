@@ -1,4 +1,5 @@
 import {findOrCreateUser, grantRole} from '../accounts/users';
+import {announcePendingRequests} from '../bookings/announcing';
 import type {Writer} from '../database/access';
 import {recountLikes} from '../saved/likes';
 import {updateRestaurant} from './editing';
@@ -13,6 +14,9 @@ export async function transferRestaurant(db: Writer, id: string, email: string):
     const owner = await findOrCreateUser(db, email);
     await grantRole(db, owner, 'manager');
     const transferred = await updateRestaurant(db, restaurant, {ownerId: owner.id, claimed: true});
+    if (owner.id !== restaurant.ownerId) {
+        await announcePendingRequests(db, transferred, owner.id);
+    }
     // The former owner's likes now count, and the new one's no longer do.
     const likedByEither = await db.rows<{id: string}>(
         `SELECT DISTINCT menus.id FROM menus JOIN likes ON likes."menuId" = menus.id

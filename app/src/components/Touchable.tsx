@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
 import {TARGET, useColors} from '../styles/theme';
-import {spaceKey} from './spaceKey';
+import {choiceKeys} from './choiceKeys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
@@ -17,7 +17,7 @@ export function Touchable({style, feedback = 'fill', ...props}: TouchableProps):
         <Pressable
             role="button"
             style={({pressed}) => [styles.target, style, pressed && whenPressed]}
-            {...spaceKey(props)}
+            {...choiceKeys(props)}
             {...props}
         />
     );

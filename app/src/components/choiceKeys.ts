@@ -1,4 +1,4 @@
 import type {PressableProps} from 'react-native';
 
 /** A phone's keyboard presses any control by itself. */
-export const spaceKey: (props: PressableProps) => object = () => ({});
+export const choiceKeys: (props: PressableProps) => object = () => ({});

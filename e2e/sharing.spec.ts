@@ -106,7 +106,7 @@ test('after moving the lunch from far down the screen, the offer to tell the gue
 test('Share uses the system sheet, or else copies, or else shows the message', async ({open, server}) => {
     const {host, restaurant} = await planLunch(server);
     const page = await open(`/app/r/${restaurant.id}`, {as: host, ...CLIPBOARD});
-    const message = `${restaurant.name}, menu of Tuesday 9 March\nBœuf bourguignon · €14.50\n${server.url}/r/${restaurant.id}`;
+    const message = `${restaurant.name}, menu for Tuesday 9 March\nBœuf bourguignon · €14.50\n${server.url}/r/${restaurant.id}`;
     const share = () => button(page, `Share: ${restaurant.name}`).click();
     await shows(page, 'Bœuf bourguignon');
 

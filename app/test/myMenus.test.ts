@@ -84,7 +84,7 @@ test('a liked menu is listed under its own day, and a coming lunch above the fav
     await see(/12:45/);
 
     await tap('Liked menus');
-    await see('Menu of Tuesday 9 March');
+    await see('Menu for Tuesday 9 March');
     await see('Bœuf bourguignon');
     await tap(/^Like:/);
     await see('No liked menus yet');

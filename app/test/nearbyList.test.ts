@@ -190,7 +190,7 @@ test("yesterday's menus are never shown as today's, online or offline", async ()
     await skipToTomorrow();
     await leaveAndReturn();
     await see(/These menus are from Tuesday 9 March at 10:0\d, not today\./);
-    await see('Menus of Tuesday 9 March');
+    await see('Menus for Tuesday 9 March');
     await seeOnCard('Bœuf bourguignon');
 
     const answers = gate();

@@ -63,7 +63,7 @@ describe('sending', () => {
             // No `url`: Android would drop it, and iOS's Copy takes the message alone.
             expect(await lastShared()).toEqual({
                 title: 'Chez Odile',
-                message: `Chez Odile, menu of Tuesday 9 March\nBœuf bourguignon · €14.50\n${server.url}/r/${restaurant.id}`,
+                message: `Chez Odile, menu for Tuesday 9 March\nBœuf bourguignon · €14.50\n${server.url}/r/${restaurant.id}`,
             });
         },
     );

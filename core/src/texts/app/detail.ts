@@ -2,7 +2,7 @@ export const en = {
     title: 'Restaurant',
     photo: 'Photo {{number}} of {{total}}',
     todaysMenu: "Today's menu",
-    menuOf: 'Menu of {{date}}',
+    menuOf: 'Menu for {{date}}',
     notPosted: 'Menu not posted yet',
     neverPosts: 'This restaurant does not post its menus here.',
     menuUnknown: 'The menu will load as soon as the server can be reached.',

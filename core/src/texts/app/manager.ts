@@ -50,7 +50,7 @@ export const en = {
         copied: 'Copied from {{date}}.',
         nothingToCopy: 'There is no earlier menu to copy.',
         replaceTitle: 'Replace this menu?',
-        replaceMessage: 'The dishes and prices of {{date}} will take the place of those here.',
+        replaceMessage: 'The dishes and prices from {{date}} will take the place of those here.',
         replace: 'Replace',
         leftover: 'The menu that you typed for {{date}} was never sent.',
         useLeftover: 'Use it',

@@ -6,7 +6,7 @@ export const en = {
         counted_one: '{{count}} menu within {{radius}} · {{time}}',
         counted_other: '{{count, number}} menus within {{radius}} · {{time}}',
         uncounted: 'Menus within {{radius}}',
-        otherDay: 'Menus of {{date}}',
+        otherDay: 'Menus for {{date}}',
     },
     newMenus_one: '{{count}} new menu',
     newMenus_other: '{{count}} new menus',

@@ -9,7 +9,7 @@ export const en = {
     close: 'Close',
     badLink: "This link doesn't work. Ask for it again.",
     message: {
-        menu: '{{name}}, menu of {{day}}',
+        menu: '{{name}}, menu for {{day}}',
         invitation: 'Lunch at {{name}} on {{day}} at {{time}}?',
         moved: 'New time: lunch at {{name}} is now on {{day}} at {{time}}.',
         cancelled: 'Cancelled: lunch at {{name}} on {{day}} at {{time}}.',

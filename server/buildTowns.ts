@@ -26,7 +26,7 @@ interface Spot extends Position {
 }
 
 interface Entry {
-    town: Omit<Town, keyof Position>;
+    town: Omit<Town, 'index' | keyof Position>;
     /** Its postcodes, then the larger and larger areas that it lies in. */
     areas: string[];
     spot?: Spot;
@@ -139,7 +139,7 @@ function withoutStrays(entries: Entry[]): Entry[] {
     });
 }
 
-function listTowns(): Town[] {
+function listTowns(): Omit<Town, 'index'>[] {
     const all = official<Commune>('communes');
     const merged = groupBy(all, ({chefLieu}) => (chefLieu ? [chefLieu] : []));
     const federations = official<{code: string; membres: {code: string}[]}>('epci');
@@ -178,6 +178,7 @@ function listTowns(): Town[] {
 /** Joins the official list of communes, which has no positions, with the positions of GeoNames. */
 export function buildTowns(): void {
     const departments = official<{code: string; nom: string}>('departements').map(({code, nom}) => [code, nom]);
-    const gazetteer: Gazetteer = {towns: listTowns(), departments: Object.fromEntries(departments)};
+    const towns = listTowns().map((town, index) => ({index, ...town}));
+    const gazetteer: Gazetteer = {towns, departments: Object.fromEntries(departments)};
     writeFileSync(GAZETTEER_FILE, JSON.stringify(gazetteer));
 }

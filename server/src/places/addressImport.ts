@@ -7,7 +7,7 @@ import {readByIds} from '../database/readByIds';
 import type {Address} from './addressFile';
 import {groupBy} from './grouping';
 import {packHouses, unpackHouses} from './houseNumbers';
-import {idRangeOf, streetId, townCodeOf} from './streetNames';
+import {idRangeOf, streetId, townCodeOf} from './streetIds';
 import {AddressTowns, readStreets, Streets, type AddressTownRow, type StreetRow} from './tables';
 
 /** One write's worth: a running server waits for each. */

@@ -1,20 +1,24 @@
 import type {Place} from '@dailymenu/core/api/places';
+import {onSphere} from '@dailymenu/core/distance';
 import type {Reader} from '../database/access';
 import type {AddressBook} from './addressBook';
 import {addressReadings, type AddressWish} from './addressReadings';
 import {findHouse, type House} from './houseNumbers';
+import {Podium} from './podium';
 import type {Reading} from './query';
-import {namesLocality, StreetName, type StreetMatch} from './streetNames';
+import {namesLocality} from './streetIds';
+import {StreetName, type StreetMatch} from './streetNames';
 import {readStreets, type StreetRow} from './tables';
 import type {Town} from './towns';
-import {prominence, type TownSearch} from './townSearch';
+import type {TownSearch} from './townSearch';
 import {spelledOut} from './words';
 
-interface Candidate extends StreetMatch {
+interface Candidate extends Omit<StreetMatch, 'street'> {
+    id: string;
     town: Town;
     number?: string;
-    /** The cost, less what the town's size and nearness make up for. */
-    rank: number;
+    /** What the town's size and nearness are worth, less the cost. */
+    score: number;
 }
 
 export interface AddressMatch extends Candidate {
@@ -66,12 +70,13 @@ export class AddressSearch {
         );
         return candidates
             .map(candidate => this.present(candidate, streets.get(candidate.id) as StreetRow, readings[0]?.area))
-            .sort((a, b) => a.rank - b.rank);
+            .sort((a, b) => b.score - a.score);
     }
 
     private async rankStreets(db: Reader, readings: Reading[], wish: AddressWish): Promise<Candidate[]> {
         const typed = ` ${readings[0]?.words.map(spelledOut).join(' ')} `;
-        const best = new Map<string, Candidate>();
+        const near = wish.near && onSphere(wish.near);
+        const best = new Podium<Candidate>(STREETS_READ, ({id}) => id);
         let leastCost = Infinity;
         for (const {number, street, towns} of readings.flatMap(reading => addressReadings(this, reading, wish))) {
             const name = new StreetName(street, wish.typos);
@@ -79,24 +84,25 @@ export class AddressSearch {
                 .filter(({fit}) => TOWN_COST[fit] < leastCost + WORTH_A_LOOK)
                 .flatMap(({town, fit}) => this.book.coveredParts(town).map(part => ({town: part, fit})));
             for (const {town, fit} of searched) {
-                for (const match of name.matchesIn(town.code, await this.book.streetsOf(db, town))) {
-                    const {id} = match;
-                    const cost = match.cost + TOWN_COST[fit] + (namesLocality(typed, id) ? COST.localityNamed : 0);
-                    if (cost < (best.get(id)?.cost ?? Infinity)) {
+                const list = await this.book.streetsOf(db, town);
+                const worth = PROMINENCE_WEIGHT * this.towns.prominence(town.index, near);
+                for (const match of name.matchesIn(list)) {
+                    let cost = match.cost + TOWN_COST[fit];
+                    if (worth - (cost + (list.hasLocality(match.street) ? COST.localityNamed : 0)) > best.scoreToBeat) {
+                        const id = list.idOf(match.street);
                         const sure = match.sure && (fit === 'whole' || fit === 'words');
-                        const rank = cost - PROMINENCE_WEIGHT * prominence(town, wish.near);
-                        best.set(id, {id, town, number, cost, sure, rank});
-                        leastCost = Math.min(leastCost, cost);
+                        cost += namesLocality(typed, id) ? COST.localityNamed : 0;
+                        best.offer({id, town, number, cost, sure, score: worth - cost});
                     }
+                    leastCost = Math.min(leastCost, cost);
                 }
             }
         }
-        const ranked = [...best.values()].sort((a, b) => a.rank - b.rank).slice(0, STREETS_READ);
-        return ranked.filter(({cost}) => cost < (ranked[0]?.cost ?? 0) + WORST_GAP);
+        return best.entries.filter(({cost}) => cost < (best.entries[0]?.cost ?? 0) + WORST_GAP);
     }
 
     private present(candidate: Candidate, street: StreetRow, typedPostcode?: string): AddressMatch {
-        const {town, number, cost, rank} = candidate;
+        const {town, number, cost, score} = candidate;
         const found = number ? closestHouse(street, number) : undefined;
         const {lat, lon, postcode} = found?.house ?? street;
         const city = this.towns.cityOf(town).name;
@@ -113,7 +119,7 @@ export class AddressSearch {
             cost: cost + postcodeCost,
             place: {label, kind: found ? 'address' : 'street', city, postcode, lat, lon},
             complete,
-            rank: rank + postcodeCost + (complete ? 0 : found ? COST.noSuchSuffix : COST.noSuchNumber),
+            score: score - postcodeCost - (complete ? 0 : found ? COST.noSuchSuffix : COST.noSuchNumber),
         };
     }
 }

@@ -1,5 +1,5 @@
 /** The index of the first item that `isBefore` refuses, in a list where those that it accepts come first. */
-export function bisect<Item>(items: readonly Item[], isBefore: (item: Item) => boolean): number {
+export function bisect<Item>(items: ArrayLike<Item>, isBefore: (item: Item) => boolean): number {
     let low = 0;
     let high = items.length;
     while (low < high) {

@@ -8,7 +8,7 @@ import {AddressSearch} from './addressSearch';
 import {queryReader, type Reading} from './query';
 import {AddressTowns} from './tables';
 import {readGazetteer} from './towns';
-import {keepBest, TownSearch, type TownMatch, type TownWish} from './townSearch';
+import {townPodium, TownSearch, type TownMatch, type TownWish} from './townSearch';
 
 const SUGGESTIONS = 8;
 /** Costs closer than this are equal. */
@@ -44,7 +44,7 @@ export class Geocoder {
     /** Best first. Misspellings are looked for only when the text names nothing as it stands. */
     async suggest(text: string, near?: Position): Promise<Place[]> {
         const readings = this.readingsOf(text);
-        const towns = this.findTowns(readings, {limit: SUGGESTIONS, near});
+        let towns = this.findTowns(readings, {limit: SUGGESTIONS, near});
         let addresses: Place[] = [];
         if (!towns.some(({fit}) => fit === 'whole')) {
             // One word that starts a town's name is only worth reading as a street close by.
@@ -52,7 +52,7 @@ export class Geocoder {
                 towns.length === SUGGESTIONS || (towns.length > 0 && !near && readings[0]?.words.length === 1);
             addresses = isTown ? [] : await this.findAddresses(readings, near, false);
             if (addresses[0]?.kind !== 'address') {
-                this.findTowns(readings, {limit: SUGGESTIONS, near, typos: true}, towns);
+                towns = this.findTowns(readings, {limit: SUGGESTIONS, near, typos: true}, towns);
             }
             if (towns.length + addresses.length === 0) {
                 addresses = await this.findAddresses(readings, near, true);
@@ -76,15 +76,16 @@ export class Geocoder {
         return only && !another ? {lat: only.place.lat, lon: only.place.lon} : undefined;
     }
 
-    private findTowns(readings: Reading[], wish: TownWish, best: TownMatch[] = []): TownMatch[] {
-        for (const match of readings.flatMap(reading => this.towns.find(reading, wish))) {
-            keepBest(best, match, wish.limit);
+    private findTowns(readings: Reading[], wish: TownWish, found: TownMatch[] = []): TownMatch[] {
+        const best = townPodium(wish.limit);
+        for (const matches of [found, ...readings.map(reading => this.towns.find(reading, wish))]) {
+            matches.forEach(match => best.offer(match));
         }
-        return best;
+        return best.entries;
     }
 
     private async findAddresses(readings: Reading[], near: Position | undefined, typos: boolean): Promise<Place[]> {
-        if (this.book.covered.size === 0) {
+        if (this.book.largest.length === 0) {
             return [];
         }
         const matches = await this.database.read(db => this.addresses.find(db, readings, {near, typos}));

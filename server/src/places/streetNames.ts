@@ -1,11 +1,33 @@
-import {isTypoOf, LINKING_WORDS, spelledOut, STREET_TYPES, wordsOf} from './words';
+import type {Span} from './lexicon';
+import type {StreetList} from './streetList';
+import {kindOf, LONG_WORD, spelledOut, type WordKind} from './words';
 
 export interface StreetMatch {
-    id: string;
+    /** Its place in the town's list. */
+    street: number;
     /** 0 for the very name. */
     cost: number;
     /** Whether it takes no guess: no word completed, corrected or ignored, and the name's last word typed. */
     sure: boolean;
+}
+
+interface TypedWord {
+    word: string;
+    kind: WordKind;
+    /** The last word as typed: "mal" may be the start of Malakoff as well as "maréchal". */
+    start?: string;
+    /** A linking word may be wrong, and so may the type that starts a name. */
+    isNeeded: boolean;
+}
+
+/** What a typed word may stand for in one town's lexicon. */
+interface Meaning {
+    typed: TypedWord;
+    same: Span;
+    completed: Span;
+    misspelt: Span[];
+    all: Span[];
+    uses: number;
 }
 
 const COST = {
@@ -18,123 +40,124 @@ const COST = {
     otherType: 1.5,
 };
 const MAX_MATCHES_A_TOWN = 24;
-const CODE_LENGTH = 5;
+const NO_WORD: Span = {from: 0, to: 0};
 
-const searchable = (text: string): string => wordsOf(text).map(spelledOut).join(' ');
-
-/** "54395 avenue foch |", then the former commune if there is one. Ids sort by town. */
-export function streetId(townCode: string, name: string, locality: string | null): string {
-    return `${townCode} ${searchable(name)} |${locality ? ` ${searchable(locality)}` : ''}`;
+function costOfLeavingOut(kind: WordKind): number {
+    return kind === 'telling' ? COST.wordLeftOut : kind === 'type' ? COST.typeLeftOut : COST.linkingWord;
 }
 
-export const townCodeOf = (id: string): string => id.slice(0, CODE_LENGTH);
-
-/** Whether typed words, with a space on each side, name the former commune that a street lies in. */
-export function namesLocality(typed: string, id: string): boolean {
-    return !id.endsWith('|') && typed.includes(`${id.slice(id.indexOf('|') + 1)} `);
-}
-
-/** The bounds between which a town's ids lie. */
-export const idRangeOf = (townCode: string): {from: string; to: string} => ({from: `${townCode} `, to: `${townCode}!`});
-
-const capitalised = (text: string): string => text.replace(/\b[a-z]/g, letter => letter.toUpperCase());
-
-/**
- * A town's streets as one text, which is small to keep: a line each, the shortest first. Capitals let `indexOf` leap
- * from one word with the right initial to the next.
- */
-export function streetList(ids: string[]): string {
-    const lines = ids.map(id => id.slice(CODE_LENGTH)).sort((a, b) => a.length - b.length);
-    return capitalised(['', ...lines, ''].join('\n'));
-}
-
-const isTelling = (word: string): boolean => !LINKING_WORDS.has(word) && !STREET_TYPES.has(word);
-
-function costOfLeavingOut(word: string): number {
-    return isTelling(word) ? COST.wordLeftOut : STREET_TYPES.has(word) ? COST.typeLeftOut : COST.linkingWord;
-}
-
-/** A line that holds none of these cannot match. They come from one word: the last long one, usually the rarest. */
-function cluesOf(typed: string[], typos: boolean): string[] {
-    const telling = typed.filter(word => isTelling(spelledOut(word)));
-    const raw = telling.findLast(word => word.length > 3) ?? telling.at(-1) ?? typed.at(-1) ?? '';
-    const word = spelledOut(raw);
-    if (typos && word.length > 2) {
-        // One slip leaves one half of a word whole.
-        const half = word.length >> 1;
-        return [capitalised(word.slice(0, half)), `${word.slice(half + 1)} `];
-    }
-    return (word !== raw && raw === typed.at(-1) ? [word, raw] : [word]).map(capitalised);
+function meaningIn(list: StreetList, typed: TypedWord, typos: boolean): Meaning {
+    const {word, start, kind} = typed;
+    const found = list.lexicon.startingWith(word);
+    const {from, to} = start === word ? found : start ? list.lexicon.startingWith(start) : NO_WORD;
+    const resembling =
+        typos && kind !== 'linking' ? list.lexicon.resembling(word, word.length >= LONG_WORD - 1 ? 2 : 1) : [];
+    const same = {from: found.from, to: found.longer};
+    const completed = {from, to};
+    const misspelt = resembling.map(index => ({from: index, to: index + 1}));
+    const all = [same, completed, ...misspelt];
+    return {typed, same, completed, misspelt, all, uses: list.usesOf(all)};
 }
 
 /** The words typed for a street, ready to be held against street lists. */
 export class StreetName {
-    private readonly words: string[];
-    /** The last word as typed: "mal" may be the start of Malakoff as well as "maréchal". */
-    private readonly unfinished: string;
+    private readonly words: TypedWord[];
     /** A bare "boulevard" is more likely the start of "boulevard Saint-Denis" than any boulevard in that town. */
     private readonly isNameless: boolean;
-    private readonly clues: string[];
+    /** The words of the street being compared that no typed word has taken yet: the first `leftCount`. */
+    private readonly left: number[] = [];
+    private leftCount = 0;
 
     constructor(
         typed: string[],
         private readonly typos: boolean,
     ) {
-        this.words = typed.map(spelledOut);
-        this.unfinished = typed.at(-1) ?? '';
-        this.isNameless = !this.words.some(isTelling);
-        this.clues = cluesOf(typed, typos);
+        this.words = typed.map(spelledOut).map((word, index) => {
+            const kind = kindOf(word);
+            const isLast = index === typed.length - 1;
+            const isNeeded = kind === 'telling' || (kind === 'type' && (index > 0 || isLast));
+            return {word, kind, start: isLast ? typed[index] : undefined, isNeeded};
+        });
+        this.isNameless = !this.words.some(({kind}) => kind === 'telling');
     }
 
-    matchesIn(townCode: string, list: string): StreetMatch[] {
+    matchesIn(list: StreetList): StreetMatch[] {
+        const meanings: Meaning[] = [];
+        let rarest: Meaning | undefined;
+        for (const typed of this.words) {
+            const meaning = meaningIn(list, typed, this.typos);
+            meanings.push(meaning);
+            if (typed.isNeeded && meaning.uses <= (rarest?.uses ?? Infinity)) {
+                rarest = meaning;
+            }
+            if (rarest?.uses === 0) {
+                return [];
+            }
+        }
+        const candidates = list.holding((rarest ?? (meanings.at(-1) as Meaning)).all);
         const matches: StreetMatch[] = [];
-        for (const clue of this.clues) {
-            const enough = matches.length + MAX_MATCHES_A_TOWN;
-            for (let at = list.indexOf(clue); at >= 0 && matches.length < enough;) {
-                const end = list.indexOf('\n', at);
-                const match = this.compare(townCode, list.slice(list.lastIndexOf('\n', at) + 1, end).toLowerCase());
-                if (match) {
-                    matches.push(match);
-                }
-                at = list.indexOf(clue, end);
+        let street = -1;
+        while (matches.length < MAX_MATCHES_A_TOWN && (street = candidates.indexOf(1, street + 1)) >= 0) {
+            const match = this.compare(list, street, meanings);
+            if (match) {
+                matches.push(match);
             }
         }
         return matches;
     }
 
-    private compare(townCode: string, line: string): StreetMatch | undefined {
-        const bar = line.indexOf(' |');
-        const left = line.slice(1, bar).split(' ');
-        const keyWord = left.findLast(isTelling);
-        const take = (test: (word: string) => boolean): boolean => {
-            const index = left.findIndex(test);
-            return index >= 0 && left.splice(index, 1).length > 0;
-        };
+    /** Takes the first of those words that is left. */
+    private take({from, to}: Span): boolean {
+        const {left} = this;
+        let found = false;
+        for (let index = 0; index < this.leftCount; index++) {
+            const word = left[index] as number;
+            if (found) {
+                left[index - 1] = word;
+            } else {
+                found = word >= from && word < to;
+            }
+        }
+        this.leftCount -= Number(found);
+        return found;
+    }
+
+    private compare(list: StreetList, street: number, meanings: Meaning[]): StreetMatch | undefined {
+        const {words, starts, kinds, bar} = list;
+        const {left} = this;
+        let keyWord = -1;
+        this.leftCount = 0;
+        for (let at = starts[street] as number; words[at] !== bar; at++) {
+            const word = (left[this.leftCount++] = words[at] as number);
+            keyWord = kinds[word] === 'telling' ? word : keyWord;
+        }
         let cost = 0;
         let guesses = 0;
-        for (const [index, typed] of this.words.entries()) {
-            if (take(word => word === typed)) {
+        for (const {typed, same, completed, misspelt} of meanings) {
+            if (this.take(same)) {
                 continue;
             }
-            if (index === this.words.length - 1 && take(word => word.startsWith(this.unfinished))) {
+            if (this.take(completed)) {
                 guesses += COST.unfinished;
-            } else if (LINKING_WORDS.has(typed)) {
+            } else if (typed.kind === 'linking') {
                 cost += COST.linkingWord;
-            } else if (this.typos && take(word => isTypoOf(typed, word))) {
+            } else if (misspelt.some(this.take, this)) {
                 guesses += COST.typo;
-            } else if (index === 0 && STREET_TYPES.has(typed) && this.words.length > 1) {
+            } else if (!typed.isNeeded) {
                 guesses += COST.otherType;
-            } else if (!`${line.slice(bar)} `.includes(` ${typed} `)) {
+            } else if (same.from === same.to || !list.localityHolds(street, same.from)) {
                 return undefined;
             }
         }
-        if (this.isNameless && left.length > 0) {
+        if (this.isNameless && this.leftCount > 0) {
             guesses += COST.nameless;
         }
-        return {
-            id: townCode + line,
-            cost: left.reduce((sum, word) => sum + costOfLeavingOut(word), cost + guesses),
-            sure: guesses === 0 && !left.some(word => word === keyWord),
-        };
+        cost += guesses;
+        let sure = guesses === 0;
+        for (let index = 0; index < this.leftCount; index++) {
+            cost += costOfLeavingOut(kinds[left[index] as number] as WordKind);
+            sure &&= left[index] !== keyWord;
+        }
+        return {street, cost, sure};
     }
 }

@@ -1,41 +1,24 @@
-import {bisect} from './bisect';
-import {groupBy} from './grouping';
+import {Lexicon} from './lexicon';
 import type {Town} from './towns';
-import {isTypoOf, LINKING_WORDS, spelledOut, wordsOf} from './words';
+import {LINKING_WORDS, spelledOut, wordsOf} from './words';
 
 /** How much of a name was typed: all of it, its first words, its first letters, or all of it with a slip. */
 export type Fit = 'whole' | 'words' | 'letters' | 'typo';
 
-export interface Spelling {
+interface Spelling {
     /** Folded, with no space, so that spaces and hyphens do not matter. */
     letters: string;
-    /** A bit for each length at which a word ends. */
+    /** A bit for each length at which a word ends; none for a mere part of the name, such as "Étienne". */
     wordEnds: number;
-    town: Town;
+    /** The town's index. */
+    town: number;
     /** 0 for the name itself, and more for what is further from it. */
     remove: number;
-    /** Only a part of the name, such as "Étienne", however much of it is typed. */
-    isPart: boolean;
 }
 
 const REMOVE = {shortened: 0.6, wordsIgnored: 1.2, former: 2};
 const MAX_WORD_END = 30;
 const ORDINAL = /(\d) (er|ere|e|em|eme|ieme)\b| arr(ondissement|t)?$/g;
-
-/** A bit for each letter that a word holds. */
-function letterSet(letters: string): number {
-    let set = 0;
-    for (let index = 0; index < letters.length; index++) {
-        set |= 1 << letters.charCodeAt(index);
-    }
-    return set;
-}
-
-function differByAtMostTwo(a: number, b: number): boolean {
-    const difference = a ^ b;
-    const lessOne = difference & (difference - 1);
-    return (lessOne & (lessOne - 1)) === 0;
-}
 
 const withoutOrdinal = (words: string[]): string[] =>
     words
@@ -45,7 +28,7 @@ const withoutOrdinal = (words: string[]): string[] =>
         .split(' ');
 const significant = (words: string[]): string[] => words.filter(word => !LINKING_WORDS.has(word));
 
-function spellingsOf(town: Town, name: string, remove: number): Spelling[] {
+function spellingsOf({index: town, partOf}: Town, name: string, remove: number): Spelling[] {
     const words = withoutOrdinal(wordsOf(name));
     const short = significant(words);
     const withoutSaint = /^sainte?$/.test(short[0] ?? '') ? short.slice(1) : [];
@@ -54,7 +37,7 @@ function spellingsOf(town: Town, name: string, remove: number): Spelling[] {
         [LINKING_WORDS.has(words[0] ?? '') ? words.slice(1) : [], REMOVE.shortened],
         [short, REMOVE.shortened],
         [withoutSaint, REMOVE.shortened],
-        [town.partOf ? words.slice(1) : [], REMOVE.shortened],
+        [partOf ? words.slice(1) : [], REMOVE.shortened],
     ];
     const spellings: Spelling[] = [];
     for (const [form, further] of forms) {
@@ -65,7 +48,7 @@ function spellingsOf(town: Town, name: string, remove: number): Spelling[] {
                 (ends, word) => ends | (1 << Math.min((length += word.length), MAX_WORD_END)),
                 0,
             );
-            spellings.push({letters, wordEnds, town, remove: remove + further, isPart: form === withoutSaint});
+            spellings.push({letters, wordEnds: form === withoutSaint ? 0 : wordEnds, town, remove: remove + further});
         }
     }
     return spellings;
@@ -78,58 +61,49 @@ function typedForms(typed: string[]): string[] {
     return [...new Set(forms)].filter(Boolean);
 }
 
-type Visitor = (spelling: Spelling, fit: Fit, remove: number) => void;
+type Visitor = (town: number, fit: Fit, remove: number) => void;
 
-/** Every way to write each town's name, sorted for look-up. */
+/** Every way to write each town's name, in columns: two letters can start ten thousand of them. */
 export class TownNames {
-    private readonly sorted: Spelling[];
-    private readonly byLength = new Map<number, {spellings: Spelling[]; letterSets: Int32Array}>();
+    private readonly lexicon: Lexicon;
+    private readonly towns: Uint32Array;
+    private readonly wordEnds: Int32Array;
+    private readonly removes: Float64Array;
 
     constructor(towns: Town[]) {
-        this.sorted = towns
+        const sorted = towns
             .flatMap(town => [
                 ...spellingsOf(town, town.name, 0),
                 ...(town.former?.names ?? []).flatMap(name => spellingsOf(town, name, REMOVE.former)),
             ])
             .sort((a, b) => (a.letters < b.letters ? -1 : 1));
-        for (const [length, spellings] of groupBy(this.sorted, ({letters}) => [letters.length])) {
-            const letterSets = Int32Array.from(spellings, ({letters}) => letterSet(letters));
-            this.byLength.set(length, {spellings, letterSets});
-        }
+        this.lexicon = new Lexicon(sorted.map(({letters}) => letters));
+        this.towns = new Uint32Array(sorted.map(({town}) => town));
+        this.wordEnds = new Int32Array(sorted.map(({wordEnds}) => wordEnds));
+        this.removes = new Float64Array(sorted.map(({remove}) => remove));
     }
 
     /** Visits the names that start with the words. */
     startingWith(words: string[], visit: Visitor): void {
-        for (const [rank, typed] of typedForms(words).entries()) {
-            const start = bisect(this.sorted, ({letters}) => letters < typed);
-            const end = bisect(this.sorted, ({letters}) => letters < typed || letters.startsWith(typed));
+        const {towns, wordEnds, removes} = this;
+        let further = 0;
+        for (const typed of typedForms(words)) {
+            const {from, longer, to} = this.lexicon.startingWith(typed);
             const wordEnd = typed.length < MAX_WORD_END ? 1 << typed.length : 0;
-            for (const spelling of this.sorted.slice(start, end)) {
-                const isWhole = spelling.letters.length === typed.length;
-                const fit = spelling.isPart
-                    ? 'letters'
-                    : isWhole
-                      ? 'whole'
-                      : spelling.wordEnds & wordEnd
-                        ? 'words'
-                        : 'letters';
-                visit(spelling, fit, spelling.remove + (rank > 0 ? REMOVE.wordsIgnored : 0));
+            for (let at = from; at < to; at++) {
+                const ends = wordEnds[at] as number;
+                const fit = ends !== 0 && at < longer ? 'whole' : ends & wordEnd ? 'words' : 'letters';
+                visit(towns[at] as number, fit, (removes[at] as number) + further);
             }
+            further = REMOVE.wordsIgnored;
         }
     }
 
     /** Visits the names that the words misspell. */
     resembling(words: string[], visit: Visitor): void {
-        for (const typed of typedForms(words)) {
-            const typedSet = letterSet(typed);
-            for (const length of [typed.length - 1, typed.length, typed.length + 1]) {
-                const {spellings = [], letterSets = new Int32Array()} = this.byLength.get(length) ?? {};
-                for (let index = 0; index < letterSets.length; index++) {
-                    const spelling = differByAtMostTwo(typedSet, letterSets[index] as number) && spellings[index];
-                    if (spelling && !spelling.isPart && isTypoOf(typed, spelling.letters)) {
-                        visit(spelling, 'typo', spelling.remove);
-                    }
-                }
+        for (const at of typedForms(words).flatMap(typed => this.lexicon.resembling(typed, 1))) {
+            if (this.wordEnds[at] !== 0) {
+                visit(this.towns[at] as number, 'typo', this.removes[at] as number);
             }
         }
     }

@@ -1,10 +1,11 @@
 import type {Place} from '@dailymenu/core/api/places';
-import {distanceM, type Position} from '@dailymenu/core/distance';
+import {metresBetween, onSphere, type Position, type SpherePoint} from '@dailymenu/core/distance';
 import {fold} from '@dailymenu/core/folding';
-import {bisect} from './bisect';
 import {groupBy} from './grouping';
+import {Lexicon} from './lexicon';
+import {Podium} from './podium';
 import {isPostcode, type Reading} from './query';
-import {TownNames, type Fit, type Spelling} from './townNames';
+import {TownNames, type Fit} from './townNames';
 import {departmentOf, type Town} from './towns';
 
 export interface TownMatch {
@@ -18,7 +19,8 @@ export interface TownWish {
     near?: Position;
     /** Looks for misspelt names instead. */
     typos?: boolean;
-    among?: ReadonlySet<Town>;
+    /** A flag for each town, by its index. */
+    among?: Uint8Array;
 }
 
 // Scores count in powers of ten of the population: "aix" is Aix-en-Provence before it is a village called Aix.
@@ -26,61 +28,68 @@ const FIT_COST: Record<Fit, number> = {whole: 0, words: 2.2, letters: 4.5, typo:
 const NEAR_BONUS = 3.5;
 const HALF_BONUS_M = 25_000;
 
-const sizeOf = (town: Town): number => Math.log10(town.population + 10);
-
-export function prominence(town: Town, near?: Position): number {
-    return sizeOf(town) + (near ? NEAR_BONUS / (1 + distanceM(near, town) / HALF_BONUS_M) : 0);
-}
-
-/** Keeps each town once, with its best score, best first. */
-export function keepBest(best: TownMatch[], match: TownMatch, limit: number): void {
-    const earlier = best.findIndex(({town}) => town === match.town);
-    const place = bisect(best, ({score}) => score >= match.score);
-    if (earlier < 0 || earlier >= place) {
-        best.splice(earlier < 0 ? limit - 1 : earlier, place < limit ? 1 : 0);
-        best.splice(place, 0, match);
-        best.splice(limit);
-    }
-}
+export const townPodium = (places: number): Podium<TownMatch> => new Podium(places, ({town}) => town);
 
 /** Finds towns by name or postcode. */
 export class TownSearch {
-    readonly byCode: ReadonlyMap<string, Town>;
+    /** Each town's size and its point on the sphere: all that ranking reads, close together. */
+    private readonly figures: Float64Array;
     private readonly parts: Map<string, Town[]>;
+    private readonly dividedCities: Town[];
     private readonly names: TownNames;
-    private readonly postcodes: [string, Town[]][];
+    private readonly postcodes: {lexicon: Lexicon; towns: Town[]};
     private readonly namesakes: Set<Town>;
 
-    constructor(towns: Town[]) {
-        this.byCode = new Map(towns.map(town => [town.code, town]));
-        this.parts = groupBy(towns, ({partOf}) => (partOf ? [partOf] : []));
-        this.names = new TownNames(towns);
-        this.postcodes = [...groupBy(towns, town => this.ownPostcodes(town))].sort(([a], [b]) => (a < b ? -1 : 1));
-        const byName = groupBy(towns, ({name}) => [fold(name)]);
+    constructor(readonly all: Town[]) {
+        this.figures = new Float64Array(4 * all.length);
+        all.forEach(town => this.measure(town));
+        this.parts = groupBy(all, ({partOf}) => (partOf ? [partOf] : []));
+        this.names = new TownNames(all);
+        this.dividedCities = all.filter(({code}) => this.parts.has(code));
+        const coded = all
+            .flatMap(town => this.ownPostcodes(town).map(postcode => ({postcode, town})))
+            .sort((a, b) => (a.postcode < b.postcode ? -1 : 1));
+        this.postcodes = {lexicon: new Lexicon(coded.map(each => each.postcode)), towns: coded.map(each => each.town)};
+        const byName = groupBy(all, ({name}) => [fold(name)]);
         this.namesakes = new Set([...byName.values()].filter(group => group.length > 1).flat());
     }
 
     find({words, area}: Reading, {limit, near, typos, among}: TownWish): TownMatch[] {
-        const best: TownMatch[] = [];
-        const consider = (town: Town, fit: Fit, remove: number): void => {
-            const cost = FIT_COST[fit] + remove;
-            const canRank = sizeOf(town) + (near ? NEAR_BONUS : 0) - cost > (best[limit - 1]?.score ?? -Infinity);
-            if (canRank && (!among || among.has(town))) {
-                keepBest(best, {town, fit, score: prominence(town, near) - cost}, limit);
+        const best = townPodium(limit);
+        const point = near && onSphere(near);
+        const digits = words.length === 0 ? area : /^\d{2,4}$/.exec(words.join(' '))?.[0];
+        const inArea = this.areaTest(digits ? undefined : area);
+        const consider = (index: number, fit: Fit, remove: number): void => {
+            if (!among || among[index]) {
+                const score = this.prominence(index, point) - (FIT_COST[fit] + remove);
+                if (score > best.scoreToBeat && inArea(this.all[index] as Town)) {
+                    best.offer({town: this.all[index] as Town, fit, score});
+                }
             }
         };
-        const digits = words.length === 0 ? area : /^\d{2,4}$/.exec(words.join(' '))?.[0];
         if (!digits) {
-            const inArea = this.areaTest(area);
-            this.names[typos ? 'resembling' : 'startingWith'](words, ({town}: Spelling, fit, remove) => {
-                if (inArea(town)) {
-                    consider(town, fit, remove);
-                }
-            });
+            this.names[typos ? 'resembling' : 'startingWith'](words, consider);
         } else if (!typos) {
-            this.withPostcode(digits).forEach(town => consider(town, isPostcode(digits) ? 'whole' : 'letters', 0));
+            const fit = isPostcode(digits) ? 'whole' : 'letters';
+            this.withPostcode(digits).forEach(town => consider(town.index, fit, 0));
         }
-        return best;
+        return best.entries;
+    }
+
+    /** Gives a village a position of its own. */
+    place(town: Town, {lat, lon}: Position): void {
+        this.measure(Object.assign(town, {lat, lon, locatedThrough: undefined}));
+    }
+
+    prominence(index: number, near?: SpherePoint): number {
+        const {figures} = this;
+        const at = 4 * index;
+        const size = figures[at] as number;
+        if (!near) {
+            return size;
+        }
+        const point = {x: figures[at + 1], y: figures[at + 2], z: figures[at + 3]} as SpherePoint;
+        return size + NEAR_BONUS / (1 + metresBetween(near, point) / HALF_BONUS_M);
     }
 
     /** The town, and its arrondissements. */
@@ -89,7 +98,7 @@ export class TownSearch {
     }
 
     cityOf(town: Town): Town {
-        return this.byCode.get(town.partOf ?? '') ?? town;
+        return (town.partOf && this.dividedCities.find(({code}) => code === town.partOf)) || town;
     }
 
     present(town: Town, typedPostcode?: string): Place {
@@ -105,15 +114,19 @@ export class TownSearch {
         };
     }
 
+    private measure(town: Town): void {
+        const {x, y, z} = onSphere(town);
+        this.figures.set([Math.log10(town.population + 10), x, y, z], 4 * town.index);
+    }
+
     /** A divided city leaves its postcodes to its arrondissements. */
     private ownPostcodes(town: Town): string[] {
         return this.parts.has(town.code) ? [] : town.postcodes;
     }
 
     private withPostcode(start: string): Town[] {
-        const from = bisect(this.postcodes, ([postcode]) => postcode < start);
-        const to = bisect(this.postcodes, ([postcode]) => postcode < start || postcode.startsWith(start));
-        return this.postcodes.slice(from, to).flatMap(([, towns]) => towns);
+        const {from, to} = this.postcodes.lexicon.startingWith(start);
+        return this.postcodes.towns.slice(from, to);
     }
 
     private areaTest(area?: string): (town: Town) => boolean {

@@ -10,6 +10,13 @@ export const STREET_TYPES = setOf(
     'rue avenue boulevard place impasse allee allees chemin route quai cours square passage ruelle residence lotissement',
 );
 
+/** A telling word is one that sets a name apart. */
+export type WordKind = 'linking' | 'type' | 'telling';
+
+export function kindOf(word: string): WordKind {
+    return LINKING_WORDS.has(word) ? 'linking' : STREET_TYPES.has(word) ? 'type' : 'telling';
+}
+
 const ABBREVIATIONS = new Map(
     Object.entries({
         allee: 'all',
@@ -47,6 +54,8 @@ export function spelledOut(word: string): string {
     return ABBREVIATIONS.get(word) ?? word;
 }
 
+export const LONG_WORD = 9;
+
 const digitsOf = (word: string): string => word.replace(/\D/g, '');
 const lettersOf = (word: string): string => [...word].sort().join('');
 
@@ -56,6 +65,7 @@ export function isTypoOf(typed: string, meant: string): boolean {
         return false;
     }
     const edits = distance(typed, meant);
-    const isClose = edits === 1 || (edits === 2 && (meant.length > 8 || lettersOf(typed) === lettersOf(meant)));
+    const isClose =
+        edits === 1 || (edits === 2 && (meant.length >= LONG_WORD || lettersOf(typed) === lettersOf(meant)));
     return isClose && digitsOf(typed) === digitsOf(meant);
 }

@@ -6,16 +6,20 @@ import {Refusal} from '../refusal';
 import {Restaurants, type RestaurantRow} from './tables';
 import {maySee, type ANYONE, type Viewer} from './visibility';
 
+/** What is absent and what the viewer may not see get the same refusal. */
+export function assertVisible(viewer: Viewer | typeof ANYONE, restaurant: RestaurantRow | undefined): RestaurantRow {
+    if (!restaurant || !maySee(viewer, restaurant)) {
+        throw new Refusal(404, 'refusals.restaurantNotFound');
+    }
+    return restaurant;
+}
+
 export async function visibleRestaurant(
     db: Reader,
     viewer: Viewer | typeof ANYONE,
     id: string,
 ): Promise<RestaurantRow> {
-    const restaurant = await selectById(db, Restaurants, id);
-    if (!restaurant || !maySee(viewer, restaurant)) {
-        throw new Refusal(404, 'refusals.restaurantNotFound');
-    }
-    return restaurant;
+    return assertVisible(viewer, await selectById(db, Restaurants, id));
 }
 
 export async function ownedRestaurant(db: Reader, caller: Caller, id: string): Promise<RestaurantRow> {

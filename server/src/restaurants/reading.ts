@@ -3,15 +3,17 @@ import type {RestaurantDetail, RestaurantWithMenu} from '@dailymenu/core/api/res
 import {fold} from '@dailymenu/core/folding';
 import {PAST_MENUS_SHOWN} from '@dailymenu/core/limits';
 import {In, Like} from 'typeorm';
+import type {Caller} from '../accounts/authenticator';
+import {userOf} from '../accounts/users';
 import type {Reader} from '../database/access';
 import {readPage} from '../database/paging';
-import {menuOn, menusBefore} from '../menus/lookUp';
+import {selectById, selectRows} from '../database/select';
 import {presentMenu} from '../menus/present';
 import {Menus, type MenuRow} from '../menus/tables';
-import {visibleRestaurant} from './lookUp';
+import {assertVisible} from './lookUp';
 import {presentRestaurant} from './present';
 import {Restaurants, type RestaurantRow} from './tables';
-import {maySee, type ANYONE, type Viewer} from './visibility';
+import {ANYONE, maySee, MENU_IS_ON_SHOW, type Viewer} from './visibility';
 
 /** Pairs a restaurant with a menu of its own, if the viewer may see that. */
 export function withMenu(
@@ -35,12 +37,22 @@ export async function withTodaysMenus(
     return restaurants.map(restaurant => withMenu(viewer, restaurant, menuOf.get(restaurant.id)));
 }
 
-export async function readDetail(db: Reader, viewer: Viewer, id: string): Promise<RestaurantDetail> {
-    const restaurant = await visibleRestaurant(db, viewer, id);
+export async function readDetail(db: Reader, caller: Caller, id: string): Promise<RestaurantDetail> {
+    const restaurant = await selectById(db, Restaurants, id);
+    const menus = await selectRows(
+        db,
+        Menus,
+        `"restaurantId" = :id AND date <= :today AND (date = :today OR ${MENU_IS_ON_SHOW})
+         ORDER BY date DESC LIMIT ${PAST_MENUS_SHOWN + 1}`,
+        {id, today: db.today},
+    );
+    const todays = menus[0]?.date === db.today ? menus.shift() : undefined;
+    // Who is asking matters only for what not everyone may see.
+    const viewer = restaurant && maySee(ANYONE, restaurant, todays) ? ANYONE : await userOf(db, caller);
     return {
         date: db.today,
-        ...withMenu(viewer, restaurant, await menuOn(db, id, db.today)),
-        pastMenus: (await menusBefore(db, id, db.today, PAST_MENUS_SHOWN)).map(presentMenu),
+        ...withMenu(viewer, assertVisible(viewer, restaurant), todays),
+        pastMenus: menus.slice(0, PAST_MENUS_SHOWN).map(presentMenu),
     };
 }
 

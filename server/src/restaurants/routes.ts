@@ -15,9 +15,7 @@ export function restaurantRoutes(app: FastifyInstance, {database, geocoder}: Con
     route(app, 'PATCH /restaurants/:id', async ({caller, params, body}) =>
         presentRestaurant(await database.write(db => editRestaurant(db, geocoder, caller, params.id, body))),
     );
-    route(app, 'GET /restaurants/:id', ({caller, params}) =>
-        database.read(async db => readDetail(db, await userOf(db, caller), params.id)),
-    );
+    route(app, 'GET /restaurants/:id', ({caller, params}) => database.read(db => readDetail(db, caller, params.id)));
     route(app, 'GET /restaurants/twins', async ({query}) => {
         const twins = await database.read(db => findTwins(db, query));
         return {items: twins.filter(twin => maySee(ANYONE, twin)).map(presentRestaurant)};

@@ -8,6 +8,7 @@ export function toE164(typed: string): string | null {
 
 /** A French number as the French write it, any other with its country code. */
 export function formatPhone(e164: string): string {
-    const phone = parsePhoneNumberFromString(e164);
-    return phone?.format(phone.country === 'FR' ? 'NATIONAL' : 'INTERNATIONAL') ?? e164;
+    return e164.startsWith('+33')
+        ? `0${e164.slice(3)}`.replace(/\d\d(?!$)/g, '$& ')
+        : (parsePhoneNumberFromString(e164)?.formatInternational() ?? e164);
 }

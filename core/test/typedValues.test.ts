@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {formatDate, formatDistance, formatPrice} from '../src/format';
 import {parseEuros, toCents, toEuros} from '../src/money';
-import {toE164} from '../src/phone';
+import {formatPhone, toE164} from '../src/phone';
 
 test.each(['14,50', '14.5', '14€50', '14,50 €', '€14.50', ' 14 € 50 ', '14,5 euros'])('%s is 14.50 euros', typed => {
     expect(parseEuros(typed)).toBe(14.5);
@@ -23,6 +23,10 @@ test.each(['01 99 00 12 34', '01.99.00.12.34', '+33 (0)1 99 00 12 34', '00331990
         expect(toE164(typed)).toBe('+33199001234');
     },
 );
+
+test('a French number is shown in pairs, and any other with its country code', () => {
+    expect(['+33199001234', '+442079460000'].map(formatPhone)).toEqual(['01 99 00 12 34', '+44 20 7946 0000']);
+});
 
 test('prices, distances and dates follow the language', () => {
     const plain = text => text.replace(/\s/g, ' ').replace(/(?<=day),/, '');

@@ -13,7 +13,7 @@ import {Refusal} from '../refusal';
 import {visibleRestaurant} from '../restaurants/lookUp';
 import {ANYONE} from '../restaurants/visibility';
 import type {Settings} from '../settings';
-import {assertOpen, headcountOf, liveBookingOf, readLunch, type Lunch} from './lunch';
+import {assertOpen, liveBookingOf, readLunch, type Lunch} from './lunch';
 import {tellGuests} from './notices';
 import {Invitations, Replies, type InvitationRow} from './tables';
 
@@ -98,8 +98,7 @@ export async function bookHeadcount(db: Writer, caller: Caller, token: string, m
     if (live && !live.sizeDiffers && !live.timeDiffers) {
         return;
     }
-    const {restaurantId, date, time} = lunch;
-    const headcount = headcountOf(lunch);
+    const {restaurantId, date, time, headcount} = lunch;
     if (headcount > PARTY_SIZE.max) {
         throw new Refusal(422, 'invitationMessages.partyTooLarge', {values: {headcount, max: PARTY_SIZE.max}});
     }

@@ -25,8 +25,10 @@ export type Reply = Pick<ReplyRow, 'id' | 'userId' | 'answer'> & {
 type LatestBooking = Pick<BookingRow, 'id' | 'status' | 'date' | 'time' | 'partySize'>;
 
 /** An invitation with all that belongs to it, before anyone's right to see it is weighed. */
-export interface Gathering extends InvitationRow {
+export interface Gathering extends Omit<InvitationRow, 'bookingId' | 'createdAt' | 'erasedAt'> {
     hostName: string | null;
+    /** The host, and those who are in. */
+    headcount: number;
     replies: Reply[];
     booking: LatestBooking | null;
 }
@@ -38,53 +40,60 @@ export function firstName(displayName: string): string {
     return displayName.replace(/\s.*/s, '') || '?';
 }
 
-/** By invitation. */
-async function readReplies(db: Reader, ids: string[], guestKey: string | undefined): Promise<Map<string, Reply[]>> {
+/** With a guest's key, the reply that their browser speaks for is marked. */
+export async function addReplies(db: Reader, gatherings: Gathering[], guestKey?: string): Promise<void> {
+    const byId = new Map(gatherings.map(gathering => [gathering.id, gathering]));
     const rows = await db.rows<Reply & {invitationId: string}>(
         `SELECT r.id, r."invitationId", r."userId", r.answer, coalesce(r."guestName", u."displayName") AS name, b.browser
          FROM replies r LEFT JOIN users u ON u.id = r."userId"
          LEFT JOIN reply_browsers b ON b."replyId" = r.id AND b.browser = :browser
          WHERE r."invitationId" IN (:...ids) ORDER BY r."createdAt", r.id`,
-        {ids, browser: guestKey ? digest(guestKey) : ''},
+        {ids: [...byId.keys()], browser: guestKey ? digest(guestKey) : ''},
     );
-    const replies = new Map(ids.map((id): [string, Reply[]] => [id, []]));
     for (const {invitationId, id, userId, answer, name, browser} of rows) {
-        replies.get(invitationId)?.push({id, userId, answer, name: userId ? firstName(name) : name, browser});
+        byId.get(invitationId)?.replies.push({id, userId, answer, name: userId ? firstName(name) : name, browser});
     }
-    return replies;
 }
 
-type Joined = InvitationRow & {hostName: string | null} & Pick<BookingRow, 'status' | 'partySize'> &
-    Record<'bookedDate' | 'bookedTime', string>;
+type Joined = Omit<Gathering, 'replies' | 'booking'> &
+    Pick<BookingRow, 'status' | 'partySize'> &
+    Record<'bookingId' | 'bookedDate' | 'bookedTime', string>;
 
-/** Soonest first. With a guest's key, the reply that their browser speaks for is marked. */
-export async function readGatherings(db: Reader, tokens: string[], guestKey?: string): Promise<Gathering[]> {
+/** Soonest first, with no replies yet. */
+export async function readGatherings(db: Reader, tokens: string[]): Promise<Gathering[]> {
     const rows = await db.rows<Joined>(
-        `SELECT i.*, u."displayName" AS "hostName", b.status, b."partySize", b.date AS "bookedDate", b.time AS "bookedTime"
+        `SELECT i.id, i.token, i."restaurantId", i."hostId", i."bookingId", i.date, i.time, i.note, i.language, i.revision,
+                i."cancelledAt", u."displayName" AS "hostName",
+                b.status, b."partySize", b.date AS "bookedDate", b.time AS "bookedTime",
+                (SELECT 1 + count(*) FROM replies r WHERE r."invitationId" = i.id AND r.answer = 'in') AS headcount
          FROM invitations i LEFT JOIN users u ON u.id = i."hostId" LEFT JOIN bookings b ON b.id = i."bookingId"
          WHERE i.token IN (:...tokens) ORDER BY i.date, i.time, i.id`,
         {tokens},
     );
-    if (rows.length === 0) {
-        return [];
-    }
-    const replies = await readReplies(
-        db,
-        rows.map(({id}) => id),
-        guestKey,
-    );
-    return rows.map(({hostName, status, partySize, bookedDate: date, bookedTime: time, ...invitation}) => {
-        const booking = invitation.bookingId ? {id: invitation.bookingId, status, partySize, date, time} : null;
-        return Object.assign(invitation, {
-            hostName: hostName === '' ? '?' : hostName,
+    return rows.map(row => {
+        const {bookingId: id, status, partySize, bookedDate: date, bookedTime: time} = row;
+        const booking = id ? {id, status, partySize, date, time} : null;
+        return {
+            id: row.id,
+            token: row.token,
+            restaurantId: row.restaurantId,
+            hostId: row.hostId,
+            date: row.date,
+            time: row.time,
+            note: row.note,
+            language: row.language,
+            revision: row.revision,
+            cancelledAt: row.cancelledAt,
+            hostName: row.hostName === '' ? '?' : row.hostName,
+            headcount: Number(row.headcount),
             booking: booking && shownStatus(booking, db.now) !== 'notConfirmed' ? booking : null,
-            replies: replies.get(invitation.id) ?? [],
-        });
+            replies: [],
+        };
     });
 }
 
-export async function readGathering(db: Reader, token: string, guestKey?: string): Promise<Gathering> {
-    const [found] = await readGatherings(db, [token], guestKey);
+export async function readGathering(db: Reader, token: string): Promise<Gathering> {
+    const [found] = await readGatherings(db, [token]);
     if (!found) {
         throw new Refusal(404, 'invitationMessages.invitationNotFound');
     }
@@ -98,17 +107,18 @@ export function asLunch(gathering: Gathering, venue: Venue | null, now: Date): L
     const {date, time, cancelledAt} = gathering;
     const isPast = now.getTime() >= startMs(date, time) + OPEN_AFTER_START_MS;
     if (isPast && now >= parisInstant(addDays(date, DAYS_KEPT), time)) {
-        const erased = {hostId: null, hostName: null, note: '', replies: [], booking: null};
+        const erased = {hostId: null, hostName: null, note: '', headcount: 1, replies: [], booking: null};
         return {...gathering, ...erased, status: 'expired', venue: null};
     }
     if (cancelledAt || !venue) {
-        return {...gathering, status: cancelledAt ? 'cancelled' : 'hidden', venue};
+        return {status: cancelledAt ? 'cancelled' : 'hidden', venue, ...gathering};
     }
-    return isPast ? {...gathering, status: 'past', venue} : {...gathering, status: 'open', venue};
+    return isPast ? {status: 'past', venue, ...gathering} : {status: 'open', venue, ...gathering};
 }
 
 export async function readLunch(db: Reader, token: string, guestKey?: string): Promise<Lunch> {
-    const gathering = await readGathering(db, token, guestKey);
+    const gathering = await readGathering(db, token);
+    await addReplies(db, [gathering], guestKey);
     const [venue = null] = await readVenues(db, [gathering]);
     return asLunch(gathering, venue, db.now);
 }
@@ -126,10 +136,6 @@ export function assertOpen(lunch: Lunch): asserts lunch is OpenLunch {
     }
 }
 
-export function headcountOf({replies}: Lunch): number {
-    return 1 + replies.filter(({answer}) => answer === 'in').length;
-}
-
 export function liveBookingOf(lunch: Lunch): Invitation['booking'] {
     const {booking} = lunch;
     if (booking?.status !== 'pending' && booking?.status !== 'accepted') {
@@ -138,7 +144,7 @@ export function liveBookingOf(lunch: Lunch): Invitation['booking'] {
     return {
         ...booking,
         status: booking.status,
-        sizeDiffers: booking.partySize !== headcountOf(lunch),
+        sizeDiffers: booking.partySize !== lunch.headcount,
         timeDiffers: booking.date !== lunch.date || booking.time !== lunch.time,
     };
 }

@@ -2,7 +2,7 @@ import {linkPath} from '@dailymenu/core/links';
 import type {Writer} from '../database/access';
 import {expireWith, notify, type Message} from '../notifications/outbox';
 import {Restaurants} from '../restaurants/tables';
-import {headcountOf, type Lunch} from './lunch';
+import type {Lunch} from './lunch';
 
 async function messageAbout(
     db: Writer,
@@ -20,7 +20,7 @@ export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string)
         const message = await messageAbout(db, lunch, {
             text: reply.answer === 'in' ? 'invitationMessages.replyIn' : 'invitationMessages.replyOut',
             ...(reply.userId ? {personId: reply.userId} : {replyId}),
-            values: {headcount: headcountOf(lunch), ...(!reply.userId && {name: reply.name})},
+            values: {headcount: lunch.headcount, ...(!reply.userId && {name: reply.name})},
         });
         await notify(db, [lunch.hostId], message);
     }

@@ -14,7 +14,7 @@ import {newToken} from '../tokens';
 import {associationRoutes} from './association';
 import {calendarFile} from './calendar';
 import {guestKeyOf, rememberGuest} from './guestCookie';
-import {asLunch, readGathering, type Lunch} from './lunch';
+import {addReplies, asLunch, readGathering, type Lunch} from './lunch';
 import {invitationPage} from './pages/invitationPage';
 import {failurePage, noticePage} from './pages/noticePage';
 import {replyFormSchema, type Attempt} from './pages/replyForm';
@@ -44,7 +44,7 @@ function open(rateLimit?: typeof PICTURE_LIMIT): RouteShorthandOptions {
 }
 
 function send(reply: FastifyReply, {status, html}: Page): FastifyReply {
-    return reply.code(status).type('text/html; charset=utf-8').send(Buffer.from(html));
+    return reply.code(status).type('text/html; charset=utf-8').send(html);
 }
 
 /** All that a shared link gives without signing in. */
@@ -59,7 +59,11 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context): Pr
     async function lunchAt(token: string, guestKey?: string): Promise<Lunch> {
         const day = await nearby.today();
         return database.read(async db => {
-            const gathering = await readGathering(db, token, guestKey);
+            const gathering = await readGathering(db, token);
+            // A browser that has never replied is shown a count, and no name.
+            if (guestKey) {
+                await addReplies(db, [gathering], guestKey);
+            }
             const venue = await venueOfLunch(db, day, gathering);
             return asLunch(gathering, venue, db.now);
         });

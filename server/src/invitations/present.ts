@@ -1,6 +1,6 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import {webLink} from '@dailymenu/core/links';
-import {guestNamesakeOf, headcountOf, liveBookingOf, type Lunch, type Reply} from './lunch';
+import {guestNamesakeOf, liveBookingOf, type Lunch, type Reply} from './lunch';
 
 interface Onlooker {
     isHost: boolean;
@@ -29,7 +29,7 @@ export function presentInvitation(lunch: Lunch, {isHost, reply: own}: Onlooker, 
         hostName,
         isHost,
         answer: isHost ? 'in' : (own?.answer ?? null),
-        headcount: headcountOf(lunch),
+        headcount: lunch.headcount,
         replies: replies.map(({id, name, answer}) => ({id, name, answer, isYou: id === own?.id})),
         namesake: guestNamesakeOf(lunch, own)?.name ?? null,
         booking: liveBookingOf(lunch),

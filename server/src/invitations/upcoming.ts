@@ -1,5 +1,5 @@
 import type {Reader} from '../database/access';
-import {asLunch, readGatherings, type Lunch} from './lunch';
+import {addReplies, asLunch, readGatherings, type Lunch} from './lunch';
 import {readVenues} from './venue';
 
 const MAX_LISTED = 200;
@@ -22,6 +22,7 @@ export async function readComingLunches(db: Reader, userId: string): Promise<Lun
         db,
         found.map(({token}) => token),
     );
+    await addReplies(db, gatherings);
     const venues = await readVenues(db, gatherings);
     return gatherings
         .map((gathering, index) => asLunch(gathering, venues[index] ?? null, db.now))

@@ -14,11 +14,10 @@ import type {InvitationRow} from './tables';
 /** A restaurant and its menu of one day, as anyone may see them. */
 export type Venue = RestaurantWithMenu;
 
+type Slot = Pick<InvitationRow, 'restaurantId' | 'date'>;
+
 /** One for each lunch, of which there must be some. */
-export async function readVenues(
-    db: Reader,
-    lunches: Pick<InvitationRow, 'restaurantId' | 'date'>[],
-): Promise<(Venue | null)[]> {
+export async function readVenues(db: Reader, lunches: Slot[]): Promise<(Venue | null)[]> {
     const ids = lunches.map(({restaurantId}) => restaurantId);
     const dates = [...new Set(lunches.map(({date}) => date))];
     const restaurants = await readByIds(db, Restaurants, ids);
@@ -36,13 +35,13 @@ export function venueOn(day: Day, restaurantId: string): Venue | null {
 }
 
 /** From memory, but for the menu of another day. */
-export async function venueOfLunch(db: Reader, day: Day, {restaurantId, date}: InvitationRow): Promise<Venue | null> {
+export async function venueOfLunch(db: Reader, day: Day, {restaurantId, date}: Slot): Promise<Venue | null> {
     const venue = venueOn(day, restaurantId);
     if (!venue || date === day.date) {
         return venue;
     }
     const menu = await menuOn(db, restaurantId, date);
     const {restaurant} = venue;
-    const isVisible = menu && maySee(ANYONE, {...restaurant, hidden: restaurant.status === 'hidden'}, menu);
+    const isVisible = menu && maySee(ANYONE, {hidden: restaurant.status === 'hidden', ...restaurant}, menu);
     return {restaurant, menu: isVisible ? presentMenu(menu) : null};
 }

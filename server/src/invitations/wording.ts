@@ -1,10 +1,13 @@
 import type {Menu} from '@dailymenu/core/api/menus';
-import {formatDate, formatPrice} from '@dailymenu/core/format';
+import {capitalised, formatDate, formatPrice} from '@dailymenu/core/format';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../texts';
 import {remembered} from './remembered';
 import type {Venue} from './venue';
+
+/** To start a line. */
+export const describeDay = remembered((date: string, language: Language) => capitalised(formatDate(date, language)));
 
 const describeSlot = remembered((date: string, time: string, language: Language) =>
     textsIn[language]('invitationMessages.when', {day: formatDate(date, language), time}),
@@ -16,7 +19,10 @@ export function describeWhen({date, time}: {date: string; time: string}, languag
 }
 
 function mainCourses(menu: Menu): string {
-    return menu.courses.flatMap(({type, name}) => (type === 'main' ? [name] : [])).join(' · ');
+    return menu.courses
+        .filter(({type}) => type === 'main')
+        .map(({name}) => name)
+        .join(' · ');
 }
 
 /** What a preview says under the restaurant's name: the dish and its price, or else where it is. */

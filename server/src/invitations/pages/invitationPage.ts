@@ -1,16 +1,16 @@
 import {calendarPath} from '@dailymenu/core/links';
 import type {Invitation} from '@dailymenu/core/api/invitations';
-import {capitalised, formatDate} from '@dailymenu/core/format';
+import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
 import {replyOfBrowser, type Lunch} from '../lunch';
 import {presentInvitation} from '../present';
 import {remembered} from '../remembered';
-import {describeWhen} from '../wording';
+import {describeDay, describeWhen} from '../wording';
 import {noticePage} from './noticePage';
 import {replyForm, type Attempt} from './replyForm';
 import {sharedParts} from './restaurantPage';
-import {render, type Page, type Visit} from './templates';
+import {inLayout, render, type Page, type Visit} from './templates';
 
 const describeHeadcount = remembered((count: number, language: Language) =>
     textsIn[language]('linkPages.headcount', {count}),
@@ -43,15 +43,12 @@ export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): P
         {date, time},
         visit,
     );
-    const invites = t('linkPages.invites', {host: hostName});
-    const day = capitalised(formatDate(date, language));
+    const invites = linkPages[language].invites.replace('{{host}}', () => hostName ?? '');
+    const day = describeDay(date, language);
     const guests = replies.map(({name, isYou}) => (isYou ? `${name} (${t('linkPages.you')})` : name));
-    const html = render('invitation', visit, {
-        description,
+    const body = render('invitation', visit, {
         preview,
         venue,
-        shared,
-        title: `${invites} · ${title}`,
         invites,
         day,
         time,
@@ -63,5 +60,5 @@ export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): P
         formHtml: replyForm(token, own, visit, attempt),
         calendarPath: calendarPath(token),
     });
-    return {status: 200, html};
+    return {status: 200, html: inLayout(visit, {title: `${invites} · ${title}`, description, shared}, body)};
 }

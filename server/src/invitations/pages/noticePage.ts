@@ -2,7 +2,7 @@ import {linkPath} from '@dailymenu/core/links';
 import {textsIn} from '../../texts';
 import type {Lunch} from '../lunch';
 import {describeWhen} from '../wording';
-import {render, type Page, type Visit} from './templates';
+import {inLayout, render, type Page, type Visit} from './templates';
 
 const NOTICES = {
     past: {status: 200, icon: 'clock'},
@@ -12,20 +12,31 @@ const NOTICES = {
     unknown: {status: 404, icon: 'warning'},
 };
 
+interface Notice {
+    icon: string;
+    title: string;
+    description: string;
+    restaurant?: {name: string; path: string};
+}
+
+function pageOf(status: number, notice: Notice, visit: Visit): Page {
+    return {status, html: inLayout(visit, notice, render('notice', visit, notice))};
+}
+
 export function noticePage(kind: keyof typeof NOTICES, visit: Visit, lunch?: Lunch): Page {
     const t = textsIn[visit.language];
     const {status, icon} = NOTICES[kind];
     const restaurant = lunch?.venue?.restaurant;
-    const html = render('notice', visit, {
+    const notice = {
         icon,
         title: t(`linkPages.${kind}Title`),
         description: t(`linkPages.${kind}Body`, {when: lunch && describeWhen(lunch, visit.language)}),
         restaurant: restaurant && {name: restaurant.name, path: linkPath({kind: 'restaurant', id: restaurant.id})},
-    });
-    return {status, html};
+    };
+    return pageOf(status, notice, visit);
 }
 
 export function failurePage(status: number, description: string, visit: Visit): Page {
     const title = textsIn[visit.language]('linkPages.failedTitle');
-    return {status, html: render('notice', visit, {icon: 'warning', title, description})};
+    return pageOf(status, {icon: 'warning', title, description}, visit);
 }

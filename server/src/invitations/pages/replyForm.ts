@@ -2,10 +2,11 @@ import {textField} from '@dailymenu/core/api/fields';
 import {answerField, type Answer} from '@dailymenu/core/api/invitations';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import {linkPath} from '@dailymenu/core/links';
+import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import {because} from '@dailymenu/core/validation';
+import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {textsIn} from '../../texts';
-import {newToken} from '../../tokens';
 import type {Reply} from '../lunch';
 import type {Namesake} from '../replying';
 import {render, type Visit} from './templates';
@@ -38,12 +39,16 @@ export function replyForm(token: string, own: Reply | undefined, visit: Visit, a
     const question = attempt?.question;
     return render('reply', visit, {
         error: attempt?.error,
-        nameError: attempt?.nameError,
         name,
+        nameFieldHtml: render('nameField', visit, {
+            label: linkPages[visit.language][question ? 'notMe' : 'firstName'],
+            name,
+            nameError: attempt?.nameError,
+            maxLength: MAX_LENGTH.displayName,
+        }),
         action: `${linkPath({kind: 'invitation', token})}#reply`,
         // Becomes the cookie of a browser that has none yet, so that the same form sent twice is one guest.
-        key: newToken(),
-        maxLength: MAX_LENGTH.displayName,
+        key: randomUUID().replaceAll('-', ''),
         question: question && {
             text: t(`linkPages.${question.namesake}Namesake`, {name}),
             answer: question.answer,

@@ -1,16 +1,13 @@
 import {browserAppPath, phoneAppLink, webLink, type Link} from '@dailymenu/core/links';
-import {PICTURE_SIZE, picturePath, previewOf, type Preview} from '../previews/content';
+import {picturePath, previewOf, type Preview} from '../previews/content';
 import type {Venue} from '../venue';
 import {noticePage} from './noticePage';
-import {render, type Page, type Visit} from './templates';
+import {inLayout, render, type Head, type Page, type Visit} from './templates';
 import {venueView, type VenueView} from './venueView';
 
-interface SharedParts {
-    title: string;
-    description: string;
+interface SharedParts extends Head {
     preview: Preview;
     venue: VenueView;
-    shared: typeof PICTURE_SIZE & Record<'url' | 'pictureUrl' | 'phoneApp' | 'browserApp', string>;
 }
 
 /** What the pages of a restaurant and of an invitation have in common. */
@@ -22,7 +19,6 @@ export function sharedParts(link: Link, venue: Venue, at: {date: string; time?: 
         preview,
         venue: venueView(venue, at.date, visit),
         shared: {
-            ...PICTURE_SIZE,
             url: webLink(visit.publicUrl, link),
             pictureUrl: visit.publicUrl + picturePath(link, preview, visit.language),
             phoneApp: phoneAppLink(link),
@@ -35,6 +31,8 @@ export function restaurantPage(venue: Venue | null, date: string, visit: Visit):
     if (!venue) {
         return noticePage('hidden', visit);
     }
-    const parts = sharedParts({kind: 'restaurant', id: venue.restaurant.id}, venue, {date}, visit);
-    return {status: 200, html: render('restaurant', visit, {...parts, indexable: !visit.isSample})};
+    const link = {kind: 'restaurant', id: venue.restaurant.id} as const;
+    const {title, description, shared, venue: view} = sharedParts(link, venue, {date}, visit);
+    const head = {title, description, shared, indexable: !visit.isSample};
+    return {status: 200, html: inLayout(visit, head, render('restaurant', visit, {venue: view}))};
 }

@@ -6,6 +6,7 @@ import {hash} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {basename} from 'node:path';
 import {packageFile} from '../../packageFile';
+import {PICTURE_SIZE} from '../previews/content';
 import {ICONS} from './icons';
 
 /** What a page depends on besides its subject. */
@@ -18,7 +19,15 @@ export interface Visit {
 
 export interface Page {
     status: number;
-    html: string;
+    html: Buffer;
+}
+
+/** What a page says of itself to tabs, search engines and chats. */
+export interface Head {
+    title: string;
+    description: string;
+    indexable?: boolean;
+    shared?: Record<'url' | 'pictureUrl' | 'phoneApp' | 'browserApp', string>;
 }
 
 // Templates that are loaded under a name spare each rendering the resolving of paths.
@@ -31,6 +40,9 @@ const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').re
 
 const logo = `data:image/svg+xml;base64,${readFileSync(packageFile('server/assets/pages/logo.svg'), 'base64')}`;
 
+/** The style and the logo: three quarters of every page, encoded once. */
+const BRAND = Buffer.from(eta.render('@layoutBrand', {css, logo}));
+
 export const CONTENT_SECURITY_POLICY = [
     "default-src 'none'",
     `style-src 'sha256-${hash('sha256', css, 'base64')}'`,
@@ -40,14 +52,17 @@ export const CONTENT_SECURITY_POLICY = [
     "frame-ancestors 'none'",
 ].join('; ');
 
-export function render(template: string, {language, isSample}: Visit, values: object): string {
-    return eta.render(`@${template}`, {
-        language,
-        isSample,
-        css,
-        logo,
-        icons: ICONS,
-        words: linkPages[language],
-        ...values,
-    });
+export function render(template: string, {language}: Visit, values: object): string {
+    return eta.render(`@${template}`, {icons: ICONS, words: linkPages[language], ...values});
+}
+
+/** Eta's own `layout` and `include` copy all of a template's values, which takes longer than rendering them. */
+export function inLayout(visit: Visit, {title, description, indexable, shared}: Head, body: string): Buffer {
+    const {language, isSample} = visit;
+    const head = {language, title, description, indexable, shared, picture: PICTURE_SIZE};
+    return Buffer.concat([
+        Buffer.from(render('layoutHead', visit, head)),
+        BRAND,
+        Buffer.from(render('layoutBody', visit, {isSample, shared, body})),
+    ]);
 }

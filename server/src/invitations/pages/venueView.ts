@@ -40,21 +40,24 @@ export function venueView({restaurant, menu}: Venue, date: string, visit: Visit)
     // Fixed texts are read directly: a translator's look-up would be most of the page's time.
     const [words, labels] = [linkPages[language], vocabulary[language]];
     const {name, photoUrls, phone, lat, lon, lunchOpen, lunchClose} = restaurant;
-    const courses = COURSE_TYPES.flatMap(type => menu?.courses.filter(course => course.type === type) ?? []);
+    const courses = (menu?.courses ?? []).toSorted(
+        (a, b) => COURSE_TYPES.indexOf(a.type) - COURSE_TYPES.indexOf(b.type),
+    );
     const prices = [
         {label: words.formulaPrice, euros: menu?.formulaPrice ?? null},
         {label: words.menuPrice, euros: menu?.price ?? null},
     ];
     const html = render('venue', visit, {
         menuTitle: menuTitle(date, language),
-        courses: courses.map(course => ({
-            ...course,
-            label: labels.course[course.type],
-            tags: course.dishTags.map(key => ({key, label: labels.dishTag[key]})),
+        courses: courses.map(({type, name, dishTags}) => ({
+            type,
+            name,
+            label: labels.course[type],
+            tags: dishTags.map(key => ({key, label: labels.dishTag[key]})),
         })),
-        prices: prices.flatMap(({label, euros}) =>
-            euros === null ? [] : {label, amount: formatPrice(euros, language)},
-        ),
+        prices: prices
+            .filter(({euros}) => euros !== null)
+            .map(({label, euros}) => ({label, amount: formatPrice(Number(euros), language)})),
         noMenu: restaurant.claimed ? words.notPosted : words.noMenuHere,
         address: formatAddress(restaurant.address, language),
         hours: !restaurant.defaulted.includes('lunchHours') && describeHours(lunchOpen, lunchClose, language),

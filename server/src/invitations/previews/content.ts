@@ -1,10 +1,10 @@
-import {capitalised, formatDate} from '@dailymenu/core/format';
+import {capitalised} from '@dailymenu/core/format';
 import {linkPath, type Link} from '@dailymenu/core/links';
 import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {digest} from '../../tokens';
 import type {Venue} from '../venue';
-import {describeWhen, teaserOf} from '../wording';
+import {describeDay, describeWhen, teaserOf} from '../wording';
 
 export const PICTURE_SIZE = {width: 1200, height: 630};
 
@@ -25,7 +25,7 @@ export function previewOf(
     {language, isSample}: {language: Language; isSample: boolean},
 ): Preview {
     return {
-        when: capitalised(time ? describeWhen({date, time}, language) : formatDate(date, language)),
+        when: time ? capitalised(describeWhen({date, time}, language)) : describeDay(date, language),
         name: venue.restaurant.name,
         ...teaserOf(venue, language),
         sampleTag: isSample ? linkPages[language].sampleTag : '',

@@ -3,6 +3,7 @@ import {fold} from '@dailymenu/core/folding';
 import {readFileSync, writeFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {dirname, join} from 'node:path';
+import {writeBuiltInTowns} from './src/places/builtInTowns';
 import {groupBy} from './src/places/grouping';
 import {departmentOf, GAZETTEER_FILE, type Gazetteer, type Town} from './src/places/towns';
 
@@ -26,7 +27,7 @@ interface Spot extends Position {
 }
 
 interface Entry {
-    town: Omit<Town, 'index' | keyof Position>;
+    town: Omit<Town, keyof Position>;
     /** Its postcodes, then the larger and larger areas that it lies in. */
     areas: string[];
     spot?: Spot;
@@ -139,7 +140,7 @@ function withoutStrays(entries: Entry[]): Entry[] {
     });
 }
 
-function listTowns(): Omit<Town, 'index'>[] {
+function listTowns(): Town[] {
     const all = official<Commune>('communes');
     const merged = groupBy(all, ({chefLieu}) => (chefLieu ? [chefLieu] : []));
     const federations = official<{code: string; membres: {code: string}[]}>('epci');
@@ -178,7 +179,7 @@ function listTowns(): Omit<Town, 'index'>[] {
 /** Joins the official list of communes, which has no positions, with the positions of GeoNames. */
 export function buildTowns(): void {
     const departments = official<{code: string; nom: string}>('departements').map(({code, nom}) => [code, nom]);
-    const towns = listTowns().map((town, index) => ({index, ...town}));
-    const gazetteer: Gazetteer = {towns, departments: Object.fromEntries(departments)};
+    const gazetteer: Gazetteer = {towns: listTowns(), departments: Object.fromEntries(departments)};
     writeFileSync(GAZETTEER_FILE, JSON.stringify(gazetteer));
+    writeBuiltInTowns(gazetteer);
 }

@@ -48,6 +48,7 @@ describe('address search', () => {
         ['3a r st dizier nancy', '3A Rue Saint-Dizier, 54000 Nancy'],
         ['3 r st dizeir nancy', '3 Rue Saint-Dizier, 54000 Nancy'],
         ['nancy, 2 place stan', '2 Place Stanislas, 54000 Nancy'],
+        ['2 place stenislaz nancy', '2 Place Stanislas, 54000 Nancy'],
         ['2 stanislas nancy', '2 Place Stanislas, 54000 Nancy'],
         ['rue du 8 mai 1945 nancy', 'Rue du 8 Mai 1945, 54100 Nancy'],
         ['4 rue de nancy metz', '4 Rue de Nancy, 57000 Metz'],

@@ -2,8 +2,8 @@ import type {Position} from '@dailymenu/core/distance';
 import type {AddressBook} from './addressBook';
 import {isPostcode, type Reading} from './query';
 import type {Fit} from './townNames';
-import type {Town} from './towns';
 import type {TownSearch} from './townSearch';
+import type {TownIndex} from './townTable';
 import {LINKING_WORDS, spelledOut, STREET_TYPES} from './words';
 
 /** One way to cut a query into a number, a street and the towns where it may be. */
@@ -11,7 +11,7 @@ export interface AddressReading {
     /** "12", "12 bis". */
     number?: string;
     street: string[];
-    towns: {town: Town; fit: Fit | 'near' | 'large'}[];
+    towns: {town: TownIndex; fit: Fit | 'near' | 'large'}[];
 }
 
 export interface AddressWish {

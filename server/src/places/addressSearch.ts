@@ -9,13 +9,13 @@ import type {Reading} from './query';
 import {namesLocality} from './streetIds';
 import {StreetName, type StreetMatch} from './streetNames';
 import {readStreets, type StreetRow} from './tables';
-import type {Town} from './towns';
 import type {TownSearch} from './townSearch';
+import type {TownIndex, TownTable} from './townTable';
 import {spelledOut} from './words';
 
 interface Candidate extends Omit<StreetMatch, 'street'> {
     id: string;
-    town: Town;
+    town: TownIndex;
     number?: string;
     /** What the town's size and nearness are worth, less the cost. */
     score: number;
@@ -54,6 +54,7 @@ function closestHouse(street: StreetRow, typed: string): {number: string; house:
 /** Finds the town, ranks its streets, then reads the best of them for the number. */
 export class AddressSearch {
     constructor(
+        private readonly table: TownTable,
         readonly towns: TownSearch,
         readonly book: AddressBook,
     ) {}
@@ -85,7 +86,7 @@ export class AddressSearch {
                 .flatMap(({town, fit}) => this.book.coveredParts(town).map(part => ({town: part, fit})));
             for (const {town, fit} of searched) {
                 const list = await this.book.streetsOf(db, town);
-                const worth = PROMINENCE_WEIGHT * this.towns.prominence(town.index, near);
+                const worth = PROMINENCE_WEIGHT * this.table.prominence(town, near);
                 for (const match of name.matchesIn(list)) {
                     let cost = match.cost + TOWN_COST[fit];
                     if (worth - (cost + (list.hasLocality(match.street) ? COST.localityNamed : 0)) > best.scoreToBeat) {
@@ -105,7 +106,7 @@ export class AddressSearch {
         const {town, number, cost, score} = candidate;
         const found = number ? closestHouse(street, number) : undefined;
         const {lat, lon, postcode} = found?.house ?? street;
-        const city = this.towns.cityOf(town).name;
+        const city = this.table.nameOf(this.table.cityOf(town));
         const shownNumber = found?.number.replace(/ ([a-z])\b ?/, (_, letter: string) => letter.toUpperCase());
         const lines = [[shownNumber, street.name], [street.locality], [postcode, city]];
         const label = lines

@@ -5,10 +5,12 @@ import type {Database} from '../database/database';
 import {readByIds} from '../database/readByIds';
 import {AddressBook} from './addressBook';
 import {AddressSearch} from './addressSearch';
+import {readBuiltInTowns} from './builtInTowns';
 import {queryReader, type Reading} from './query';
 import {AddressTowns} from './tables';
-import {readGazetteer} from './towns';
+import {TownNames} from './townNames';
 import {townPodium, TownSearch, type TownMatch, type TownWish} from './townSearch';
+import {TownTable} from './townTable';
 
 const SUGGESTIONS = 8;
 /** Costs closer than this are equal. */
@@ -17,16 +19,18 @@ const TIE = 0.01;
 /** Turns what people type into places: the built-in towns, and the imported streets and addresses. */
 export class Geocoder {
     private readonly readingsOf: (text: string) => Reading[];
+    private readonly table: TownTable;
     private readonly towns: TownSearch;
     private readonly book: AddressBook;
     private readonly addresses: AddressSearch;
 
     private constructor(private readonly database: Database) {
-        const {towns, departments} = readGazetteer();
+        const {towns, spellings, postcodes, departments} = readBuiltInTowns();
         this.readingsOf = queryReader(departments);
-        this.towns = new TownSearch(towns);
-        this.book = new AddressBook(this.towns);
-        this.addresses = new AddressSearch(this.towns, this.book);
+        this.table = new TownTable(towns);
+        this.towns = new TownSearch(this.table, new TownNames(spellings), postcodes);
+        this.book = new AddressBook(this.table);
+        this.addresses = new AddressSearch(this.table, this.towns, this.book);
     }
 
     static async open(database: Database): Promise<Geocoder> {
@@ -58,7 +62,7 @@ export class Geocoder {
                 addresses = await this.findAddresses(readings, near, true);
             }
         }
-        return [...towns.map(({town}) => this.towns.present(town, readings[0]?.area)), ...addresses].slice(
+        return [...towns.map(({town}) => this.table.present(town, readings[0]?.area)), ...addresses].slice(
             0,
             SUGGESTIONS,
         );

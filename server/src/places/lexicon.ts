@@ -21,9 +21,12 @@ function withoutTwoBits(set: number): number {
     return lessOne & (lessOne - 1);
 }
 
+/** A misspelling is within 1 of its word on this scale, since no slip adds or removes a digit. */
+const shapeOf = (word: string): number => (/\d/.test(word) ? word.length + 1000 : word.length);
+
 /** Sorted words, known by their index, and found by their start or by a misspelling. */
 export class Lexicon {
-    private byLength: {indexes: Uint32Array; letterSets: Int32Array} | undefined;
+    private byShape: {shapes: Uint16Array; indexes: Uint32Array; letterSets: Int32Array} | undefined;
 
     constructor(readonly words: readonly string[]) {}
 
@@ -39,15 +42,15 @@ export class Lexicon {
         return {from, longer, to: hasLonger ? bisect(words, word => word < start || word.startsWith(start)) : longer};
     }
 
-    /** The words that `typed` misspells, the shortest first. Looking for two wrong letters lets many more be compared. */
+    /** The words that `typed` misspells. Looking for two wrong letters lets many more be compared. */
     resembling(typed: string, wrongLetters: 1 | 2): number[] {
         const {words} = this;
-        const {indexes, letterSets} = (this.byLength ??= this.sortByLength());
-        const firstOfLength = (length: number): number =>
-            bisect(indexes, index => (words[index] as string).length < length);
+        const {shapes, indexes, letterSets} = (this.byShape ??= this.sortByShape());
+        const firstOfShape = (shape: number): number => bisect(shapes, other => other < shape);
+        const shape = shapeOf(typed);
         const typedSet = letterSet(typed);
         const found: number[] = [];
-        for (let at = firstOfLength(typed.length - 1), end = firstOfLength(typed.length + 2); at < end; at++) {
+        for (let at = firstOfShape(shape - 1), end = firstOfShape(shape + 2); at < end; at++) {
             // A wrong letter puts one letter in the set, and takes one out.
             const unexplained = withoutTwoBits(typedSet ^ (letterSets[at] as number));
             if (unexplained === 0 || (wrongLetters === 2 && withoutTwoBits(unexplained) === 0)) {
@@ -60,10 +63,11 @@ export class Lexicon {
         return found;
     }
 
-    private sortByLength(): NonNullable<Lexicon['byLength']> {
-        const lengths = this.words.map(word => word.length);
-        const order = [...lengths.keys()].sort((a, b) => (lengths[a] as number) - (lengths[b] as number));
+    private sortByShape(): NonNullable<Lexicon['byShape']> {
+        const shapes = this.words.map(shapeOf);
+        const order = [...shapes.keys()].sort((a, b) => (shapes[a] as number) - (shapes[b] as number));
         return {
+            shapes: new Uint16Array(shapes).sort(),
             indexes: new Uint32Array(order),
             letterSets: new Int32Array(order.map(index => letterSet(this.words[index] as string))),
         };

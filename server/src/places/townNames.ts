@@ -1,5 +1,6 @@
 import {Lexicon} from './lexicon';
 import type {Town} from './towns';
+import type {TownIndex} from './townTable';
 import {LINKING_WORDS, spelledOut, wordsOf} from './words';
 
 /** How much of a name was typed: all of it, its first words, its first letters, or all of it with a slip. */
@@ -10,8 +11,7 @@ interface Spelling {
     letters: string;
     /** A bit for each length at which a word ends; none for a mere part of the name, such as "Étienne". */
     wordEnds: number;
-    /** The town's index. */
-    town: number;
+    town: TownIndex;
     /** 0 for the name itself, and more for what is further from it. */
     remove: number;
 }
@@ -28,7 +28,7 @@ const withoutOrdinal = (words: string[]): string[] =>
         .split(' ');
 const significant = (words: string[]): string[] => words.filter(word => !LINKING_WORDS.has(word));
 
-function spellingsOf({index: town, partOf}: Town, name: string, remove: number): Spelling[] {
+function spellingsOf(town: TownIndex, {partOf}: Town, name: string, remove: number): Spelling[] {
     const words = withoutOrdinal(wordsOf(name));
     const short = significant(words);
     const withoutSaint = /^sainte?$/.test(short[0] ?? '') ? short.slice(1) : [];
@@ -54,6 +54,23 @@ function spellingsOf({index: town, partOf}: Town, name: string, remove: number):
     return spellings;
 }
 
+export type SpellingColumns = {[Field in keyof Spelling]: Spelling[Field][]};
+
+export function spellingColumns(towns: Town[]): SpellingColumns {
+    const sorted = towns
+        .flatMap((town, index) => [
+            ...spellingsOf(index, town, town.name, 0),
+            ...(town.former?.names ?? []).flatMap(name => spellingsOf(index, town, name, REMOVE.former)),
+        ])
+        .sort((a, b) => (a.letters < b.letters ? -1 : 1));
+    return {
+        letters: sorted.map(({letters}) => letters),
+        wordEnds: sorted.map(({wordEnds}) => wordEnds),
+        town: sorted.map(({town}) => town),
+        remove: sorted.map(({remove}) => remove),
+    };
+}
+
 /** The letters to look up for typed words. The last may be unfinished: "st" for Strasbourg, "de" for Denis. */
 function typedForms(typed: string[]): string[] {
     const words = withoutOrdinal(typed).map(word => (/^ste?$/.test(word) ? spelledOut(word) : word));
@@ -61,7 +78,7 @@ function typedForms(typed: string[]): string[] {
     return [...new Set(forms)].filter(Boolean);
 }
 
-type Visitor = (town: number, fit: Fit, remove: number) => void;
+type Visitor = (town: TownIndex, fit: Fit, remove: number) => void;
 
 /** Every way to write each town's name, in columns: two letters can start ten thousand of them. */
 export class TownNames {
@@ -70,17 +87,11 @@ export class TownNames {
     private readonly wordEnds: Int32Array;
     private readonly removes: Float64Array;
 
-    constructor(towns: Town[]) {
-        const sorted = towns
-            .flatMap(town => [
-                ...spellingsOf(town, town.name, 0),
-                ...(town.former?.names ?? []).flatMap(name => spellingsOf(town, name, REMOVE.former)),
-            ])
-            .sort((a, b) => (a.letters < b.letters ? -1 : 1));
-        this.lexicon = new Lexicon(sorted.map(({letters}) => letters));
-        this.towns = new Uint32Array(sorted.map(({town}) => town));
-        this.wordEnds = new Int32Array(sorted.map(({wordEnds}) => wordEnds));
-        this.removes = new Float64Array(sorted.map(({remove}) => remove));
+    constructor({letters, town, wordEnds, remove}: SpellingColumns) {
+        this.lexicon = new Lexicon(letters);
+        this.towns = new Uint32Array(town);
+        this.wordEnds = new Int32Array(wordEnds);
+        this.removes = new Float64Array(remove);
     }
 
     /** Visits the names that start with the words. */

@@ -4,8 +4,6 @@ import {packageFile} from '../packageFile';
 
 /** A commune, or an arrondissement of Paris, Lyon or Marseille. */
 export interface Town extends Position {
-    /** Its place in the gazetteer. */
-    index: number;
     /** The INSEE code. */
     code: string;
     /** "Nancy", "Lyon 2e". */

@@ -26,14 +26,19 @@ export class Authenticator {
         database.changes.on('sign-ins', userIds => this.forget(new Set(userIds)));
     }
 
-    /** Whether `identify` would answer without a query. */
-    remembers(accessToken: string): boolean {
-        return this.known.has(accessToken);
+    /** Undefined when it would take a query to tell. */
+    recall(accessToken: string): Caller | null | undefined {
+        const access = this.known.get(accessToken);
+        return access && this.unlessExpired(access);
     }
 
     async identify(accessToken: string): Promise<Caller | null> {
-        const access = this.known.get(accessToken) ?? (await this.lookUp(accessToken));
-        return access && access.expiresAt > this.clock().getTime() ? access : null;
+        const access = await this.lookUp(accessToken);
+        return access && this.unlessExpired(access);
+    }
+
+    private unlessExpired(access: Access): Caller | null {
+        return access.expiresAt > this.clock().getTime() ? access : null;
     }
 
     private async lookUp(accessToken: string): Promise<Access | null> {

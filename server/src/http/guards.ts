@@ -45,16 +45,21 @@ async function identifyAnew(
     return caller;
 }
 
-function requireSignIn(authenticator: Authenticator, badTokens?: Counter): (request: FastifyRequest) => Promise<void> {
-    return async request => {
+function requireSignIn(authenticator: Authenticator, badTokens?: Counter): onRequestHookHandler {
+    return (request, _reply, done) => {
+        const admit = (caller: Caller | null): void => {
+            request.caller = caller;
+            done(caller ? undefined : new Refusal(401, 'refusals.signInNeeded'));
+        };
         const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        if (token) {
-            request.caller = await (badTokens && !authenticator.remembers(token)
-                ? identifyAnew(authenticator, token, request, badTokens)
-                : authenticator.identify(token));
-        }
-        if (!request.caller) {
-            throw new Refusal(401, 'refusals.signInNeeded');
+        const recalled = token ? authenticator.recall(token) : null;
+        if (token && recalled === undefined) {
+            (badTokens ? identifyAnew(authenticator, token, request, badTokens) : authenticator.identify(token)).then(
+                admit,
+                done,
+            );
+        } else {
+            admit(recalled ?? null);
         }
     };
 }

@@ -29,7 +29,7 @@ export function metresBetween(from: SpherePoint, to: SpherePoint): number {
     // Up to 12 km, two terms of the arc sine's series are right to a nanometre, and spare a scan its costliest call.
     const halfAngle =
         halfChord < 0.001 ? halfChord + halfChord * halfChord * halfChord * (1 / 6) : Math.asin(Math.min(1, halfChord));
-    return Math.floor(2 * EARTH_RADIUS_M * halfAngle + 0.5);
+    return (2 * EARTH_RADIUS_M * halfAngle + 0.5) | 0;
 }
 
 export function distanceM(from: Position, to: Position): number {

@@ -14,15 +14,19 @@ import {toCents} from './money';
 import {BUDGET_CHOICES_EUROS, RADIUS_CHOICES_KM} from './searchChoices';
 import {ATMOSPHERES, CUISINES, DISH_TAGS, READY_WITHIN_CHOICES} from './vocabulary';
 
-type CountByValue = Record<string, number>;
+/** The options of one group that would give something, each with how much. */
+export type CountedOptions = [option: string | number, count: number][];
 
 // Records count `times`, 0 or 1, where an `if` would do: a branch on the record would be mispredicted half the time.
 
 /** How many records have each whole value, from 0 up. */
 type Histogram = number[];
 
+/** As many as the longest histogram needs. Copying them is several times faster than filling an array. */
+const ZEROS = [...new Uint8Array(1 << ATMOSPHERES.length)];
+
 function histogram(size: number): Histogram {
-    return new Array<number>(size).fill(0);
+    return ZEROS.slice(0, size);
 }
 
 /** A place for each bit of a mask, by the number of zeros before it, and one for no bit. */
@@ -40,30 +44,38 @@ function countBits(bits: Histogram, mask: number, times: number): void {
 
 function splitMasks(masks: Histogram): Histogram {
     const bits = histogram(BIT_PLACES);
-    masks.forEach((times, mask) => times > 0 && countBits(bits, mask, times));
+    for (let mask = 1; mask < masks.length; mask++) {
+        if (masks[mask] !== 0) {
+            countBits(bits, mask, masks[mask] as number);
+        }
+    }
     return bits;
 }
 
 function nonZeroCounts<Value extends string | number>(
     values: readonly Value[],
     countOf: (value: Value, index: number) => number,
-): CountByValue {
-    const result: CountByValue = {};
+): CountedOptions {
+    const result: CountedOptions = [];
     values.forEach((value, index) => {
         const count = countOf(value, index);
         if (count > 0) {
-            result[String(value)] = count;
+            result.push([value, count]);
         }
     });
     return result;
 }
 
-function byValue(vocabulary: readonly string[], bits: Histogram): CountByValue {
+function byValue(vocabulary: readonly string[], bits: Histogram): CountedOptions {
     return nonZeroCounts(vocabulary, (_value, bit) => bits[31 - bit] as number);
 }
 
 function countUpTo(counts: Histogram, last: number): number {
-    return counts.slice(0, last + 1).reduce((sum, count) => sum + count, 0);
+    let sum = 0;
+    for (let value = 0; value <= last; value++) {
+        sum += counts[value] as number;
+    }
+    return sum;
 }
 
 /** Counts amounts under each of some rising limits that they stay within. */
@@ -87,8 +99,8 @@ class LimitCounter {
         (this.firstMet[step] as number)++;
     }
 
-    result(): CountByValue {
-        return nonZeroCounts(this.choices, (_choice, step) => countUpTo(this.firstMet, step));
+    result(): Record<string, number> {
+        return Object.fromEntries(nonZeroCounts(this.choices, (_choice, step) => countUpTo(this.firstMet, step)));
     }
 }
 
@@ -127,6 +139,12 @@ export class CountsTally {
     }
 
     counts(): Counts {
+        const groups = Object.entries(this.options()).map(([group, options]) => [group, Object.fromEntries(options)]);
+        return Object.fromEntries(groups);
+    }
+
+    /** The counts as lists, which are much cheaper to make than objects whose keys differ each time. */
+    options(): Record<keyof Counts, CountedOptions> {
         return {
             cuisines: byValue(CUISINES, this.cuisineBits),
             dishTags: byValue(DISH_TAGS, splitMasks(this.dishTagMasks)),
@@ -172,7 +190,7 @@ export class AlternativesTally {
         return {
             radiusKm: this.radii.result(),
             maxPrice: this.budgets.result(),
-            without: byValue(Object.keys(GROUP), this.without),
+            without: Object.fromEntries(byValue(Object.keys(GROUP), this.without)),
             unfiltered: this.unfiltered,
         };
     }

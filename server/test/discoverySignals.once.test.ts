@@ -1,35 +1,43 @@
 import {prepareFilter} from '@dailymenu/core/matching';
 import {expect, test} from 'vitest';
-import {Catalogue} from '../src/discovery/catalogue';
 import {recall} from '../src/discovery/history';
 import {suggest} from '../src/discovery/suggest';
-import {toEntry, toPlace} from '../src/nearby/entries';
+import {Day} from '../src/nearby/day';
+import {Places} from '../src/nearby/places';
 import {newRestaurant} from '../src/restaurants/editing';
 import {CENTRE, northOf, restaurantInput, START, TODAY} from './support/cast';
 
 const YESTERDAY = '2027-03-08';
 const FISH = 0b010;
 
-function catalogueOf(places: Record<string, any>) {
-    const catalogue = new Catalogue(TODAY);
+function dayOf(places: Record<string, any>) {
+    const day = new Day(TODAY, new Places());
     for (const [id, {metres = 1000, openings = 20, likeCount = 0, dish = 'meat', ...fields}] of Object.entries(
         places,
     )) {
         const input = restaurantInput(northOf(CENTRE, metres));
         const row = {...newRestaurant(input, 'owner', new Date(0)), id, ...fields};
         const courses = [{type: 'main', name: 'Plat', dishTags: [dish]}];
-        const menu: any = {courses, priceCents: 1400, formulaPriceCents: null, publishedAt: START, likeCount};
-        catalogue.add(toEntry(toPlace(row), row, menu), openings);
+        const menu: any = {
+            date: TODAY,
+            courses,
+            priceCents: 1400,
+            formulaPriceCents: null,
+            publishedAt: START,
+            likeCount,
+        };
+        const tally = {restaurantId: id, total: openings, lastDate: YESTERDAY, beforeLastDate: 0};
+        day.places.set(id, {restaurant: row, menus: [menu], tally}, [day]);
     }
-    return catalogue;
+    return day;
 }
 
 /** The strips of 400 diners who all did the same. */
 function strips(places, deeds: any[] = []) {
-    const catalogue = catalogueOf(places);
+    const day = dayOf(places);
     const seeker = {history: recall(deeds, TODAY), circle: {...CENTRE, radiusKm: 2}, filter: prepareFilter({})};
     return Array.from({length: 400}, (_, diner) =>
-        suggest(catalogue, {...seeker, userId: `diner ${diner}`}, 10).cards.map(card => card.entry.place.id),
+        suggest(day, {...seeker, userId: `diner ${diner}`}, 10).cards.map(card => card.place.id),
     );
 }
 

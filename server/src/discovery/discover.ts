@@ -4,7 +4,8 @@ import {prepareFilter} from '@dailymenu/core/matching';
 import {RADIUS_CHOICES_KM} from '@dailymenu/core/searchChoices';
 import {z} from 'zod';
 import {decodeCursor, encodeCursor, type PageRequest} from '../database/paging';
-import {listAnswer} from '../nearby/entries';
+import {listAnswer} from '../nearby/cards';
+import type {Day} from '../nearby/day';
 import {Refusal} from '../refusal';
 import type {DayMemory} from './memory';
 import {suggest} from './suggest';
@@ -17,10 +18,10 @@ const cursorSchema = z.object({
     podium: z.array(z.number()).max(PODIUM_SIZE),
 });
 
-async function widerRadiusKm(memory: DayMemory, seeker: Seeker): Promise<number | null> {
+function widerRadiusKm(day: Day, seeker: Seeker): number | null {
     for (const radiusKm of RADIUS_CHOICES_KM.filter(choice => choice > seeker.circle.radiusKm)) {
         const circle = {...seeker.circle, radiusKm};
-        if (survey(await memory.covering(circle), {...seeker, circle}).total > 0) {
+        if (survey(day, {...seeker, circle}).total > 0) {
             return radiusKm;
         }
     }
@@ -28,22 +29,24 @@ async function widerRadiusKm(memory: DayMemory, seeker: Seeker): Promise<number 
 }
 
 export async function discover(memory: DayMemory, userId: string, query: Search & PageRequest): Promise<Buffer> {
-    const {date} = memory.day;
+    const {day} = memory;
+    const {date} = day;
     const after = query.cursor ? decodeCursor(query.cursor, cursorSchema) : undefined;
     if (after && after.date !== date) {
         throw new Refusal(409, 'refusals.dayChanged');
     }
     const history = await memory.historyOf(userId, after?.asOfMs);
     const seeker = {userId, history, circle: query, filter: prepareFilter(query.filters)};
-    const {cards, total, progress, next} = suggest(await memory.covering(query), seeker, query.limit, after);
+    const {cards, total, progress, next} = suggest(day, seeker, query.limit, after);
     return listAnswer<Omit<DiscoveryPage, 'items'>>(
+        day,
         {
             date,
             total,
             progress,
-            widerRadiusKm: total === 0 ? await widerRadiusKm(memory, seeker) : null,
+            widerRadiusKm: total === 0 ? widerRadiusKm(day, seeker) : null,
             nextCursor: next && encodeCursor({date, ...next}),
         },
-        cards,
+        cards.map(({place: {slot, distanceM}, reason}) => ({slot, distanceM, extra: {reason}})),
     );
 }

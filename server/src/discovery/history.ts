@@ -1,4 +1,5 @@
 import {parisInstant} from '@dailymenu/core/parisTime';
+import type {Row} from '../nearby/row';
 import {ticketOf, TicketSieve} from '../nearby/ticket';
 
 /** Something that a diner did about a restaurant. */
@@ -50,6 +51,10 @@ export function recall(deeds: Deed[], today: string, asOfMs = Infinity): History
         }
     }
     return {...history, tickets: new TicketSieve([...history.standings.keys()].map(ticketOf))};
+}
+
+export function standingOf(place: Row, {tickets, standings}: History): number {
+    return tickets.mayHold(place.ticket) ? (standings.get(place.id) ?? 0) : 0;
 }
 
 /** The restaurants that may have left the suggestions since a device asked for today's. */

@@ -10,6 +10,7 @@ async function tallyView(db: Writer, restaurantId: string): Promise<void> {
     await db.upsert(ViewTallies, {restaurantId, total: total + 1, lastDate: db.today, beforeLastDate}, [
         'restaurantId',
     ]);
+    db.changed('restaurant', restaurantId);
 }
 
 export async function recordView(db: Writer, user: Viewer, restaurantId: string): Promise<void> {

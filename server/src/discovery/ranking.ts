@@ -1,8 +1,8 @@
 import {CUISINES} from '@dailymenu/core/vocabulary';
 import FlatQueue from 'flatqueue';
-import type {Spot} from './catalogue';
-import type {Candidate} from './survey';
+import type {Row} from '../nearby/row';
 import {bestLiked, likingFor, type Taste} from './taste';
+import {isNew, priceBandMask} from './traits';
 
 /** What each signal adds to a score at its strongest. */
 const WEIGHT = {
@@ -25,7 +25,10 @@ const PENALTY_KEPT = 0.65;
 const WILD_CARD = {every: 5, position: 3};
 
 /** All that the order depends on, besides the restaurants. */
-interface Outlook {
+export interface Outlook {
+    /** The day's number. */
+    today: number;
+    newSinceMs: number;
     taste: Taste;
     radiusM: number;
     /** The tickets of the best-liked menus' restaurants, first to last. */
@@ -42,30 +45,30 @@ function luck(ticket: number, seed: number): number {
     return (Math.imul(stirred ^ (stirred >>> 15), 0x85ebca6b) >>> 0) / 2 ** 32;
 }
 
-function score({spot, distanceM}: Candidate, hasMenu: boolean, outlook: Outlook): number {
-    const {taste, radiusM, podium, usualOpenings, seed} = outlook;
-    const step = podium.indexOf(spot.ticket);
+function score(place: Row, hasMenu: boolean, outlook: Outlook): number {
+    const {today, newSinceMs, taste, radiusM, podium, usualOpenings, seed} = outlook;
+    const step = podium.indexOf(place.ticket);
     return (
-        WEIGHT.cuisine * likingFor(taste.cuisines, spot.cuisines) +
-        WEIGHT.atmosphere * likingFor(taste.atmospheres, spot.atmospheres) +
-        WEIGHT.dish * likingFor(taste.dishTags, hasMenu ? spot.mainDishTags : 0) +
-        WEIGHT.price * likingFor(taste.priceBands, spot.priceBand) +
-        WEIGHT.walk * (1 - distanceM / radiusM) +
+        WEIGHT.cuisine * likingFor(taste.cuisines, place.cuisines) +
+        WEIGHT.atmosphere * likingFor(taste.atmospheres, place.atmospheres) +
+        WEIGHT.dish * likingFor(taste.dishTags, hasMenu ? place.mainDishTags : 0) +
+        WEIGHT.price * likingFor(taste.priceBands, priceBandMask(place)) +
+        WEIGHT.walk * (1 - place.distanceM / radiusM) +
         WEIGHT.likes * (step < 0 ? 0 : 1 / (1 + step)) +
-        WEIGHT.arrival * Number(spot.isNew) +
-        WEIGHT.littleSeen / (1 + spot.openings / (1 + usualOpenings)) +
-        WEIGHT.luck * luck(spot.ticket, seed)
+        WEIGHT.arrival * Number(isNew(place, newSinceMs)) +
+        WEIGHT.littleSeen / (1 + place.openingsBefore(today) / (1 + usualOpenings)) +
+        WEIGHT.luck * luck(place.ticket, seed)
     );
 }
 
 /** The cuisine that a restaurant stands for in this diner's eyes, by position; -1 when it names none. */
-export function leadCuisine({cuisines}: Spot, taste: Taste): number {
+export function leadCuisine({cuisines}: Row, taste: Taste): number {
     return bestLiked(taste.cuisines, cuisines & taste.habits || cuisines);
 }
 
 /** The restaurants of one cuisine, best on top. */
 interface Pile {
-    queue: FlatQueue<Candidate>;
+    queue: FlatQueue<Row>;
     outsideHabits: boolean;
     penalty: number;
 }
@@ -80,15 +83,15 @@ function bestPile(piles: Pile[]): Pile | undefined {
     return best;
 }
 
-function* deal(candidates: Candidate[], haveMenus: boolean, outlook: Outlook): Generator<Candidate> {
+function* deal(candidates: Row[], haveMenus: boolean, outlook: Outlook): Generator<Row> {
     const {habits} = outlook.taste;
     const piles = Array.from({length: 1 + CUISINES.length}, (_, index) => ({
-        queue: new FlatQueue<Candidate>(),
+        queue: new FlatQueue<Row>(),
         outsideHabits: habits !== 0 && index > 0 && (habits & (1 << (index - 1))) === 0,
         penalty: 0,
     }));
     for (const candidate of candidates) {
-        const pile = piles[1 + leadCuisine(candidate.spot, outlook.taste)];
+        const pile = piles[1 + leadCuisine(candidate, outlook.taste)];
         pile?.queue.push(candidate, -score(candidate, haveMenus, outlook));
     }
     const unusual = piles.filter(pile => pile.outsideHabits);
@@ -107,10 +110,7 @@ function* deal(candidates: Candidate[], haveMenus: boolean, outlook: Outlook): G
 }
 
 /** Every candidate once, those with a menu first. It works out no more of the order than is asked for. */
-export function* rank(
-    candidates: Record<'withMenu' | 'withoutMenu', Candidate[]>,
-    outlook: Outlook,
-): Generator<Candidate> {
+export function* rank(candidates: Record<'withMenu' | 'withoutMenu', Row[]>, outlook: Outlook): Generator<Row> {
     yield* deal(candidates.withMenu, true, outlook);
     yield* deal(candidates.withoutMenu, false, outlook);
 }

@@ -3,9 +3,7 @@ import {maskOf} from '@dailymenu/core/matching';
 import {DISH_TAGS} from '@dailymenu/core/vocabulary';
 import type {Reader} from '../database/access';
 import {MENU_IS_ON_SHOW} from '../restaurants/visibility';
-import {selectRows} from '../database/select';
 import type {Deed} from './history';
-import {ViewTallies} from './tables';
 
 interface DeedRow {
     kind: Deed['kind'];
@@ -39,13 +37,4 @@ export async function readDeeds(db: Reader, userId: string): Promise<Deed[]> {
         {userId},
     );
     return rows.map(toDeed);
-}
-
-/** How many diners had opened each of these restaurants when that day began. None is left out. */
-export async function readOpeningsBefore(db: Reader, date: string, ids: string[]): Promise<Map<string, number>> {
-    const openings = new Map(ids.map(id => [id, 0]));
-    for (const tally of await selectRows(db, ViewTallies, '"restaurantId" IN (:...ids)', {ids})) {
-        openings.set(tally.restaurantId, tally.lastDate < date ? tally.total : tally.beforeLastDate);
-    }
-    return openings;
 }

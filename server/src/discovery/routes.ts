@@ -15,8 +15,6 @@ export function discoveryRoutes(app: FastifyInstance, {database, nearby}: Contex
         return (memory = memory?.day === day ? memory : new DayMemory(database, day));
     }
     database.changes.on('history', userIds => memory?.forget(userIds));
-    // The index listens since before any route existed, so it has heard of these by now.
-    database.changes.on('restaurant', restaurantIds => memory?.refresh(restaurantIds));
     repeat(app, "let go of yesterday's suggestions", MINUTE_MS, async () => void (await todaysMemory()));
 
     route(app, 'GET /discover', async ({caller, query}) => discover(await todaysMemory(), caller.userId, query));

@@ -1,12 +1,14 @@
 import type {DiscoveryPage, Reason} from '@dailymenu/core/api/discovery';
 import {radiusInMetres} from '@dailymenu/core/distance';
-import type {Found} from '../nearby/entries';
-import type {Catalogue} from './catalogue';
+import type {Day} from '../nearby/day';
+import type {Row} from '../nearby/row';
+import {ticketOf} from '../nearby/ticket';
+import {standingOf} from './history';
 import {rank} from './ranking';
 import {reasonFor} from './reasons';
 import {survey, type Seeker} from './survey';
 import {learnTaste} from './taste';
-import {ticketOf} from '../nearby/ticket';
+import {newSinceMs} from './traits';
 
 /** Where a page ended, and what the first page's order rested on that can change during the day. */
 interface Bookmark {
@@ -16,38 +18,39 @@ interface Bookmark {
 }
 
 interface Suggestions extends Pick<DiscoveryPage, 'total' | 'progress'> {
-    cards: (Found & {extra: {reason: Reason}})[];
+    cards: {place: Row; reason: Reason}[];
     next?: Bookmark;
 }
 
 /** One page of "New for you". It reads nothing but its arguments. */
-export function suggest(catalogue: Catalogue, seeker: Seeker, limit: number, after?: Bookmark): Suggestions {
+export function suggest(day: Day, seeker: Seeker, limit: number, after?: Bookmark): Suggestions {
     const {userId, history, circle} = seeker;
-    const found = survey(catalogue, seeker, after?.asOfMs);
+    const found = survey(day, seeker, after?.asOfMs);
     const {total, progress} = found;
     const {offset, asOfMs, podium} = after ?? {
         offset: 0,
-        asOfMs: Math.max(catalogue.latestMs, history.latestMs),
-        podium: found.podium.map(spot => spot.ticket),
+        asOfMs: Math.max(day.latestMs, history.latestMs),
+        podium: found.podium.map(place => place.ticket),
     };
-    const taste = learnTaste(userId, history.lessons, catalogue);
-    const ranked = rank(found, {
-        taste,
+    const outlook = {
+        today: day.number,
+        newSinceMs: newSinceMs(day.date),
+        taste: learnTaste(userId, history.lessons, day),
         radiusM: radiusInMetres(circle.radiusKm),
         podium,
         usualOpenings: found.usualOpenings,
-        seed: ticketOf(`${userId} ${catalogue.date}`),
-    });
+        seed: ticketOf(`${userId} ${day.date}`),
+    };
 
     const cards: Suggestions['cards'] = [];
     let position = 0;
-    for (const candidate of ranked) {
-        if (position >= offset && !candidate.spent) {
+    for (const place of rank(found, outlook)) {
+        // One opened, dismissed or favourited too lately to leave the ranking keeps its position, unseen.
+        if (position >= offset && standingOf(place, history) === 0) {
             if (cards.length === limit) {
                 return {cards, total, progress, next: {offset: position, asOfMs, podium}};
             }
-            const reason = reasonFor(candidate, taste, found.mostLiked);
-            cards.push({entry: candidate.spot.entry, distanceM: candidate.distanceM, extra: {reason}});
+            cards.push({place, reason: reasonFor(place, outlook, found.mostLiked)});
         }
         position += 1;
     }

@@ -1,8 +1,11 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import {failingGroups, type PreparedFilter} from '@dailymenu/core/matching';
-import type {Circle} from '../nearby/bands';
-import {ownedBy, type Catalogue, type Spot} from './catalogue';
-import {STANDING, type History} from './history';
+import type {Day} from '../nearby/day';
+import type {Circle} from '../nearby/grid';
+import type {Row} from '../nearby/row';
+import type {Scan} from '../nearby/scan';
+import {STANDING, standingOf, type History} from './history';
+import {ownedBy} from './traits';
 
 export const PODIUM_SIZE = 3;
 
@@ -14,67 +17,63 @@ export interface Seeker {
     filter: PreparedFilter;
 }
 
-export interface Candidate {
-    spot: Spot;
-    distanceM: number;
-    /** Opened, dismissed or favourited too lately to leave the ranking: it keeps its place, and is not shown. */
-    spent: boolean;
-}
-
 interface Survey extends Pick<DiscoveryPage, 'total' | 'progress'> {
-    withMenu: Candidate[];
-    withoutMenu: Candidate[];
+    withMenu: Row[];
+    withoutMenu: Row[];
     /** The mean over the candidates. */
     usualOpenings: number;
     /** The candidates with the most likes, first to last. */
-    podium: Spot[];
+    podium: Row[];
     /** The one menu in the radius that has more likes than any other. */
-    mostLiked: Spot | undefined;
+    mostLiked: Row | undefined;
 }
 
-function byLikes(a: Spot, b: Spot): number {
+function byLikes(a: Row, b: Row): number {
     return b.likeCount - a.likeCount || a.ticket - b.ticket;
 }
 
-function withContender(leaders: Spot[], spot: Spot): Spot[] {
+function withContender(leaders: Row[], place: Scan): Row[] {
     const last = leaders[PODIUM_SIZE - 1];
-    const leads = spot.likeCount > 0 && (!last || byLikes(spot, last) < 0);
-    return leads ? [...leaders, spot].sort(byLikes).slice(0, PODIUM_SIZE) : leaders;
+    const leads = place.likeCount > 0 && (!last || byLikes(place, last) < 0);
+    return leads ? [...leaders, place.keep()].sort(byLikes).slice(0, PODIUM_SIZE) : leaders;
 }
 
-/** Who is in "New for you", in one pass over the radius. Restaurants and menus that came after `asOfMs` wait. */
-export function survey(catalogue: Catalogue, {userId, history, circle, filter}: Seeker, asOfMs = Infinity): Survey {
-    const withMenu: Candidate[] = [];
-    const withoutMenu: Candidate[] = [];
+/** Who is in "New for you". Restaurants and menus that came after `asOfMs` wait. */
+export function survey(day: Day, {userId, history, circle, filter}: Seeker, asOfMs = Infinity): Survey {
+    const withMenu: Row[] = [];
+    const withoutMenu: Row[] = [];
     const progress = {places: 0, discovered: 0};
-    const isOwn = ownedBy(userId);
-    const someCameLate = catalogue.latestMs > asOfMs;
+    const isOwn = ownedBy(userId, day);
     let total = 0;
     let openings = 0;
-    let podium: Spot[] = [];
-    let leaders: Spot[] = [];
+    let podium: Row[] = [];
+    let leaders: Row[] = [];
 
-    for (const scan = catalogue.within(circle); scan.next();) {
-        const {item: spot, distanceM} = scan;
-        const {entry} = spot;
-        leaders = withContender(leaders, spot);
-        if (isOwn(spot)) {
-            continue;
+    for (const layer of [day.menus, day.places.layer]) {
+        const hasMenu = layer === day.menus;
+        for (const place = layer.within(circle); place.next();) {
+            if (hasMenu) {
+                leaders = withContender(leaders, place);
+            } else if (day.menus.has(place.slot)) {
+                continue;
+            }
+            if (isOwn(place)) {
+                continue;
+            }
+            const standing = standingOf(place, history);
+            if (standing === 0 || standing & STANDING.discovered) {
+                progress.places += 1;
+                progress.discovered += Number(standing !== 0);
+            }
+            const cameLate = place.createdAtMs > asOfMs;
+            if (cameLate || standing & STANDING.unranked || failingGroups(place, place.distanceM, filter) !== 0) {
+                continue;
+            }
+            (hasMenu && place.publishedAtMs <= asOfMs ? withMenu : withoutMenu).push(place.keep());
+            total += Number(standing === 0);
+            openings += place.openingsBefore(day.number);
+            podium = withContender(podium, place);
         }
-        const standing = history.tickets.mayHold(spot.ticket) ? (history.standings.get(entry.place.id) ?? 0) : 0;
-        if (standing === 0 || standing & STANDING.discovered) {
-            progress.places += 1;
-            progress.discovered += Number(standing !== 0);
-        }
-        const cameLate = someCameLate && entry.place.createdAtMs > asOfMs;
-        if (cameLate || standing & STANDING.unranked || failingGroups(scan, distanceM, filter) !== 0) {
-            continue;
-        }
-        const hasMenu = spot.hasMenu && !(someCameLate && entry.publishedAtMs > asOfMs);
-        (hasMenu ? withMenu : withoutMenu).push({spot, distanceM, spent: standing !== 0});
-        total += Number(standing === 0);
-        openings += spot.openings;
-        podium = withContender(podium, spot);
     }
 
     const [first, second] = leaders;

@@ -14,7 +14,7 @@ export const Views = table<Mark & {firstViewedAt: string}>('views', {...markColu
 export const Dismissals = table<Mark>('dismissals', markColumns);
 
 /** How many diners have opened a restaurant. It names nobody, so clearing a history leaves it alone. */
-interface ViewTally {
+export interface ViewTally {
     restaurantId: string;
     total: number;
     /** The day of the latest opening. */

@@ -1,6 +1,7 @@
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
-import {ownedBy, type Catalogue} from './catalogue';
+import type {Day} from '../nearby/day';
 import type {Deed} from './history';
+import {ownedBy, priceBandMask} from './traits';
 
 const LESSON_WEIGHT: Record<Deed['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
 
@@ -37,23 +38,23 @@ function likingsFrom(evidence: number[]): Likings {
     return evidence.map(weight => weight / (strongest + DOUBT));
 }
 
-export function learnTaste(userId: string, lessons: Deed[], catalogue: Catalogue): Taste {
+export function learnTaste(userId: string, lessons: Deed[], day: Day): Taste {
     const noEvidence = (values: number): number[] => new Array<number>(values).fill(0);
     const cuisines = noEvidence(CUISINES.length);
     const atmospheres = noEvidence(ATMOSPHERES.length);
     const dishTags = noEvidence(DISH_TAGS.length);
     const priceBands = noEvidence(PRICE_BANDS);
-    const isOwn = ownedBy(userId);
+    const isOwn = ownedBy(userId, day);
     let habits = 0;
     for (const lesson of lessons) {
-        const spot = catalogue.get(lesson.restaurantId);
-        if (spot && !isOwn(spot)) {
+        const place = day.row(lesson.restaurantId);
+        if (place && !isOwn(place)) {
             const weight = LESSON_WEIGHT[lesson.kind];
-            credit(cuisines, spot.cuisines, weight);
-            credit(atmospheres, spot.atmospheres, weight);
+            credit(cuisines, place.cuisines, weight);
+            credit(atmospheres, place.atmospheres, weight);
             credit(dishTags, lesson.dishTags, weight);
-            credit(priceBands, spot.priceBand, weight);
-            habits |= 'atMs' in lesson ? spot.cuisines : 0;
+            credit(priceBands, priceBandMask(place), weight);
+            habits |= 'atMs' in lesson ? place.cuisines : 0;
         }
     }
     return {

@@ -1,15 +1,20 @@
-import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
-import {walkMinutes, type Position} from '@dailymenu/core/distance';
+import type {Position} from '@dailymenu/core/distance';
 import {toMatchRecord, type MatchRecord} from '@dailymenu/core/matching';
-import {ticketOf} from './ticket';
+import {DAY_MS} from '../clock';
+import type {ViewTally} from '../discovery/tables';
 import {presentMenu} from '../menus/present';
 import type {MenuRow} from '../menus/tables';
 import {presentRestaurant} from '../restaurants/present';
 import type {RestaurantRow} from '../restaurants/tables';
-import {expand, toShorthand, type Shorthand} from './shorthand';
+import {toShorthand, type Shorthand} from './shorthand';
+import {ticketOf} from './ticket';
 
-export interface Place extends Position {
-    id: string;
+/** All that the index keeps of a restaurant, alone or with one day's menu. */
+export interface Entry extends Position, MatchRecord {
+    /** Of the menu if there is one, and otherwise of the restaurant. */
+    json: Shorthand;
+    /** Of its id. Also its number in discovery's daily draw. */
+    ticket: number;
     /** A hash, in place of an id that the JSON holds already. */
     ownerTicket: number;
     /** 0 where an import only guessed it. */
@@ -17,84 +22,51 @@ export interface Place extends Position {
     /** From a file, or left without a manager: its creation date is not that of an opening. */
     imported: boolean;
     createdAtMs: number;
-    /** Its JSON, from after the id. */
-    json: Shorthand;
-}
-
-/** A restaurant with one day's menu, or with none. */
-export interface Entry extends MatchRecord {
-    place: Place;
-    likeCount: number;
     /** 0 without a menu. */
     publishedAtMs: number;
-    menuJson: Shorthand | null;
+    likeCount: number;
+    /** How many diners have opened it. */
+    openings: number;
+    /** The `dayNumber` of the latest opening. */
+    lastOpeningDay: number;
+    openingsBeforeThatDay: number;
 }
 
-export interface Found {
-    entry: Entry;
-    distanceM: number;
-    /** Further fields of the item. */
-    extra?: object;
+export function dayNumber(date: string): number {
+    return Date.parse(date) / DAY_MS;
 }
 
-/** An object's JSON, to follow other fields. */
-function fieldsOf(value: object): string {
-    return `,${JSON.stringify(value).slice(1)}`;
+function matchRecordOf(...given: Parameters<typeof toMatchRecord>): MatchRecord {
+    const record = toMatchRecord(...given);
+    // A copy is flat, and takes a byte per letter even if the names needed two.
+    record.words = Buffer.from(record.words).toString();
+    return record;
 }
 
-export function toPlace(row: RestaurantRow): Place {
-    const {id, ...rest} = presentRestaurant(row);
+export function toEntry(row: RestaurantRow, tally?: ViewTally): Entry {
     return {
-        id,
+        json: toShorthand(JSON.stringify(presentRestaurant(row))),
         lat: row.lat,
         lon: row.lon,
+        ticket: ticketOf(row.id),
         ownerTicket: ticketOf(row.ownerId ?? ''),
         priceBand: row.defaulted.includes('priceBand') ? 0 : row.priceBand,
         imported: row.sourceKey !== null || !row.claimed,
         createdAtMs: Date.parse(row.createdAt),
-        json: toShorthand(`"${fieldsOf(rest)}`),
+        publishedAtMs: 0,
+        likeCount: 0,
+        openings: tally?.total ?? 0,
+        lastOpeningDay: tally ? dayNumber(tally.lastDate) : 0,
+        openingsBeforeThatDay: tally?.beforeLastDate ?? 0,
+        ...matchRecordOf(row, null),
     };
 }
 
-export function toEntry(place: Place, restaurant: Parameters<typeof toMatchRecord>[0], menuRow?: MenuRow): Entry {
-    const menu = menuRow ? presentMenu(menuRow) : null;
-    const record = toMatchRecord(restaurant, menu);
-    // Listed, not spread: V8 then keeps every field inside the object, which takes less memory.
-    return {
-        cuisines: record.cuisines,
-        atmospheres: record.atmospheres,
-        dishTags: record.dishTags,
-        mainDishTags: record.mainDishTags,
-        priceCents: record.priceCents,
-        lunchMinutes: record.lunchMinutes,
-        // A copy is flat, and takes a byte per letter even if the names needed two.
-        words: Buffer.from(record.words).toString(),
-        place,
-        likeCount: menu?.likeCount ?? 0,
-        publishedAtMs: menu?.publishedAt ? Date.parse(menu.publishedAt) : 0,
-        menuJson: menu && toShorthand(JSON.stringify(menu)),
-    };
-}
-
-/** An object's JSON, left open for more fields. Ids are UUIDs, which need no escaping. */
-function cardJson({id, json}: Place, menuJson: Shorthand | null): Shorthand {
-    return `{"restaurant":{"id":"${id}${json},"menu":${menuJson}`;
-}
-
-export function cardOf(place: Place, menuJson: Shorthand | null = null): RestaurantWithMenu {
-    return JSON.parse(expand(`${cardJson(place, menuJson)}}`).toString());
-}
-
-function itemJson({entry: {place, menuJson}, distanceM, extra}: Found): Shorthand {
-    const end = extra ? toShorthand(fieldsOf(extra)) : '}';
-    return `${cardJson(place, menuJson)},"distanceM":${distanceM},"walkMinutes":${walkMinutes(distanceM)}${end}`;
-}
-
-/** The JSON of `{...head, items}`, each item being `{restaurant, menu, distanceM, walkMinutes, ...extra}`. */
-export function listAnswer<Head extends {date: string}>(head: Head, items: Found[]): Buffer {
-    let json = `${toShorthand(JSON.stringify(head).slice(0, -1))},"items":[`;
-    items.forEach((item, index) => {
-        json += (index > 0 ? ',' : '') + itemJson(item);
+export function withMenu(entry: Entry, row: RestaurantRow, menuRow: MenuRow): Entry {
+    const menu = presentMenu(menuRow);
+    return Object.assign({...entry}, matchRecordOf(row, menu), {
+        json: toShorthand(JSON.stringify(menu)),
+        publishedAtMs: menu.publishedAt ? Date.parse(menu.publishedAt) : 0,
+        likeCount: menu.likeCount,
     });
-    return expand(`${json}]}`);
 }

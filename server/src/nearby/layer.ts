@@ -1,31 +1,73 @@
-import type {Scan} from './band';
-import {Bands, type Circle} from './bands';
+import {onSphere, radiusInMetres} from '@dailymenu/core/distance';
 import type {Entry} from './entries';
+import {coverCircle, rankOf, squareOf, tileOf, type Circle, type Square} from './grid';
+import {Row} from './row';
+import {Scan, type Stretch} from './scan';
+import {Shelf} from './shelf';
+import {Tile} from './tile';
 
-/** At most one entry per restaurant, found by id or by position. */
+/** At most one entry per restaurant, found by slot or by position. It takes changes one by one, unlike a packed tree. */
 export class Layer {
-    private readonly byId = new Map<string, Entry>();
-    private readonly bands = new Bands<Entry>();
+    readonly json = new Shelf();
+    /** When the latest of its restaurants was added, or of its menus published. */
+    latestMs = 0;
+    // By slot. A slot with no words holds no entry.
+    private readonly words: (string | undefined)[] = [];
+    private readonly squares: Square[] = [];
+    private readonly tiles = new Map<number, Tile>();
 
-    get(restaurantId: string): Entry | undefined {
-        return this.byId.get(restaurantId);
+    /** The restaurants' ids are by slot. */
+    constructor(private readonly ids: readonly string[]) {}
+
+    has(slot: number): boolean {
+        return this.words[slot] !== undefined;
+    }
+
+    get(slot: number): Row | undefined {
+        if (!this.has(slot)) {
+            return undefined;
+        }
+        const square = this.squares[slot] as Square;
+        const tile = this.tileAt(square);
+        return new Row(tile, tile.indexOf(rankOf(square), slot), 0);
     }
 
     /** Adds, replaces or, with no entry, removes. */
-    set(restaurantId: string, entry: Entry | undefined): void {
-        const before = this.byId.get(restaurantId);
-        if (before) {
-            this.bands.remove(before, before.place);
+    set(slot: number, entry: Entry | undefined): void {
+        if (this.has(slot)) {
+            const square = this.squares[slot] as Square;
+            this.tileAt(square).remove(rankOf(square), slot);
+            this.words[slot] = undefined;
+            this.json.set(slot, undefined);
         }
         if (entry) {
-            this.byId.set(entry.place.id, entry);
-            this.bands.add(entry, entry.place, entry);
-        } else {
-            this.byId.delete(restaurantId);
+            const square = squareOf(entry);
+            this.tileAt(square).add(rankOf(square), slot, entry);
+            this.squares[slot] = square;
+            this.words[slot] = entry.words;
+            this.json.set(slot, entry.json);
+            this.latestMs = Math.max(this.latestMs, entry.createdAtMs, entry.publishedAtMs);
         }
     }
 
-    within(circle: Circle): Scan<Entry> {
-        return this.bands.within(circle);
+    /** The entries within the circle, its edge included, from the centre's latitude outwards. */
+    within(circle: Circle): Scan {
+        const stretches: Stretch[] = [];
+        coverCircle(circle, (tile, firstRank, lastRank) => {
+            const rows = this.tiles.get(tile);
+            const start = rows?.firstFrom(firstRank) ?? 0;
+            const end = rows?.firstFrom(lastRank + 1) ?? 0;
+            if (rows && start < end) {
+                stretches.push({rows, start, end});
+            }
+        });
+        return new Scan(stretches.reverse(), onSphere(circle), radiusInMetres(circle.radiusKm));
+    }
+
+    private tileAt(square: Square): Tile {
+        const key = tileOf(square);
+        const tile = this.tiles.get(key) ?? new Tile({ids: this.ids, words: this.words});
+        this.tiles.set(key, tile);
+        return tile;
     }
 }

@@ -5,8 +5,8 @@ import {AlternativesTally, CountsTally} from '@dailymenu/core/tally';
 import {z} from 'zod';
 import {decodeCursor, encodeCursor, type PageRequest} from '../database/paging';
 import {Refusal} from '../refusal';
+import {listAnswer} from './cards';
 import type {Day} from './day';
-import {listAnswer} from './entries';
 import {Nearest} from './nearest';
 
 const cursorSchema = z.tuple([z.iso.date(), z.number().int(), z.string()]);
@@ -24,15 +24,15 @@ export function listNearby(day: Day, {limit, cursor, ...search}: Search & PageRe
         if (
             distanceM < picker.boundM &&
             matches &&
-            (distanceM > afterM || (distanceM === afterM && menu.item.place.id > afterId))
+            (distanceM > afterM || (distanceM === afterM && menu.id > afterId))
         ) {
-            picker.add(menu.item, distanceM);
+            picker.add(menu.keep());
         }
     }
     const nearest = picker.inOrder();
     const last = nearest.length > limit ? nearest[limit - 1] : undefined;
-    const nextCursor = last && encodeCursor([date, last.distanceM, last.entry.place.id]);
-    return listAnswer({date, total: tally.total, counts: tally.counts(), nextCursor}, nearest.slice(0, limit));
+    const nextCursor = last && encodeCursor([date, last.distanceM, last.id]);
+    return listAnswer(day, {date, total: tally.total, nextCursor}, nearest.slice(0, limit), tally.options());
 }
 
 export function listAlternatives(day: Day, {lat, lon, radiusKm, filters}: Search): Alternatives {

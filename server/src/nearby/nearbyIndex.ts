@@ -4,9 +4,8 @@ import type {Clock} from '../clock';
 import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
 import {Day} from './day';
-import {toEntry, toPlace} from './entries';
 import {Places} from './places';
-import {readIdsAfter, readListings} from './reading';
+import {readIdsBySquare, readIdsWithMenu, readListings} from './reading';
 
 /** Few enough restaurants to read in some milliseconds, during which no request is answered. */
 const SLICE = 100;
@@ -56,7 +55,7 @@ export class NearbyIndex {
         let held = this.days.get(date);
         if (!held) {
             // The first day to be held brings every restaurant with it; later ones need only those with a menu.
-            const loaded = this.load(this.days.size > 0 ? date : undefined).catch((error: unknown) => {
+            const loaded = (this.days.size > 0 ? this.loadMenus(date) : this.loadAll()).catch((error: unknown) => {
                 this.days.delete(date);
                 throw error;
             });
@@ -67,10 +66,16 @@ export class NearbyIndex {
         return held.day;
     }
 
-    private async load(withMenuOn?: string): Promise<void> {
+    private async loadAll(): Promise<void> {
+        for (const ids of inBatches(await this.database.read(readIdsBySquare), SLICE)) {
+            await this.database.changes.exclusively(() => this.refresh(ids));
+        }
+    }
+
+    private async loadMenus(date: string): Promise<void> {
         let after = '';
         for (;;) {
-            const ids = await this.database.read(db => readIdsAfter(db, after, SLICE, withMenuOn));
+            const ids = await this.database.read(db => readIdsWithMenu(db, date, after, SLICE));
             if (ids.length === 0) {
                 return;
             }
@@ -83,15 +88,7 @@ export class NearbyIndex {
         const days = [...this.days.values()].map(held => held.day);
         const dates = days.map(day => day.date);
         const listings = await this.database.read(db => readListings(db, ids, dates));
-        for (const id of ids) {
-            const listing = listings.get(id);
-            const place = listing && toPlace(listing.restaurant);
-            this.places.set(id, place);
-            for (const day of days) {
-                const menu = listing?.menus.find(({date}) => date === day.date);
-                day.menus.set(id, listing && place && menu && toEntry(place, listing.restaurant, menu));
-            }
-        }
+        ids.forEach(id => this.places.set(id, listings.get(id), days));
         await letRequestsThrough();
     }
 }

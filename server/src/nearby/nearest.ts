@@ -1,4 +1,4 @@
-import type {Entry, Found} from './entries';
+import type {Row} from './row';
 
 const RING_M = 32;
 
@@ -6,15 +6,15 @@ function ringOf(distanceM: number): number {
     return Math.floor(distanceM / RING_M);
 }
 
-function byDistanceThenId(a: Found, b: Found): number {
-    return a.distanceM - b.distanceM || (a.entry.place.id < b.entry.place.id ? -1 : 1);
+function byDistanceThenId(a: Row, b: Row): number {
+    return a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1);
 }
 
 /** Picks the nearest few of many without sorting the many: it counts them by ring, and gives up the outer rings. */
 export class Nearest {
     /** Nothing from here outwards can be among the nearest. */
     boundM: number;
-    private readonly found: Found[] = [];
+    private readonly found: Row[] = [];
     /** How many were found in each ring within the bound. */
     private readonly rings: number[];
     private withinBound = 0;
@@ -28,10 +28,10 @@ export class Nearest {
     }
 
     /** Takes one that is within the bound. */
-    add(entry: Entry, distanceM: number): void {
+    add(row: Row): void {
         const {rings} = this;
-        this.found.push({entry, distanceM});
-        (rings[ringOf(distanceM)] as number)++;
+        this.found.push(row);
+        (rings[ringOf(row.distanceM)] as number)++;
         this.withinBound++;
         while (this.withinBound - (rings[rings.length - 1] as number) >= this.wanted) {
             this.withinBound -= rings.pop() as number;
@@ -39,7 +39,7 @@ export class Nearest {
         }
     }
 
-    inOrder(): Found[] {
+    inOrder(): Row[] {
         return this.found
             .filter(({distanceM}) => distanceM < this.boundM)
             .sort(byDistanceThenId)

@@ -4,7 +4,7 @@ import {RADIANS, type Position} from '@dailymenu/core/distance';
 import {toEuros} from '@dailymenu/core/money';
 import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
 import type {Day} from './day';
-import type {Entry} from './entries';
+import type {Row} from './row';
 
 type PinsQuery = InputOf<'GET /restaurants/nearby/pins'>['query'];
 
@@ -16,7 +16,7 @@ const MERCATOR_MAX_LAT = 85.0511;
 interface Cluster extends Position {
     x: number;
     y: number;
-    entries: Entry[];
+    menus: Row[];
 }
 
 /** Web Mercator, from 0 to 1. */
@@ -47,25 +47,25 @@ class Squares<Value> {
     }
 }
 
-function groupBySquare(entries: Entry[], scale: number): Cluster[] {
-    const squares = new Squares<Entry[]>();
-    const groups: Entry[][] = [];
-    for (const entry of entries) {
-        const x = mapX(entry.place.lon) * scale;
-        const y = mapY(entry.place.lat) * scale;
+function groupBySquare(menus: Row[], scale: number): Cluster[] {
+    const squares = new Squares<Row[]>();
+    const groups: Row[][] = [];
+    for (const menu of menus) {
+        const x = mapX(menu.lon) * scale;
+        const y = mapY(menu.lat) * scale;
         const group = squares.get(x, y);
         if (group) {
-            group.push(entry);
+            group.push(menu);
         } else {
-            const started = [entry];
+            const started = [menu];
             squares.set(x, y, started);
             groups.push(started);
         }
     }
     return groups.map(group => {
-        const lat = group.reduce((sum, {place}) => sum + place.lat, 0) / group.length;
-        const lon = group.reduce((sum, {place}) => sum + place.lon, 0) / group.length;
-        return {lat, lon, x: mapX(lon) * scale, y: mapY(lat) * scale, entries: group};
+        const lat = group.reduce((sum, menu) => sum + menu.lat, 0) / group.length;
+        const lon = group.reduce((sum, menu) => sum + menu.lon, 0) / group.length;
+        return {lat, lon, x: mapX(lon) * scale, y: mapY(lat) * scale, menus: group};
     });
 }
 
@@ -85,11 +85,11 @@ function overlapped(placed: Squares<Cluster>, {x, y}: Cluster): Cluster | undefi
 function mergeOverlapping(clusters: Cluster[]): Cluster[] {
     const placed = new Squares<Cluster>();
     return clusters
-        .sort((a, b) => b.entries.length - a.entries.length)
+        .sort((a, b) => b.menus.length - a.menus.length)
         .filter(cluster => {
             const other = overlapped(placed, cluster);
             if (other) {
-                other.entries = other.entries.concat(cluster.entries);
+                other.menus = other.menus.concat(cluster.menus);
             } else {
                 placed.set(cluster.x, cluster.y, cluster);
             }
@@ -97,14 +97,14 @@ function mergeOverlapping(clusters: Cluster[]): Cluster[] {
         });
 }
 
-function toPin({lat, lon, entries}: Cluster, zoom: number): Pin {
+function toPin({lat, lon, menus}: Cluster, zoom: number): Pin {
     let [south, north, west, east, priceCents] = [Infinity, -Infinity, Infinity, -Infinity, Infinity];
-    for (const entry of entries) {
-        south = Math.min(south, entry.place.lat);
-        north = Math.max(north, entry.place.lat);
-        west = Math.min(west, entry.place.lon);
-        east = Math.max(east, entry.place.lon);
-        priceCents = Math.min(priceCents, entry.priceCents);
+    for (const menu of menus) {
+        south = Math.min(south, menu.lat);
+        north = Math.max(north, menu.lat);
+        west = Math.min(west, menu.lon);
+        east = Math.max(east, menu.lon);
+        priceCents = Math.min(priceCents, menu.priceCents);
     }
     const span = Math.max(mapX(east) - mapX(west), mapY(south) - mapY(north)) * SQUARES_AT_ZOOM_0;
     const spreadAt = Math.max(zoom + 1, Math.ceil(-Math.log2(span)));
@@ -112,21 +112,21 @@ function toPin({lat, lon, entries}: Cluster, zoom: number): Pin {
     return {
         lat,
         lon,
-        count: entries.length,
+        count: menus.length,
         price: toEuros(priceCents),
-        restaurantIds: splits ? [] : entries.map(entry => entry.place.id),
+        restaurantIds: splits ? [] : menus.map(menu => menu.id),
         expansionZoom: splits ? spreadAt : null,
     };
 }
 
 /** Clusters for the one zoom asked for. supercluster would build every level first, at many times the cost. */
 export function listPins(day: Day, query: PinsQuery): AnswerOf<'GET /restaurants/nearby/pins'> {
-    const inView: Entry[] = [];
+    const inView: Row[] = [];
     let total = 0;
-    day.matchingMenus(query, ({item: entry}) => {
+    day.matchingMenus(query, menu => {
         total++;
-        if (isInView(entry.place, query)) {
-            inView.push(entry);
+        if (isInView(menu, query)) {
+            inView.push(menu.keep());
         }
     });
     const clusters = mergeOverlapping(groupBySquare(inView, SQUARES_AT_ZOOM_0 * 2 ** query.zoom));

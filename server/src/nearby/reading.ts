@@ -1,12 +1,17 @@
+import type {Position} from '@dailymenu/core/distance';
 import type {Reader} from '../database/access';
 import {selectRows} from '../database/select';
+import {ViewTallies, type ViewTally} from '../discovery/tables';
 import {Menus, type MenuRow} from '../menus/tables';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
 import {ANYONE, maySee} from '../restaurants/visibility';
+import {squareOf} from './grid';
 
 export interface Listing {
     restaurant: RestaurantRow;
     menus: MenuRow[];
+    /** Absent until somebody opens it. */
+    tally?: ViewTally;
 }
 
 /** Of these restaurants, the ones that anyone may see, each with its visible menus of these dates. */
@@ -24,14 +29,29 @@ export async function readListings(db: Reader, ids: string[], dates: string[]): 
             listing.menus.push(menu);
         }
     }
+    for (const tally of await selectRows(db, ViewTallies, '"restaurantId" IN (:...ids)', {ids})) {
+        const listing = listings.get(tally.restaurantId);
+        if (listing) {
+            listing.tally = tally;
+        }
+    }
     return listings;
 }
 
-/** The next restaurant ids in order: of those with a menu on that date or, with no date, of all. */
-export async function readIdsAfter(db: Reader, after: string, limit: number, date?: string): Promise<string[]> {
-    const source = date
-        ? 'SELECT "restaurantId" AS id FROM menus WHERE date = :date AND "restaurantId" > :after'
-        : 'SELECT id FROM restaurants WHERE id > :after';
-    const rows = await db.rows<{id: string}>(`${source} ORDER BY 1 LIMIT ${limit}`, {date, after});
+/** Every restaurant's id, with neighbours together: what one search reads of them then lies together in memory. */
+export async function readIdsBySquare(db: Reader): Promise<string[]> {
+    const rows = await db.rows<Position & {id: string}>('SELECT id, lat, lon FROM restaurants');
+    const squares = rows.map(squareOf);
+    return [...rows.keys()]
+        .sort((a, b) => (squares[a] as number) - (squares[b] as number))
+        .map(index => rows[index]?.id as string);
+}
+
+/** The next ids in order, of the restaurants with a menu on that date. */
+export async function readIdsWithMenu(db: Reader, date: string, after: string, limit: number): Promise<string[]> {
+    const rows = await db.rows<{id: string}>(
+        `SELECT "restaurantId" AS id FROM menus WHERE date = :date AND "restaurantId" > :after ORDER BY 1 LIMIT ${limit}`,
+        {date, after},
+    );
     return rows.map(row => row.id);
 }

@@ -1,10 +1,10 @@
 /**
- * JSON as UTF-8, a character per byte, with a control character for each of the phrases below; JSON never holds one.
- * A card takes half the memory this way, and cards can be joined with each other and with plain ASCII as they are.
+ * JSON in little more than half the memory, as a series of steps. A step is the length of a run of UTF-8, that run,
+ * and the code of the phrase that follows it.
  */
-export type Shorthand = string;
+export type Shorthand = Uint8Array;
 
-/** What most cards say, 31 phrases at most. One that goes out of use costs memory, and never a wrong answer. */
+/** What most cards say, in ASCII. One that goes out of use costs memory, and never a wrong answer. */
 const PHRASES = [
     '","ownerId":null,"name":"',
     '","ownerId":"',
@@ -33,56 +33,56 @@ const PHRASES = [
     'Z","likeCount":',
 ];
 
-const END = 0;
-const CODES = new Map(PHRASES.map((phrase, index) => [phrase, String.fromCharCode(index + 1)]));
-const ANY_PHRASE = new RegExp(PHRASES.map(phrase => phrase.replace(/[[\]{}+]/g, '\\$&')).join('|'), 'g');
+const CODES = new Map(['', ...PHRASES].map((phrase, code) => [phrase, String.fromCharCode(code)]));
+const ANY_PHRASE = new RegExp(`(${PHRASES.map(phrase => phrase.replace(/[[\]{}+]/g, '\\$&')).join('|')})`);
+/** With no length or code of 0x7f or more, eight bytes are never a NaN, and pass through a number unchanged. */
+const LONGEST_RUN = 126;
 
-/** Each phrase lies in a slot of this many bytes, by its code. */
-const SLOT = 128;
-const LENGTHS = Uint8Array.from(['', ...PHRASES], phrase => phrase.length);
-const SLOTS = new DataView(new TextEncoder().encode(['', ...PHRASES].map(text => text.padEnd(SLOT)).join('')).buffer);
+/** Each phrase lies in a row of this many bytes, by its code. */
+const ROW = 128;
+const LENGTHS = Uint8Array.from(CODES.keys(), phrase => phrase.length);
+const ROWS = new DataView(new TextEncoder().encode([...CODES.keys()].map(text => text.padEnd(ROW)).join('')).buffer);
 
-/** Holds the shorthand, then its expansion. Only the pages that get written take memory. */
-let workspace = Buffer.alloc(0);
+function toStep(run: string, phrase = ''): string {
+    return run.length > LONGEST_RUN
+        ? toStep(run.slice(0, LONGEST_RUN)) + toStep(run.slice(LONGEST_RUN), phrase)
+        : String.fromCharCode(run.length) + run + CODES.get(phrase);
+}
 
 export function toShorthand(json: string): Shorthand {
-    return Buffer.from(json.replace(ANY_PHRASE, phrase => CODES.get(phrase) as string)).toString('latin1');
+    const parts = Buffer.from(json).toString('latin1').split(ANY_PHRASE);
+    let steps = '';
+    for (let index = 0; index < parts.length; index += 2) {
+        steps += toStep(parts[index] as string, parts[index + 1]);
+    }
+    return Buffer.from(steps, 'latin1');
 }
 
-/** Expands the shorthand at the start of `bytes` to `to`, and tells where that ends. Its copies overshoot freely. */
-function expandWithin(bytes: DataView, to: number): number {
-    for (let from = 0; ;) {
-        const four = bytes.getInt32(from, true);
-        bytes.setInt32(to, four, true);
-        // The lowest bit that this sets is in the first byte below 0x20.
-        const controls = (four - 0x20202020) & ~four & 0x80808080;
-        if (controls === 0) {
-            from += 4;
-            to += 4;
-            continue;
-        }
-        const plain = (31 - Math.clz32(controls & -controls)) >> 3;
-        const code = (four >> (plain << 3)) & 0xff;
-        from += plain + 1;
-        to += plain;
-        if (code === END) {
-            return to;
-        }
+/** It overshoots by up to 16 bytes. */
+function copy(source: DataView, from: number, target: DataView, to: number, length: number): void {
+    let copied = 0;
+    do {
+        target.setFloat64(to + copied, source.getFloat64(from + copied, true), true);
+        target.setFloat64(to + copied + 8, source.getFloat64(from + copied + 8, true), true);
+        copied += 16;
+    } while (copied < length);
+}
+
+/** The most room that so many bytes of shorthand can need. */
+export function roomFor(length: number): number {
+    return length * ROW;
+}
+
+/** Writes the JSON that a shorthand stands for at `to`, and tells where it ends. */
+export function expand(source: DataView, start: number, end: number, target: DataView, to: number): number {
+    for (let from = start; from < end;) {
+        const run = source.getUint8(from);
+        const code = source.getUint8(from + 1 + run);
         const length = LENGTHS[code] as number;
-        // Eight bytes of ASCII are never a NaN, so they pass through a number unchanged.
-        for (let copied = 0; copied < length; copied += 8) {
-            bytes.setFloat64(to + copied, SLOTS.getFloat64(code * SLOT + copied, true), true);
-        }
-        to += length;
+        copy(source, from + 1, target, to, run);
+        copy(ROWS, code * ROW, target, to + run, length);
+        from += run + 2;
+        to += run + length;
     }
-}
-
-/** The JSON itself, as UTF-8. */
-export function expand(shorthand: Shorthand): Buffer {
-    const start = shorthand.length + SLOT;
-    if (workspace.length < start * SLOT) {
-        workspace = Buffer.alloc(2 * start * SLOT);
-    }
-    workspace[workspace.write(shorthand, 'latin1')] = END;
-    return Buffer.from(workspace.subarray(start, expandWithin(new DataView(workspace.buffer), start)));
+    return to;
 }

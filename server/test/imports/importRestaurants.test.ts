@@ -55,7 +55,7 @@ test('a running server gets unclaimed restaurants, and the report tells what bec
             defaulted: ['priceBand', 'avgLunchMinutes', 'lunchHours'],
         }),
     );
-    await vi.waitUntil(async () => (await server.context.nearby.today()).entry(restaurants[0].id), {timeout: 20_000});
+    await vi.waitUntil(async () => (await server.context.nearby.today()).card(restaurants[0].id), {timeout: 20_000});
 });
 
 test('a second run adds nothing, and undoes no edit, transfer or Hide', async () => {

@@ -1,0 +1,45 @@
+import type {Entry} from './entries';
+import {Row} from './row';
+import {Rows} from './rows';
+
+/** The rows of one tile of the grid, in the order of their squares. */
+export class Tile extends Rows {
+    private readonly ranks: number[] = [];
+
+    add(rank: number, slot: number, entry: Entry): void {
+        const index = this.firstFrom(rank);
+        this.ranks.splice(index, 0, rank);
+        this.insert(index, slot, entry);
+    }
+
+    remove(rank: number, slot: number): void {
+        const index = this.indexOf(rank, slot);
+        this.ranks.splice(index, 1);
+        this.delete(index);
+    }
+
+    /** The slot must be in that square. */
+    indexOf(rank: number, slot: number): number {
+        let index = this.firstFrom(rank);
+        while (new Row(this, index, 0).slot !== slot) {
+            index++;
+        }
+        return index;
+    }
+
+    /** The index of the first row in this square or a later one. */
+    firstFrom(rank: number): number {
+        const {ranks} = this;
+        let low = 0;
+        let high = ranks.length;
+        while (low < high) {
+            const middle = (low + high) >> 1;
+            if ((ranks[middle] as number) < rank) {
+                low = middle + 1;
+            } else {
+                high = middle;
+            }
+        }
+        return low;
+    }
+}

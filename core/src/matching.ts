@@ -56,10 +56,7 @@ export function toMatchRecord(
 ): MatchRecord {
     const courses = menu?.courses ?? [];
     const tagsOf = (some: typeof courses): number =>
-        maskOf(
-            DISH_TAGS,
-            some.flatMap(course => course.dishTags),
-        );
+        some.reduce((mask, course) => mask | maskOf(DISH_TAGS, course.dishTags), 0);
     return {
         cuisines: maskOf(CUISINES, restaurant.cuisines),
         atmospheres: maskOf(ATMOSPHERES, restaurant.atmospheres),

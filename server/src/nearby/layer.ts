@@ -44,7 +44,8 @@ export class Layer {
             const square = squareOf(entry);
             this.tileAt(square).add(rankOf(square), slot, entry);
             this.squares[slot] = square;
-            this.words[slot] = entry.words;
+            // A copy is flat, and takes a byte per letter even if the names needed two.
+            this.words[slot] = Buffer.from(entry.record.words).toString();
             this.json.set(slot, entry.json);
             this.latestMs = Math.max(this.latestMs, entry.createdAtMs, entry.publishedAtMs);
         }

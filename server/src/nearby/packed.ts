@@ -1,4 +1,4 @@
-const GROWTH = 1.125;
+const GROWTH = 1.08;
 /** Readers take several bytes at a time, and may overshoot the end. */
 const MARGIN = 16;
 

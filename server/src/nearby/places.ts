@@ -1,5 +1,5 @@
 import type {Day} from './day';
-import {toEntry, withMenu} from './entries';
+import {toEntry} from './entries';
 import {Layer} from './layer';
 import type {Listing} from './reading';
 
@@ -18,11 +18,10 @@ export class Places {
     set(restaurantId: string, listing: Listing | undefined, days: Day[]): void {
         const slot = this.slots.get(restaurantId) ?? this.ids.push(restaurantId) - 1;
         this.slots.set(restaurantId, slot);
-        const entry = listing && toEntry(listing.restaurant, listing.tally);
-        this.layer.set(slot, entry);
+        this.layer.set(slot, listing && toEntry(listing));
         for (const day of days) {
             const menu = listing?.menus.find(({date}) => date === day.date);
-            day.menus.set(slot, listing && entry && menu && withMenu(entry, listing.restaurant, menu));
+            day.menus.set(slot, listing && menu && toEntry(listing, menu));
         }
     }
 }

@@ -73,7 +73,7 @@ export class Rows {
 
     insert(index: number, slot: number, entry: Entry): void {
         const {x, y, z} = onSphere(entry);
-        const {cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes} = entry;
+        const {cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes} = entry.record;
         const matched = [cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes, slot];
         this.searched.splice(index * SEARCHED_BYTES, 0, pack(SEARCHED_BYTES, [x, y, z], matched));
 

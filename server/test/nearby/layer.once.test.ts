@@ -6,7 +6,7 @@ import {Layer} from '../../src/nearby/layer';
 import {newRestaurant} from '../../src/restaurants/editing';
 import {restaurantInput} from '../support/cast';
 
-const entry = toEntry(newRestaurant(restaurantInput(), 'owner', new Date(0)));
+const entry = toEntry({restaurant: newRestaurant(restaurantInput(), 'owner', new Date(0))});
 const SLOTS = Array.from({length: 40}, (_, slot) => slot);
 
 /** Where the grid's arithmetic could slip. */

@@ -6,10 +6,15 @@ const MARGIN = 16;
 export class Packed<View> {
     /** What its owner reads the bytes through. It is made anew when they move. */
     view: View;
-    private bytes = new Uint8Array();
+    private bytes: Uint8Array<ArrayBuffer>;
     private length = 0;
 
-    constructor(private readonly viewOf: (buffer: ArrayBuffer) => View) {
+    /** Room is left as it is found, so the system gives it memory only as it gets written. */
+    constructor(
+        private readonly viewOf: (buffer: ArrayBuffer) => View,
+        room = 0,
+    ) {
+        this.bytes = Buffer.allocUnsafeSlow(room);
         this.view = viewOf(this.bytes.buffer);
     }
 
@@ -17,7 +22,7 @@ export class Packed<View> {
     splice(start: number, removed: number, added: Uint8Array = new Uint8Array()): void {
         const length = this.length - removed + added.length;
         if (length + MARGIN > this.bytes.length) {
-            const bytes = new Uint8Array(MARGIN * Math.ceil((length * GROWTH + 2 * added.length) / MARGIN + 1));
+            const bytes = Buffer.allocUnsafeSlow(MARGIN * Math.ceil((length * GROWTH + 2 * added.length) / MARGIN + 1));
             bytes.set(this.bytes);
             this.bytes = bytes;
             this.view = this.viewOf(bytes.buffer);

@@ -3,7 +3,9 @@ import {Packed} from './packed';
 import type {Shorthand} from './shorthand';
 
 /** Few enough texts to move them all when one changes its length. */
-const PAGE_SLOTS = 256;
+const PAGE_SLOTS = 1024;
+/** More than most pages come to. Pages that all grew by steps would leave holes in memory that none of them fits. */
+const PAGE_BYTES = 400 * PAGE_SLOTS;
 
 interface Page {
     texts: Packed<DataView>;
@@ -18,7 +20,7 @@ export class Shelf {
     /** With no text, it empties the slot. */
     set(slot: number, text: Shorthand = new Uint8Array()): void {
         const {texts, starts} = (this.pages[Math.floor(slot / PAGE_SLOTS)] ??= {
-            texts: new Packed(buffer => new DataView(buffer)),
+            texts: new Packed(buffer => new DataView(buffer), PAGE_BYTES),
             starts: new Int32Array(PAGE_SLOTS + 1),
         });
         const index = slot % PAGE_SLOTS;

@@ -4,9 +4,10 @@ import {existsSync} from 'node:fs';
 import {createInterface} from 'node:readline';
 import {vi} from 'vitest';
 import {packageFile} from '../../src/packageFile';
+import {QUICK_COMMAND} from './buildOnce';
 import {lastCodeIn, START} from './cast';
 
-const COMMAND = ['--import', new URL('shiftClock.js', import.meta.url).href, packageFile('dist/server/dailymenu.js')];
+const COMMAND = ['--import', new URL('shiftClock.js', import.meta.url).href, QUICK_COMMAND];
 const SHIFT_MS = Date.parse(START) - Date.now();
 const BASE_ENV = {PATH: process.env.PATH, TZ: process.env.TZ, CLOCK_SHIFT_MS: String(SHIFT_MS)};
 

@@ -1,5 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {
+    appModule,
     geolocation,
     network,
     northOf,
@@ -10,6 +11,7 @@ import {
     startApp,
     storage,
     tap,
+    TODAY,
     TOMORROW,
     unreachable,
 } from './support';
@@ -208,8 +210,11 @@ test('the list changes day at midnight by itself', async () => {
     await district.manager.publish(restaurant, {date: TOMORROW, courses: [{type: 'main', name: 'Choucroute'}]});
     await district.visit();
     await seeOnCard('Bœuf bourguignon');
-    await server.setTime('2027-03-09T22:59:57Z');
-    await pullToRefresh();
+    await server.setTime('2027-03-09T23:00:00Z');
+    // With no request, whose answer would tell the new day. Only the app's own timer can.
+    const {noteServerTime, useClock} = appModule('services/clock');
+    noteServerTime('2027-03-09T22:59:59Z');
+    expect(useClock.getState().today).toBe(TODAY);
     await seeOnCard('Choucroute');
 });
 

@@ -1,6 +1,6 @@
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import {startChildServer} from '../server/test/support/childServer';
+import {startHostedServer} from '../server/test/support/hostedServer';
 import {button, CENTRE, expect, expectAccessible, newDiner, newManager, northOf, test, visible} from './support';
 import {withCentre} from './support/centre';
 
@@ -64,7 +64,7 @@ const withTiles = test.extend({
         });
         await new Promise<void>(resolve => tiles.listen(0, '127.0.0.1', resolve));
         const TILE_URL = `http://127.0.0.1:${(tiles.address() as AddressInfo).port}/{z}/{x}/{y}.png`;
-        const server = await startChildServer({env: {TILE_URL, TILE_ATTRIBUTION: `© ${MARKUP}`}});
+        const server = await startHostedServer({env: {TILE_URL, TILE_ATTRIBUTION: `© ${MARKUP}`}});
         await use(server);
         await server.stop();
         tiles.close();

@@ -18,7 +18,7 @@ const UNWANTED_FEATURES = [
 ];
 
 export default defineConfig({
-    globalSetup: '../server/test/support/bundleChild.cjs',
+    globalSetup: '../server/test/support/startHost.cjs',
     outputDir: '../test-results',
     workers: 1,
     timeout: 120_000,

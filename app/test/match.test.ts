@@ -1,4 +1,4 @@
-import * as testingLibrary from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import {
     appState,
     CENTRE,
@@ -15,9 +15,6 @@ import {
     visible,
 } from './support';
 import {rememberCentre} from './support/centre';
-
-// The gesture helpers are loaded anew with each start of the app, and must not load a second Testing Library.
-jest.doMock('@testing-library/react-native', () => testingLibrary);
 
 const server = serverForFile();
 const THREE = CENTRE;
@@ -44,9 +41,7 @@ const topName = () => visible().getByText(/^Table \d+$/).props.children;
 
 function swipe(translationX: number) {
     const {fireGestureHandler, getByGestureTestId} = require('react-native-gesture-handler/jest-utils');
-    return testingLibrary.act(async () =>
-        fireGestureHandler(getByGestureTestId(topName()), [{translationX}, {translationX}]),
-    );
+    return act(async () => fireGestureHandler(getByGestureTestId(topName()), [{translationX}, {translationX}]));
 }
 
 async function goThrough(count: number) {

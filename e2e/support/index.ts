@@ -1,7 +1,7 @@
-import {AxeBuilder} from '@axe-core/playwright';
 import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
+import {readFileSync} from 'node:fs';
 import {CENTRE, type Backend, type Member} from '../../server/test/support/cast';
-import {startChildServer} from '../../server/test/support/childServer';
+import {startHostedServer} from '../../server/test/support/hostedServer';
 
 export * from '../../server/test/support/cast';
 export {expect};
@@ -12,9 +12,9 @@ interface Visit extends BrowserContextOptions {
 }
 
 interface Fixtures {
-    serverOptions: Parameters<typeof startChildServer>[0];
+    serverOptions: Parameters<typeof startHostedServer>[0];
     /** The real server, on a database of this test's own. */
-    server: Awaited<ReturnType<typeof startChildServer>>;
+    server: Awaited<ReturnType<typeof startHostedServer>>;
     /** Opens a path or a URL in a browser of its own, which stands at CENTRE and may say so. */
     open: (path: string, visit?: Visit) => Promise<Page>;
 }
@@ -28,7 +28,7 @@ function storageOf({accessToken, refreshToken, user}: Member, origin: string) {
 export const test = base.extend<Fixtures>({
     serverOptions: [{}, {option: true}],
     async server({serverOptions}, use) {
-        const server = await startChildServer(serverOptions);
+        const server = await startHostedServer(serverOptions);
         await use(server);
         await server.stop();
     },
@@ -88,8 +88,16 @@ export function settled(page: Page) {
     );
 }
 
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
+/** Runs all of axe's default rules. Its Playwright wrapper would open a second page and load axe twice each time. */
 export async function expectAccessible(page: Page) {
-    const {violations} = await new AxeBuilder({page}).analyze();
+    if (await page.evaluate(() => !('axe' in window))) {
+        await page.evaluate(AXE);
+    }
+    const violations = await page.evaluate(
+        async () => (await (window as any).axe.run({resultTypes: ['violations']})).violations,
+    );
     expect(violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`))).toEqual([]);
 }
 

@@ -1,4 +1,4 @@
-// Real timers, except that those of a killed app never fire.
+// Real timers, except that those of a killed app never fire, and that none keeps Jest from exiting.
 import {whenKilled} from './device';
 
 const running = new Set<any>();
@@ -6,7 +6,7 @@ const running = new Set<any>();
 for (const name of ['setTimeout', 'setInterval']) {
     const real = globalThis[name];
     globalThis[name] = Object.assign((...args) => {
-        const timer = real(...args);
+        const timer = real(...args).unref();
         running.add(timer);
         return timer;
     }, real);

@@ -19,8 +19,6 @@ module.exports = {
         '^.+\\.(js|ts|tsx)$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}],
     },
     transformIgnorePatterns: [`node_modules/(?!${WITH_FLOW}|${WITHOUT_FLOW})`],
-    // A global is slow to read in Jest's sandbox, unless it is passed to each module.
-    sandboxInjectedGlobals: ['Object', 'Array', 'Math', 'Symbol', 'String', 'Map', 'Set', 'WeakMap', 'JSON', 'process'],
     globalSetup: '../server/test/support/startHost.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     // A second worker would compile the same files at the same time.

@@ -14,10 +14,14 @@ const hasChromium = Boolean(process.env.CHROMIUM_PATH) || succeeds('command -v c
 const canStartPostgres = !process.env.TEST_DATABASE_URL && succeeds('ls /usr/lib/postgresql/*/bin/initdb');
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL) || canStartPostgres;
 
+// These two runners have many processes. At an equal priority, Jest's single one would end last, beside an idle core.
+const vitest = 'nice -n 3 npx vitest run --reporter=dot --no-color';
+const playwright = 'nice -n 3 npx playwright test -c e2e --reporter=dot';
+
 const testRunners = {
-    'core and server': `${canStartPostgres ? 'scripts/with-postgres.sh ' : ''}npx vitest run --reporter=dot --no-color`,
+    'core and server': canStartPostgres ? `scripts/with-postgres.sh ${vitest}` : vitest,
     'phone flows': 'npm test -w app',
-    ...(hasChromium && {'browser journeys': 'npx playwright test -c e2e --reporter=dot'}),
+    ...(hasChromium && {'browser journeys': playwright}),
 };
 const otherChecks = {
     'phone build checks': 'node app/scripts/check-phone.js',

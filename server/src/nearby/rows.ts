@@ -43,12 +43,12 @@ const SEARCHED_BYTES = Searched.width * Int32Array.BYTES_PER_ELEMENT;
 const DETAIL_BYTES = Detail.width * Int32Array.BYTES_PER_ELEMENT;
 
 /** The same memory, read two ways. */
-function numbersOf(buffer: ArrayBuffer): {reals: Float64Array; integers: Int32Array} {
+function numbersOf({buffer}: Uint8Array): {reals: Float64Array; integers: Int32Array} {
     return {reals: new Float64Array(buffer), integers: new Int32Array(buffer)};
 }
 
 const draft = new Uint8Array(DETAIL_BYTES);
-const draftNumbers = numbersOf(draft.buffer);
+const draftNumbers = numbersOf(draft);
 
 function pack(bytes: number, reals: number[], integers: number[]): Uint8Array {
     draftNumbers.reals.set(reals);

@@ -4,8 +4,11 @@ import type {Shorthand} from './shorthand';
 
 /** Few enough texts to move them all when one changes its length. */
 const PAGE_SLOTS = 1024;
-/** More than most pages come to. Pages that all grew by steps would leave holes in memory that none of them fits. */
-const PAGE_BYTES = 400 * PAGE_SLOTS;
+
+// Pages that all grew by steps would leave holes in memory, so each starts in more room than it is likely to need.
+// From 32 MB up, a block comes straight from the system: it costs only what gets written, and all of it goes back.
+const PAGE_BYTES = 512 * 1024;
+const BLOCK_BYTES = 64 * PAGE_BYTES;
 
 interface Page {
     texts: Packed<DataView>;
@@ -16,13 +19,11 @@ interface Page {
 /** A piece of JSON for each slot. */
 export class Shelf {
     private readonly pages: Page[] = [];
+    private spare = new Uint8Array();
 
     /** With no text, it empties the slot. */
     set(slot: number, text: Shorthand = new Uint8Array()): void {
-        const {texts, starts} = (this.pages[Math.floor(slot / PAGE_SLOTS)] ??= {
-            texts: new Packed(buffer => new DataView(buffer), PAGE_BYTES),
-            starts: new Int32Array(PAGE_SLOTS + 1),
-        });
+        const {texts, starts} = (this.pages[Math.floor(slot / PAGE_SLOTS)] ??= this.newPage());
         const index = slot % PAGE_SLOTS;
         const start = starts[index] as number;
         const before = (starts[index + 1] as number) - start;
@@ -42,5 +43,17 @@ export class Shelf {
         } else {
             writer.writeAscii('null');
         }
+    }
+
+    private newPage(): Page {
+        const room = this.spare.length > 0 ? this.spare : new Uint8Array(BLOCK_BYTES);
+        this.spare = room.subarray(PAGE_BYTES);
+        return {
+            texts: new Packed(
+                ({buffer, byteOffset, length}) => new DataView(buffer, byteOffset, length),
+                room.subarray(0, PAGE_BYTES),
+            ),
+            starts: new Int32Array(PAGE_SLOTS + 1),
+        };
     }
 }

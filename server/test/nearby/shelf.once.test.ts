@@ -10,7 +10,7 @@ const piece = fc.oneof(
 );
 const card = fc.record({name: piece, address: piece, cuisines: fc.array(piece), atmospheres: fc.array(piece)});
 /** On both sides of a page's edge, and on a page that nothing precedes. */
-const SLOTS = [0, 1, 2, 255, 256, 257, 5000];
+const SLOTS = [0, 1, 2, 1023, 1024, 1025, 5000];
 
 test('each slot gives back the very JSON that it was last given, whatever the texts hold', () => {
     const writer = new JsonWriter();
@@ -25,6 +25,17 @@ test('each slot gives back the very JSON that it was last given, whatever the te
             );
         }),
         {seed: 7},
+    );
+});
+
+test('a page that outgrows its room keeps its texts, and leaves the next page alone', () => {
+    const [shelf, writer] = [new Shelf(), new JsonWriter()];
+    const slots = [0, 1024, ...Array.from({length: 300}, (_, index) => 1 + index)];
+    const jsonOf = slot => JSON.stringify(`${slot} `.repeat(1000));
+    slots.forEach(slot => shelf.set(slot, toShorthand(jsonOf(slot))));
+
+    expect(slots.filter(slot => writer.compose(() => shelf.copy(slot, writer)).toString() !== jsonOf(slot))).toEqual(
+        [],
     );
 });
 

@@ -83,7 +83,8 @@ function bestPile(piles: Pile[]): Pile | undefined {
     return best;
 }
 
-function* deal(candidates: Row[], haveMenus: boolean, outlook: Outlook): Generator<Row> {
+/** Every candidate once. It works out no more of the order than is asked for. */
+export function* rank(candidates: Row[], haveMenus: boolean, outlook: Outlook): Generator<Row> {
     const {habits} = outlook.taste;
     const piles = Array.from({length: 1 + CUISINES.length}, (_, index) => ({
         queue: new FlatQueue<Row>(),
@@ -107,10 +108,4 @@ function* deal(candidates: Row[], haveMenus: boolean, outlook: Outlook): Generat
         pile.penalty += REPEAT_PENALTY;
         yield card;
     }
-}
-
-/** Every candidate once, those with a menu first. It works out no more of the order than is asked for. */
-export function* rank(candidates: Record<'withMenu' | 'withoutMenu', Row[]>, outlook: Outlook): Generator<Row> {
-    yield* deal(candidates.withMenu, true, outlook);
-    yield* deal(candidates.withoutMenu, false, outlook);
 }

@@ -25,7 +25,7 @@ interface Suggestions extends Pick<DiscoveryPage, 'total' | 'progress'> {
 /** One page of "New for you". It reads nothing but its arguments. */
 export function suggest(day: Day, seeker: Seeker, limit: number, after?: Bookmark): Suggestions {
     const {userId, history, circle} = seeker;
-    const found = survey(day, seeker, after?.asOfMs);
+    const found = survey(day, seeker, 'withMenu', after?.asOfMs);
     const {total, progress} = found;
     const {offset, asOfMs, podium} = after ?? {
         offset: 0,
@@ -42,9 +42,14 @@ export function suggest(day: Day, seeker: Seeker, limit: number, after?: Bookmar
         seed: ticketOf(`${userId} ${day.date}`),
     };
 
+    function* ranked(): Generator<Row> {
+        yield* rank(found.candidates, true, outlook);
+        yield* rank(survey(day, seeker, 'withoutMenu', after?.asOfMs).candidates, false, outlook);
+    }
+
     const cards: Suggestions['cards'] = [];
     let position = 0;
-    for (const place of rank(found, outlook)) {
+    for (const place of ranked()) {
         // One opened, dismissed or favourited too lately to leave the ranking keeps its position, unseen.
         if (position >= offset && standingOf(place, history) === 0) {
             if (cards.length === limit) {

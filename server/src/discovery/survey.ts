@@ -17,10 +17,14 @@ export interface Seeker {
     filter: PreparedFilter;
 }
 
+/** Places with a menu come first, so few pages reach the others. */
+export const TIERS = ['withMenu', 'withoutMenu'] as const;
+type Tier = (typeof TIERS)[number];
+
 interface Survey extends Pick<DiscoveryPage, 'total' | 'progress'> {
-    withMenu: Row[];
-    withoutMenu: Row[];
-    /** The mean over the candidates. */
+    /** Those of the tier that was asked for. */
+    candidates: Row[];
+    /** The mean over the candidates of both tiers. */
     usualOpenings: number;
     /** The candidates with the most likes, first to last. */
     podium: Row[];
@@ -39,12 +43,12 @@ function withContender(leaders: Row[], place: Scan): Row[] {
 }
 
 /** Who is in "New for you". Restaurants and menus that came after `asOfMs` wait. */
-export function survey(day: Day, {userId, history, circle, filter}: Seeker, asOfMs = Infinity): Survey {
-    const withMenu: Row[] = [];
-    const withoutMenu: Row[] = [];
+export function survey(day: Day, {userId, history, circle, filter}: Seeker, tier: Tier, asOfMs = Infinity): Survey {
+    const candidates: Row[] = [];
     const progress = {places: 0, discovered: 0};
     const isOwn = ownedBy(userId, day);
     let total = 0;
+    let ranked = 0;
     let openings = 0;
     let podium: Row[] = [];
     let leaders: Row[] = [];
@@ -69,7 +73,10 @@ export function survey(day: Day, {userId, history, circle, filter}: Seeker, asOf
             if (cameLate || standing & STANDING.unranked || failingGroups(place, place.distanceM, filter) !== 0) {
                 continue;
             }
-            (hasMenu && place.publishedAtMs <= asOfMs ? withMenu : withoutMenu).push(place.keep());
+            if (tier === (hasMenu && place.publishedAtMs <= asOfMs ? 'withMenu' : 'withoutMenu')) {
+                candidates.push(place.keep());
+            }
+            ranked += 1;
             total += Number(standing === 0);
             openings += place.openingsBefore(day.number);
             podium = withContender(podium, place);
@@ -78,11 +85,10 @@ export function survey(day: Day, {userId, history, circle, filter}: Seeker, asOf
 
     const [first, second] = leaders;
     return {
-        withMenu,
-        withoutMenu,
+        candidates,
         total,
         progress,
-        usualOpenings: openings / Math.max(1, withMenu.length + withoutMenu.length),
+        usualOpenings: openings / Math.max(1, ranked),
         podium,
         mostLiked: first?.likeCount === second?.likeCount ? undefined : first,
     };

@@ -4,6 +4,8 @@ import manifest from '../package.json';
 import {buildTowns} from './buildTowns';
 
 const FOLDER = '../dist/server';
+// V8's default of 16 MB costs a busy server 45 MB more, and no running program can change it.
+const SHEBANG = '#!/usr/bin/env -S node --max-semi-space-size=4';
 const IMPORT = /^import (?:[\w\s{},*]+ from )?"[^"]+";\n/gm;
 
 /**
@@ -26,7 +28,7 @@ const {outputFiles} = await build({
 });
 mkdirSync(FOLDER, {recursive: true});
 for (const {path, text} of outputFiles) {
-    writeFileSync(path, `#!/usr/bin/env node\n${insideFunction(text)}`);
+    writeFileSync(path, `${SHEBANG}\n${insideFunction(text)}`);
     chmodSync(path, 0o755);
 }
 buildTowns();

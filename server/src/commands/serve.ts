@@ -8,8 +8,6 @@ import {databaseCommand} from './withDatabase';
 const V8_FLAGS = [
     // The heap is mostly the index, which lasts. By default V8 lets garbage grow to several times that.
     '--heap-growing-percent=10',
-    // An answer's bytes are freed by the next young collection, and up to 32 MB of them would wait for it.
-    '--minor-gc-task-trigger=25',
     // Lets a whole scan, its matching and its counting included, be compiled as one loop.
     '--max-inlined-bytecode-size-cumulative=3000',
     '--max-inlined-bytecode-size=1000',

@@ -32,7 +32,7 @@ const test = base.extend<{storage: Awaited<ReturnType<typeof newStorage>>}>({
 });
 
 const dailymenu = ({env}, ...args: string[]) =>
-    execFileSync(process.execPath, ['dist/server/dailymenu.js', ...args], {env});
+    execFileSync('dist/server/dailymenu.js', args, {env: {...env, PATH: process.env.PATH}});
 const field = (page, name: string) => page.getByRole('textbox', {name, exact: true});
 
 test('acceptance check 1: a published menu appears nearby, with its main course and price', async ({open, server}) => {

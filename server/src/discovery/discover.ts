@@ -21,7 +21,7 @@ const cursorSchema = z.object({
 function widerRadiusKm(day: Day, seeker: Seeker): number | null {
     for (const radiusKm of RADIUS_CHOICES_KM.filter(choice => choice > seeker.circle.radiusKm)) {
         const circle = {...seeker.circle, radiusKm};
-        if (survey(day, {...seeker, circle}, 'withMenu').total > 0) {
+        if (survey(day, {...seeker, circle}, {haveMenus: true}).total > 0) {
             return radiusKm;
         }
     }

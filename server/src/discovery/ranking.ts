@@ -1,6 +1,7 @@
 import {CUISINES} from '@dailymenu/core/vocabulary';
 import FlatQueue from 'flatqueue';
 import type {Row} from '../nearby/row';
+import type {Tier} from './survey';
 import {bestLiked, likingFor, type Taste} from './taste';
 import {isNew, priceBandMask} from './traits';
 
@@ -33,8 +34,6 @@ export interface Outlook {
     radiusM: number;
     /** The tickets of the best-liked menus' restaurants, first to last. */
     podium: number[];
-    /** The mean over the candidates. */
-    usualOpenings: number;
     /** Differs by diner and by day. */
     seed: number;
 }
@@ -45,13 +44,13 @@ function luck(ticket: number, seed: number): number {
     return (Math.imul(stirred ^ (stirred >>> 15), 0x85ebca6b) >>> 0) / 2 ** 32;
 }
 
-function score(place: Row, hasMenu: boolean, outlook: Outlook): number {
-    const {today, newSinceMs, taste, radiusM, podium, usualOpenings, seed} = outlook;
+function score(place: Row, {haveMenus, usualOpenings}: Tier, outlook: Outlook): number {
+    const {today, newSinceMs, taste, radiusM, podium, seed} = outlook;
     const step = podium.indexOf(place.ticket);
     return (
         WEIGHT.cuisine * likingFor(taste.cuisines, place.cuisines) +
         WEIGHT.atmosphere * likingFor(taste.atmospheres, place.atmospheres) +
-        WEIGHT.dish * likingFor(taste.dishTags, hasMenu ? place.mainDishTags : 0) +
+        WEIGHT.dish * likingFor(taste.dishTags, haveMenus ? place.mainDishTags : 0) +
         WEIGHT.price * likingFor(taste.priceBands, priceBandMask(place)) +
         WEIGHT.walk * (1 - place.distanceM / radiusM) +
         WEIGHT.likes * (step < 0 ? 0 : 1 / (1 + step)) +
@@ -66,9 +65,9 @@ export function leadCuisine({cuisines}: Row, taste: Taste): number {
     return bestLiked(taste.cuisines, cuisines & taste.habits || cuisines);
 }
 
-/** The restaurants of one cuisine, best on top. */
+/** The restaurants of one cuisine, by their index among the candidates, best on top. */
 interface Pile {
-    queue: FlatQueue<Row>;
+    queue: FlatQueue<number>;
     outsideHabits: boolean;
     penalty: number;
 }
@@ -83,29 +82,41 @@ function bestPile(piles: Pile[]): Pile | undefined {
     return best;
 }
 
-/** Every candidate once. It works out no more of the order than is asked for. */
-export function* rank(candidates: Row[], haveMenus: boolean, outlook: Outlook): Generator<Row> {
+function pileUp(tier: Tier, outlook: Outlook): Pile[] {
+    const {candidates} = tier;
     const {habits} = outlook.taste;
     const piles = Array.from({length: 1 + CUISINES.length}, (_, index) => ({
-        queue: new FlatQueue<Row>(),
+        queue: new FlatQueue<number>(),
         outsideHabits: habits !== 0 && index > 0 && (habits & (1 << (index - 1))) === 0,
         penalty: 0,
     }));
-    for (const candidate of candidates) {
+    for (let index = 0; index < candidates.length; index++) {
+        const candidate = candidates.at(index);
         const pile = piles[1 + leadCuisine(candidate, outlook.taste)];
-        pile?.queue.push(candidate, -score(candidate, haveMenus, outlook));
+        pile?.queue.push(index, -score(candidate, tier, outlook));
     }
+    return piles;
+}
+
+function* deal(tier: Tier, outlook: Outlook): Generator<Row> {
+    const piles = pileUp(tier, outlook);
     const unusual = piles.filter(pile => pile.outsideHabits);
     for (let position = 0; ; position++) {
         const pile = (position % WILD_CARD.every === WILD_CARD.position && bestPile(unusual)) || bestPile(piles);
         const card = pile?.queue.pop();
-        if (!pile || !card) {
+        if (!pile || card === undefined) {
             return;
         }
         for (const each of piles) {
             each.penalty *= PENALTY_KEPT;
         }
         pile.penalty += REPEAT_PENALTY;
-        yield card;
+        yield tier.candidates.at(card);
     }
+}
+
+/** Every candidate once, those with a menu first. It works out no more of the order than is asked for. */
+export function* rank(withMenu: Tier, findOthers: () => Tier, outlook: Outlook): Generator<Row> {
+    yield* deal(withMenu, outlook);
+    yield* deal(findOthers(), outlook);
 }

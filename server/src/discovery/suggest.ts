@@ -6,7 +6,7 @@ import {ticketOf} from '../nearby/ticket';
 import {standingOf} from './history';
 import {rank} from './ranking';
 import {reasonFor} from './reasons';
-import {survey, type Seeker} from './survey';
+import {survey, type Seeker, type Tier} from './survey';
 import {learnTaste} from './taste';
 import {newSinceMs} from './traits';
 
@@ -25,7 +25,7 @@ interface Suggestions extends Pick<DiscoveryPage, 'total' | 'progress'> {
 /** One page of "New for you". It reads nothing but its arguments. */
 export function suggest(day: Day, seeker: Seeker, limit: number, after?: Bookmark): Suggestions {
     const {userId, history, circle} = seeker;
-    const found = survey(day, seeker, 'withMenu', after?.asOfMs);
+    const found = survey(day, seeker, {haveMenus: true}, after?.asOfMs);
     const {total, progress} = found;
     const {offset, asOfMs, podium} = after ?? {
         offset: 0,
@@ -38,18 +38,14 @@ export function suggest(day: Day, seeker: Seeker, limit: number, after?: Bookmar
         taste: learnTaste(userId, history.lessons, day),
         radiusM: radiusInMetres(circle.radiusKm),
         podium,
-        usualOpenings: found.usualOpenings,
         seed: ticketOf(`${userId} ${day.date}`),
     };
 
-    function* ranked(): Generator<Row> {
-        yield* rank(found.candidates, true, outlook);
-        yield* rank(survey(day, seeker, 'withoutMenu', after?.asOfMs).candidates, false, outlook);
-    }
+    const withoutMenu = (): Tier => survey(day, seeker, {haveMenus: false}, after?.asOfMs);
 
     const cards: Suggestions['cards'] = [];
     let position = 0;
-    for (const place of ranked()) {
+    for (const place of rank(found, withoutMenu, outlook)) {
         // One opened, dismissed or favourited too lately to leave the ranking keeps its position, unseen.
         if (position >= offset && standingOf(place, history) === 0) {
             if (cards.length === limit) {

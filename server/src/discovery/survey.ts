@@ -3,6 +3,7 @@ import {failingGroups, type PreparedFilter} from '@dailymenu/core/matching';
 import type {Day} from '../nearby/day';
 import type {Circle} from '../nearby/grid';
 import type {Row} from '../nearby/row';
+import {RowList} from '../nearby/rowList';
 import type {Scan} from '../nearby/scan';
 import {STANDING, standingOf, type History} from './history';
 import {ownedBy} from './traits';
@@ -17,15 +18,16 @@ export interface Seeker {
     filter: PreparedFilter;
 }
 
-/** Places with a menu come first, so few pages reach the others. */
-export const TIERS = ['withMenu', 'withoutMenu'] as const;
-type Tier = (typeof TIERS)[number];
-
-interface Survey extends Pick<DiscoveryPage, 'total' | 'progress'> {
-    /** Those of the tier that was asked for. */
-    candidates: Row[];
-    /** The mean over the candidates of both tiers. */
+/** The candidates with a menu, or those without. The first come first, so few pages reach the others. */
+export interface Tier {
+    haveMenus: boolean;
+    candidates: RowList;
+    /** The mean over them. */
     usualOpenings: number;
+}
+
+/** One tier, and what holds for both. */
+interface Survey extends Tier, Pick<DiscoveryPage, 'total' | 'progress'> {
     /** The candidates with the most likes, first to last. */
     podium: Row[];
     /** The one menu in the radius that has more likes than any other. */
@@ -36,30 +38,45 @@ function byLikes(a: Row, b: Row): number {
     return b.likeCount - a.likeCount || a.ticket - b.ticket;
 }
 
-function withContender(leaders: Row[], place: Scan): Row[] {
-    const last = leaders[PODIUM_SIZE - 1];
-    const leads = place.likeCount > 0 && (!last || byLikes(place, last) < 0);
-    return leads ? [...leaders, place.keep()].sort(byLikes).slice(0, PODIUM_SIZE) : leaders;
+/** The best-liked few of those that it is offered, first to last. */
+class Podium {
+    rows: Row[] = [];
+    /** With fewer likes, a place cannot get on. */
+    leastLikes = 1;
+
+    offer(place: Scan): void {
+        const last = this.rows[PODIUM_SIZE - 1];
+        if (!last || byLikes(place, last) < 0) {
+            this.rows = [...this.rows, place.keep()].sort(byLikes).slice(0, PODIUM_SIZE);
+            this.leastLikes = this.rows[PODIUM_SIZE - 1]?.likeCount ?? 1;
+        }
+    }
 }
 
 /** Who is in "New for you". Restaurants and menus that came after `asOfMs` wait. */
-export function survey(day: Day, {userId, history, circle, filter}: Seeker, tier: Tier, asOfMs = Infinity): Survey {
-    const candidates: Row[] = [];
+export function survey(
+    day: Day,
+    {userId, history, circle, filter}: Seeker,
+    {haveMenus}: Pick<Tier, 'haveMenus'>,
+    asOfMs = Infinity,
+): Survey {
+    const candidates = new RowList();
     const progress = {places: 0, discovered: 0};
     const isOwn = ownedBy(userId, day);
+    const someCameLate = day.latestMs > asOfMs;
+    const podium = new Podium();
+    const leaders = new Podium();
     let total = 0;
-    let ranked = 0;
     let openings = 0;
-    let podium: Row[] = [];
-    let leaders: Row[] = [];
 
     for (const layer of [day.menus, day.places.layer]) {
         const hasMenu = layer === day.menus;
         for (const place = layer.within(circle); place.next();) {
-            if (hasMenu) {
-                leaders = withContender(leaders, place);
-            } else if (day.menus.has(place.slot)) {
+            if (!hasMenu && day.menus.has(place.slot)) {
                 continue;
+            }
+            if (place.likeCount >= leaders.leastLikes) {
+                leaders.offer(place);
             }
             if (isOwn(place)) {
                 continue;
@@ -69,27 +86,32 @@ export function survey(day: Day, {userId, history, circle, filter}: Seeker, tier
                 progress.places += 1;
                 progress.discovered += Number(standing !== 0);
             }
-            const cameLate = place.createdAtMs > asOfMs;
-            if (cameLate || standing & STANDING.unranked || failingGroups(place, place.distanceM, filter) !== 0) {
+            const cameLate = someCameLate && place.createdAtMs > asOfMs;
+            if (cameLate || standing & STANDING.unranked) {
                 continue;
             }
-            if (tier === (hasMenu && place.publishedAtMs <= asOfMs ? 'withMenu' : 'withoutMenu')) {
-                candidates.push(place.keep());
+            // Asked last each time: a branch on it would be mispredicted half the time.
+            const matches = +(failingGroups(place, place.distanceM, filter) === 0);
+            const hadMenu = hasMenu && !(someCameLate && place.publishedAtMs > asOfMs);
+            total += standing === 0 ? matches : 0;
+            if (hadMenu === haveMenus && matches) {
+                place.keepIn(candidates);
+                openings += place.openingsBefore(day.number);
             }
-            ranked += 1;
-            total += Number(standing === 0);
-            openings += place.openingsBefore(day.number);
-            podium = withContender(podium, place);
+            if (place.likeCount >= podium.leastLikes && matches) {
+                podium.offer(place);
+            }
         }
     }
 
-    const [first, second] = leaders;
+    const [first, second] = leaders.rows;
     return {
+        haveMenus,
         candidates,
         total,
         progress,
-        usualOpenings: openings / Math.max(1, ranked),
-        podium,
+        usualOpenings: openings / Math.max(1, candidates.length),
+        podium: podium.rows,
         mostLiked: first?.likeCount === second?.likeCount ? undefined : first,
     };
 }

@@ -11,8 +11,8 @@ export class Layer {
     readonly json = new Shelf();
     /** When the latest of its restaurants was added, or of its menus published. */
     latestMs = 0;
-    // By slot. A slot with no words holds no entry.
-    private readonly words: (string | undefined)[] = [];
+    // By slot.
+    private readonly words: string[] = [];
     private readonly squares: Square[] = [];
     private readonly tiles = new Map<number, Tile>();
 
@@ -20,7 +20,7 @@ export class Layer {
     constructor(private readonly ids: readonly string[]) {}
 
     has(slot: number): boolean {
-        return this.words[slot] !== undefined;
+        return this.json.has(slot);
     }
 
     get(slot: number): Row | undefined {
@@ -34,20 +34,20 @@ export class Layer {
 
     /** Adds, replaces or, with no entry, removes. */
     set(slot: number, entry: Entry | undefined): void {
-        if (this.has(slot)) {
-            const square = this.squares[slot] as Square;
-            this.tileAt(square).remove(rankOf(square), slot);
-            this.words[slot] = undefined;
-            this.json.set(slot, undefined);
+        const before = this.has(slot) ? this.squares[slot] : undefined;
+        const square = entry && squareOf(entry);
+        if (before !== undefined && before !== square) {
+            this.tileAt(before).remove(rankOf(before), slot);
         }
-        if (entry) {
-            const square = squareOf(entry);
-            this.tileAt(square).add(rankOf(square), slot, entry);
+        if (entry && square !== undefined) {
+            this.tileAt(square)[before === square ? 'replace' : 'add'](rankOf(square), slot, entry);
             this.squares[slot] = square;
             // A copy is flat, and takes a byte per letter even if the names needed two.
             this.words[slot] = Buffer.from(entry.record.words).toString();
-            this.json.set(slot, entry.json);
             this.latestMs = Math.max(this.latestMs, entry.createdAtMs, entry.publishedAtMs);
+        }
+        if (entry || before !== undefined) {
+            this.json.set(slot, entry?.json);
         }
     }
 

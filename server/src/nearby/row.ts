@@ -73,11 +73,11 @@ export class Row implements MatchRecord, Position {
     }
 
     get ticket(): number {
-        return this.integers[this.index * Detail.width + Detail.ticket] as number;
+        return this.searched[this.index * Searched.width + Searched.ticket] as number;
     }
 
     get ownerTicket(): number {
-        return this.integers[this.index * Detail.width + Detail.ownerTicket] as number;
+        return this.searched[this.index * Searched.width + Searched.ownerTicket] as number;
     }
 
     get priceBand(): number {
@@ -85,7 +85,7 @@ export class Row implements MatchRecord, Position {
     }
 
     get likeCount(): number {
-        return this.integers[this.index * Detail.width + Detail.likeCount] as number;
+        return this.searched[this.index * Searched.width + Searched.likeCount] as number;
     }
 
     get imported(): boolean {

@@ -8,7 +8,7 @@ export const enum Point {
     x,
     y,
     z,
-    width = 7,
+    width = 8,
 }
 export const enum Searched {
     cuisines = 6,
@@ -18,25 +18,25 @@ export const enum Searched {
     priceCents,
     lunchMinutes,
     slot,
-    width = 14,
+    ticket,
+    ownerTicket,
+    likeCount,
+    width = 16,
 }
 export const enum DetailReal {
     lat,
     lon,
     createdAtMs,
     publishedAtMs,
-    width = 8,
+    width = 7,
 }
 export const enum Detail {
-    ticket = 8,
-    ownerTicket,
-    priceBand,
-    likeCount,
+    priceBand = 8,
     imported,
     openings,
     lastOpeningDay,
     openingsBeforeThatDay,
-    width = 16,
+    width = 14,
 }
 
 const SEARCHED_BYTES = Searched.width * Int32Array.BYTES_PER_ELEMENT;
@@ -47,7 +47,7 @@ function numbersOf({buffer}: Uint8Array): {reals: Float64Array; integers: Int32A
     return {reals: new Float64Array(buffer), integers: new Int32Array(buffer)};
 }
 
-const draft = new Uint8Array(DETAIL_BYTES);
+const draft = new Uint8Array(Math.max(SEARCHED_BYTES, DETAIL_BYTES));
 const draftNumbers = numbersOf(draft);
 
 function pack(bytes: number, reals: number[], integers: number[]): Uint8Array {
@@ -59,37 +59,34 @@ function pack(bytes: number, reals: number[], integers: number[]): Uint8Array {
 /** What is not a number, by slot. */
 interface Texts {
     ids: readonly string[];
-    words: readonly (string | undefined)[];
+    words: readonly string[];
 }
 
 /** The numbers of some entries. Objects would lie all over the heap, and a scan would wait for memory at each. */
 export class Rows {
-    /** What every search reads. */
+    /** What a search reads of every row in range. */
     readonly searched = new Packed(numbersOf);
-    /** What only the map and discovery read. */
+    /** What the map and discovery read of those that match. */
     readonly details = new Packed(numbersOf);
 
     constructor(readonly texts: Texts) {}
 
-    insert(index: number, slot: number, entry: Entry): void {
+    /** In place of so many rows. */
+    write(index: number, replaced: 0 | 1, slot: number, entry: Entry): void {
         const {x, y, z} = onSphere(entry);
         const {cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes} = entry.record;
-        const matched = [cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes, slot];
-        this.searched.splice(index * SEARCHED_BYTES, 0, pack(SEARCHED_BYTES, [x, y, z], matched));
+        const matched = [cuisines, atmospheres, dishTags, mainDishTags, priceCents, lunchMinutes];
+        const searched = [...matched, slot, entry.ticket, entry.ownerTicket, entry.likeCount];
+        this.searched.splice(
+            index * SEARCHED_BYTES,
+            replaced * SEARCHED_BYTES,
+            pack(SEARCHED_BYTES, [x, y, z], searched),
+        );
 
-        const {ticket, ownerTicket, priceBand, likeCount, imported, openings, lastOpeningDay} = entry;
+        const {priceBand, imported, openings, lastOpeningDay, openingsBeforeThatDay} = entry;
         const reals = [entry.lat, entry.lon, entry.createdAtMs, entry.publishedAtMs];
-        const integers = [
-            ticket,
-            ownerTicket,
-            priceBand,
-            likeCount,
-            Number(imported),
-            openings,
-            lastOpeningDay,
-            entry.openingsBeforeThatDay,
-        ];
-        this.details.splice(index * DETAIL_BYTES, 0, pack(DETAIL_BYTES, reals, integers));
+        const integers = [priceBand, Number(imported), openings, lastOpeningDay, openingsBeforeThatDay];
+        this.details.splice(index * DETAIL_BYTES, replaced * DETAIL_BYTES, pack(DETAIL_BYTES, reals, integers));
     }
 
     delete(index: number): void {

@@ -1,5 +1,6 @@
 import {metresBetween, type SpherePoint} from '@dailymenu/core/distance';
 import {Row} from './row';
+import type {RowList} from './rowList';
 import {Point, Rows} from './rows';
 
 /** The rows from `start` up to but excluding `end`; never none. */
@@ -39,6 +40,10 @@ export class Scan extends Row {
     /** The current row, which stays when the scan moves on. */
     keep(): Row {
         return new Row(this.rows, this.index, this.distanceM);
+    }
+
+    keepIn(list: RowList): void {
+        list.add(this.rows, this.index, this.distanceM);
     }
 
     /** Distances are worked out in a loop of their own, where the processor overlaps their square roots. */

@@ -3,7 +3,8 @@ import {Packed} from './packed';
 import type {Shorthand} from './shorthand';
 
 /** Few enough texts to move them all when one changes its length. */
-const PAGE_SLOTS = 1024;
+const PAGE_BITS = 10;
+const PAGE_SLOTS = 1 << PAGE_BITS;
 
 // Pages that all grew by steps would leave holes in memory, so each starts in more room than it is likely to need.
 // From 32 MB up, a block comes straight from the system: it costs only what gets written, and all of it goes back.
@@ -23,7 +24,7 @@ export class Shelf {
 
     /** With no text, it empties the slot. */
     set(slot: number, text: Shorthand = new Uint8Array()): void {
-        const {texts, starts} = (this.pages[Math.floor(slot / PAGE_SLOTS)] ??= this.newPage());
+        const {texts, starts} = (this.pages[slot >> PAGE_BITS] ??= this.newPage());
         const index = slot % PAGE_SLOTS;
         const start = starts[index] as number;
         const before = (starts[index + 1] as number) - start;
@@ -33,13 +34,18 @@ export class Shelf {
         }
     }
 
+    has(slot: number): boolean {
+        const starts = this.pages[slot >> PAGE_BITS]?.starts;
+        const index = slot & (PAGE_SLOTS - 1);
+        return starts !== undefined && starts[index] !== starts[index + 1];
+    }
+
     /** An empty slot gives `null`. */
     copy(slot: number, writer: JsonWriter): void {
-        const page = this.pages[Math.floor(slot / PAGE_SLOTS)];
-        const start = page?.starts[slot % PAGE_SLOTS] ?? 0;
-        const end = page?.starts[(slot % PAGE_SLOTS) + 1] ?? 0;
-        if (page && start < end) {
-            writer.writeShorthand(page.texts.view, start, end);
+        if (this.has(slot)) {
+            const {texts, starts} = this.pages[slot >> PAGE_BITS] as Page;
+            const index = slot % PAGE_SLOTS;
+            writer.writeShorthand(texts.view, starts[index] as number, starts[index + 1] as number);
         } else {
             writer.writeAscii('null');
         }

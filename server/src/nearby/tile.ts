@@ -9,7 +9,11 @@ export class Tile extends Rows {
     add(rank: number, slot: number, entry: Entry): void {
         const index = this.firstFrom(rank);
         this.ranks.splice(index, 0, rank);
-        this.insert(index, slot, entry);
+        this.write(index, 0, slot, entry);
+    }
+
+    replace(rank: number, slot: number, entry: Entry): void {
+        this.write(this.indexOf(rank, slot), 1, slot, entry);
     }
 
     remove(rank: number, slot: number): void {

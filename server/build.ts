@@ -4,7 +4,7 @@ import manifest from '../package.json';
 import {buildTowns} from './buildTowns';
 
 const FOLDER = '../dist/server';
-// V8's default of 16 MB costs a busy server more memory, and no running program can change it.
+// V8's default of 16 MB makes a busy server larger, and no running program can change it.
 const SHEBANG = '#!/usr/bin/env -S node --max-semi-space-size=8';
 const IMPORT = /^import (?:[\w\s{},*]+ from )?"[^"]+";\n/gm;
 

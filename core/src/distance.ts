@@ -25,19 +25,23 @@ export function metresBetween(from: SpherePoint, to: SpherePoint): number {
     const dx = from.x - to.x;
     const dy = from.y - to.y;
     const dz = from.z - to.z;
-    const halfChord = Math.sqrt(dx * dx + dy * dy + dz * dz) / 2;
+    const squaredChord = dx * dx + dy * dy + dz * dz;
+    const chord = Math.sqrt(squaredChord);
     // Up to 12 km, two terms of the arc sine's series are right to a nanometre, and spare a scan its costliest call.
-    const halfAngle =
-        halfChord < 0.001 ? halfChord + halfChord * halfChord * halfChord * (1 / 6) : Math.asin(Math.min(1, halfChord));
-    return (2 * EARTH_RADIUS_M * halfAngle + 0.5) | 0;
+    const metres =
+        squaredChord < 4e-6
+            ? chord * (EARTH_RADIUS_M + squaredChord * (EARTH_RADIUS_M / 24))
+            : 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, chord / 2));
+    return (metres + 0.5) | 0;
 }
 
 export function distanceM(from: Position, to: Position): number {
     return metresBetween(onSphere(from), onSphere(to));
 }
 
+/** Rounded up. With whole metres, this needs no floating-point division. */
 export function walkMinutes(metres: number): number {
-    return Math.ceil(metres / WALK_METRES_PER_MINUTE);
+    return ((metres + WALK_METRES_PER_MINUTE - 1) / WALK_METRES_PER_MINUTE) | 0;
 }
 
 export function radiusInMetres(radiusKm: number): number {

@@ -22,6 +22,8 @@ export interface MatchRecord {
 }
 
 export interface PreparedFilter {
+    /** Those that it restricts, as `GROUP` bits. */
+    groups: number;
     cuisines: number;
     atmospheres: number;
     dishTags: number;
@@ -31,9 +33,8 @@ export interface PreparedFilter {
     words: string[];
 }
 
-// Both stay small integers, which V8 stores unboxed. No menu fails any price filter and passes the lack of one.
-const NO_LIMIT = 2 ** 30 - 1;
-const NO_PRICE = NO_LIMIT;
+/** Above any budget, yet a small integer, which V8 stores unboxed. */
+const NO_PRICE = 2 ** 30 - 1;
 
 export function maskOf<Value>(vocabulary: readonly Value[], values: readonly Value[] = []): number {
     return values.reduce((mask, value) => mask | (1 << vocabulary.indexOf(value)), 0);
@@ -69,27 +70,27 @@ export function toMatchRecord(
 }
 
 export function prepareFilter(filters: Filters): PreparedFilter {
+    const cuisines = maskOf(CUISINES, filters.cuisines);
+    const atmospheres = maskOf(ATMOSPHERES, filters.atmospheres);
+    const dishTags = maskOf(DISH_TAGS, filters.dishTags);
+    const words = filters.text ? markedWords(filters.text) : [];
+    const {maxPrice, readyWithin, mainOnly = false} = filters;
     return {
-        cuisines: maskOf(CUISINES, filters.cuisines),
-        atmospheres: maskOf(ATMOSPHERES, filters.atmospheres),
-        dishTags: maskOf(DISH_TAGS, filters.dishTags),
-        mainOnly: filters.mainOnly ?? false,
-        maxPriceCents: typeof filters.maxPrice === 'number' ? toCents(filters.maxPrice) : NO_LIMIT,
-        readyWithin: filters.readyWithin ?? NO_LIMIT,
-        words: filters.text ? markedWords(filters.text) : [],
+        groups:
+            (cuisines && GROUP.cuisines) |
+            (atmospheres && GROUP.atmospheres) |
+            (dishTags && GROUP.dishTags) |
+            (typeof maxPrice === 'number' ? GROUP.maxPrice : 0) |
+            (typeof readyWithin === 'number' ? GROUP.readyWithin : 0) |
+            (words.length && GROUP.text),
+        cuisines,
+        atmospheres,
+        dishTags,
+        mainOnly,
+        maxPriceCents: toCents(maxPrice ?? 0),
+        readyWithin: readyWithin ?? 0,
+        words,
     };
-}
-
-/** The groups that the filter restricts, as `GROUP` bits. */
-export function groupsSet(filter: PreparedFilter): number {
-    return (
-        (filter.cuisines && GROUP.cuisines) |
-        (filter.atmospheres && GROUP.atmospheres) |
-        (filter.dishTags && GROUP.dishTags) |
-        (filter.maxPriceCents === NO_LIMIT ? 0 : GROUP.maxPrice) |
-        (filter.readyWithin === NO_LIMIT ? 0 : GROUP.readyWithin) |
-        (filter.words.length && GROUP.text)
-    );
 }
 
 /** The dish tags that the filter looks at. */
@@ -110,13 +111,12 @@ function lacksAWord({words}: MatchRecord, filter: PreparedFilter): boolean {
  * It branches on the filter alone: a branch on the record would be mispredicted half the time.
  */
 export function failingGroups(record: MatchRecord, distanceM: number, filter: PreparedFilter): number {
-    const {cuisines, atmospheres, dishTags} = filter;
-    return (
-        (cuisines && +((record.cuisines & cuisines) === 0) * GROUP.cuisines) |
-        (atmospheres && +((record.atmospheres & atmospheres) === 0) * GROUP.atmospheres) |
-        (dishTags && +((dishTagsInPlay(record, filter) & dishTags) === 0) * GROUP.dishTags) |
+    const failing =
+        (+((record.cuisines & filter.cuisines) === 0) * GROUP.cuisines) |
+        (+((record.atmospheres & filter.atmospheres) === 0) * GROUP.atmospheres) |
+        (+((dishTagsInPlay(record, filter) & filter.dishTags) === 0) * GROUP.dishTags) |
         (+(record.priceCents > filter.maxPriceCents) * GROUP.maxPrice) |
-        (+(minutesNeeded(record, distanceM) > filter.readyWithin) * GROUP.readyWithin) |
-        (filter.words.length && +lacksAWord(record, filter) * GROUP.text)
-    );
+        (+(minutesNeeded(record, distanceM) > filter.readyWithin) * GROUP.readyWithin);
+    const {groups} = filter;
+    return (failing & groups) | (groups < GROUP.text ? 0 : +lacksAWord(record, filter) * GROUP.text);
 }

@@ -4,7 +4,6 @@ import {
     dishTagsInPlay,
     failingGroups,
     GROUP,
-    groupsSet,
     minutesNeeded,
     prepareFilter,
     type MatchRecord,
@@ -22,11 +21,14 @@ export type CountedOptions = [option: string | number, count: number][];
 /** How many records have each whole value, from 0 up. */
 type Histogram = number[];
 
-/** As many as the longest histogram needs. Copying them is several times faster than filling an array. */
-const ZEROS = [...new Uint8Array(1 << ATMOSPHERES.length)];
+/** Copying zeros is several times faster than filling an array. */
+const zeros: number[] = [];
 
 function histogram(size: number): Histogram {
-    return ZEROS.slice(0, size);
+    while (zeros.length < size) {
+        zeros.push(0);
+    }
+    return zeros.slice(0, size);
 }
 
 /** A place for each bit of a mask, by the number of zeros before it, and one for no bit. */
@@ -36,9 +38,8 @@ function countBits(bits: Histogram, mask: number, times: number): void {
     const second = mask & (mask - 1);
     (bits[Math.clz32(mask & -mask)] as number) += times;
     (bits[Math.clz32(second & -second)] as number) += times;
-    const rest = second & (second - 1);
-    if (rest !== 0) {
-        countBits(bits, rest, times);
+    for (let rest = second & (second - 1); rest !== 0; rest &= rest - 1) {
+        (bits[Math.clz32(rest & -rest)] as number) += times;
     }
 }
 
@@ -130,11 +131,11 @@ export class CountsTally {
         const failing = failingGroups(record, distanceM, this.filter);
         const excess = minutesNeeded(record, distanceM) - TOO_LONG_MINUTES;
         const cappedMinutes = TOO_LONG_MINUTES + (excess & (excess >> 31));
-        countBits(this.cuisineBits, record.cuisines, passesBut(GROUP.cuisines, failing));
         (this.atmosphereMasks[record.atmospheres] as number) += passesBut(GROUP.atmospheres, failing);
         (this.dishTagMasks[dishTagsInPlay(record, this.filter)] as number) += passesBut(GROUP.dishTags, failing);
         (this.minutes[cappedMinutes] as number) += passesBut(GROUP.readyWithin, failing);
         this.total += +(failing === 0);
+        countBits(this.cuisineBits, record.cuisines, passesBut(GROUP.cuisines, failing));
         return failing === 0;
     }
 
@@ -157,7 +158,6 @@ export class CountsTally {
 /** What another radius, another budget or one filter less would give. Add every menu within the widest radius. */
 export class AlternativesTally {
     private readonly filter: PreparedFilter;
-    private readonly groupsSet: number;
     private readonly radiusM: number;
     private readonly radii = new LimitCounter(RADIUS_CHOICES_KM, radiusInMetres);
     private readonly budgets = new LimitCounter(BUDGET_CHOICES_EUROS, toCents);
@@ -166,7 +166,6 @@ export class AlternativesTally {
 
     constructor(filters: Filters, radiusKm: number) {
         this.filter = prepareFilter(filters);
-        this.groupsSet = groupsSet(this.filter);
         this.radiusM = radiusInMetres(radiusKm);
     }
 
@@ -183,7 +182,7 @@ export class AlternativesTally {
             this.budgets.add(record.priceCents);
         }
         const failsOneAtMost = (failing & (failing - 1)) === 0;
-        countBits(this.without, failing || this.groupsSet, +failsOneAtMost);
+        countBits(this.without, failing || this.filter.groups, +failsOneAtMost);
     }
 
     alternatives(): Omit<Alternatives, 'date'> {

@@ -53,7 +53,8 @@ export class Scan extends Row {
             return false;
         }
         const {rows, start, end} = stretch;
-        const {centre, distances} = this;
+        const {distances} = this;
+        const centre = {x: this.centre.x, y: this.centre.y, z: this.centre.z};
         const {reals, integers} = rows.searched.view;
         for (let index = start; index < end; index++) {
             const at = index * Point.width;

@@ -16,7 +16,8 @@ const ACCESS_LIFE_MS = HOUR_MS;
 
 /** Tells who holds an access token, from memory after the first time, and forgets as soon as a sign-in ends. */
 export class Authenticator {
-    private readonly known = new LRUCache<string, Access>({max: 100_000});
+    // With `max`, it would take room for them all from the start.
+    private readonly known = new LRUCache<string, Access>({maxSize: 100_000, sizeCalculation: () => 1});
     private endings = 0;
 
     constructor(

@@ -52,15 +52,17 @@ function requireSignIn(authenticator: Authenticator, badTokens?: Counter): onReq
             done(caller ? undefined : new Refusal(401, 'refusals.signInNeeded'));
         };
         const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        const recalled = token ? authenticator.recall(token) : null;
-        if (token && recalled === undefined) {
-            (badTokens ? identifyAnew(authenticator, token, request, badTokens) : authenticator.identify(token)).then(
-                admit,
-                done,
-            );
-        } else {
-            admit(recalled ?? null);
+        if (!token) {
+            return admit(null);
         }
+        const recalled = authenticator.recall(token);
+        if (recalled !== undefined) {
+            return admit(recalled);
+        }
+        const caller = badTokens
+            ? identifyAnew(authenticator, token, request, badTokens)
+            : authenticator.identify(token);
+        caller.then(admit, done);
     };
 }
 

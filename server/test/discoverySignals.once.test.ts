@@ -35,7 +35,7 @@ function dayOf(places: Record<string, any>) {
 /** The strips of 400 diners who all did the same. */
 function strips(places, deeds: any[] = []) {
     const day = dayOf(places);
-    const seeker = {history: recall(deeds, TODAY), circle: {...CENTRE, radiusKm: 2}, filter: prepareFilter({})};
+    const seeker = {history: recall(deeds, day), circle: {...CENTRE, radiusKm: 2}, filter: prepareFilter({})};
     return Array.from({length: 400}, (_, diner) =>
         suggest(day, {...seeker, userId: `diner ${diner}`}, 10).cards.map(card => card.place.id),
     );

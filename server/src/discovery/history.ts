@@ -1,6 +1,7 @@
 import {parisInstant} from '@dailymenu/core/parisTime';
+import type {Day} from '../nearby/day';
 import type {Row} from '../nearby/row';
-import {ticketOf, TicketSieve} from '../nearby/ticket';
+import {Sieve} from './sieve';
 
 /** Something that a diner did about a restaurant. */
 export type Deed = {
@@ -17,12 +18,18 @@ export const STANDING = {
     unranked: 4,
 } as const;
 
+/** A deed that teaches taste, and its restaurant's slot. */
+export interface Lesson {
+    deed: Deed;
+    slot: number;
+}
+
 export interface History {
-    standings: Map<string, number>;
+    /** By slot. */
+    standings: Map<number, number>;
     /** Of the restaurants that have a standing: a quick first check. */
-    tickets: TicketSieve;
-    /** The deeds that teach taste. */
-    lessons: Deed[];
+    sieve: Sieve;
+    lessons: Lesson[];
     /** When the latest favourite, like or booking among them was made. */
     latestMs: number;
 }
@@ -36,25 +43,26 @@ const STANDING_AFTER: Record<Deed['kind'], number> = {
 };
 
 /** Openings and dismissals bear on the order from the next day; the other deeds do unless they came after `asOfMs`. */
-export function recall(deeds: Deed[], today: string, asOfMs = Infinity): History {
-    const history: Omit<History, 'tickets'> = {standings: new Map(), lessons: [], latestMs: 0};
+export function recall(deeds: Deed[], {date: today, places}: Day, asOfMs = Infinity): History {
+    const history: Omit<History, 'sieve'> = {standings: new Map(), lessons: [], latestMs: 0};
     for (const deed of deeds) {
         const counts = 'date' in deed ? deed.date < today : deed.atMs <= asOfMs;
+        const slot = places.slots.findOrAdd(deed.restaurantId);
         const standing = STANDING_AFTER[deed.kind];
         if (standing !== 0) {
-            const earlier = history.standings.get(deed.restaurantId) ?? 0;
-            history.standings.set(deed.restaurantId, earlier | standing | (counts ? STANDING.unranked : 0));
+            const earlier = history.standings.get(slot) ?? 0;
+            history.standings.set(slot, earlier | standing | (counts ? STANDING.unranked : 0));
         }
         if (counts) {
-            history.lessons.push(deed);
+            history.lessons.push({deed, slot});
             history.latestMs = Math.max(history.latestMs, 'atMs' in deed ? deed.atMs : 0);
         }
     }
-    return {...history, tickets: new TicketSieve([...history.standings.keys()].map(ticketOf))};
+    return {...history, sieve: new Sieve([...history.standings.keys()])};
 }
 
-export function standingOf(place: Row, {tickets, standings}: History): number {
-    return tickets.mayHold(place.ticket) ? (standings.get(place.id) ?? 0) : 0;
+export function standingOf({slot}: Row, {sieve, standings}: History): number {
+    return sieve.mayHold(slot) ? (standings.get(slot) ?? 0) : 0;
 }
 
 /** The restaurants that may have left the suggestions since a device asked for today's. */

@@ -33,7 +33,7 @@ export class DayMemory {
 
     async historyOf(userId: string, asOfMs = Infinity): Promise<History> {
         const {deeds, history} = this.users.get(userId) ?? (await this.readUser(userId));
-        return history.latestMs <= asOfMs ? history : recall(deeds, this.day.date, asOfMs);
+        return history.latestMs <= asOfMs ? history : recall(deeds, this.day, asOfMs);
     }
 
     async ruledOutToday(userId: string): Promise<string[]> {
@@ -44,7 +44,7 @@ export class DayMemory {
     private async readUser(userId: string): Promise<Recalled> {
         const forgettingsBefore = this.forgettings;
         const deeds = await this.database.read(db => readDeeds(db, userId));
-        const recalled = {deeds, history: recall(deeds, this.day.date)};
+        const recalled = {deeds, history: recall(deeds, this.day)};
         // A history that changed during the query may be this one.
         if (this.forgettings === forgettingsBefore) {
             this.users.set(userId, recalled);

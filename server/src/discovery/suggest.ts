@@ -8,7 +8,6 @@ import {rank} from './ranking';
 import {reasonFor} from './reasons';
 import {survey, type Seeker, type Tier} from './survey';
 import {learnTaste} from './taste';
-import {newSinceMs} from './traits';
 
 /** Where a page ended, and what the first page's order rested on that can change during the day. */
 interface Bookmark {
@@ -34,7 +33,7 @@ export function suggest(day: Day, seeker: Seeker, limit: number, after?: Bookmar
     };
     const outlook = {
         today: day.number,
-        newSinceMs: newSinceMs(day.date),
+        newSinceMs: day.newSinceMs,
         taste: learnTaste(userId, history.lessons, day),
         radiusM: radiusInMetres(circle.radiusKm),
         podium,

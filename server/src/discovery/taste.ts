@@ -1,6 +1,6 @@
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
 import type {Day} from '../nearby/day';
-import type {Deed} from './history';
+import type {Deed, Lesson} from './history';
 import {ownedBy, priceBandMask} from './traits';
 
 const LESSON_WEIGHT: Record<Deed['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
@@ -38,7 +38,7 @@ function likingsFrom(evidence: number[]): Likings {
     return evidence.map(weight => weight / (strongest + DOUBT));
 }
 
-export function learnTaste(userId: string, lessons: Deed[], day: Day): Taste {
+export function learnTaste(userId: string, lessons: Lesson[], day: Day): Taste {
     const noEvidence = (values: number): number[] => new Array<number>(values).fill(0);
     const cuisines = noEvidence(CUISINES.length);
     const atmospheres = noEvidence(ATMOSPHERES.length);
@@ -46,15 +46,15 @@ export function learnTaste(userId: string, lessons: Deed[], day: Day): Taste {
     const priceBands = noEvidence(PRICE_BANDS);
     const isOwn = ownedBy(userId, day);
     let habits = 0;
-    for (const lesson of lessons) {
-        const place = day.row(lesson.restaurantId);
+    for (const {slot, deed} of lessons) {
+        const place = day.places.layer.get(slot);
         if (place && !isOwn(place)) {
-            const weight = LESSON_WEIGHT[lesson.kind];
+            const weight = LESSON_WEIGHT[deed.kind];
             credit(cuisines, place.cuisines, weight);
             credit(atmospheres, place.atmospheres, weight);
-            credit(dishTags, lesson.dishTags, weight);
+            credit(dishTags, deed.dishTags, weight);
             credit(priceBands, priceBandMask(place), weight);
-            habits |= 'atMs' in lesson ? place.cuisines : 0;
+            habits |= 'atMs' in deed ? place.cuisines : 0;
         }
     }
     return {

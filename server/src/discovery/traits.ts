@@ -1,10 +1,7 @@
-import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import {readCard} from '../nearby/cards';
 import type {Day} from '../nearby/day';
 import type {Row} from '../nearby/row';
 import {ticketOf} from '../nearby/ticket';
-
-const NEW_FOR_DAYS = 7;
 
 /** Tells the restaurants of that user. */
 export function ownedBy(userId: string, day: Day): (place: Row) => boolean {
@@ -15,10 +12,6 @@ export function ownedBy(userId: string, day: Day): (place: Row) => boolean {
 /** Empty when an import only guessed the band. */
 export function priceBandMask(place: Row): number {
     return (1 << place.priceBand) >> 1;
-}
-
-export function newSinceMs(today: string): number {
-    return parisInstant(addDays(today, 1 - NEW_FOR_DAYS), '00:00').getTime();
 }
 
 export function isNew(place: Row, sinceMs: number): boolean {

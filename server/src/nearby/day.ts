@@ -1,19 +1,22 @@
 import type {Search} from '@dailymenu/core/api/nearby';
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {failingGroups, prepareFilter} from '@dailymenu/core/matching';
-import {nextParisMidnight, parisInstant} from '@dailymenu/core/parisTime';
+import {addDays, nextParisMidnight, parisInstant} from '@dailymenu/core/parisTime';
 import {readCard} from './cards';
 import {dayNumber} from './entries';
 import {Layer} from './layer';
 import type {Places} from './places';
-import type {Row} from './row';
 import type {Scan} from './scan';
+
+const NEW_FOR_DAYS = 7;
 
 /** What any diner may see on one date. */
 export class Day {
     /** The restaurants that have a menu, with it. */
     readonly menus: Layer;
     readonly number: number;
+    /** A restaurant that opened since then is new. */
+    readonly newSinceMs: number;
     private readonly start: number;
     private readonly end: number;
 
@@ -22,8 +25,9 @@ export class Day {
         readonly places: Places,
     ) {
         const midnight = parisInstant(date, '00:00');
-        this.menus = new Layer(places.ids);
+        this.menus = new Layer(places.slots);
         this.number = dayNumber(date);
+        this.newSinceMs = parisInstant(addDays(date, 1 - NEW_FOR_DAYS), '00:00').getTime();
         this.start = midnight.getTime();
         this.end = nextParisMidnight(midnight).getTime();
     }
@@ -37,15 +41,9 @@ export class Day {
         return this.start <= instant.getTime() && instant.getTime() < this.end;
     }
 
-    /** With its menu, if it has one. */
-    row(restaurantId: string): Row | undefined {
-        const slot = this.places.slotOf(restaurantId);
-        return slot === undefined ? undefined : (this.menus.get(slot) ?? this.places.layer.get(slot));
-    }
-
     card(restaurantId: string): RestaurantWithMenu | undefined {
-        const row = this.row(restaurantId);
-        return row && readCard(this, row.slot);
+        const slot = this.places.slots.find(restaurantId);
+        return slot !== undefined && this.places.layer.has(slot) ? readCard(this, slot) : undefined;
     }
 
     matchingMenus(search: Search, visit: (match: Scan) => void): void {

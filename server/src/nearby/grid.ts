@@ -12,9 +12,9 @@ const BAND_DEGREES = 0.0025;
 /** Round the world; about 25 m each in France. */
 const COLUMNS = 1 << 20;
 
-// A tile is about 4.4 km by 50. A search in the country then reads two, and a change in Paris moves few rows.
+// A tile is about 4.4 km by 400: few enough to cost little memory, and a change in Paris moves few rows.
 const BAND_BITS = 4;
-const COLUMN_BITS = 11;
+const COLUMN_BITS = 14;
 const TILE_BANDS = 1 << BAND_BITS;
 const TILE_COLUMNS = 1 << COLUMN_BITS;
 const TILE_SQUARES = TILE_BANDS * TILE_COLUMNS;

@@ -4,6 +4,7 @@ import {coverCircle, rankOf, squareOf, tileOf, type Circle, type Square} from '.
 import {Row} from './row';
 import {Scan, type Stretch} from './scan';
 import {Shelf} from './shelf';
+import type {Slots} from './slots';
 import {Tile} from './tile';
 
 /** At most one entry per restaurant, found by slot or by position. It takes changes one by one, unlike a packed tree. */
@@ -16,8 +17,7 @@ export class Layer {
     private readonly squares: Square[] = [];
     private readonly tiles = new Map<number, Tile>();
 
-    /** The restaurants' ids are by slot. */
-    constructor(private readonly ids: readonly string[]) {}
+    constructor(private readonly slots: Slots) {}
 
     has(slot: number): boolean {
         return this.json.has(slot);
@@ -34,20 +34,12 @@ export class Layer {
 
     /** Adds, replaces or, with no entry, removes. */
     set(slot: number, entry: Entry | undefined): void {
-        const before = this.has(slot) ? this.squares[slot] : undefined;
-        const square = entry && squareOf(entry);
-        if (before !== undefined && before !== square) {
-            this.tileAt(before).remove(rankOf(before), slot);
-        }
-        if (entry && square !== undefined) {
-            this.tileAt(square)[before === square ? 'replace' : 'add'](rankOf(square), slot, entry);
-            this.squares[slot] = square;
-            // A copy is flat, and takes a byte per letter even if the names needed two.
-            this.words[slot] = Buffer.from(entry.record.words).toString();
-            this.latestMs = Math.max(this.latestMs, entry.createdAtMs, entry.publishedAtMs);
-        }
-        if (entry || before !== undefined) {
-            this.json.set(slot, entry?.json);
+        if (entry) {
+            this.put(slot, entry);
+        } else if (this.has(slot)) {
+            const square = this.squares[slot] as Square;
+            this.tileAt(square).remove(rankOf(square), slot);
+            this.json.set(slot);
         }
     }
 
@@ -65,9 +57,24 @@ export class Layer {
         return new Scan(stretches.reverse(), onSphere(circle), radiusInMetres(circle.radiusKm));
     }
 
+    private put(slot: number, entry: Entry): void {
+        const square = squareOf(entry);
+        if (this.has(slot) && this.squares[slot] === square) {
+            this.tileAt(square).replace(rankOf(square), slot, entry);
+        } else {
+            this.set(slot, undefined);
+            this.tileAt(square).add(rankOf(square), slot, entry);
+        }
+        this.squares[slot] = square;
+        // A copy is flat, and takes a byte per letter even if the names needed two.
+        this.words[slot] = Buffer.from(entry.record.words).toString();
+        this.json.set(slot, entry.json);
+        this.latestMs = Math.max(this.latestMs, entry.createdAtMs, entry.publishedAtMs);
+    }
+
     private tileAt(square: Square): Tile {
         const key = tileOf(square);
-        const tile = this.tiles.get(key) ?? new Tile({ids: this.ids, words: this.words});
+        const tile = this.tiles.get(key) ?? new Tile({slots: this.slots, words: this.words});
         this.tiles.set(key, tile);
         return tile;
     }

@@ -11,7 +11,7 @@ function takeAtRandom(pool: Row[], wanted: number): Row[] {
 
 /** Draws from the whole matching set, and from the previous draw only to make up the number. */
 export function drawMenus(day: Day, {exclude, ...search}: Search & {exclude: string[]}): Buffer {
-    const previous = new Set(exclude.map(id => day.places.slotOf(id)));
+    const previous = new Set(exclude.map(id => day.places.slots.find(id)));
     const fresh: Row[] = [];
     const repeats: Row[] = [];
     day.matchingMenus(search, menu => (previous.has(menu.slot) ? repeats : fresh).push(menu.keep()));

@@ -20,7 +20,7 @@ export class Row implements MatchRecord, Position {
     }
 
     get id(): string {
-        return this.rows.texts.ids[this.slot] as string;
+        return this.rows.texts.slots.idOf(this.slot);
     }
 
     get words(): string {

@@ -1,6 +1,7 @@
 import {onSphere} from '@dailymenu/core/distance';
 import type {Entry} from './entries';
 import {Packed} from './packed';
+import type {Slots} from './slots';
 
 // Where each number lies in its row, which holds reals and then integers. The build turns these names into literals,
 // and so keeps a getter small enough for V8 to inline it anywhere.
@@ -58,7 +59,7 @@ function pack(bytes: number, reals: number[], integers: number[]): Uint8Array {
 
 /** What is not a number, by slot. */
 interface Texts {
-    ids: readonly string[];
+    slots: Pick<Slots, 'idOf'>;
     words: readonly string[];
 }
 

@@ -10,7 +10,7 @@ export interface Stretch {
     end: number;
 }
 
-const NO_ROWS = new Rows({ids: [], words: []});
+const NO_ROWS = new Rows({slots: {idOf: String}, words: []});
 
 /** Stands for each row within a radius in turn, as `next` moves it on. */
 export class Scan extends Row {

@@ -1,6 +1,5 @@
 import type {JsonWriter} from './jsonWriter';
 import {Packed} from './packed';
-import type {Shorthand} from './shorthand';
 
 /** Few enough texts to move them all when one changes its length. */
 const PAGE_BITS = 10;
@@ -11,19 +10,29 @@ const PAGE_SLOTS = 1 << PAGE_BITS;
 const PAGE_BYTES = 512 * 1024;
 const BLOCK_BYTES = 64 * PAGE_BYTES;
 
+/** The same bytes, read two ways. */
+interface Views {
+    letters: Buffer;
+    numbers: DataView;
+}
+
+function viewsOf({buffer, byteOffset, length}: Uint8Array): Views {
+    return {letters: Buffer.from(buffer, byteOffset, length), numbers: new DataView(buffer, byteOffset, length)};
+}
+
 interface Page {
-    texts: Packed<DataView>;
+    texts: Packed<Views>;
     /** Where each text starts, and last where they end. */
     starts: Int32Array;
 }
 
-/** A piece of JSON for each slot. */
+/** A text for each slot, in UTF-8 or in shorthand. */
 export class Shelf {
     private readonly pages: Page[] = [];
     private spare = new Uint8Array();
 
     /** With no text, it empties the slot. */
-    set(slot: number, text: Shorthand = new Uint8Array()): void {
+    set(slot: number, text: Uint8Array = new Uint8Array()): void {
         const {texts, starts} = (this.pages[slot >> PAGE_BITS] ??= this.newPage());
         const index = slot % PAGE_SLOTS;
         const start = starts[index] as number;
@@ -40,12 +49,19 @@ export class Shelf {
         return starts !== undefined && starts[index] !== starts[index + 1];
     }
 
-    /** An empty slot gives `null`. */
+    /** Of a slot that holds UTF-8. */
+    read(slot: number): string {
+        const {texts, starts} = this.pages[slot >> PAGE_BITS] as Page;
+        const index = slot % PAGE_SLOTS;
+        return texts.view.letters.toString('utf8', starts[index], starts[index + 1]);
+    }
+
+    /** Of a slot that holds shorthand. An empty one gives `null`. */
     copy(slot: number, writer: JsonWriter): void {
         if (this.has(slot)) {
             const {texts, starts} = this.pages[slot >> PAGE_BITS] as Page;
             const index = slot % PAGE_SLOTS;
-            writer.writeShorthand(texts.view, starts[index] as number, starts[index + 1] as number);
+            writer.writeShorthand(texts.view.numbers, starts[index] as number, starts[index + 1] as number);
         } else {
             writer.writeAscii('null');
         }
@@ -54,12 +70,6 @@ export class Shelf {
     private newPage(): Page {
         const room = this.spare.length > 0 ? this.spare : new Uint8Array(BLOCK_BYTES);
         this.spare = room.subarray(PAGE_BYTES);
-        return {
-            texts: new Packed(
-                ({buffer, byteOffset, length}) => new DataView(buffer, byteOffset, length),
-                room.subarray(0, PAGE_BYTES),
-            ),
-            starts: new Int32Array(PAGE_SLOTS + 1),
-        };
+        return {texts: new Packed(viewsOf, room.subarray(0, PAGE_BYTES)), starts: new Int32Array(PAGE_SLOTS + 1)};
     }
 }

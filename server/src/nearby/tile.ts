@@ -1,3 +1,4 @@
+import {bisect} from '../bisect';
 import type {Entry} from './entries';
 import {Row} from './row';
 import {Rows} from './rows';
@@ -33,17 +34,6 @@ export class Tile extends Rows {
 
     /** The index of the first row in this square or a later one. */
     firstFrom(rank: number): number {
-        const {ranks} = this;
-        let low = 0;
-        let high = ranks.length;
-        while (low < high) {
-            const middle = (low + high) >> 1;
-            if ((ranks[middle] as number) < rank) {
-                low = middle + 1;
-            } else {
-                high = middle;
-            }
-        }
-        return low;
+        return bisect(this.ranks, other => other < rank);
     }
 }

@@ -1,5 +1,5 @@
 import type {Position} from '@dailymenu/core/distance';
-import {bisect} from './bisect';
+import {bisect} from '../bisect';
 import {locatedTowns, type Town} from './towns';
 
 /** Indexes the towns, and gives the function that finds the one closest to a position. */

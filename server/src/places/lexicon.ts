@@ -1,4 +1,4 @@
-import {bisect} from './bisect';
+import {bisect} from '../bisect';
 import {isTypoOf} from './words';
 
 /** The words from the index `from` up to `to`. */

@@ -1,4 +1,4 @@
-import {bisect} from './bisect';
+import {bisect} from '../bisect';
 
 /** Keeps the few best of what it is offered, each thing once. Of equals, the first offered stays ahead. */
 export class Podium<Entry extends {score: number}> {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {toEntry} from '../../src/nearby/entries';
 import {Layer} from '../../src/nearby/layer';
+import {Slots} from '../../src/nearby/slots';
 import {newRestaurant} from '../../src/restaurants/editing';
 import {restaurantInput} from '../support/cast';
 
@@ -11,7 +12,7 @@ const SLOTS = Array.from({length: 40}, (_, slot) => slot);
 
 /** Where the grid's arithmetic could slip. */
 const SPOTS = {
-    'a corner of four tiles': {lat: 48.84, lon: 2.109375},
+    'a corner of four tiles': {lat: 48.84, lon: 5.625},
     'the equator at Greenwich': {lat: 0, lon: 0},
     'the date line': {lat: -16.8, lon: 180},
     'the North Pole': {lat: 89.95, lon: 40},
@@ -29,7 +30,7 @@ test.each(Object.entries(SPOTS))('around %s, a layer finds what measuring each p
     const changes = fc.array(fc.tuple(fc.constantFrom(...SLOTS), fc.option(position)), {minLength: 80, maxLength: 120});
     fc.assert(
         fc.property(changes, position, fc.constantFrom(0.5, 2, 10), (made, centre, radiusKm) => {
-            const layer = new Layer([]);
+            const layer = new Layer(new Slots());
             made.forEach(([slot, to]) => layer.set(slot, to ? {...entry, ...to} : undefined));
             const latest = new Map(made);
 

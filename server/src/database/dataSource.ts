@@ -57,8 +57,8 @@ export function createDataSource(location: DatabaseLocation): DataSource {
         timeout: SQLITE_BUSY_TIMEOUT_MS,
         prepareDatabase: (connection: SqliteConnection) => {
             connection.pragma('journal_mode = WAL');
-            // WAL's usual NORMAL can lose acknowledged writes in a power cut.
-            connection.pragma('synchronous = FULL');
+            // Alone, this could lose the latest writes in a power cut: `Journal` flushes each before it is acknowledged.
+            connection.pragma('synchronous = NORMAL');
             // Otherwise a deleted account stays readable in the file's free space.
             connection.pragma('secure_delete = ON');
             // In KiB. The system caches the file too, and better-sqlite3 would hold 16 MB of it a second time.

@@ -7,6 +7,7 @@ import {ChangeFeed, recordChanges, type Change} from './changeFeed';
 import {createDataSource, describeLocation, type DatabaseLocation} from './dataSource';
 import {postgres, sqlite, type Engine} from './engines';
 import {DatabaseUnavailable, faultCode} from './faults';
+import {Journal} from './journal';
 import {countApplied, migrate} from './migrate';
 import {migrations} from './migrations';
 
@@ -43,6 +44,7 @@ async function commitOrRollBack<Result>(runner: QueryRunner, work: () => Promise
 export class Database {
     readonly changes = new ChangeFeed(this);
     private readonly turn = new Mutex();
+    private journal: Journal | undefined;
     private latestOutage: {error: DatabaseUnavailable; at: number} | undefined;
     private readonly dateAt = oncePer(MINUTE_MS, parisDate);
 
@@ -69,6 +71,7 @@ export class Database {
                 await database.transact(ENDLESS, migrate);
             }
             await database.changes.skipToEnd();
+            database.journal = 'file' in location ? await Journal.open(source) : undefined;
             return database;
         } catch (error) {
             await database.close();
@@ -90,7 +93,7 @@ export class Database {
         );
     }
 
-    /** One transaction. This process has applied its changes by the time that it resolves. */
+    /** One transaction. By the time that it resolves, it is on the disk and this process has applied its changes. */
     async write<Result>(work: Work<Writer, Result>): Promise<Result> {
         const changes: Change[] = [];
         const result = await this.transact(this.patienceMs, async runner => {
@@ -109,7 +112,10 @@ export class Database {
     }
 
     close(): Promise<void> {
-        return this.turn.runExclusive(() => this.source.destroy());
+        return this.turn.runExclusive(async () => {
+            await this.journal?.close();
+            await this.source.destroy();
+        });
     }
 
     private reading<Result>(work: Work<QueryRunner, Result>): Promise<Result> {
@@ -118,20 +124,24 @@ export class Database {
         return this.engine === sqlite ? this.turn.runExclusive(run) : run();
     }
 
-    private transact<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
+    private async transact<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
         const queuedAt = performance.now();
-        return this.turn.runExclusive(() => {
+        const {result, flushed} = await this.turn.runExclusive(async () => {
             // Each write in the queue would take as long again to find out the same.
             if (this.latestOutage && this.latestOutage.at > queuedAt) {
                 throw this.latestOutage.error;
             }
-            return this.connected(patienceMs, runner =>
+            const result = await this.connected(patienceMs, runner =>
                 commitOrRollBack(runner, async () => {
                     await this.engine.beginWrite(runner, patienceMs);
                     return work(runner);
                 }),
             );
+            // The next turn need not wait for the disk.
+            return {result, flushed: this.journal?.flush()};
         });
+        await flushed;
+        return result;
     }
 
     private async connected<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {

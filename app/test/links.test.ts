@@ -1,3 +1,4 @@
+import asyncStorage from '@react-native-async-storage/async-storage/jest';
 import {act, screen} from '@testing-library/react-native';
 import {planLunch} from '../../server/test/support/lunches';
 import {
@@ -86,6 +87,16 @@ test('an opened link does not come back at the next start, nor when Android recr
     await expectNearby();
     await startApp(server);
     await expectNearby();
+});
+
+test('signed in, a link is never saved, where a browser tab that starts meanwhile would find it', async () => {
+    const saving = jest.spyOn(asyncStorage, 'setItem');
+    linking.initialUrl = lunch.url;
+    await startSignedIn();
+    await see(INVITES);
+
+    expect(saving).toHaveBeenCalled();
+    expect(saving.mock.calls.filter(([, value]) => value.includes(`"/i/${lunch.token}"`))).toEqual([]);
 });
 
 test('link B opens over restaurant A and Back returns to A, then to Nearby from whichever tab', async () => {

@@ -25,11 +25,13 @@ interface Pending {
 
 const NONE: Pending = {path: null, until: 0};
 
-/** On the device, since the system may end the app while the user fetches their code. */
+/** A link that waits for a sign-in. On the device, since the system may end the app while the user fetches their code. */
 const usePending = deviceStore<Pending>('pendingLink', NONE);
 const waitingPath = ({path, until}: Pending): string | null => (Date.now() < until ? path : null);
 
 let stage: 'changing' | 'signIn' | 'tabs' = 'changing';
+/** One that is on its way to a screen. It is not saved: a browser tab that starts meanwhile would open it too. */
+let arrived: string | null = null;
 let owesMessage = false;
 let justOpened: Pending = NONE;
 
@@ -39,21 +41,24 @@ function pathOf(url: string): string | undefined {
 }
 
 function forget(opened: string): void {
-    if (stage === 'tabs' && usePending.getState().path === opened) {
+    if (stage === 'tabs' && arrived === opened) {
+        arrived = null;
+    }
+}
+
+function holdForSignIn(): void {
+    if (arrived) {
+        usePending.setState({path: arrived, until: Date.now() + WAITS_MS});
+        arrived = null;
+    }
+}
+
+function followLatest(): void {
+    const held = waitingPath(usePending.getState());
+    if (held) {
         usePending.setState(NONE);
     }
-}
-
-function hold(path: string): void {
-    usePending.setState({path, until: Date.now() + WAITS_MS});
-}
-
-function deliver(): void {
-    if (owesMessage && stage !== 'changing') {
-        owesMessage = false;
-        showToast(translator.t('sharing.badLink'));
-    }
-    const path = stage === 'tabs' && waitingPath(usePending.getState());
+    const path = (arrived ??= held);
     const route = path && routeAt(path);
     if (route) {
         justOpened = {path, until: Date.now() + JUST_OPENED_MS};
@@ -62,15 +67,27 @@ function deliver(): void {
     }
 }
 
+function deliver(): void {
+    if (stage === 'changing') {
+        return;
+    }
+    if (owesMessage) {
+        owesMessage = false;
+        showToast(translator.t('sharing.badLink'));
+    }
+    if (stage === 'signIn') {
+        holdForSignIn();
+    } else {
+        followLatest();
+    }
+}
+
 /** Says what the root shows: a link waits for the tabs. */
 export function setLinkStage(shown: typeof stage): void {
     stage = shown;
     if (stage === 'signIn') {
-        const interrupted = useSession.getState().ending === 'expired' && waitingPath(justOpened);
+        arrived ??= useSession.getState().ending === 'expired' ? waitingPath(justOpened) : null;
         justOpened = NONE;
-        if (interrupted) {
-            hold(interrupted);
-        }
     }
     deliver();
 }
@@ -83,7 +100,7 @@ export async function openLink(url: string): Promise<void> {
     await startServices();
     const path = pathOf(url);
     if (path) {
-        hold(path);
+        arrived = path;
     } else if (!APP_ALONE.test(url)) {
         owesMessage = true;
     }

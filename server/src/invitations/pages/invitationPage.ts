@@ -1,6 +1,5 @@
 import {calendarPath} from '@dailymenu/core/links';
 import type {Invitation} from '@dailymenu/core/api/invitations';
-import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
 import {replyOfBrowser, type Lunch} from '../lunch';
@@ -43,7 +42,7 @@ export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): P
         {date, time},
         visit,
     );
-    const invites = linkPages[language].invites.replace('{{host}}', () => hostName ?? '');
+    const invites = t('linkPages.invites', {host: hostName ?? ''});
     const day = describeDay(date, language);
     const guests = replies.map(({name, isYou}) => (isYou ? `${name} (${t('linkPages.you')})` : name));
     const body = render('invitation', visit, {

@@ -60,7 +60,7 @@ test('Detail shows the whole menu and how to get there, and hands over to the di
     for (const text of ['Verre de morgon', /^Quenelle de brochet/, 'Salade lyonnaise', '€14.50', '€12.00']) {
         await see(text);
     }
-    await see('French · Cosy · €€');
+    await see('French · Cosy · €\u2060€');
     await see('Lunch from 12:00 to 14:00');
     await see('04 65 71 12 34');
     expect(visible().getByTestId('map')).toBeTruthy();
@@ -118,7 +118,7 @@ test('an imported restaurant offers Call, takes no booking, promises no menu and
     await startOnDetail(server, diner, restaurant);
 
     await see('This restaurant does not post its menus here.');
-    await seeNo(/not posted yet|€€|Lunch from|at the table/);
+    await seeNo(/not posted yet|€\u2060€|Lunch from|at the table/);
     expect([hasButton('Call to book'), hasButton('Request booking')]).toEqual([true, false]);
 });
 

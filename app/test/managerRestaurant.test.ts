@@ -99,7 +99,7 @@ test('a town is no position, errors keep what was typed, and the draft is back a
     await pick('Lunch ends', '14:30');
     await tap('Italian');
     await tap('Terrace');
-    await tap('€€€');
+    await tap('€\u2060€\u2060€');
     await tap('Create restaurant');
 
     await see('Not posted');

@@ -8,6 +8,11 @@ export function toEuros(cents: number): number {
     return cents / 100;
 }
 
+/** A word joiner keeps the signs on one line. */
+export function priceBandSigns(band: number): string {
+    return [...'€'.repeat(band)].join('\u2060');
+}
+
 /** Reads a price as people type it (`14,50`, `14.5`, `14€50`, `14,50 €`); null when it is not one. */
 export function parseEuros(typed: string): number | null {
     const parts = TYPED_PRICE.exec(typed.trim());

@@ -54,11 +54,11 @@ test("a later lunch's page has that day's menu, once it is published", async () 
 
 test('an unclaimed restaurant promises no menu, and shows no guess as a fact', async () => {
     const {restaurant, page} = await plannedLunch(server, {date: TOMORROW, restaurant: {phone: null}});
-    expect(await read(page)).toMatch(/€€.*not posted yet.*Lunch from 12:00/s);
+    expect(await read(page)).toMatch(/€\u2060€.*not posted yet.*Lunch from 12:00/s);
 
     await amend(restaurant, Restaurants, {id: restaurant.id}, {claimed: false, defaulted: ['priceBand', 'lunchHours']});
 
-    expect(await read(page)).not.toMatch(/€€|not posted yet|Lunch from|tel:/);
+    expect(await read(page)).not.toMatch(/€\u2060€|not posted yet|Lunch from|tel:/);
 });
 
 test('the fullest page is private, has no script or third party, and stays under 15 kB gzipped', async () => {

@@ -1,3 +1,4 @@
+import {priceBandSigns} from '@dailymenu/core/money';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,7 +19,7 @@ export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
     const {t} = useTranslation();
     const tags = [
         ...restaurantTags(restaurant, t),
-        !restaurant.defaulted.includes('priceBand') && '€'.repeat(restaurant.priceBand),
+        !restaurant.defaulted.includes('priceBand') && priceBandSigns(restaurant.priceBand),
     ];
     return (
         <View style={styles.heading}>

@@ -1,6 +1,7 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {directionsUrl} from '@dailymenu/core/directions';
 import {formatDate, formatPrice} from '@dailymenu/core/format';
+import {priceBandSigns} from '@dailymenu/core/money';
 import {formatPhone} from '@dailymenu/core/phone';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import * as linkPages from '@dailymenu/core/texts/server/linkPages';
@@ -31,7 +32,7 @@ function traitsOf({cuisines, atmospheres, priceBand, defaulted}: Restaurant, {la
     return [
         ...cuisines.map(cuisine => labels.cuisine[cuisine]),
         ...atmospheres.map(atmosphere => labels.atmosphere[atmosphere]),
-        ...(defaulted.includes('priceBand') ? [] : ['€'.repeat(priceBand)]),
+        ...(defaulted.includes('priceBand') ? [] : [priceBandSigns(priceBand)]),
     ].join(' · ');
 }
 

@@ -1,4 +1,5 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {priceBandSigns} from '@dailymenu/core/money';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
@@ -17,7 +18,7 @@ export function LunchFields({defaulted}: Pick<Restaurant, 'defaulted'>): ReactNo
             <ChoiceField
                 name="priceBand"
                 label={marked('priceBand', t('manager.restaurant.priceBand'))}
-                choices={PRICE_BANDS.map(value => ({value, label: '€'.repeat(value)}))}
+                choices={PRICE_BANDS.map(value => ({value, label: priceBandSigns(value)}))}
             />
             <TimeField name="lunchOpen" label={marked('lunchHours', t('manager.restaurant.lunchOpen'))} />
             <TimeField name="lunchClose" label={marked('lunchHours', t('manager.restaurant.lunchClose'))} />

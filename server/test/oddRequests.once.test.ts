@@ -32,6 +32,18 @@ test('so does what is hardly HTTP', async () => {
     expect(await raw('GET http://%/% HTTP/1.0\r\n\r\n')).toEqual([404, 'notFound']);
 });
 
+test('callers who hang up at once are no error, and cost those beside them nothing', async () => {
+    const sockets = Array.from({length: 100}, () => connect(Number(new URL(server.url).port), '127.0.0.1'));
+    await Promise.all(sockets.map(socket => once(socket, 'connect')));
+    const request = 'GET /r/nowhere HTTP/1.1\r\nhost: localhost\r\nconnection: close\r\n\r\n';
+    sockets.forEach(socket => socket.write(request));
+    const staying = sockets.filter((socket, index) => index % 2 === 0 || !socket.resetAndDestroy());
+
+    const answers = await Promise.all(staying.map(socket => text(socket)));
+    expect(answers.map(answer => answer.split(' ')[1])).toEqual(Array(50).fill('404'));
+    expect(server.printed.filter(line => line.includes('failed'))).toEqual([]);
+});
+
 test('a link with a stray % gets a page', async () => {
     const {status, headers} = await new Visitor(server).get('/i/abc%');
 

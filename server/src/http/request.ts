@@ -14,5 +14,6 @@ export function publicUrlFor(request: FastifyRequest, settings: Settings): strin
 
 /** The caller's network address, as limits count it: one IPv6 subscriber holds a whole /64. */
 export function clientOf(request: FastifyRequest): string {
-    return normalizeIP(request.ip, 64);
+    // A connection that has been reset has none.
+    return normalizeIP(request.ip ?? '', 64);
 }

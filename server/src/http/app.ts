@@ -13,6 +13,7 @@ import {addGuards} from './guards';
 import {discreetLogger} from './logging';
 import {acceptJsonOrNothing, ODD_REQUEST_OPTIONS} from './oddRequests';
 import {subjects} from './subjects';
+import {proceedTogether} from './together';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -42,6 +43,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     app.setNotFoundHandler(() => {
         throw new Refusal(404, 'refusals.notFound');
     });
+    app.addHook('onRequest', proceedTogether());
     const httpDate = oncePer(SECOND_MS, now => now.toUTCString());
     app.addHook('onRequest', (_request, reply, done) => {
         // Apps set their idea of today by this header.

@@ -33,8 +33,9 @@ export interface PreparedFilter {
     words: string[];
 }
 
-/** Above any budget, yet a small integer, which V8 stores unboxed. */
-const NO_PRICE = 2 ** 30 - 1;
+// Both stay small integers, which V8 stores unboxed. No menu fails any price filter and passes the lack of one.
+const NO_LIMIT = 2 ** 30 - 1;
+const NO_PRICE = NO_LIMIT;
 
 export function maskOf<Value>(vocabulary: readonly Value[], values: readonly Value[] = []): number {
     return values.reduce((mask, value) => mask | (1 << vocabulary.indexOf(value)), 0);
@@ -74,21 +75,22 @@ export function prepareFilter(filters: Filters): PreparedFilter {
     const atmospheres = maskOf(ATMOSPHERES, filters.atmospheres);
     const dishTags = maskOf(DISH_TAGS, filters.dishTags);
     const words = filters.text ? markedWords(filters.text) : [];
-    const {maxPrice, readyWithin, mainOnly = false} = filters;
+    const maxPriceCents = typeof filters.maxPrice === 'number' ? toCents(filters.maxPrice) : NO_LIMIT;
+    const readyWithin = filters.readyWithin ?? NO_LIMIT;
     return {
         groups:
             (cuisines && GROUP.cuisines) |
             (atmospheres && GROUP.atmospheres) |
             (dishTags && GROUP.dishTags) |
-            (typeof maxPrice === 'number' ? GROUP.maxPrice : 0) |
-            (typeof readyWithin === 'number' ? GROUP.readyWithin : 0) |
+            (maxPriceCents === NO_LIMIT ? 0 : GROUP.maxPrice) |
+            (readyWithin === NO_LIMIT ? 0 : GROUP.readyWithin) |
             (words.length && GROUP.text),
         cuisines,
         atmospheres,
         dishTags,
-        mainOnly,
-        maxPriceCents: toCents(maxPrice ?? 0),
-        readyWithin: readyWithin ?? 0,
+        mainOnly: filters.mainOnly ?? false,
+        maxPriceCents,
+        readyWithin,
         words,
     };
 }
@@ -118,5 +120,5 @@ export function failingGroups(record: MatchRecord, distanceM: number, filter: Pr
         (+(record.priceCents > filter.maxPriceCents) * GROUP.maxPrice) |
         (+(minutesNeeded(record, distanceM) > filter.readyWithin) * GROUP.readyWithin);
     const {groups} = filter;
-    return (failing & groups) | (groups < GROUP.text ? 0 : +lacksAWord(record, filter) * GROUP.text);
+    return (failing & groups) | ((groups & GROUP.text) === 0 ? 0 : +lacksAWord(record, filter) * GROUP.text);
 }

@@ -2,7 +2,7 @@ export function formatCount(count: number): string {
     return count.toLocaleString('en');
 }
 
-/** Counts rows by reason, and remembers the numbers of the first `kept` of each. */
+/** Counts rows by reason, and remembers the `kept` lowest numbers of each, in whatever order they come. */
 export class Tally {
     total = 0;
     private readonly reasons = new Map<string, {count: number; rows: number[]}>();
@@ -16,8 +16,9 @@ export class Tally {
         const entry = this.reasons.get(reason) ?? {count: 0, rows: []};
         this.reasons.set(reason, entry);
         this.total++;
-        if (entry.count++ < this.kept) {
-            entry.rows.push(row);
+        entry.count++;
+        if (entry.rows.push(row) > 2 * this.kept) {
+            entry.rows = this.lowest(entry.rows);
         }
     }
 
@@ -26,8 +27,12 @@ export class Tally {
         return [...this.reasons]
             .sort(([, a], [, b]) => b.count - a.count)
             .map(([reason, {count, rows}]) => {
-                const listed = rows.join(', ') + (count > rows.length ? ', …' : '');
+                const listed = this.lowest(rows).join(', ') + (count > this.kept ? ', …' : '');
                 return `  ${reason}: ${formatCount(count)} (${this.unit}${count > 1 ? 's' : ''} ${listed})`;
             });
+    }
+
+    private lowest(rows: number[]): number[] {
+        return rows.sort((a, b) => a - b).slice(0, this.kept);
     }
 }

@@ -58,6 +58,13 @@ test('a running server gets unclaimed restaurants, and the report tells what bec
     await vi.waitUntil(async () => (await server.context.nearby.today()).card(restaurants[0].id), {timeout: 20_000});
 });
 
+test("the report names the file's first lines, though restaurants are stored by name", async () => {
+    const rows = Array.from({length: 40}, (_, index) => row(`Cantine ${99 - index}`, 20_000));
+    const {stdout} = await run(file(`name;lat;lon\n${rows.join('')}`), 'order@example.com');
+
+    expect(stdout).toContain('price band 2: 40 (lines 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, …)');
+});
+
 test('a second run adds nothing, and undoes no edit, transfer or Hide', async () => {
     const path = file(`name;lat;lon\n${row('Uno', 5000)}${row('Uno', 5020)}${row('Due', 5500)}`);
     await run(path, 'twice@example.com');

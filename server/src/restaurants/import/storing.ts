@@ -1,6 +1,7 @@
 import type {Position} from '@dailymenu/core/distance';
 import {fold} from '@dailymenu/core/folding';
 import {addressNear} from '@dailymenu/core/texts/address';
+import {randomUUID} from 'node:crypto';
 import {setTimeout} from 'node:timers/promises';
 import {findOrCreateUser, grantRole} from '../../accounts/users';
 import type {Writer} from '../../database/access';
@@ -21,6 +22,8 @@ interface Destination {
 }
 
 type Placed = Candidate & Position & {foldedName: string};
+
+type Addition = Placed & {id: string};
 
 /** SQLite has no queue for its write lock: a running server retries at least this often at first. */
 const PAUSE_MS = 25;
@@ -51,8 +54,16 @@ function withoutRepeats(candidates: Candidate[], report: Report): Placed[] {
     });
 }
 
+/** By name, with rising ids. In any other order, each batch would rewrite hundreds of pages of each index. */
+function inIndexOrder(places: Placed[]): Addition[] {
+    const ids = places.map(() => randomUUID()).sort();
+    return places
+        .sort((a, b) => (a.foldedName === b.foldedName ? a.lat - b.lat : a.foldedName < b.foldedName ? -1 : 1))
+        .map((placed, index) => Object.assign(placed, {id: ids[index] as string}));
+}
+
 /** Also records the twins that it finds, so that a later run skips them whatever was edited since. */
-async function withoutKnown(db: Writer, batch: Placed[], stored: TwinIndex, report: Report): Promise<Placed[]> {
+async function withoutKnown(db: Writer, batch: Addition[], stored: TwinIndex, report: Report): Promise<Addition[]> {
     const known = await db.rows<{sourceKey: string; reason: keyof typeof KNOWN}>(
         `SELECT "sourceKey", 'imported' AS reason FROM restaurants WHERE "sourceKey" IN (:...keys)
         UNION ALL SELECT "sourceKey", 'skipped' FROM skipped_twins WHERE "sourceKey" IN (:...keys)`,
@@ -73,12 +84,12 @@ async function withoutKnown(db: Writer, batch: Placed[], stored: TwinIndex, repo
     });
 }
 
-async function insert(db: Writer, batch: Placed[], {ownerEmail, closestTown}: Destination): Promise<void> {
+async function insert(db: Writer, batch: Addition[], {ownerEmail, closestTown}: Destination): Promise<void> {
     const owner = await findOrCreateUser(db, ownerEmail);
     await grantRole(db, owner, 'manager');
-    const rows = batch.map(({name, lat, lon, sourceKey, details: {fields, address, defaulted}}): RestaurantRow => {
+    const rows = batch.map(({id, name, lat, lon, sourceKey, details: {fields, address, defaulted}}): RestaurantRow => {
         const input = {...fields, name, lat, lon, address: address ?? addressNear(closestTown({lat, lon}).name)};
-        return {...newRestaurant(input, owner.id, db.now), claimed: false, defaulted, sourceKey};
+        return {...newRestaurant(input, owner.id, db.now), id, claimed: false, defaulted, sourceKey};
     });
     await bulkInsert(db, Restaurants, rows);
     rows.forEach(({id}) => db.changed('restaurant', id));
@@ -92,7 +103,7 @@ export async function storeCandidates(
     onProgress: OnProgress,
 ): Promise<void> {
     const {database} = destination;
-    const distinct = withoutRepeats(candidates, report);
+    const distinct = inIndexOrder(withoutRepeats(candidates, report));
     const stored = await database.read(db =>
         TwinIndex.ofNamesakes(
             db,

@@ -7,6 +7,9 @@ import {formatCount} from '../imports/tally';
 import type {CommandOptions} from '../settings';
 import {databaseCommand, withDatabase} from './withDatabase';
 
+/** A restore is one transaction. The index pages that do not fit are written out again at each change. */
+const RESTORE_CACHE_MB = 128;
+
 async function backup(path: string, options: CommandOptions): Promise<void> {
     if (existsSync(path)) {
         throw new Error(`${path} already exists, and a backup overwrites nothing: choose another name`);
@@ -14,7 +17,7 @@ async function backup(path: string, options: CommandOptions): Promise<void> {
     if (!existsSync(dirname(path))) {
         throw new Error(`There is no folder ${dirname(path)}`);
     }
-    await withDatabase(options, 'refuse', async database => {
+    await withDatabase(options, {whenAbsent: 'refuse'}, async database => {
         const interrupted = new AbortController();
         for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
             process.once(signal, () => interrupted.abort());
@@ -28,7 +31,7 @@ async function backup(path: string, options: CommandOptions): Promise<void> {
 
 async function restore(path: string, options: CommandOptions): Promise<void> {
     const count = await countRows(path);
-    await withDatabase(options, 'create', async database => {
+    await withDatabase(options, {whenAbsent: 'create', sqliteCacheMb: RESTORE_CACHE_MB}, async database => {
         await database.write(db => restoreBackup(db, path));
         console.log(`Restored ${formatCount(count)} rows. A backup holds no address files: import those again.`);
     });

@@ -46,7 +46,7 @@ async function importRestaurants(path: string, options: ImportOptions): Promise<
     if (!isAnyPlaced() && (await countApplied(readSettings(process.env, options).database)) === 0) {
         throw unreadable(path, NOTHING_PLACED);
     }
-    await withDatabase(options, 'create', async database => {
+    await withDatabase(options, {whenAbsent: 'create'}, async database => {
         await withProgress('Placing addresses', onProgress => placeByAddress(database, candidates, onProgress));
         if (!isAnyPlaced()) {
             throw unreadable(path, NOTHING_PLACED);

@@ -18,7 +18,7 @@ export function addPowerCommands(program: Command): void {
         .description('let an account hide reported restaurants and menus')
         .argument('<email>', "the account's address", parseEmail)
         .action((email: string, options: CommandOptions) =>
-            withDatabase(options, 'refuse', async database => {
+            withDatabase(options, {whenAbsent: 'refuse'}, async database => {
                 await database.write(async db => grantRole(db, await findOrCreateUser(db, email), 'moderator'));
                 console.log(`${email} is a moderator.`);
             }),
@@ -29,7 +29,7 @@ export function addPowerCommands(program: Command): void {
         .argument('<restaurant-id>', "the last part of the restaurant's link")
         .argument('<email>', "the manager's address", parseEmail)
         .action((id: string, email: string, options: CommandOptions) =>
-            withDatabase(options, 'refuse', async database => {
+            withDatabase(options, {whenAbsent: 'refuse'}, async database => {
                 const {name} = await database.write(db => transferRestaurant(db, id, email));
                 console.log(`${email} now manages ${name}.`);
             }),

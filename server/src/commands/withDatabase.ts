@@ -1,6 +1,6 @@
 import type {Command} from 'commander';
 import {systemClock} from '../clock';
-import {Database} from '../database/database';
+import {Database, type OpenOptions} from '../database/database';
 import {describeLocation} from '../database/dataSource';
 import {readSettings, type CommandOptions} from '../settings';
 
@@ -14,11 +14,11 @@ export function databaseCommand(parent: Command, usage: string): Command {
 
 export async function withDatabase(
     options: CommandOptions,
-    whenAbsent: 'create' | 'refuse',
+    opening: OpenOptions,
     work: (database: Database) => Promise<void>,
 ): Promise<void> {
     const {database: location} = readSettings(process.env, options);
-    const database = await Database.open(location, systemClock, {whenAbsent, patient: true});
+    const database = await Database.open(location, systemClock, {...opening, patient: true});
     console.log(`Database: ${describeLocation(location)}`);
     try {
         await work(database);

@@ -9,6 +9,8 @@ import {migrations} from './migrations';
 export type DatabaseLocation = {file: string} | {url: string};
 
 const CONNECT_TIMEOUT_MS = 5000;
+/** The system caches the file too, and better-sqlite3 would hold 16 MB of it a second time. */
+const SQLITE_CACHE_MB = 4;
 
 /** Names a database for the operator, without its password. */
 export function describeLocation(location: DatabaseLocation): string {
@@ -37,7 +39,7 @@ function createPrivately(file: string): void {
     }
 }
 
-export function createDataSource(location: DatabaseLocation): DataSource {
+export function createDataSource(location: DatabaseLocation, sqliteCacheMb = SQLITE_CACHE_MB): DataSource {
     if ('url' in location) {
         return new DataSource({
             type: 'postgres',
@@ -61,8 +63,8 @@ export function createDataSource(location: DatabaseLocation): DataSource {
             connection.pragma('synchronous = NORMAL');
             // Otherwise a deleted account stays readable in the file's free space.
             connection.pragma('secure_delete = ON');
-            // In KiB. The system caches the file too, and better-sqlite3 would hold 16 MB of it a second time.
-            connection.pragma('cache_size = -4000');
+            // A negative size is in KiB.
+            connection.pragma(`cache_size = ${-1000 * sqliteCacheMb}`);
         },
         entities: allTables,
         migrations,

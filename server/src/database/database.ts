@@ -13,10 +13,11 @@ import {migrations} from './migrations';
 
 type Work<Access, Result> = (access: Access) => Promise<Result>;
 
-interface OpenOptions {
+export interface OpenOptions {
     whenAbsent?: 'create' | 'refuse';
     /** A command waits for as long as it takes; a server owes its callers an answer. */
     patient?: boolean;
+    sqliteCacheMb?: number;
 }
 
 const SERVER_PATIENCE_MS = 8000;
@@ -63,7 +64,7 @@ export class Database {
                 `There is no database of dailymenu here (${describeLocation(location)}): check ${settings}`,
             );
         }
-        const source = await createDataSource(location).initialize();
+        const source = await createDataSource(location, options.sqliteCacheMb).initialize();
         const patienceMs = options.patient ? ENDLESS : SERVER_PATIENCE_MS;
         const database = new Database(source, 'url' in location ? postgres : sqlite, clock, patienceMs);
         try {

@@ -10,8 +10,12 @@ export interface Change {
 
 type Listener = (keys: string[]) => void | Promise<void>;
 
+type KeyReader = (db: Reader) => Promise<string[]>;
+
 const READ_AT_ONCE = 500;
 const KEPT_MS = 2 * DAY_MS;
+/** After so long without the database, some changes may have been pruned unseen. */
+const LONG_OUTAGE_MS = KEPT_MS / 2;
 
 export async function recordChanges(db: Writer, changes: Change[]): Promise<void> {
     const createdAt = db.now.toISOString();
@@ -34,16 +38,20 @@ export async function pruneChanges(db: Writer): Promise<void> {
 
 /** Tells what is held in memory of the writes of this process and of the others, in commit order. */
 export class ChangeFeed {
-    private readonly listeners: {kind: ChangeKind; listener: Listener}[] = [];
+    private readonly listeners: {kind: ChangeKind; listener: Listener; readEveryKey?: KeyReader}[] = [];
     private readonly turn = new Mutex();
     private lastId = 0;
+    private lastReadMs = Infinity;
     private nextCatchUp: Promise<void> | undefined;
 
     constructor(private readonly database: {read<Result>(work: (db: Reader) => Promise<Result>): Promise<Result>}) {}
 
-    /** A listener may read, but not write. If it throws, it hears of the same keys again. */
-    on(kind: ChangeKind, listener: Listener): void {
-        this.listeners.push({kind, listener});
+    /**
+     * A listener may read, but not write. If it throws, it hears of the same keys again. One that remembers things for
+     * longer than a day gives `readEveryKey`, and hears of them all after a long outage.
+     */
+    on(kind: ChangeKind, listener: Listener, readEveryKey?: KeyReader): void {
+        this.listeners.push({kind, listener, readEveryKey});
     }
 
     async skipToEnd(): Promise<void> {
@@ -71,20 +79,24 @@ export class ChangeFeed {
     }
 
     private async applyNext(): Promise<number> {
-        const changes = await this.database.read(db =>
-            db.rows<Change & {id: string}>(
+        const {changes, nowMs} = await this.database.read(async db => ({
+            changes: await db.rows<Change & {id: string}>(
                 `SELECT id, kind, key FROM changes WHERE id > :lastId ORDER BY id LIMIT ${READ_AT_ONCE}`,
-                {
-                    lastId: this.lastId,
-                },
+                {lastId: this.lastId},
             ),
-        );
-        for (const {kind, listener} of this.listeners) {
-            const keys = new Set(changes.filter(change => change.kind === kind).map(change => change.key));
-            if (keys.size > 0) {
-                await listener([...keys]);
+            nowMs: db.now.getTime(),
+        }));
+        const mayHaveMissedSome = nowMs - this.lastReadMs > LONG_OUTAGE_MS;
+        for (const {kind, listener, readEveryKey} of this.listeners) {
+            const keys =
+                mayHaveMissedSome && readEveryKey
+                    ? await this.database.read(readEveryKey)
+                    : [...new Set(changes.filter(change => change.kind === kind).map(change => change.key))];
+            if (keys.length > 0) {
+                await listener(keys);
             }
         }
+        this.lastReadMs = nowMs;
         this.lastId = Number(changes.at(-1)?.id ?? this.lastId);
         return changes.length;
     }

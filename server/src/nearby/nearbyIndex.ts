@@ -23,11 +23,7 @@ export class NearbyIndex {
         private readonly database: Database,
         private readonly clock: Clock,
     ) {
-        database.changes.on('restaurant', async ids => {
-            for (const slice of inBatches(ids, SLICE)) {
-                await this.refresh(slice);
-            }
-        });
+        database.changes.on('restaurant', ids => this.refreshInSlices(ids), readIdsBySquare);
     }
 
     /** Today's restaurants and menus. Use it at once: it is no longer kept up when its day has passed. */
@@ -81,6 +77,12 @@ export class NearbyIndex {
             }
             await this.database.changes.exclusively(() => this.refresh(ids));
             after = ids.at(-1) as string;
+        }
+    }
+
+    private async refreshInSlices(ids: string[]): Promise<void> {
+        for (const slice of inBatches(ids, SLICE)) {
+            await this.refresh(slice);
         }
     }
 

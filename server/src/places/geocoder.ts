@@ -16,6 +16,10 @@ const SUGGESTIONS = 8;
 /** Costs closer than this are equal. */
 const TIE = 0.01;
 
+async function readCoveredCodes(db: Reader): Promise<string[]> {
+    return (await db.rows<{id: string}>('SELECT id FROM address_towns')).map(({id}) => id);
+}
+
 /** Turns what people type into places: the built-in towns, and the imported streets and addresses. */
 export class Geocoder {
     private readonly readingsOf: (text: string) => Reading[];
@@ -35,13 +39,12 @@ export class Geocoder {
 
     static async open(database: Database): Promise<Geocoder> {
         const geocoder = new Geocoder(database);
-        database.changes.on('addresses', async codes => {
+        const refresh = async (codes: string[]): Promise<void> => {
             const rows = await database.read(db => readByIds(db, AddressTowns, codes));
             geocoder.book.update([...rows.values()]);
-        });
-        await database.changes.exclusively(async () =>
-            geocoder.book.update(await database.read(db => db.find(AddressTowns))),
-        );
+        };
+        database.changes.on('addresses', refresh, readCoveredCodes);
+        await database.changes.exclusively(async () => refresh(await database.read(readCoveredCodes)));
         return geocoder;
     }
 

@@ -1,0 +1,38 @@
+import {expect, onTestFinished, test} from 'vitest';
+import {DAY_MS} from '../src/clock';
+import {pruneChanges} from '../src/database/changeFeed';
+import {Database} from '../src/database/database';
+import {NearbyIndex} from '../src/nearby/nearbyIndex';
+import {packageFile} from '../src/packageFile';
+import {Geocoder} from '../src/places/geocoder';
+import {readSettings} from '../src/settings';
+import {newManager} from './support/cast';
+import {dailymenu} from './support/commands';
+import {useServer} from './support/useServer';
+
+const server = useServer();
+
+test('a server that was cut off for days learns of the changes that were pruned meanwhile', async () => {
+    const manager = await newManager(server);
+    const {id} = await manager.createRestaurant({name: 'Avant'});
+    let now = new Date();
+    // It follows changes only when the test says so.
+    const cutOff = await Database.open(readSettings(server.env, {}).database, () => now);
+    onTestFinished(() => cutOff.close());
+    const [nearby, geocoder] = [new NearbyIndex(cutOff, () => now), await Geocoder.open(cutOff)];
+    const known = async () => [
+        (await nearby.today()).card(id)?.restaurant.name,
+        (await geocoder.suggest('12 avenue foch nancy')).length > 0,
+    ];
+    await cutOff.changes.catchUp();
+    expect(await known()).toEqual(['Avant', false]);
+
+    await manager.ok('PATCH', `/restaurants/${id}`, {name: 'Après'});
+    await dailymenu(['import', 'addresses', packageFile('server/test/fixtures/addresses-ban.csv')], server.env);
+    now = new Date(Math.max(Date.now(), server.context.clock().getTime()) + 3 * DAY_MS);
+    await cutOff.write(pruneChanges);
+    expect(await cutOff.read(db => db.rows('SELECT id FROM changes'))).toEqual([]);
+    await cutOff.changes.catchUp();
+
+    expect(await known()).toEqual(['Après', true]);
+});

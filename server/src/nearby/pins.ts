@@ -6,7 +6,8 @@ import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
 import type {Day} from './day';
 import type {Row} from './row';
 
-type PinsQuery = InputOf<'GET /restaurants/nearby/pins'>['query'];
+type PinsEndpoint = 'GET /restaurants/nearby/pins';
+type PinsQuery = InputOf<PinsEndpoint>['query'];
 
 /** A pin needs a square of 64 pixels, and the world is 256 pixels wide at zoom 0. */
 const SQUARES_AT_ZOOM_0 = 256 / 64;
@@ -97,6 +98,11 @@ function mergeOverlapping(clusters: Cluster[]): Cluster[] {
         });
 }
 
+/** That is 10 cm. A mean has a dozen more, which take long to write. */
+function toSixDecimals(degrees: number): number {
+    return Math.round(degrees * 1e6) / 1e6;
+}
+
 function toPin({lat, lon, menus}: Cluster, zoom: number): Pin {
     let [south, north, west, east, priceCents] = [Infinity, -Infinity, Infinity, -Infinity, Infinity];
     for (const menu of menus) {
@@ -110,8 +116,8 @@ function toPin({lat, lon, menus}: Cluster, zoom: number): Pin {
     const spreadAt = Math.max(zoom + 1, Math.ceil(-Math.log2(span)));
     const splits = spreadAt <= MAX_MAP_ZOOM;
     return {
-        lat,
-        lon,
+        lat: toSixDecimals(lat),
+        lon: toSixDecimals(lon),
         count: menus.length,
         price: toEuros(priceCents),
         restaurantIds: splits ? [] : menus.map(menu => menu.id),
@@ -120,7 +126,7 @@ function toPin({lat, lon, menus}: Cluster, zoom: number): Pin {
 }
 
 /** Clusters for the one zoom asked for. supercluster would build every level first, at many times the cost. */
-export function listPins(day: Day, query: PinsQuery): AnswerOf<'GET /restaurants/nearby/pins'> {
+export function listPins(day: Day, query: PinsQuery): Buffer {
     const inView: Row[] = [];
     let total = 0;
     day.matchingMenus(query, menu => {
@@ -130,5 +136,7 @@ export function listPins(day: Day, query: PinsQuery): AnswerOf<'GET /restaurants
         }
     });
     const clusters = mergeOverlapping(groupBySquare(inView, SQUARES_AT_ZOOM_0 * 2 ** query.zoom));
-    return {date: day.date, total, items: clusters.map(cluster => toPin(cluster, query.zoom))};
+    const items = clusters.map(cluster => toPin(cluster, query.zoom));
+    // Hundreds of objects would otherwise wait for the rest of their group of requests, and reach the old heap.
+    return Buffer.from(JSON.stringify({date: day.date, total, items} satisfies AnswerOf<PinsEndpoint>));
 }

@@ -61,21 +61,24 @@ export function survey(
     asOfMs = Infinity,
 ): Survey {
     const candidates = new RowList();
-    const progress = {places: 0, discovered: 0};
     const isOwn = ownedBy(userId, day);
     const someCameLate = day.latestMs > asOfMs;
     const podium = new Podium();
     const leaders = new Podium();
+    let places = 0;
+    let discovered = 0;
     let total = 0;
     let openings = 0;
 
-    for (const layer of [day.menus, day.places.layer]) {
-        const hasMenu = layer === day.menus;
+    const {menus} = day;
+    for (const layer of [menus, day.places.layer]) {
+        const hasMenu = layer === menus;
         for (const place = layer.within(circle); place.next();) {
-            if (!hasMenu && day.menus.has(place.slot)) {
+            const {slot, likeCount} = place;
+            if (!hasMenu && menus.has(slot)) {
                 continue;
             }
-            if (place.likeCount >= leaders.leastLikes) {
+            if (likeCount >= leaders.leastLikes) {
                 leaders.offer(place);
             }
             if (isOwn(place)) {
@@ -83,8 +86,8 @@ export function survey(
             }
             const standing = standingOf(place, history);
             if (standing === 0 || standing & STANDING.discovered) {
-                progress.places += 1;
-                progress.discovered += Number(standing !== 0);
+                places += 1;
+                discovered += +(standing !== 0);
             }
             const cameLate = someCameLate && place.createdAtMs > asOfMs;
             if (cameLate || standing & STANDING.unranked) {
@@ -98,7 +101,7 @@ export function survey(
                 place.keepIn(candidates);
                 openings += place.openingsBefore(day.number);
             }
-            if (place.likeCount >= podium.leastLikes && matches) {
+            if (likeCount >= podium.leastLikes && matches) {
                 podium.offer(place);
             }
         }
@@ -109,7 +112,7 @@ export function survey(
         haveMenus,
         candidates,
         total,
-        progress,
+        progress: {places, discovered},
         usualOpenings: openings / Math.max(1, candidates.length),
         podium: podium.rows,
         mostLiked: first?.likeCount === second?.likeCount ? undefined : first,

@@ -4,6 +4,7 @@ import {coverCircle, rankOf, squareOf, tileOf, type Circle, type Square} from '.
 import {Row} from './row';
 import {Scan, type Stretch} from './scan';
 import {Shelf} from './shelf';
+import {SlotSet} from './slotSet';
 import type {Slots} from './slots';
 import {Tile} from './tile';
 
@@ -12,6 +13,7 @@ export class Layer {
     readonly json = new Shelf();
     /** When the latest of its restaurants was added, or of its menus published. */
     latestMs = 0;
+    private readonly held = new SlotSet();
     // By slot.
     private readonly words: string[] = [];
     private readonly squares: Square[] = [];
@@ -20,7 +22,7 @@ export class Layer {
     constructor(private readonly slots: Slots) {}
 
     has(slot: number): boolean {
-        return this.json.has(slot);
+        return this.held.has(slot);
     }
 
     get(slot: number): Row | undefined {
@@ -40,6 +42,7 @@ export class Layer {
             const square = this.squares[slot] as Square;
             this.tileAt(square).remove(rankOf(square), slot);
             this.json.set(slot);
+            this.held.delete(slot);
         }
     }
 
@@ -65,6 +68,7 @@ export class Layer {
             this.set(slot, undefined);
             this.tileAt(square).add(rankOf(square), slot, entry);
         }
+        this.held.add(slot);
         this.squares[slot] = square;
         // A copy is flat, and takes a byte per letter even if the names needed two.
         this.words[slot] = Buffer.from(entry.record.words).toString();

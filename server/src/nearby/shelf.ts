@@ -43,12 +43,6 @@ export class Shelf {
         }
     }
 
-    has(slot: number): boolean {
-        const starts = this.pages[slot >> PAGE_BITS]?.starts;
-        const index = slot & (PAGE_SLOTS - 1);
-        return starts !== undefined && starts[index] !== starts[index + 1];
-    }
-
     /** Of a slot that holds UTF-8. */
     read(slot: number): string {
         const {texts, starts} = this.pages[slot >> PAGE_BITS] as Page;
@@ -65,6 +59,12 @@ export class Shelf {
         } else {
             writer.writeAscii('null');
         }
+    }
+
+    private has(slot: number): boolean {
+        const starts = this.pages[slot >> PAGE_BITS]?.starts;
+        const index = slot & (PAGE_SLOTS - 1);
+        return starts !== undefined && starts[index] !== starts[index + 1];
     }
 
     private newPage(): Page {

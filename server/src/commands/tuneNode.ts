@@ -4,6 +4,8 @@ import {setFlagsFromString} from 'node:v8';
 const V8_FLAGS = [
     // Most of the heap lasts. By default V8 lets garbage grow to several times that.
     '--heap-growing-percent=10',
+    // After one unlucky collection, V8 would make a search's objects in the old heap, at half the speed.
+    '--no-allocation-site-pretenuring',
     // Lets a whole scan, its matching and its counting included, be compiled as one loop.
     '--max-inlined-bytecode-size-cumulative=3000',
     '--max-inlined-bytecode-size=1000',

@@ -25,7 +25,7 @@ interface Pending {
 
 const NONE: Pending = {path: null, until: 0};
 
-/** A link that waits for a sign-in. On the device, since the system may end the app while the user fetches their code. */
+/** A link that waits for a sign-in. It is saved: the system may end the app while the user fetches their code. */
 const usePending = deviceStore<Pending>('pendingLink', NONE);
 const waitingPath = ({path, until}: Pending): string | null => (Date.now() < until ? path : null);
 

@@ -9,7 +9,6 @@ export interface Change {
 }
 
 type Listener = (keys: string[]) => void | Promise<void>;
-
 type KeyReader = (db: Reader) => Promise<string[]>;
 
 const READ_AT_ONCE = 500;

@@ -59,7 +59,7 @@ export function createDataSource(location: DatabaseLocation, sqliteCacheMb = SQL
         timeout: SQLITE_BUSY_TIMEOUT_MS,
         prepareDatabase: (connection: SqliteConnection) => {
             connection.pragma('journal_mode = WAL');
-            // Alone, this could lose the latest writes in a power cut: `Journal` flushes each before it is acknowledged.
+            // Alone, this could lose the latest writes in a power cut: `Journal` flushes each before its answer.
             connection.pragma('synchronous = NORMAL');
             // Otherwise a deleted account stays readable in the file's free space.
             connection.pragma('secure_delete = ON');

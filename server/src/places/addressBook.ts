@@ -1,7 +1,7 @@
 import {onSphere, type Position} from '@dailymenu/core/distance';
 import {LRUCache} from 'lru-cache';
-import type {Reader} from '../database/access';
 import {bisect} from '../bisect';
+import type {Reader} from '../database/access';
 import {idRangeOf} from './streetIds';
 import {StreetList} from './streetList';
 import type {AddressTownRow} from './tables';

@@ -68,34 +68,43 @@ export function leadCuisine({cuisines}: Row, taste: Taste): number {
 /** The restaurants of one cuisine, by their index among the candidates, best on top. */
 interface Pile {
     queue: FlatQueue<number>;
+    /** Of the queue's first, which every card that is dealt compares. */
+    topScore: number;
     outsideHabits: boolean;
     penalty: number;
 }
 
 function bestPile(piles: Pile[]): Pile | undefined {
-    // The queue gives its lowest priority first, so it holds negated scores.
-    const cost = ({queue, penalty}: Pile): number => (queue.peekValue() ?? Infinity) + penalty;
     let best: Pile | undefined;
+    let bestScore = -Infinity;
     for (const pile of piles) {
-        best = cost(pile) < (best ? cost(best) : Infinity) ? pile : best;
+        if (pile.topScore - pile.penalty > bestScore) {
+            best = pile;
+            bestScore = pile.topScore - pile.penalty;
+        }
     }
     return best;
+}
+
+/** The queue gives its lowest priority first, so it holds negated scores. */
+function topScoreOf(queue: FlatQueue<number>): number {
+    return -(queue.peekValue() ?? Infinity);
 }
 
 function pileUp(tier: Tier, outlook: Outlook): Pile[] {
     const {candidates} = tier;
     const {habits} = outlook.taste;
-    const piles = Array.from({length: 1 + CUISINES.length}, (_, index) => ({
-        queue: new FlatQueue<number>(),
+    const queues = Array.from({length: 1 + CUISINES.length}, () => new FlatQueue<number>());
+    for (let index = 0; index < candidates.length; index++) {
+        const candidate = candidates.at(index);
+        queues[1 + leadCuisine(candidate, outlook.taste)]?.push(index, -score(candidate, tier, outlook));
+    }
+    return queues.map((queue, index) => ({
+        queue,
+        topScore: topScoreOf(queue),
         outsideHabits: habits !== 0 && index > 0 && (habits & (1 << (index - 1))) === 0,
         penalty: 0,
     }));
-    for (let index = 0; index < candidates.length; index++) {
-        const candidate = candidates.at(index);
-        const pile = piles[1 + leadCuisine(candidate, outlook.taste)];
-        pile?.queue.push(index, -score(candidate, tier, outlook));
-    }
-    return piles;
 }
 
 function* deal(tier: Tier, outlook: Outlook): Generator<Row> {
@@ -111,6 +120,7 @@ function* deal(tier: Tier, outlook: Outlook): Generator<Row> {
             each.penalty *= PENALTY_KEPT;
         }
         pile.penalty += REPEAT_PENALTY;
+        pile.topScore = topScoreOf(pile.queue);
         yield tier.candidates.at(card);
     }
 }

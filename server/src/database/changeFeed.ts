@@ -81,7 +81,8 @@ export class ChangeFeed {
         const {changes, nowMs} = await this.database.read(async db => ({
             changes: await db.rows<Change & {id: string}>(
                 `SELECT id, kind, key FROM changes WHERE id > :lastId ORDER BY id LIMIT ${READ_AT_ONCE}`,
-                {lastId: this.lastId},
+                // TypeORM would write a number into the text, and SQLite would compile it anew each time.
+                {lastId: String(this.lastId)},
             ),
             nowMs: db.now.getTime(),
         }));

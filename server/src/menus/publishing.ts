@@ -6,6 +6,7 @@ import {randomUUID} from 'node:crypto';
 import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
+import {insertOrUpdate} from '../database/bulkInsert';
 import {announceMenu} from '../notifications/outbox';
 import {Refusal} from '../refusal';
 import {updateRestaurant} from '../restaurants/editing';
@@ -36,15 +37,18 @@ export async function saveMenu(
     if (before?.published && !published) {
         throw new Refusal(409, 'refusals.draftOverPublished');
     }
-    const menu: MenuRow = {
-        ...(before ?? {id: randomUUID(), restaurantId: restaurant.id, date, hidden: false, likeCount: 0}),
+    const edit = {
         courses: input.courses,
         priceCents: input.price === null ? null : toCents(input.price),
         formulaPriceCents: input.formulaPrice === null ? null : toCents(input.formulaPrice),
         published,
         publishedAt: before?.publishedAt ?? (published ? db.now.toISOString() : null),
     };
-    await db.upsert(Menus, menu, ['id']);
+    const menu: MenuRow = {
+        ...(before ?? {id: randomUUID(), restaurantId: restaurant.id, date, hidden: false, likeCount: 0}),
+        ...edit,
+    };
+    await insertOrUpdate(db, Menus, menu, Object.keys(edit) as (keyof MenuRow)[]);
     db.changed('restaurant', restaurant.id);
     if (published && !before?.publishedAt) {
         await announceMenu(db, restaurant, menu);

@@ -11,6 +11,10 @@ import {Restaurants} from '../restaurants/tables';
 import {ANYONE, maySee, type Viewer} from '../restaurants/visibility';
 import {Likes} from './tables';
 
+const ADD_LIKE = `INSERT INTO likes ("userId", "menuId", "createdAt") VALUES (:userId, :menuId, :createdAt)
+    ON CONFLICT DO NOTHING RETURNING 1`;
+const REMOVE_LIKE = 'DELETE FROM likes WHERE "userId" = :userId AND "menuId" = :menuId RETURNING 1';
+
 /** Counts the likes of those menus again, leaving out the owner's. */
 export async function recountLikes(db: Writer, menuIds: string[]): Promise<void> {
     for (const batch of inBatches(menuIds)) {
@@ -27,11 +31,10 @@ export async function recountLikes(db: Writer, menuIds: string[]): Promise<void>
 
 export async function setLiked(db: Writer, user: Viewer, menuId: string, liked: boolean): Promise<number> {
     const {menu} = await visibleMenu(db, user, menuId);
-    const like = {userId: user.id, menuId};
-    if (liked === (await db.existsBy(Likes, like))) {
+    const like = {userId: user.id, menuId, createdAt: db.now.toISOString()};
+    if ((await db.rows(liked ? ADD_LIKE : REMOVE_LIKE, like)).length === 0) {
         return menu.likeCount;
     }
-    await (liked ? db.insert(Likes, {...like, createdAt: db.now.toISOString()}) : db.delete(Likes, like));
     db.changed('history', user.id);
     await recountLikes(db, [menuId]);
     return (await visibleMenu(db, user, menuId)).menu.likeCount;

@@ -44,7 +44,9 @@ export class Geocoder {
             geocoder.book.update([...rows.values()]);
         };
         database.changes.on('addresses', refresh, readCoveredCodes);
-        await database.changes.exclusively(async () => refresh(await database.read(readCoveredCodes)));
+        await database.changes.exclusively(async () =>
+            geocoder.book.update(await database.read(db => db.find(AddressTowns))),
+        );
         return geocoder;
     }
 

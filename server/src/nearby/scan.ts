@@ -54,6 +54,7 @@ export class Scan extends Row {
         }
         const {rows, start, end} = stretch;
         const {distances} = this;
+        // A copy stays in registers; the field would be read again for each row.
         const centre = {x: this.centre.x, y: this.centre.y, z: this.centre.z};
         const {reals, integers} = rows.searched.view;
         for (let index = start; index < end; index++) {

@@ -52,19 +52,14 @@ export class Shelf {
 
     /** Of a slot that holds shorthand. An empty one gives `null`. */
     copy(slot: number, writer: JsonWriter): void {
-        if (this.has(slot)) {
-            const {texts, starts} = this.pages[slot >> PAGE_BITS] as Page;
-            const index = slot % PAGE_SLOTS;
-            writer.writeShorthand(texts.view.numbers, starts[index] as number, starts[index + 1] as number);
+        const page = this.pages[slot >> PAGE_BITS];
+        const start = page?.starts[slot % PAGE_SLOTS] ?? 0;
+        const end = page?.starts[(slot % PAGE_SLOTS) + 1] ?? 0;
+        if (page && start < end) {
+            writer.writeShorthand(page.texts.view.numbers, start, end);
         } else {
             writer.writeAscii('null');
         }
-    }
-
-    private has(slot: number): boolean {
-        const starts = this.pages[slot >> PAGE_BITS]?.starts;
-        const index = slot & (PAGE_SLOTS - 1);
-        return starts !== undefined && starts[index] !== starts[index + 1];
     }
 
     private newPage(): Page {

@@ -1,6 +1,8 @@
 import 'intl-pluralrules';
 import {launch} from './src/launch';
+import {setScreenLoaders} from './src/navigation/loadScreen';
 import {navigator} from './src/navigation/navigator';
+import {screenLoaders} from './src/screens/loaders';
 import {openLink} from './src/services/links';
 import {registerHeadlessFetch} from './src/services/push/backgroundFetch';
 import {gateway} from './src/services/push/gateway';
@@ -9,4 +11,5 @@ import {gateway} from './src/services/push/gateway';
 registerHeadlessFetch();
 gateway.onOpen(openLink);
 
+setScreenLoaders(screenLoaders);
 navigator.start(launch);

@@ -19,8 +19,8 @@ const server = serverForFile();
 
 /** Opens a screen of the test's own, under the name of one that the tabs do not use. */
 async function openScreenOf(Component) {
-    const definition = appModule('navigation/screens').definitionOf('SignIn/Name');
-    Object.assign(definition, {topBar: undefined, load: async () => ({default: Component})});
+    delete appModule('navigation/screens').definitionOf('SignIn/Name').topBar;
+    appModule('screens/loaders').screenLoaders['SignIn/Name'] = async () => ({default: Component});
     appModule('navigation/useNavigation').openScreen('SignIn/Name');
 }
 

@@ -92,8 +92,7 @@ test.each([true, false])('with Crashlytics configured: %s, a crashed screen can 
     crashlytics.configured = configured;
     await openProfile(await newDiner(server));
     expect(crashlytics.started).toBe(configured);
-    const about = appModule('navigation/screens').definitionOf('Profile/About');
-    jest.spyOn(about, 'load').mockRejectedValueOnce(new Error('Broken'));
+    jest.spyOn(appModule('screens/loaders').screenLoaders, 'Profile/About').mockRejectedValueOnce(new Error('Broken'));
     const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
     await tap('About');
     await see('Something went wrong.');

@@ -1,5 +1,7 @@
 import {launch} from '../src/launch';
+import {setScreenLoaders} from '../src/navigation/loadScreen';
 import {navigator} from '../src/navigation/navigator';
+import {screenLoaders} from '../src/screens/loaders';
 import {openLink} from '../src/services/links';
 import {gateway} from '../src/services/push/gateway';
 
@@ -10,6 +12,7 @@ const WORKER_DELAY_MS = 3000;
 Object.assign(globalThis, {__zod_globalConfig: {jitless: true}});
 
 gateway.onOpen(openLink);
+setScreenLoaders(screenLoaders);
 navigator.start(launch);
 
 // Plain HTTP and some private windows have no service worker, and the app does without.

@@ -10,8 +10,9 @@ import {ToastHost} from '../components/ToastHost';
 import {reportCrash} from '../services/crashReports';
 import {useOnline} from '../services/online';
 import {makeStyles} from '../styles/theme';
+import {loadedScreens, loadScreen} from './loadScreen';
 import {ScreenContext, VisibleContext} from './screenContext';
-import {definitionOf, loadedScreens, loadScreen, type Route} from './screens';
+import {definitionOf, type Route} from './screens';
 import type {Entry, TopBar} from './types';
 
 const NOTICEABLE_MS = 200;

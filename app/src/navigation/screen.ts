@@ -1,12 +1,10 @@
 import type {ParseKeys} from 'i18next';
-import type {ComponentType} from 'react';
 import type {Tab} from './tabs';
 
 /** A screen's params are its props. They are strings, since in the browser they live in the URL. */
 export type Params = Record<string, string | undefined>;
 
 export interface ScreenDefinition<Props = Params> {
-    load: () => Promise<{default: ComponentType<Props>}>;
     title: ParseKeys;
     /** False for a screen that draws its own header, with its own first-level heading. */
     topBar?: false;
@@ -14,9 +12,11 @@ export interface ScreenDefinition<Props = Params> {
     path?: string;
     /** The tab that its URL opens in; Nearby by default. */
     tab?: Tab;
+    /** Never set: it carries the type. */
+    params?: Props;
 }
 
-/** An entry of an area's table: `defineScreen<{id: string}>({…})`. */
+/** An entry of the screen table: `defineScreen<{id: string}>({…})`. */
 export function defineScreen<Props = Record<never, never>>(
     definition: ScreenDefinition<NoInfer<Props>>,
 ): ScreenDefinition<Props> {

@@ -1,35 +1,77 @@
-import type {ComponentType} from 'react';
-import {bookingsScreens} from '../screens/Bookings/screens';
-import {discoveryScreens} from '../screens/Discovery/screens';
-import {locationScreens} from '../screens/Location/screens';
-import {managerScreens} from '../screens/Manager/screens';
-import {matchScreens} from '../screens/Match/screens';
-import {moderationScreens} from '../screens/Moderation/screens';
-import {myMenusScreens} from '../screens/MyMenus/screens';
-import {nearbyScreens} from '../screens/Nearby/screens';
-import {profileScreens} from '../screens/Profile/screens';
-import {restaurantScreens} from '../screens/Restaurant/screens';
-import {sharingScreens} from '../screens/Sharing/screens';
-import {signInScreens} from '../screens/SignIn/screens';
-import type {Params, ScreenDefinition} from './screen';
+// Where one can go. It imports no screen, so that any file may navigate; screens/loaders.ts says what each one shows.
+import type {ReportInput} from '@dailymenu/core/api/moderation';
+import {defineScreen, type Params, type ScreenDefinition} from './screen';
 
 const screens = {
-    ...bookingsScreens,
-    ...discoveryScreens,
-    ...locationScreens,
-    ...managerScreens,
-    ...matchScreens,
-    ...moderationScreens,
-    ...myMenusScreens,
-    ...nearbyScreens,
-    ...profileScreens,
-    ...restaurantScreens,
-    ...sharingScreens,
-    ...signInScreens,
+    'Bookings/Request': defineScreen<{restaurantId: string}>({path: '/book/:restaurantId', title: 'detail.book'}),
+    'Bookings/Mine': defineScreen({path: '/bookings', tab: 'myMenus', title: 'bookings.title'}),
+
+    'Discovery/All': defineScreen({path: '/new-for-you', title: 'discovery.title'}),
+
+    'Location/Change': defineScreen({path: '/place', title: 'location.change.title'}),
+
+    'Manager/Dashboard': defineScreen({path: '/manager', tab: 'profile', title: 'manager.title'}),
+    'Manager/Requests': defineScreen({path: '/manager/bookings', tab: 'profile', title: 'manager.requests.title'}),
+    'Manager/NewRestaurant': defineScreen({
+        path: '/manager/restaurants/new',
+        tab: 'profile',
+        title: 'manager.restaurant.newTitle',
+    }),
+    'Manager/Restaurant': defineScreen<{id: string}>({
+        path: '/manager/restaurants/:id',
+        tab: 'profile',
+        title: 'manager.restaurant.editTitle',
+    }),
+    'Manager/Menu': defineScreen<{restaurantId: string}>({
+        path: '/manager/restaurants/:restaurantId/menu',
+        tab: 'profile',
+        title: 'manager.menu.title',
+    }),
+
+    'Match/Deck': defineScreen({path: '/match', tab: 'match', title: 'common.tabs.match'}),
+
+    'Moderation/Queue': defineScreen({path: '/moderation', tab: 'profile', title: 'moderation.title'}),
+
+    'MyMenus/Home': defineScreen({path: '/my-menus', tab: 'myMenus', title: 'common.tabs.myMenus'}),
+    'MyMenus/Favourites': defineScreen({path: '/favourites', tab: 'myMenus', title: 'myMenus.favourites'}),
+    'MyMenus/Likes': defineScreen({path: '/likes', tab: 'myMenus', title: 'myMenus.likes'}),
+
+    'Nearby/List': defineScreen({path: '/', tab: 'nearby', title: 'common.tabs.nearby', topBar: false}),
+    'Nearby/Filters': defineScreen<{focus?: 'wish'}>({path: '/filters', title: 'filters.title'}),
+
+    'Profile/Home': defineScreen({path: '/profile', tab: 'profile', title: 'common.tabs.profile'}),
+    'Profile/Name': defineScreen({path: '/profile/name', tab: 'profile', title: 'signIn.name'}),
+    'Profile/Notifications': defineScreen({
+        path: '/profile/notifications',
+        tab: 'profile',
+        title: 'notifications.title',
+    }),
+    'Profile/QuietHours': defineScreen({
+        path: '/profile/quiet-hours',
+        tab: 'profile',
+        title: 'notifications.quiet.title',
+    }),
+    'Profile/Passkeys': defineScreen({path: '/profile/passkeys', tab: 'profile', title: 'profile.passkeys.title'}),
+    'Profile/About': defineScreen({path: '/about', tab: 'profile', title: 'profile.about.title'}),
+
+    'Restaurant/Detail': defineScreen<{id: string}>({path: '/r/:id', title: 'detail.title'}),
+    'Restaurant/Report': defineScreen<Omit<ReportInput, 'reason'>>({
+        path: '/report/:targetType/:targetId',
+        title: 'detail.report.title',
+    }),
+
+    'Sharing/Invite': defineScreen<{restaurantId: string}>({path: '/invite/:restaurantId', title: 'sharing.invite'}),
+    'Sharing/Invitation': defineScreen<{token: string}>({path: '/i/:token', title: 'sharing.title'}),
+    'Sharing/Change': defineScreen<{token: string}>({path: '/change-lunch/:token', title: 'sharing.change.title'}),
+
+    'SignIn/Start': defineScreen({title: 'common.appName', topBar: false}),
+    'SignIn/Email': defineScreen({title: 'signIn.title', topBar: false}),
+    'SignIn/Code': defineScreen({title: 'signIn.codeTitle', topBar: false}),
+    'SignIn/Name': defineScreen({title: 'signIn.nameTitle', topBar: false}),
 };
 
 export type ScreenName = keyof typeof screens;
-type ParamsOf<Name extends ScreenName> = (typeof screens)[Name] extends ScreenDefinition<infer Props> ? Props : never;
+export type ParamsOf<Name extends ScreenName> = NonNullable<(typeof screens)[Name]['params']>;
 
 /** A screen's name, then its params unless it can do without. */
 export type Destination = {
@@ -46,12 +88,5 @@ export interface Route {
 export const SCREEN_NAMES = Object.keys(screens) as ScreenName[];
 
 export function definitionOf(name: ScreenName): ScreenDefinition {
-    return screens[name] as unknown as ScreenDefinition;
-}
-
-export const loadedScreens = new Map<ScreenName, ComponentType<Params>>();
-
-/** Fetches a screen's code. Called ahead of time, it lets the browser open that screen offline. */
-export async function loadScreen(name: ScreenName): Promise<void> {
-    loadedScreens.set(name, (await definitionOf(name).load()).default);
+    return screens[name];
 }

@@ -12,7 +12,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useFormat} from '../../components/useFormat';
 import {useScreenVisible, useTopBar} from '../../navigation/screenContext';
-import {loadScreen} from '../../navigation/screens';
+import {loadScreen} from '../../navigation/loadScreen';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useMyRestaurants} from '../../queries/manager';
 import {useToday} from '../../services/clock';

@@ -66,7 +66,9 @@ test('deleting the account says what happens, and leaves nothing on the device',
     const restaurant = await manager.createRestaurant();
     await diner.ok('POST', '/bookings', {restaurantId: restaurant.id, date: TOMORROW, time: '12:30', partySize: 2});
     await openProfile(manager);
-    appModule('services/stores').accountStore('draft', {text: ''}).setState({text: 'half a menu'});
+    appModule('services/stores')
+        .accountStore('draft', require('valibot').any(), {text: ''})
+        .setState({text: 'half a menu'});
 
     await network.goOffline();
     await tap('Delete my account');

@@ -21,7 +21,7 @@ const server = serverForFile();
 beforeEach(() => server.setTime(START));
 
 const api = (...call) => appModule('services/api').api(...call);
-const drafts = () => appModule('services/stores').accountStore('drafts', {text: ''});
+const drafts = () => appModule('services/stores').accountStore('drafts', require('valibot').any(), {text: ''});
 const expireAccessTokens = () => server.setTime('2027-03-09T11:00:00Z');
 
 async function startWithSavedData() {

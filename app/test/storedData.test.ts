@@ -94,9 +94,15 @@ describe('what 0.1.0 stored', () => {
     });
 });
 
+const RESHAPED = ['lat', 'places', 'items', 'filters', 'ids', 'choice', 'path', 'queries', 'roles', 'tokens'];
+
 test.each([
     ['cut short', text => text.slice(0, -5)],
     ['of another version', text => JSON.stringify({...JSON.parse(text), version: 99})],
+    [
+        'of another shape',
+        text => JSON.stringify(JSON.parse(text, (key, value) => (RESHAPED.includes(key) ? true : value))),
+    ],
 ])('the app starts without data that is %s', async (_case, spoil) => {
     await startFrom({...signedIn, storage: mapValues(signedIn.storage, spoil)});
     await see('What is for lunch near you?');

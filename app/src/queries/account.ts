@@ -1,5 +1,6 @@
 import type {SignedIn, UserChanges} from '@dailymenu/core/api/accounts';
 import {QueryObserver, useMutation, type UseMutationResult} from '@tanstack/react-query';
+import * as v from 'valibot';
 import {api} from '../services/api';
 import {ApiError} from '../services/apiError';
 import {queryClient} from '../services/queryClient';
@@ -11,7 +12,10 @@ import {showToast} from '../services/toast';
 const CODE_LIFE_MS = 10 * 60_000;
 
 /** The address that a code went to. It is remembered, since the app may be killed while the user reads their mail. */
-export const useCodeRequest = deviceStore('codeRequest', {email: '', expiresAt: 0});
+export const useCodeRequest = deviceStore('codeRequest', v.object({email: v.string(), expiresAt: v.number()}), {
+    email: '',
+    expiresAt: 0,
+});
 
 export function isAwaitingCode(): boolean {
     return useCodeRequest.getState().expiresAt > Date.now();

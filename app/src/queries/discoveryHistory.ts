@@ -3,6 +3,7 @@ import type {Page} from '@dailymenu/core/api/fields';
 import {focusManager, onlineManager, useQuery} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
 import {useEffect, useMemo, useRef} from 'react';
+import * as v from 'valibot';
 import {create} from 'zustand';
 import {useScreenVisible} from '../navigation/screenContext';
 import {api} from '../services/api';
@@ -20,7 +21,7 @@ const RESEND_MS = 30_000;
 
 const ruledOutKey = (today: string): string[] => [...HISTORY_KEY, 'ruledOut', today];
 
-const useUnsentViews = accountStore<{ids: string[]}>('unsentViews', {ids: []});
+const useUnsentViews = accountStore('unsentViews', v.object({ids: v.array(v.string())}), {ids: []});
 /** The last "Not interested" or Undo on each restaurant, until the server has answered it. */
 const useTaps = create<Record<string, {dismissed: boolean} | undefined>>(() => ({}));
 

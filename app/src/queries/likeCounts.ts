@@ -1,13 +1,14 @@
 // Each screen has its own copy of a menu, fetched at its own time. They all show the latest count that any has heard.
 import type {Menu} from '@dailymenu/core/api/menus';
 import type {InfiniteData} from '@tanstack/react-query';
+import * as v from 'valibot';
 import {queryClient} from '../services/queryClient';
 import {accountStore} from '../services/stores';
 import {holding} from './answers';
 
 const MENUS_KEPT = 500;
 
-const useLatest = accountStore<{counts: Record<string, number>}>('likeCounts', {counts: {}});
+const useLatest = accountStore('likeCounts', v.object({counts: v.record(v.string(), v.number())}), {counts: {}});
 
 /** When each query last set out, and when each menu's like was last answered: Infinity while it is under way. */
 const askedAt = new WeakMap<object, number>();

@@ -4,6 +4,8 @@ import {distanceM, radiusInMetres, walkMinutes} from '@dailymenu/core/distance';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {failingGroups, prepareFilter, toMatchRecord} from '@dailymenu/core/matching';
 import {hashKey} from '@tanstack/react-query';
+import * as v from 'valibot';
+import {savedAnswer} from '../services/savedFormat';
 import {accountStore} from '../services/stores';
 
 /** About 200 kB. */
@@ -23,7 +25,20 @@ export interface Listing {
 /** The menus of all the searches of one day. The first `listed` of them answered the last search. */
 type SavedMenus = Listing & {lastSearch: string; listed: number};
 
-export const useSavedMenus = accountStore<SavedMenus>('menus', {
+const itemSchema = savedAnswer<NearbyItem>({
+    restaurant: v.object({id: v.string(), lat: v.number(), lon: v.number(), cuisines: v.array(v.string())}),
+    menu: v.object({id: v.string(), courses: v.array(v.object({name: v.string(), dishTags: v.array(v.string())}))}),
+});
+const savedSchema = v.object({
+    date: v.string(),
+    time: v.string(),
+    items: v.array(itemSchema),
+    total: v.optional(v.number()),
+    lastSearch: v.string(),
+    listed: v.number(),
+});
+
+export const useSavedMenus = accountStore<SavedMenus>('menus', savedSchema, {
     date: '',
     time: '',
     items: [],

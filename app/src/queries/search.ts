@@ -1,6 +1,8 @@
 import type {Filters, Search} from '@dailymenu/core/api/nearby';
 import {RADIUS_KM} from '@dailymenu/core/limits';
+import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
 import {useMemo} from 'react';
+import * as v from 'valibot';
 import {useCentre} from '../services/centre';
 import {useClock, useToday} from '../services/clock';
 import {accountStore} from '../services/stores';
@@ -10,7 +12,20 @@ export type Wishes = Pick<Search, 'radiusKm' | 'filters'>;
 
 export const NO_WISHES: Wishes = {radiusKm: RADIUS_KM.default, filters: {}};
 
-const useSavedWishes = accountStore('wishes', {...NO_WISHES, date: ''});
+const filtersSchema = v.partial(
+    v.object({
+        cuisines: v.array(v.picklist(CUISINES)),
+        dishTags: v.array(v.picklist(DISH_TAGS)),
+        atmospheres: v.array(v.picklist(ATMOSPHERES)),
+        maxPrice: v.nullable(v.number()),
+        readyWithin: v.nullable(v.number()),
+        mainOnly: v.boolean(),
+        text: v.string(),
+    }),
+);
+const savedSchema = v.object({radiusKm: v.number(), filters: filtersSchema, date: v.string()});
+
+const useSavedWishes = accountStore<Wishes & {date: string}>('wishes', savedSchema, {...NO_WISHES, date: ''});
 
 /** Leaves out what restricts nothing, so that equal searches look alike. */
 function tidy({text, mainOnly, ...groups}: Filters): Filters {

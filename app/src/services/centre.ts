@@ -1,4 +1,5 @@
 import {distanceM, WALK_METRES_PER_MINUTE, type Position} from '@dailymenu/core/distance';
+import * as v from 'valibot';
 import {accountStore} from './stores';
 
 /** Where the diner is looking for lunch. */
@@ -17,8 +18,18 @@ export interface NamedPlace extends Position {
 const DRIFT_M = WALK_METRES_PER_MINUTE;
 const RECENT_PLACES = 5;
 
-const useCentreStore = accountStore<{centre: Centre | null}>('centre', {centre: null});
-const useRecentStore = accountStore<{places: NamedPlace[]}>('recentPlaces', {places: []});
+const position = {lat: v.number(), lon: v.number()};
+const centreSchema = v.object({
+    ...position,
+    source: v.picklist(['device', 'manual', 'lastKnown']),
+    name: v.nullable(v.string()),
+});
+const placeSchema = v.object({...position, name: v.string()});
+
+const useCentreStore = accountStore<{centre: Centre | null}>('centre', v.object({centre: v.nullable(centreSchema)}), {
+    centre: null,
+});
+const useRecentStore = accountStore('recentPlaces', v.object({places: v.array(placeSchema)}), {places: []});
 
 export function useCentre(): Centre | null {
     return useCentreStore(state => state.centre);

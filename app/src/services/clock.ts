@@ -1,5 +1,6 @@
 import {parisDate} from '@dailymenu/core/parisTime';
 import {focusManager} from '@tanstack/react-query';
+import * as v from 'valibot';
 import {create} from 'zustand';
 import {deviceStore} from './stores';
 
@@ -7,7 +8,7 @@ const MINUTE_MS = 60_000;
 /** A `Date` header counts whole seconds and takes time to arrive, so a smaller gap is noise. */
 const TOLERANCE_MS = 5000;
 
-const offset = deviceStore('clock', {ms: 0});
+const offset = deviceStore('clock', v.object({ms: v.number()}), {ms: 0});
 
 /** The server's time, whatever the device's clock says. */
 export function serverNow(): Date {

@@ -2,11 +2,14 @@ import {appTexts} from '@dailymenu/core/texts/appTexts';
 import {createTranslator} from '@dailymenu/core/texts/translator';
 import {LANGUAGES, type Language} from '@dailymenu/core/vocabulary';
 import {useTranslation} from 'react-i18next';
+import * as v from 'valibot';
 import {deviceLanguages} from './deviceLanguage';
 import {deviceStore} from './stores';
 
 /** The language chosen in Profile; null follows the device. */
-export const useLanguageChoice = deviceStore<{choice: Language | null}>('language', {choice: null});
+export const useLanguageChoice = deviceStore('language', v.object({choice: v.nullable(v.picklist(LANGUAGES))}), {
+    choice: null,
+});
 
 const isLanguage = (code: string): code is Language => LANGUAGES.some(language => language === code);
 

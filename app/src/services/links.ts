@@ -1,4 +1,5 @@
 import {APP_SCHEME, linkPath, parseLink} from '@dailymenu/core/links';
+import * as v from 'valibot';
 import {navigator} from '../navigation/navigator';
 import {routeAt} from '../navigation/paths';
 import {reportCrash} from './crashReports';
@@ -18,15 +19,13 @@ const WAITS_MS = 24 * 60 * 60 * 1000;
 const JUST_OPENED_MS = 60_000;
 const APP_ALONE = new RegExp(`^${APP_SCHEME}:/*$`, 'i');
 
-interface Pending {
-    path: string | null;
-    until: number;
-}
+const pendingSchema = v.object({path: v.nullable(v.string()), until: v.number()});
+type Pending = v.InferOutput<typeof pendingSchema>;
 
 const NONE: Pending = {path: null, until: 0};
 
 /** A link that waits for a sign-in. It is saved: the system may end the app while the user fetches their code. */
-const usePending = deviceStore<Pending>('pendingLink', NONE);
+const usePending = deviceStore('pendingLink', pendingSchema, NONE);
 const waitingPath = ({path, until}: Pending): string | null => (Date.now() < until ? path : null);
 
 let stage: 'changing' | 'signIn' | 'tabs' = 'changing';

@@ -1,8 +1,9 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {MutationCache, QueryClient} from '@tanstack/react-query';
 import {persistQueryClient, type PersistedClient} from '@tanstack/react-query-persist-client';
+import * as v from 'valibot';
 import {isTransient, messageOf} from './apiError';
-import {savedFormat} from './savedFormat';
+import {savedAnswer, savedFormat} from './savedFormat';
 import {storage} from './storage';
 import {showToast} from './toast';
 
@@ -15,7 +16,13 @@ declare module '@tanstack/react-query' {
 }
 
 const SAVED_KEY = 'queries';
-const format = savedFormat<PersistedClient>(0);
+const format = savedFormat(
+    savedAnswer<PersistedClient>({
+        timestamp: v.number(),
+        clientState: v.object({queries: v.array(v.object({queryKey: v.array(v.unknown()), state: v.object({})}))}),
+    }),
+    0,
+);
 const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Spread into a query's options to keep its answer for the next start, and for offline use. */

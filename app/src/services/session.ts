@@ -1,12 +1,20 @@
 import type {SignedIn, User} from '@dailymenu/core/api/accounts';
 import {useState} from 'react';
+import * as v from 'valibot';
 import {create} from 'zustand';
 import {reportCrash} from './crashReports';
-import {savedFormat} from './savedFormat';
+import {savedAnswer, savedFormat} from './savedFormat';
 import {openVault} from './vault';
 
 export const vault = openVault('session');
-const format = savedFormat<SignedIn>(0);
+const format = savedFormat(
+    savedAnswer<SignedIn>({
+        accessToken: v.string(),
+        refreshToken: v.string(),
+        user: v.object({id: v.string(), authSubject: v.string(), displayName: v.string(), roles: v.array(v.string())}),
+    }),
+    0,
+);
 
 export type Ending = 'chosen' | 'expired';
 

@@ -1,6 +1,7 @@
 // A sign-out that the server has not heard of leaves that sign-in, and its pushes, alive. So it is kept until it has.
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
+import * as v from 'valibot';
 import {ApiError, isTransient} from './apiError';
 import {reportCrash} from './crashReports';
 import {send} from './http';
@@ -11,7 +12,7 @@ const RETRY_MS = 60_000;
 
 /** Refresh tokens, which belong in the keychain until they are dead. */
 const vault = openVault('signOuts');
-const format = savedFormat<{tokens: string[]}>(0);
+const format = savedFormat(v.object({tokens: v.array(v.string())}), 0);
 let retry: ReturnType<typeof setTimeout> | undefined;
 const edits = new Mutex();
 

@@ -1,9 +1,14 @@
+import * as v from 'valibot';
 import {accountStore} from '../../services/stores';
 
 type FormName = 'booking' | 'invitation' | 'invitationChange' | 'report';
 
 /** The latest text of each form, and the id of what it was about. */
-const texts = accountStore<Partial<Record<FormName, {about: string; text: string}>>>('unsentTexts', {});
+const texts = accountStore(
+    'unsentTexts',
+    v.record(v.string(), v.optional(v.object({about: v.string(), text: v.string()}))),
+    {},
+);
 
 interface UnsentText {
     read(): string | undefined;

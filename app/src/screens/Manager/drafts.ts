@@ -1,7 +1,8 @@
+import * as v from 'valibot';
 import {accountStore} from '../../services/stores';
 
 /** What was typed in an editor and not sent, by key. */
-export const useDrafts = accountStore<Record<string, object>>('drafts', {});
+export const useDrafts = accountStore<Record<string, object>>('drafts', v.record(v.string(), v.object({})), {});
 
 export const restaurantDraftKey = (id: string): string => `restaurant/${id}`;
 export const menuDraftKey = (restaurantId: string, date: string): string => `menu/${restaurantId}/${date}`;

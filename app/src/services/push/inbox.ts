@@ -1,4 +1,5 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
+import * as v from 'valibot';
 import {api} from '../api';
 import {isOnline} from '../online';
 import {currentSession} from '../session';
@@ -12,7 +13,7 @@ const PAUSE_MS = {afterNothing: 1000, afterFailure: 10_000};
 type OnMessage = (message: Message) => unknown;
 
 /** The id of the last message handed on. Ids grow, and sort as text. */
-const useInbox = accountStore<{after?: string}>('inbox', {});
+const useInbox = accountStore('inbox', v.object({after: v.optional(v.string())}), {});
 
 /** Hands on what has come since last time, and tells whether anything had. */
 export async function fetchMessages(onMessage: OnMessage, waitSeconds = 0, signal?: AbortSignal): Promise<boolean> {

@@ -8,6 +8,7 @@ import notifee, {
     type Notification,
 } from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
+import * as v from 'valibot';
 import {reportCrash} from '../crashReports';
 import {translator} from '../language';
 import {startServices} from '../startServices';
@@ -18,7 +19,7 @@ const CHANNEL = 'lunch';
 const TAPS_KEPT = 20;
 
 /** notifee reports one tap as an event and as the launch notification, which can come back at a later start. */
-const useTapped = deviceStore('tappedNotifications', {ids: [] as string[]});
+const useTapped = deviceStore('tappedNotifications', v.object({ids: v.array(v.string())}), {ids: []});
 
 async function isAllowed(): Promise<boolean> {
     return (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED;

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {create} from 'zustand';
 import {reportCrash} from '../crashReports';
 import {useLocationAttempt} from '../location';
@@ -6,7 +7,7 @@ import {deviceStore} from '../stores';
 import {notifier} from './notifier';
 import type {Permission} from './types';
 
-const useQuestion = deviceStore('notificationQuestion', {asked: false});
+const useQuestion = deviceStore('notificationQuestion', v.object({asked: v.boolean()}), {asked: false});
 
 /** Undefined until it has been read. */
 export const usePermission = create<Permission | undefined>(() => undefined);

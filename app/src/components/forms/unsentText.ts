@@ -10,7 +10,7 @@ const texts = accountStore(
     {},
 );
 
-interface UnsentText {
+export interface UnsentText {
     read(): string | undefined;
     keep(text: string): void;
     forget(): void;

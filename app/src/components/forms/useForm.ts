@@ -1,10 +1,11 @@
 import {fieldMessages, type FieldMessages} from '@dailymenu/core/validation';
-import {getIn, useFormik, type FormikProps, type FormikValues} from 'formik';
-import {useState} from 'react';
+import {useFormik, type FormikProps, type FormikValues} from 'formik';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
 import {ApiError} from '../../services/apiError';
 import {reportCrash} from '../../services/crashReports';
+import {useOnline} from '../../services/online';
 
 interface Options<Values, Parsed> {
     schema: ZodType<Parsed>;
@@ -18,7 +19,7 @@ interface Options<Values, Parsed> {
 }
 
 export interface Form<Values = FormikValues> extends FormikProps<Values> {
-    /** What to show now, by field path: the schema's messages once a submit was tried, then the server's. */
+    /** What to show now, by field path: the schema's messages once a submit was tried, and the server's. */
     messages: FieldMessages;
     /** Why the last submit failed, when no field is to blame. */
     failure?: unknown;
@@ -29,6 +30,7 @@ function blamedFields({code, message, fields}: ApiError, fieldOf: Record<string,
     return field ? {[field]: message} : fields;
 }
 
+/** Why a submit failed is shown until a value changes, since any of them may have been the cause. */
 export function useForm<Values extends FormikValues, Parsed>({
     schema,
     initialValues,
@@ -37,31 +39,42 @@ export function useForm<Values extends FormikValues, Parsed>({
     onSubmit,
 }: Options<Values, Parsed>): Form<Values> {
     const {t} = useTranslation();
+    const online = useOnline();
     const [failed, setFailed] = useState<{error: unknown; values: Values}>();
+    const shown = useRef(initialValues);
+    const faultsOf = (values: Values): FieldMessages =>
+        fieldMessages(schema.safeParse(toInput(values)).error?.issues ?? [], t);
     const formik = useFormik<Values>({
         initialValues,
-        validate: values => fieldMessages(schema.safeParse(toInput(values)).error?.issues ?? [], t) as object,
+        validate: values => faultsOf(values) as object,
+        // Formik would judge two changes in one tap by the second alone, so the messages are worked out below.
+        validateOnChange: false,
         async onSubmit(values) {
             setFailed(undefined);
             try {
                 await onSubmit(schema.parse(toInput(values)));
             } catch (error) {
-                setFailed({error, values});
+                setFailed({error, values: shown.current});
                 if (!(error instanceof ApiError)) {
                     reportCrash(error);
                 }
             }
         },
     });
+    shown.current = formik.values;
 
-    const refused = Object.entries(failed?.error instanceof ApiError ? blamedFields(failed.error, fieldOf) : {});
-    const stillRefused = refused.filter(([path]) => getIn(formik.values, path) === getIn(failed?.values, path));
+    useEffect(() => {
+        if (online) {
+            setFailed(last => (last?.error instanceof ApiError && last.error.code === 'offline' ? undefined : last));
+        }
+    }, [online]);
+
+    const wasTried = formik.submitCount > 0;
+    const error = wasTried && failed?.values === formik.values ? failed.error : undefined;
+    const refused = error instanceof ApiError ? blamedFields(error, fieldOf) : {};
     return {
         ...formik,
-        messages: {
-            ...Object.fromEntries(stillRefused),
-            ...(formik.submitCount > 0 && (formik.errors as FieldMessages)),
-        },
-        failure: refused.length === 0 ? failed?.error : undefined,
+        messages: {...refused, ...(wasTried && faultsOf(formik.values))},
+        failure: Object.keys(refused).length === 0 ? error : undefined,
     };
 }

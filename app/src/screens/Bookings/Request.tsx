@@ -8,7 +8,7 @@ import {suggestedSlot} from '../../components/bookings/suggestedSlot';
 import {EmptyState} from '../../components/EmptyState';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {TextField} from '../../components/forms/TextField';
+import {KeptTextField} from '../../components/forms/KeptTextField';
 import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
 import {Text} from '../../components/Text';
@@ -48,12 +48,11 @@ function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
                 label={t('bookings.request.partySize')}
                 choices={PARTY_SIZES.map(value => ({value, label: String(value)}))}
             />
-            <TextField
+            <KeptTextField
                 name="note"
                 label={t('bookings.request.note')}
                 hint={t('bookings.request.noteHint')}
-                onChangeText={note.keep}
-                multiline
+                unsent={note}
             />
         </FormScreen>
     );

@@ -1,6 +1,6 @@
 import {MAX_PRICE_EUROS} from '@dailymenu/core/limits';
 import {parseEuros} from '@dailymenu/core/money';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Input} from '../../components/forms/Input';
@@ -11,19 +11,15 @@ function budgetOf(typed: string): number | null {
     return euros !== null && euros <= MAX_PRICE_EUROS ? euros : null;
 }
 
+interface Props {
+    text: string;
+    onChange: (text: string, euros: number | null) => void;
+}
+
 /** Any amount, for a budget that no chip offers. */
-export function BudgetField({
-    value,
-    onChange,
-}: {
-    value: number | null;
-    onChange: (euros: number | null) => void;
-}): ReactNode {
+export function BudgetField({text, onChange}: Props): ReactNode {
     const {t} = useTranslation();
-    const [typed, setTyped] = useState('');
-    // A chip or Reset may have changed the budget since.
-    const text = budgetOf(typed) === value ? typed : String(value ?? '');
-    const invalid = text.trim() !== '' && value === null;
+    const invalid = text.trim() !== '' && budgetOf(text) === null;
     return (
         <View style={styles.field}>
             <View style={styles.line}>
@@ -36,10 +32,7 @@ export function BudgetField({
                     maxLength={10}
                     invalid={invalid}
                     value={text}
-                    onChangeText={next => {
-                        setTyped(next);
-                        onChange(budgetOf(next));
-                    }}
+                    onChangeText={typed => onChange(typed, budgetOf(typed))}
                     style={styles.input}
                 />
             </View>

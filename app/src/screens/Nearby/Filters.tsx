@@ -30,7 +30,14 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
     const labels = useWishLabels();
     const [draft, setDraft] = useState(useWishes());
     const {radiusKm, filters} = draft;
-    const change = (changes: FilterValues): void => setDraft({radiusKm, filters: {...filters, ...changes}});
+    const [typedBudget, setTypedBudget] = useState<string>();
+
+    function change(changes: FilterValues): void {
+        setDraft({radiusKm, filters: {...filters, ...changes}});
+        if ('maxPrice' in changes) {
+            setTypedBudget(undefined);
+        }
+    }
 
     const around = useSearch();
     const [text] = useDebounce(filters.text, TYPING_PAUSE_MS);
@@ -41,6 +48,7 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
     ).counts;
 
     function reset(): void {
+        setTypedBudget(undefined);
         setDraft(NO_WISHES);
         setWishes(NO_WISHES);
     }
@@ -126,7 +134,13 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
                 single
                 title={t('filters.maxPrice')}
                 options={limits('maxPrice', BUDGET_CHOICES_EUROS, labels.euros)}>
-                <BudgetField value={filters.maxPrice ?? null} onChange={maxPrice => change({maxPrice})} />
+                <BudgetField
+                    text={typedBudget ?? String(filters.maxPrice ?? '')}
+                    onChange={(typed, maxPrice) => {
+                        change({maxPrice});
+                        setTypedBudget(typed);
+                    }}
+                />
             </FilterGroup>
             <FilterGroup
                 single

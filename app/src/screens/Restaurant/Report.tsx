@@ -2,7 +2,7 @@ import {reportInputSchema, type ReportInput} from '@dailymenu/core/api/moderatio
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {TextField} from '../../components/forms/TextField';
+import {KeptTextField} from '../../components/forms/KeptTextField';
 import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
 import {useTopBar} from '../../navigation/screenContext';
@@ -27,12 +27,11 @@ export default function Report({targetType, targetId}: Omit<ReportInput, 'reason
     });
     return (
         <FormScreen form={form} submitLabel={t('detail.report.send')}>
-            <TextField
+            <KeptTextField
                 name="reason"
                 label={t('detail.report.reason')}
                 hint={t('detail.report.hint')}
-                onChangeText={reason.keep}
-                multiline
+                unsent={reason}
                 autoFocus
             />
         </FormScreen>

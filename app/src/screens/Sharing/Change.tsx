@@ -48,7 +48,7 @@ function ChangeForm({lunch}: {lunch: OpenLunch}): ReactNode {
     const newNote = unsentText('invitationChange', token);
     const form = useForm({
         schema,
-        initialValues: {date, time, note: newNote.read() ?? note},
+        initialValues: {date, time, note},
         async onSubmit(changes) {
             const decision = await askAboutBooking(changes);
             if (!decision) {
@@ -64,7 +64,7 @@ function ChangeForm({lunch}: {lunch: OpenLunch}): ReactNode {
     });
     return (
         <FormScreen form={form} submitLabel={t('common.save')}>
-            <LunchFields restaurant={restaurant} onNote={newNote.keep} />
+            <LunchFields restaurant={restaurant} unsentNote={newNote} />
         </FormScreen>
     );
 }

@@ -31,7 +31,7 @@ function InviteForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     });
     return (
         <FormScreen form={form} submitLabel={t('sharing.form.send')}>
-            <LunchFields restaurant={restaurant} onNote={note.keep} />
+            <LunchFields restaurant={restaurant} unsentNote={note} />
         </FormScreen>
     );
 }

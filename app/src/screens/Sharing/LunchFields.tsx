@@ -4,18 +4,19 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SlotFields} from '../../components/bookings/SlotFields';
-import {TextField} from '../../components/forms/TextField';
+import {KeptTextField} from '../../components/forms/KeptTextField';
+import type {UnsentText} from '../../components/forms/unsentText';
 import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
 import {Text} from '../../components/Text';
 import {useLanguage} from '../../services/language';
 
 interface Props {
     restaurant: Restaurant;
-    onNote: (note: string) => void;
+    unsentNote: UnsentText;
 }
 
 /** Where, then the `date`, `time` and `note` of the form around it. */
-export function LunchFields({restaurant, onNote}: Props): ReactNode {
+export function LunchFields({restaurant, unsentNote}: Props): ReactNode {
     const {t} = useTranslation();
     const language = useLanguage();
     return (
@@ -32,13 +33,12 @@ export function LunchFields({restaurant, onNote}: Props): ReactNode {
                 </View>
             </View>
             <SlotFields restaurant={restaurant} />
-            <TextField
+            <KeptTextField
                 name="note"
                 label={t('sharing.form.note')}
                 placeholder={t('sharing.form.noteExample')}
                 hint={t('sharing.form.hint')}
-                onChangeText={onNote}
-                multiline
+                unsent={unsentNote}
             />
         </>
     );

@@ -26,7 +26,13 @@ export default function Code(): ReactNode {
         fieldOf: {wrongCode: 'code'},
         onSubmit: ({code}) => signInWithCode(email, code),
     });
-    const resend = useMutation({mutationFn: () => requestCode(email), onSuccess: () => showToast(t('signIn.resent'))});
+    const resend = useMutation({
+        mutationFn: () => requestCode(email),
+        onSuccess() {
+            form.resetForm();
+            showToast(t('signIn.resent'));
+        },
+    });
     useAndroidBack(abandonCode);
     return (
         <FormScreen form={form} submitLabel={t('signIn.title')}>

@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import {oneWriter} from './scripts/lint/oneWriter.js';
 
 const forbid = (...patterns) => ({'@typescript-eslint/no-restricted-imports': ['error', {patterns}]});
 
@@ -69,7 +70,9 @@ export default defineConfig(
     {
         files: ['server/src/**'],
         ignores: ['server/src/clock.ts'],
+        plugins: {server: {rules: {'one-writer': oneWriter}}},
         rules: {
+            'server/one-writer': 'error',
             ...forbid(noApp),
             'no-restricted-syntax': [
                 'error',

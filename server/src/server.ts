@@ -1,5 +1,7 @@
 import type {FastifyInstance} from 'fastify';
-import {openContext, type Context, type Surroundings} from './context';
+import {openContext, type ServerContext} from './assembly/serverContext';
+import {subjects} from './assembly/subjects';
+import type {Surroundings} from './context';
 import {assertSafeToServe} from './exposure';
 import {buildApp} from './http/app';
 import {addMetrics} from './http/metrics';
@@ -8,7 +10,7 @@ import type {Settings} from './settings';
 export interface RunningServer {
     url: string;
     app: FastifyInstance;
-    context: Context;
+    context: ServerContext;
     /** Finishes the requests in hand, then closes the database. */
     stop: () => Promise<void>;
 }
@@ -33,7 +35,10 @@ export async function startServer(
 ): Promise<RunningServer> {
     assertSafeToServe(settings, address.host);
     const context = await openContext(settings, overrides);
-    const app = await buildApp(context);
+    const app = await buildApp(context, context.authenticator);
+    for (const subject of subjects) {
+        await app.register(async scope => subject(scope, context));
+    }
     if (settings.METRICS_PORT) {
         addMetrics(app, settings.METRICS_PORT);
     }

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
-import {allTables} from '../src/database/allTables';
+import {allTables} from '../src/assembly/tables';
 import {Restaurants} from '../src/restaurants/tables';
 import {newDiner, newManager, signIn, TOMORROW} from './support/cast';
 import {onPostgres} from './support/storage';

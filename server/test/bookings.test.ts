@@ -4,7 +4,7 @@ import {cancelComingBookings} from '../src/bookings/changing';
 import {requestBooking} from '../src/bookings/requesting';
 import {Bookings} from '../src/bookings/tables';
 import {Restaurants} from '../src/restaurants/tables';
-import {transferRestaurant} from '../src/restaurants/transfer';
+import {transferRestaurant} from '../src/workflows/transferRestaurant';
 import {newDiner, newManager, TODAY, TOMORROW} from './support/cast';
 import {ALLOW_LOCAL_PUSH} from './support/pushService';
 import {fetched, settled, usePushService} from './support/useNotifications';

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {updateRestaurant} from '../src/restaurants/editing';
 import {Restaurants} from '../src/restaurants/tables';
+import {updateRestaurant} from '../src/restaurants/writing';
 import {CENTRE, newDiner, newManager, northOf, searching, signIn, START, TOMORROW} from './support/cast';
 import {startTestServer} from './support/testServer';
 import {useServer} from './support/useServer';

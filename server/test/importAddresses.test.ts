@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {afterAll, expect, test} from 'vitest';
-import {Tally} from '../src/imports/tally';
+import {RowReasons} from '../src/inputFiles/rowReasons';
 import {packageFile} from '../src/packageFile';
 import {readAddresses} from '../src/places/addressFile';
 import {importAddresses} from '../src/places/addressImport';
@@ -114,7 +114,7 @@ test('whatever the cells hold, each row is stored or reported, and a second run 
         fc.asyncProperty(fc.array(row, {minLength: 200, maxLength: 200}), async rows => {
             const quoted = rows.map(cells => cells.map(each => `"${each.replaceAll('"', '""')}"`).join());
             const path = saved(Buffer.from(`\uFEFF${LOCAL_HEADER}${quoted.join('\n')}`));
-            const skipped = new Tally();
+            const skipped = new RowReasons();
             let usable = 0;
             for await (const addresses of readAddresses(path, () => undefined, skipped)) {
                 usable += addresses.length;

@@ -2,6 +2,7 @@ import {fstatSync, statSync} from 'node:fs';
 import {open} from 'node:fs/promises';
 import {join} from 'node:path';
 import {expect, onTestFinished, test, vi} from 'vitest';
+import {allTables} from '../src/assembly/tables';
 import {Database} from '../src/database/database';
 import {DatabaseUnavailable} from '../src/database/faults';
 import {newStorage} from './support/storage';
@@ -11,7 +12,7 @@ async function openOnSlowDisk() {
     const {folder, remove} = await newStorage(false);
     onTestFinished(remove);
     const file = join(folder, 'dailymenu.sqlite');
-    const database = await Database.open({file}, () => new Date());
+    const database = await Database.open({file}, allTables, () => new Date());
     onTestFinished(() => database.close());
 
     const anyFile = await open(folder);

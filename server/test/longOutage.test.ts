@@ -1,4 +1,5 @@
 import {expect, onTestFinished, test} from 'vitest';
+import {allTables} from '../src/assembly/tables';
 import {DAY_MS} from '../src/clock';
 import {pruneChanges} from '../src/database/changeFeed';
 import {Database} from '../src/database/database';
@@ -17,7 +18,7 @@ test('a server that was cut off for days learns of the changes that were pruned 
     const {id} = await manager.createRestaurant({name: 'Avant'});
     let now = new Date();
     // It follows changes only when the test says so.
-    const cutOff = await Database.open(readSettings(server.env, {}).database, () => now);
+    const cutOff = await Database.open(readSettings(server.env, {}).database, allTables, () => now);
     onTestFinished(() => cutOff.close());
     const [nearby, geocoder] = [new NearbyIndex(cutOff, () => now), await Geocoder.open(cutOff)];
     const known = async () => [

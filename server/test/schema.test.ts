@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import {copyFileSync, mkdirSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
-import {allTables} from '../src/database/allTables';
+import {allTables} from '../src/assembly/tables';
 import {readSettings} from '../src/settings';
 import {dailymenu} from './support/commands';
 import {contentsOf, inDatabase} from './support/contents';

@@ -1,12 +1,8 @@
 import {LRUCache} from 'lru-cache';
 import {HOUR_MS, type Clock} from '../clock';
 import type {Database} from '../database/database';
+import type {Caller, TokenChecker} from '../http/caller';
 import {digest} from '../tokens';
-
-export interface Caller {
-    userId: string;
-    sessionId: string;
-}
 
 interface Access extends Caller {
     expiresAt: number;
@@ -15,7 +11,7 @@ interface Access extends Caller {
 const ACCESS_LIFE_MS = HOUR_MS;
 
 /** Tells who holds an access token, from memory after the first time, and forgets as soon as a sign-in ends. */
-export class Authenticator {
+export class Authenticator implements TokenChecker {
     // With `max`, it would take room for them all from the start.
     private readonly known = new LRUCache<string, Access>({maxSize: 100_000, sizeCalculation: () => 1});
     private endings = 0;
@@ -27,7 +23,6 @@ export class Authenticator {
         database.changes.on('sign-ins', userIds => this.forget(new Set(userIds)));
     }
 
-    /** Undefined when it would take a query to tell. */
     recall(accessToken: string): Caller | null | undefined {
         const access = this.known.get(accessToken);
         return access && this.unlessExpired(access);

@@ -72,6 +72,22 @@ export async function endSession(db: Writer, refreshToken: string): Promise<void
     }
 }
 
+export async function forgetPushEndpoint(db: Writer, pushEndpoint: string): Promise<void> {
+    await db.update(Sessions, {pushEndpoint}, {pushEndpoint: null, pushKeys: null});
+}
+
+export async function savePushEndpoint(
+    db: Writer,
+    sessionId: string,
+    device: Pick<SessionRow, 'pushEndpoint' | 'pushKeys' | 'language'>,
+): Promise<void> {
+    // A browser keeps its endpoint when somebody else signs in on it.
+    if (device.pushEndpoint) {
+        await forgetPushEndpoint(db, device.pushEndpoint);
+    }
+    await db.update(Sessions, {id: sessionId}, device);
+}
+
 export async function pruneSessions(db: Writer): Promise<void> {
     await db.delete(Sessions, {refreshedAt: LessThan(timestampBefore(db.now, IDLE_LIFE_MS))});
 }

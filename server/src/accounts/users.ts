@@ -2,10 +2,10 @@ import type {User, UserChanges} from '@dailymenu/core/api/accounts';
 import {ROLES, type Role} from '@dailymenu/core/vocabulary';
 import {randomUUID} from 'node:crypto';
 import type {Reader, Writer} from '../database/access';
-import {selectById} from '../database/select';
+import {readById} from '../database/byId';
+import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
-import type {Caller} from './authenticator';
-import {Sessions, Users, type UserRow} from './tables';
+import {Sessions, SignInCodes, Users, type UserRow} from './tables';
 
 export async function findOrCreateUser(db: Writer, email: string): Promise<UserRow> {
     const known = await db.findOneBy(Users, {email});
@@ -28,7 +28,7 @@ export async function findOrCreateUser(db: Writer, email: string): Promise<UserR
 
 /** The caller's account as it stands in the database, and no less than `role` if one is named. */
 export async function userOf(db: Reader, caller: Caller, role?: Exclude<Role, 'diner'>): Promise<UserRow> {
-    const user = await selectById(db, Users, caller.userId);
+    const user = await readById(db, Users, caller.userId);
     if (!user) {
         throw new Refusal(401, 'refusals.signInNeeded');
     }
@@ -56,9 +56,17 @@ export async function changeUser(db: Writer, caller: Caller, {roles: chosen, ...
     await db.update(Users, {id: user.id}, {...changes, roles: ROLES.filter(role => holds[role])});
 }
 
+/** The database's cascades take all that is theirs with the row. */
+export async function deleteUser(db: Writer, {id, email}: UserRow): Promise<void> {
+    await db.delete(SignInCodes, {email});
+    await db.delete(Users, {id});
+    db.changed('sign-ins', id);
+    db.changed('history', id);
+}
+
 export async function presentCaller(db: Reader, caller: Caller): Promise<User> {
     const {id, email, displayName, roles, notifyEnabled, quietStart, quietEnd, createdAt} = await userOf(db, caller);
-    const session = await selectById(db, Sessions, caller.sessionId);
+    const session = await readById(db, Sessions, caller.sessionId);
     const pushEndpoint = session?.pushEndpoint ?? null;
     return {id, authSubject: email, displayName, roles, pushEndpoint, notifyEnabled, quietStart, quietEnd, createdAt};
 }

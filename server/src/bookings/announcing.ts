@@ -1,7 +1,8 @@
 import type {Writer} from '../database/access';
+import {readSelection} from '../database/paging';
 import {notify} from '../notifications/outbox';
 import type {RestaurantRow} from '../restaurants/tables';
-import {awaitingAnswer} from './queries';
+import {AWAITING_ANSWER, bookingsOf} from './queries';
 import type {BookingRow} from './tables';
 
 /** The diner hears of each change; the manager, of a new or a cancelled request. */
@@ -23,8 +24,8 @@ export async function announceBooking(db: Writer, booking: BookingRow, restauran
 
 /** For a new owner: each request that is now theirs to answer. */
 export async function announcePendingRequests(db: Writer, restaurant: RestaurantRow, ownerId: string): Promise<void> {
-    const pending = awaitingAnswer(db, ownerId).andWhere({restaurantId: restaurant.id});
-    for (const booking of await pending.orderBy('booking.date').addOrderBy('booking.time').getMany()) {
+    const pending = await readSelection(db, bookingsOf(db, ownerId, AWAITING_ANSWER), 'ORDER BY date, time');
+    for (const booking of pending.filter(({restaurantId}) => restaurantId === restaurant.id)) {
         await announceBooking(db, booking, restaurant);
     }
 }

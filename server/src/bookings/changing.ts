@@ -1,12 +1,13 @@
 import {canBecome, TRANSITIONS, type BookingChange} from '@dailymenu/core/bookings';
-import type {Caller} from '../accounts/authenticator';
+import {ANYONE, manages, maySee} from '@dailymenu/core/visibility';
 import {userOf} from '../accounts/users';
 import type {Writer} from '../database/access';
+import {readSelection} from '../database/paging';
+import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
 import {Restaurants} from '../restaurants/tables';
-import {ANYONE, maySee} from '../restaurants/visibility';
 import {announceBooking} from './announcing';
-import {awaitingAnswer, coming, madeBy} from './queries';
+import {AWAITING_ANSWER, bookingsOf, COMING, MADE} from './queries';
 import {Bookings, type BookingRow} from './tables';
 
 const ALREADY = {
@@ -33,7 +34,7 @@ export async function changeBooking(
     const restaurant = booking && (await db.findOneBy(Restaurants, {id: booking.restaurantId}));
     const callerIs = {
         diner: booking?.userId === user.id,
-        manager: restaurant?.ownerId === user.id && user.roles.includes('manager'),
+        manager: restaurant !== null && manages(user, restaurant),
     };
     if (!booking || !restaurant || !(callerIs.diner || callerIs.manager)) {
         throw new Refusal(404, 'bookingMessages.bookingNotFound');
@@ -61,10 +62,10 @@ export async function cancelIfLive(db: Writer, booking: BookingRow): Promise<Boo
 
 /** Before an account goes: cancels its own bookings, and declines the requests that nobody will be left to answer. */
 export async function cancelComingBookings(db: Writer, userId: string): Promise<void> {
-    for (const booking of await coming(db, madeBy(db, userId)).getMany()) {
+    for (const booking of await readSelection(db, bookingsOf(db, userId, MADE, COMING))) {
         await cancelIfLive(db, booking);
     }
-    for (const booking of await awaitingAnswer(db, userId).getMany()) {
+    for (const booking of await readSelection(db, bookingsOf(db, userId, AWAITING_ANSWER))) {
         await setStatus(db, booking, 'declined');
     }
 }

@@ -1,29 +1,36 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Page} from '@dailymenu/core/api/fields';
-import {Not} from 'typeorm';
+import {ANYONE, maySee} from '@dailymenu/core/visibility';
 import {z} from 'zod';
 import {Users} from '../accounts/tables';
 import type {Reader} from '../database/access';
-import {decodeCursor, encodeCursor, readPage, type PageRequest} from '../database/paging';
-import {readByIds} from '../database/readByIds';
+import {readByIds} from '../database/byId';
+import {
+    decodeCursor,
+    encodeCursor,
+    readPage,
+    readSelection,
+    type PageRequest,
+    type Selection,
+} from '../database/paging';
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
-import {ANYONE, maySee} from '../restaurants/visibility';
-import {awaitingAnswer, coming, madeBy, managedBy, past, type BookingQuery} from './queries';
+import {AWAITING_ANSWER, bookingsOf, COMING, MADE, MANAGED, PAST} from './queries';
 import type {BookingRow} from './tables';
 
-type Section = [query: BookingQuery, direction: 'ASC' | 'DESC'];
+type Section = [selection: Selection<BookingRow>, direction: 'ASC' | 'DESC'];
 
 const positionSchema = z.object({section: z.number().int().min(0), within: z.string().optional()});
 
 /** A page of several lists laid end to end, each in its own order of slots. */
-async function readSections(sections: Section[], {limit, cursor}: PageRequest): Promise<Page<BookingRow>> {
+async function readSections(db: Reader, sections: Section[], {limit, cursor}: PageRequest): Promise<Page<BookingRow>> {
     const start = cursor ? decodeCursor(cursor, positionSchema) : {section: 0};
     const items: BookingRow[] = [];
-    for (const [section, [query, direction]] of [...sections.entries()].slice(start.section)) {
+    for (const [section, [selection, direction]] of [...sections.entries()].slice(start.section)) {
         if (items.length < limit) {
             const page = await readPage(
-                query,
+                db,
+                selection,
                 {by: ['date', 'time', 'id'], direction},
                 {limit: limit - items.length, cursor: section === start.section ? start.within : undefined},
             );
@@ -31,7 +38,7 @@ async function readSections(sections: Section[], {limit, cursor}: PageRequest): 
             if (page.nextCursor) {
                 return {items, nextCursor: encodeCursor({section, within: page.nextCursor})};
             }
-        } else if (await query.getExists()) {
+        } else if ((await readSelection(db, selection, 'LIMIT 1')).length > 0) {
             return {items, nextCursor: encodeCursor({section})};
         }
     }
@@ -49,10 +56,10 @@ export async function listBookings(
     page: PageRequest,
 ): Promise<AnswerOf<'GET /me/bookings'>> {
     const sections: Section[] = [
-        [coming(db, madeBy(db, userId)), 'ASC'],
-        [past(db, madeBy(db, userId)), 'DESC'],
+        [bookingsOf(db, userId, MADE, COMING), 'ASC'],
+        [bookingsOf(db, userId, MADE, PAST), 'DESC'],
     ];
-    const {items, nextCursor} = await readSections(sections, page);
+    const {items, nextCursor} = await readSections(db, sections, page);
     const restaurants = await restaurantsOf(db, items);
     return {
         items: items.map(booking => {
@@ -68,17 +75,18 @@ export async function listRequests(
     ownerId: string,
     page: PageRequest,
 ): Promise<AnswerOf<'GET /me/booking-requests'>> {
+    const awaiting = bookingsOf(db, ownerId, AWAITING_ANSWER);
     const sections: Section[] = [
-        [awaitingAnswer(db, ownerId), 'ASC'],
-        [coming(db, managedBy(db, ownerId)).andWhere({status: Not('pending')}), 'ASC'],
-        [past(db, managedBy(db, ownerId)), 'DESC'],
+        [awaiting, 'ASC'],
+        [bookingsOf(db, ownerId, MANAGED, COMING, "status <> 'pending'"), 'ASC'],
+        [bookingsOf(db, ownerId, MANAGED, PAST), 'DESC'],
     ];
-    const {items, nextCursor} = await readSections(sections, page);
+    const {items, nextCursor} = await readSections(db, sections, page);
     const restaurants = await restaurantsOf(db, items);
     const dinerIds = items.map(booking => booking.userId);
     const diners = await readByIds(db, Users, dinerIds);
     return {
-        pendingCount: await awaitingAnswer(db, ownerId).getCount(),
+        pendingCount: (await readSelection(db, awaiting)).length,
         items: items.map(booking => ({
             ...booking,
             restaurantName: restaurants.get(booking.restaurantId)?.name ?? '',

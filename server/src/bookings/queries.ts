@@ -1,28 +1,15 @@
 import {slotAt} from '@dailymenu/core/bookings';
-import type {SelectQueryBuilder} from 'typeorm';
 import type {Reader} from '../database/access';
+import type {Selection} from '../database/paging';
 import {Bookings, type BookingRow} from './tables';
 
-export type BookingQuery = SelectQueryBuilder<BookingRow>;
+/** Conditions on `bookings`, from the point of view of one user. */
+export const MADE = '"userId" = :userId';
+export const MANAGED = '"restaurantId" IN (SELECT id FROM restaurants WHERE "ownerId" = :userId)';
+export const COMING = '(date, time) > (:date, :time)';
+export const PAST = '(date, time) <= (:date, :time)';
+export const AWAITING_ANSWER = `${MANAGED} AND ${COMING} AND status = 'pending'`;
 
-export function madeBy(db: Reader, userId: string): BookingQuery {
-    return db.createQueryBuilder(Bookings, 'booking').where({userId});
-}
-
-export function managedBy(db: Reader, ownerId: string): BookingQuery {
-    return db
-        .createQueryBuilder(Bookings, 'booking')
-        .where('booking.restaurantId IN (SELECT id FROM restaurants WHERE "ownerId" = :ownerId)', {ownerId});
-}
-
-export function coming(db: Reader, query: BookingQuery): BookingQuery {
-    return query.andWhere('(booking.date, booking.time) > (:date, :time)', slotAt(db.now));
-}
-
-export function past(db: Reader, query: BookingQuery): BookingQuery {
-    return query.andWhere('(booking.date, booking.time) <= (:date, :time)', slotAt(db.now));
-}
-
-export function awaitingAnswer(db: Reader, ownerId: string): BookingQuery {
-    return coming(db, managedBy(db, ownerId)).andWhere({status: 'pending'});
+export function bookingsOf(db: Reader, userId: string, ...conditions: string[]): Selection<BookingRow> {
+    return {table: Bookings, where: conditions.join(' AND '), parameters: {userId, ...slotAt(db.now)}};
 }

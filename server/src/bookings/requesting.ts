@@ -1,21 +1,22 @@
 import type {BookingInput} from '@dailymenu/core/api/bookings';
 import {BOOKING_DAYS_AHEAD, bookingDates, bookingSlots, isComing, takesBookings} from '@dailymenu/core/bookings';
+import {ANYONE, manages} from '@dailymenu/core/visibility';
 import {randomUUID} from 'node:crypto';
-import type {Caller} from '../accounts/authenticator';
 import {Users} from '../accounts/tables';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
+import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
 import {visibleRestaurant} from '../restaurants/lookUp';
 import type {RestaurantRow} from '../restaurants/tables';
-import {ANYONE} from '../restaurants/visibility';
 import type {Settings} from '../settings';
 import {announceBooking} from './announcing';
 import {Bookings, type BookingRow} from './tables';
 
 /** Such an owner could not answer a request. */
-async function ownerHasLeftRole(db: Reader, {ownerId}: RestaurantRow): Promise<boolean> {
-    return ownerId !== null && !(await db.findOneByOrFail(Users, {id: ownerId})).roles.includes('manager');
+async function ownerHasLeftRole(db: Reader, restaurant: RestaurantRow): Promise<boolean> {
+    const {ownerId} = restaurant;
+    return ownerId !== null && !manages(await db.findOneByOrFail(Users, {id: ownerId}), restaurant);
 }
 
 async function assertBookable(db: Reader, restaurant: RestaurantRow, {date, time}: BookingInput): Promise<void> {

@@ -1,10 +1,11 @@
 import type {Command} from 'commander';
 import {existsSync} from 'node:fs';
 import {dirname} from 'node:path';
-import {countRows, restoreBackup} from '../backup/restoring';
-import {writeBackup} from '../backup/writing';
-import {formatCount} from '../imports/tally';
+import {allTables} from '../assembly/tables';
+import {formatCount} from '../inputFiles/rowReasons';
 import type {CommandOptions} from '../settings';
+import {countRows, restoreBackup} from '../workflows/backup/restoring';
+import {writeBackup} from '../workflows/backup/writing';
 import {databaseCommand, withDatabase} from './withDatabase';
 
 /** A restore is one transaction. The index pages that do not fit are written out again at each change. */
@@ -30,9 +31,9 @@ async function backup(path: string, options: CommandOptions): Promise<void> {
 }
 
 async function restore(path: string, options: CommandOptions): Promise<void> {
-    const count = await countRows(path);
+    const count = await countRows(path, allTables);
     await withDatabase(options, {whenAbsent: 'create', sqliteCacheMb: RESTORE_CACHE_MB}, async database => {
-        await database.write(db => restoreBackup(db, path));
+        await database.write(db => restoreBackup(db, path, allTables));
         console.log(`Restored ${formatCount(count)} rows. A backup holds no address files: import those again.`);
     });
 }

@@ -1,16 +1,16 @@
 import type {Command} from 'commander';
 import {setFlagsFromString} from 'node:v8';
-import {withProgress} from '../imports/progress';
-import {formatCount, Tally} from '../imports/tally';
-import {unreadable, type OnProgress} from '../imports/textFile';
+import {withProgress} from '../inputFiles/progress';
+import {formatCount, RowReasons} from '../inputFiles/rowReasons';
+import {unreadable, type OnProgress} from '../inputFiles/textFile';
 import {readAddresses} from '../places/addressFile';
 import {importAddresses} from '../places/addressImport';
 import type {CommandOptions} from '../settings';
 import {databaseCommand, withDatabase} from './withDatabase';
 
 /** The import is many short writes, so a fault at the end of the file has to be found before the first. */
-async function checkFile(path: string, onProgress: OnProgress): Promise<{usable: number; skipped: Tally}> {
-    const skipped = new Tally();
+async function checkFile(path: string, onProgress: OnProgress): Promise<{usable: number; skipped: RowReasons}> {
+    const skipped = new RowReasons();
     let usable = 0;
     for await (const addresses of readAddresses(path, onProgress, skipped)) {
         usable += addresses.length;

@@ -1,15 +1,15 @@
 import {InvalidArgumentError, Option, type Command} from 'commander';
 import {countApplied} from '../database/migrate';
-import {withProgress} from '../imports/progress';
-import {unreadable} from '../imports/textFile';
+import {withProgress} from '../inputFiles/progress';
+import {unreadable} from '../inputFiles/textFile';
 import {closestTownFinder} from '../places/closestTown';
 import {locatedTowns} from '../places/towns';
-import {parseMinutes, parsePriceBand} from '../restaurants/import/details';
-import {placeByAddress} from '../restaurants/import/geocoding';
-import {parseLunchHours, type LunchHours} from '../restaurants/import/lunchHours';
-import {planImport} from '../restaurants/import/plan';
-import {storeCandidates} from '../restaurants/import/storing';
 import {readSettings, type CommandOptions} from '../settings';
+import {parseMinutes, parsePriceBand} from '../workflows/importRestaurants/details';
+import {placeByAddress} from '../workflows/importRestaurants/geocoding';
+import {parseLunchHours, type LunchHours} from '../workflows/importRestaurants/lunchHours';
+import {planImport} from '../workflows/importRestaurants/plan';
+import {storeCandidates} from '../workflows/importRestaurants/storing';
 import {parseEmail} from './powers';
 import {databaseCommand, withDatabase} from './withDatabase';
 

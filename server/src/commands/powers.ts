@@ -1,8 +1,8 @@
 import {emailField} from '@dailymenu/core/api/accounts';
 import {InvalidArgumentError, type Command} from 'commander';
 import {findOrCreateUser, grantRole} from '../accounts/users';
-import {transferRestaurant} from '../restaurants/transfer';
 import type {CommandOptions} from '../settings';
+import {transferRestaurant} from '../workflows/transferRestaurant';
 import {databaseCommand, withDatabase} from './withDatabase';
 
 export function parseEmail(typed: string): string {

@@ -1,4 +1,5 @@
 import type {Command} from 'commander';
+import {allTables} from '../assembly/tables';
 import {systemClock} from '../clock';
 import {Database, type OpenOptions} from '../database/database';
 import {describeLocation} from '../database/dataSource';
@@ -18,7 +19,7 @@ export async function withDatabase(
     work: (database: Database) => Promise<void>,
 ): Promise<void> {
     const {database: location} = readSettings(process.env, options);
-    const database = await Database.open(location, systemClock, {...opening, patient: true});
+    const database = await Database.open(location, allTables, systemClock, {...opening, patient: true});
     console.log(`Database: ${describeLocation(location)}`);
     try {
         await work(database);

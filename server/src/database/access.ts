@@ -1,4 +1,4 @@
-import type {EntityManager} from 'typeorm';
+import type {EntityManager, EntitySchema} from 'typeorm';
 
 type Reads = 'find' | 'findBy' | 'findOne' | 'findOneBy' | 'findOneByOrFail' | 'count' | 'countBy' | 'existsBy';
 type Writes = 'insert' | 'upsert' | 'update' | 'increment' | 'delete';
@@ -13,12 +13,16 @@ type Writes = 'insert' | 'upsert' | 'update' | 'increment' | 'delete';
  */
 export type ChangeKind = 'restaurant' | 'sign-ins' | 'history' | 'notifications' | 'addresses';
 
-export interface Reader extends Pick<EntityManager, Reads | 'createQueryBuilder'> {
+/** There are two ways to ask: TypeORM's finders, and `rows` for what they cannot say. */
+export interface Reader extends Pick<EntityManager, Reads> {
     readonly now: Date;
     /** The date in Paris. */
     readonly today: string;
-    /** Runs SQL that both databases understand, with `:name` and `:...list` parameters. */
-    rows<Row>(sql: string, parameters?: Record<string, unknown>): Promise<Row[]>;
+    /**
+     * Runs SQL that both databases understand, with `:name` and `:...list` parameters. Given the table whose rows it
+     * selects, it reads them as a finder would, in a fraction of the time.
+     */
+    rows<Row>(sql: string, parameters?: Record<string, unknown>, table?: EntitySchema<Row>): Promise<Row[]>;
 }
 
 export interface Writer extends Reader, Pick<EntityManager, Writes> {

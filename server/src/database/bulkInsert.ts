@@ -1,5 +1,6 @@
 import type {EntitySchema} from 'typeorm';
 import type {Writer} from './access';
+import {inBatches} from './batches';
 
 /** The query builder would take longer than the database does. */
 async function insert<Row>(db: Writer, {options}: EntitySchema<Row>, rows: Row[], onConflict: string): Promise<void> {
@@ -14,9 +15,11 @@ async function insert<Row>(db: Writer, {options}: EntitySchema<Row>, rows: Row[]
     );
 }
 
-/** Inserts one batch of whole rows. */
-export function bulkInsert<Row>(db: Writer, table: EntitySchema<Row>, rows: Row[]): Promise<void> {
-    return insert(db, table, rows, '');
+/** Inserts any number of whole rows. */
+export async function bulkInsert<Row>(db: Writer, table: EntitySchema<Row>, rows: Row[]): Promise<void> {
+    for (const batch of inBatches(rows)) {
+        await insert(db, table, batch, '');
+    }
 }
 
 /** Inserts a whole row, or changes those columns of the one that has its id. */

@@ -2,7 +2,6 @@ import type {Database as SqliteConnection} from 'better-sqlite3';
 import {closeSync, existsSync, mkdirSync, openSync} from 'node:fs';
 import {dirname} from 'node:path';
 import {DataSource, EntitySchema} from 'typeorm';
-import {allTables} from './allTables';
 import {SQLITE_BUSY_TIMEOUT_MS} from './engines';
 import {migrations} from './migrations';
 
@@ -39,14 +38,18 @@ function createPrivately(file: string): void {
     }
 }
 
-export function createDataSource(location: DatabaseLocation, sqliteCacheMb = SQLITE_CACHE_MB): DataSource {
+export function createDataSource(
+    location: DatabaseLocation,
+    tables: EntitySchema[],
+    sqliteCacheMb = SQLITE_CACHE_MB,
+): DataSource {
     if ('url' in location) {
         return new DataSource({
             type: 'postgres',
             url: location.url,
             connectTimeoutMS: CONNECT_TIMEOUT_MS,
             installExtensions: false,
-            entities: allTables.map(withByteaForBlob),
+            entities: tables.map(withByteaForBlob),
             migrations,
         });
     }
@@ -66,7 +69,7 @@ export function createDataSource(location: DatabaseLocation, sqliteCacheMb = SQL
             // A negative size is in KiB.
             connection.pragma(`cache_size = ${-1000 * sqliteCacheMb}`);
         },
-        entities: allTables,
+        entities: tables,
         migrations,
     });
 }
@@ -74,7 +77,7 @@ export function createDataSource(location: DatabaseLocation, sqliteCacheMb = SQL
 /** For a look at a database that must be left exactly as it is. Null where there is none. */
 export function createInspectionSource(location: DatabaseLocation): DataSource | null {
     if ('url' in location) {
-        return createDataSource(location);
+        return createDataSource(location, []);
     }
     if (!existsSync(location.file)) {
         return null;

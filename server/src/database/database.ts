@@ -1,6 +1,6 @@
 import {parisDate} from '@dailymenu/core/parisTime';
 import {Mutex} from 'async-mutex';
-import type {DataSource, EntityManager, QueryRunner} from 'typeorm';
+import type {DataSource, EntityManager, EntitySchema, QueryRunner} from 'typeorm';
 import {MINUTE_MS, oncePer, type Clock} from '../clock';
 import type {Reader, Writer} from './access';
 import {ChangeFeed, recordChanges, type Change} from './changeFeed';
@@ -10,6 +10,7 @@ import {DatabaseUnavailable, faultCode} from './faults';
 import {Journal} from './journal';
 import {countApplied, migrate} from './migrate';
 import {migrations} from './migrations';
+import {decodeRows} from './table';
 
 type Work<Access, Result> = (access: Access) => Promise<Result>;
 
@@ -50,13 +51,20 @@ export class Database {
     private readonly dateAt = oncePer(MINUTE_MS, parisDate);
 
     private constructor(
+        /** Each comes after those that it refers to. */
+        readonly tables: EntitySchema[],
         private readonly source: DataSource,
         private readonly engine: Engine,
         private readonly clock: Clock,
         private readonly patienceMs: number,
     ) {}
 
-    static async open(location: DatabaseLocation, clock: Clock, options: OpenOptions = {}): Promise<Database> {
+    static async open(
+        location: DatabaseLocation,
+        tables: EntitySchema[],
+        clock: Clock,
+        options: OpenOptions = {},
+    ): Promise<Database> {
         const applied = await countApplied(location);
         if (applied === 0 && options.whenAbsent === 'refuse') {
             const settings = 'url' in location ? 'DATABASE_URL' : '--data or DATA_DIR';
@@ -64,9 +72,9 @@ export class Database {
                 `There is no database of dailymenu here (${describeLocation(location)}): check ${settings}`,
             );
         }
-        const source = await createDataSource(location, options.sqliteCacheMb).initialize();
+        const source = await createDataSource(location, tables, options.sqliteCacheMb).initialize();
         const patienceMs = options.patient ? ENDLESS : SERVER_PATIENCE_MS;
-        const database = new Database(source, 'url' in location ? postgres : sqlite, clock, patienceMs);
+        const database = new Database(tables, source, 'url' in location ? postgres : sqlite, clock, patienceMs);
         try {
             if (applied < migrations.length) {
                 await database.transact(ENDLESS, migrate);
@@ -169,9 +177,10 @@ export class Database {
         return Object.assign(this.source.createEntityManager(runner), {
             now,
             today: this.dateAt(now),
-            rows: async <Row>(sql: string, parameters = {}): Promise<Row[]> => {
+            rows: async <Row>(sql: string, parameters = {}, table?: EntitySchema<Row>): Promise<Row[]> => {
                 const [text, values] = this.source.driver.escapeQueryWithParameters(sql, parameters);
-                return (await runner.query(text, values, true)).records;
+                const {records} = await runner.query(text, values, true);
+                return table ? decodeRows(table, records) : records;
             },
         });
     }

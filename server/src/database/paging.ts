@@ -1,7 +1,8 @@
 import type {Page} from '@dailymenu/core/api/fields';
-import type {ObjectLiteral, SelectQueryBuilder} from 'typeorm';
+import type {EntitySchema} from 'typeorm';
 import {z} from 'zod';
 import {Refusal} from '../refusal';
+import type {Reader} from './access';
 
 export interface PageRequest {
     limit: number;
@@ -22,21 +23,32 @@ export function decodeCursor<Position>(cursor: string, schema: z.ZodType<Positio
 
 type TextColumn<Row> = {[Name in keyof Row & string]: Row[Name] extends string ? Name : never}[keyof Row & string];
 
-/** A page of a query, ordered by text columns that together are unique, so that no row repeats or goes missing. */
-export async function readPage<Row extends ObjectLiteral>(
-    query: SelectQueryBuilder<Row>,
-    order: {by: TextColumn<Row>[]; direction: 'ASC' | 'DESC'},
+/** The rows of a table that meet an SQL condition. */
+export interface Selection<Row> {
+    table: EntitySchema<Row>;
+    where: string;
+    parameters: Record<string, unknown>;
+}
+
+export function readSelection<Row>(db: Reader, {table, where, parameters}: Selection<Row>, rest = ''): Promise<Row[]> {
+    return db.rows(`SELECT * FROM ${table.options.tableName} WHERE (${where}) ${rest}`, parameters, table);
+}
+
+/** A page of a selection, ordered by text columns that together are unique, so that no row repeats or goes missing. */
+export async function readPage<Row>(
+    db: Reader,
+    selection: Selection<Row>,
+    {by, direction}: {by: TextColumn<Row>[]; direction: 'ASC' | 'DESC'},
     {limit, cursor}: PageRequest,
 ): Promise<Page<Row>> {
-    const columns = order.by.map(column => `${query.alias}.${column}`);
-    if (cursor) {
-        const after = decodeCursor(cursor, z.array(z.string().regex(/^\P{Cc}*$/u)).length(columns.length));
-        query.andWhere(`(${columns.join(', ')}) ${order.direction === 'ASC' ? '>' : '<'} (:...after)`, {after});
-    }
-    const rows = await query
-        .orderBy(Object.fromEntries(columns.map(column => [column, order.direction])))
-        .limit(limit + 1)
-        .getMany();
+    const columns = by.map(column => `"${column}"`);
+    const after = cursor && decodeCursor(cursor, z.array(z.string().regex(/^\P{Cc}*$/u)).length(by.length));
+    const rows = await readSelection(
+        db,
+        {...selection, parameters: {...selection.parameters, after}},
+        `${after ? `AND (${columns.join(', ')}) ${direction === 'ASC' ? '>' : '<'} (:...after)` : ''}
+         ORDER BY ${columns.map(column => `${column} ${direction}`).join(', ')} LIMIT ${limit + 1}`,
+    );
     const last = rows.length > limit ? rows[limit - 1] : undefined;
-    return {items: rows.slice(0, limit), nextCursor: last && encodeCursor(order.by.map(column => last[column]))};
+    return {items: rows.slice(0, limit), nextCursor: last ? encodeCursor(by.map(column => last[column])) : undefined};
 }

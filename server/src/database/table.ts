@@ -18,3 +18,20 @@ export function table<Row extends object>(
 ): EntitySchema<Row> {
     return new EntitySchema<Row>({name, tableName: name, columns});
 }
+
+const DECODERS: Record<string, (stored: string) => unknown> = {
+    // SQLite gives 0 and 1.
+    boolean: Boolean,
+    'simple-json': JSON.parse,
+};
+
+/** Turns the values that a driver gave into those of the table's type, in place. */
+export function decodeRows<Row>({options}: EntitySchema<Row>, records: Record<string, unknown>[]): Row[] {
+    for (const name in options.columns) {
+        const decode = DECODERS[options.columns[name as keyof Row]?.type as string];
+        if (decode) {
+            records.forEach(record => (record[name] = record[name] === null ? null : decode(record[name] as string)));
+        }
+    }
+    return records as Row[];
+}

@@ -1,6 +1,6 @@
+import type {Viewer} from '@dailymenu/core/visibility';
 import type {Writer} from '../database/access';
 import {visibleRestaurant} from '../restaurants/lookUp';
-import type {Viewer} from '../restaurants/visibility';
 import {Dismissals, Views, ViewTallies} from './tables';
 
 async function tallyView(db: Writer, restaurantId: string): Promise<void> {

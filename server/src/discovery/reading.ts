@@ -2,7 +2,7 @@ import type {Course} from '@dailymenu/core/api/menus';
 import {maskOf} from '@dailymenu/core/matching';
 import {DISH_TAGS} from '@dailymenu/core/vocabulary';
 import type {Reader} from '../database/access';
-import {MENU_IS_ON_SHOW} from '../restaurants/visibility';
+import {MENU_IS_ON_SHOW} from '../menus/tables';
 import type {Deed} from './history';
 
 interface DeedRow {

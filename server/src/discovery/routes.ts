@@ -4,11 +4,12 @@ import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {repeat} from '../http/repeat';
 import {route} from '../http/route';
+import type {NearbyIndex} from '../nearby/nearbyIndex';
 import {discover} from './discover';
 import {clearHistory, dismiss, recordView, undoDismissal} from './marks';
 import {DayMemory} from './memory';
 
-export function discoveryRoutes(app: FastifyInstance, {database, nearby}: Context): void {
+export function discoveryRoutes(app: FastifyInstance, {database, nearby}: Context & {nearby: NearbyIndex}): void {
     let memory: DayMemory | undefined;
     async function todaysMemory(): Promise<DayMemory> {
         const day = await nearby.today();

@@ -7,18 +7,19 @@ import {version} from '../../../package.json';
 import {oncePer, SECOND_MS} from '../clock';
 import type {Context} from '../context';
 import {Refusal} from '../refusal';
+import type {TokenChecker} from './caller';
 import {addCompression} from './compression';
 import {answerError} from './errors';
 import {addGuards} from './guards';
 import {discreetLogger} from './logging';
 import {acceptJsonOrNothing, ODD_REQUEST_OPTIONS} from './oddRequests';
-import {subjects} from './subjects';
 import {proceedTogether} from './together';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
-export async function buildApp(context: Context): Promise<FastifyInstance> {
+/** A server with all that stands before and after a route, and no route yet. */
+export async function buildApp(context: Context, tokens: TokenChecker): Promise<FastifyInstance> {
     const {settings, clock, print} = context;
     const app = Fastify({
         ...ODD_REQUEST_OPTIONS,
@@ -61,9 +62,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
             security: [{accessToken: []}],
         },
     });
-    await addGuards(app, context);
-    for (const subject of subjects) {
-        await app.register(async scope => subject(scope, context));
-    }
+    await addGuards(app, settings, tokens);
     return app;
 }

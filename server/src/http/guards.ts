@@ -1,10 +1,10 @@
 import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest, onRequestHookHandler} from 'fastify';
-import type {Authenticator, Caller} from '../accounts/authenticator';
 import {MINUTE_MS} from '../clock';
-import type {Context} from '../context';
 import {isLoopback, isUnguarded} from '../exposure';
 import {Refusal} from '../refusal';
+import type {Settings} from '../settings';
+import type {Caller, TokenChecker} from './caller';
 import {clientOf} from './request';
 
 declare module 'fastify' {
@@ -29,7 +29,7 @@ type Counter = ReturnType<FastifyInstance['createRateLimit']>;
 
 /** A made-up token has no account to count against, yet costs a query: those are counted by network address. */
 async function identifyAnew(
-    authenticator: Authenticator,
+    tokens: TokenChecker,
     token: string,
     request: FastifyRequest,
     badTokens: Counter,
@@ -38,14 +38,14 @@ async function identifyAnew(
     if (!count.isAllowed && count.isExceeded) {
         throw new Refusal(429, 'refusals.tooManyRequests');
     }
-    const caller = await authenticator.identify(token);
+    const caller = await tokens.identify(token);
     if (!caller) {
         await badTokens(request);
     }
     return caller;
 }
 
-function requireSignIn(authenticator: Authenticator, badTokens?: Counter): onRequestHookHandler {
+function requireSignIn(tokens: TokenChecker, badTokens?: Counter): onRequestHookHandler {
     return (request, _reply, done) => {
         const admit = (caller: Caller | null): void => {
             request.caller = caller;
@@ -55,13 +55,11 @@ function requireSignIn(authenticator: Authenticator, badTokens?: Counter): onReq
         if (!token) {
             return admit(null);
         }
-        const recalled = authenticator.recall(token);
+        const recalled = tokens.recall(token);
         if (recalled !== undefined) {
             return admit(recalled);
         }
-        const caller = badTokens
-            ? identifyAnew(authenticator, token, request, badTokens)
-            : authenticator.identify(token);
+        const caller = badTokens ? identifyAnew(tokens, token, request, badTokens) : tokens.identify(token);
         caller.then(admit, done);
     };
 }
@@ -79,11 +77,11 @@ async function limitRates(app: FastifyInstance): Promise<Counter> {
 }
 
 /** What stands before every route: who may reach this server, who is calling, and how often. */
-export async function addGuards(app: FastifyInstance, {settings, authenticator}: Context): Promise<void> {
+export async function addGuards(app: FastifyInstance, settings: Settings, tokens: TokenChecker): Promise<void> {
     if (isUnguarded(settings)) {
         app.addHook('onRequest', refuseOutsiders);
     }
-    const signInGuard = requireSignIn(authenticator, settings.RATE_LIMITS === 'on' ? await limitRates(app) : undefined);
+    const signInGuard = requireSignIn(tokens, settings.RATE_LIMITS === 'on' ? await limitRates(app) : undefined);
     app.decorateRequest('caller', null);
     app.addHook('onRoute', route => {
         if (!route.config?.public) {

@@ -3,7 +3,7 @@ import {endpoints, type AnswerOf, type EndpointName, type InputOf, type IsPublic
 import {errorSchema} from '@dailymenu/core/api/fields';
 import type {FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions} from 'fastify';
 import {z} from 'zod';
-import type {Caller} from '../accounts/authenticator';
+import type {Caller} from './caller';
 
 export type RequestOf<Name extends EndpointName> = Omit<FastifyRequest, 'params' | 'query' | 'body' | 'caller'> &
     InputOf<Name> & {caller: IsPublic<Name> extends true ? null : Caller};

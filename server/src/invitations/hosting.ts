@@ -1,17 +1,17 @@
 import type {InvitationChanges, InvitationInput} from '@dailymenu/core/api/invitations';
 import {BOOKING_DAYS_AHEAD, bookingDates, isComing, PARTY_SIZE} from '@dailymenu/core/bookings';
+import {ANYONE} from '@dailymenu/core/visibility';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {randomBytes, randomUUID} from 'node:crypto';
 import {IsNull, MoreThanOrEqual, type FindOptionsWhere} from 'typeorm';
-import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import {cancelIfLive} from '../bookings/changing';
 import {requestBooking} from '../bookings/requesting';
 import {Bookings} from '../bookings/tables';
 import type {Reader, Writer} from '../database/access';
+import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
 import {visibleRestaurant} from '../restaurants/lookUp';
-import {ANYONE} from '../restaurants/visibility';
 import type {Settings} from '../settings';
 import {assertOpen, liveBookingOf, readLunch, type Lunch} from './lunch';
 import {tellGuests} from './notices';
@@ -51,12 +51,13 @@ async function cancelBookingOf(db: Writer, {booking}: Lunch): Promise<void> {
 }
 
 /** The host's same invitation, if nothing has happened to it yet: the answer that gave its link may have been lost. */
-function untouchedTwin(db: Reader, same: FindOptionsWhere<InvitationRow>): Promise<InvitationRow | null> {
-    return db
-        .createQueryBuilder(Invitations, 'invitation')
-        .where({...same, revision: 0, bookingId: IsNull()})
-        .andWhere('NOT EXISTS (SELECT 1 FROM replies WHERE replies."invitationId" = invitation.id)')
-        .getOne();
+async function untouchedTwin(db: Reader, same: FindOptionsWhere<InvitationRow>): Promise<InvitationRow | null> {
+    for (const twin of await db.findBy(Invitations, {...same, revision: 0, bookingId: IsNull()})) {
+        if (!(await db.existsBy(Replies, {invitationId: twin.id}))) {
+            return twin;
+        }
+    }
+    return null;
 }
 
 /** Gives the invitation's token. */

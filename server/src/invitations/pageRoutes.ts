@@ -8,6 +8,7 @@ import {z} from 'zod';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {publicUrlFor} from '../http/request';
+import type {NearbyIndex} from '../nearby/nearbyIndex';
 import {Refusal} from '../refusal';
 import {textsIn} from '../texts';
 import {newToken} from '../tokens';
@@ -48,7 +49,7 @@ function send(reply: FastifyReply, {status, html}: Page): FastifyReply {
 }
 
 /** All that a shared link gives without signing in. */
-export async function linkPageRoutes(app: FastifyInstance, context: Context): Promise<void> {
+export async function linkPageRoutes(app: FastifyInstance, context: Context & {nearby: NearbyIndex}): Promise<void> {
     const {database, nearby, settings, clock} = context;
     await app.register(cookie);
     await app.register(formbody);

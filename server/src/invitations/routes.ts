@@ -1,10 +1,10 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import cookie from '@fastify/cookie';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import type {Caller} from '../accounts/authenticator';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import type {Writer} from '../database/access';
+import type {Caller} from '../http/caller';
 import {repeat} from '../http/repeat';
 import {languageOf, publicUrlFor} from '../http/request';
 import {route} from '../http/route';

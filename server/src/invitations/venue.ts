@@ -1,14 +1,14 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
+import {ANYONE, maySee} from '@dailymenu/core/visibility';
+import {In} from 'typeorm';
 import type {Reader} from '../database/access';
-import {readByIds} from '../database/readByIds';
-import {selectRows} from '../database/select';
+import {readByIds} from '../database/byId';
 import {menuOn} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
 import {Menus} from '../menus/tables';
+import {withMenu} from '../menus/withRestaurant';
 import type {Day} from '../nearby/day';
-import {withMenu} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
-import {ANYONE, maySee} from '../restaurants/visibility';
 import type {InvitationRow} from './tables';
 
 /** A restaurant and its menu of one day, as anyone may see them. */
@@ -21,7 +21,7 @@ export async function readVenues(db: Reader, lunches: Slot[]): Promise<(Venue | 
     const ids = lunches.map(({restaurantId}) => restaurantId);
     const dates = [...new Set(lunches.map(({date}) => date))];
     const restaurants = await readByIds(db, Restaurants, ids);
-    const menus = await selectRows(db, Menus, '"restaurantId" IN (:...ids) AND date IN (:...dates)', {ids, dates});
+    const menus = await db.findBy(Menus, {restaurantId: In(ids), date: In(dates)});
     return lunches.map(({restaurantId, date}) => {
         const restaurant = restaurants.get(restaurantId);
         const menu = menus.find(each => each.restaurantId === restaurantId && each.date === date);
@@ -42,6 +42,6 @@ export async function venueOfLunch(db: Reader, day: Day, {restaurantId, date}: S
     }
     const menu = await menuOn(db, restaurantId, date);
     const {restaurant} = venue;
-    const isVisible = menu && maySee(ANYONE, {hidden: restaurant.status === 'hidden', ...restaurant}, menu);
+    const isVisible = menu && maySee(ANYONE, restaurant, menu);
     return {restaurant, menu: isVisible ? presentMenu(menu) : null};
 }

@@ -1,5 +1,6 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import {toEuros} from '@dailymenu/core/money';
+import {menuStatus} from '@dailymenu/core/visibility';
 import type {MenuRow} from './tables';
 
 export function presentMenu(row: MenuRow): Menu {
@@ -10,7 +11,7 @@ export function presentMenu(row: MenuRow): Menu {
         courses: row.courses,
         formulaPrice: row.formulaPriceCents === null ? null : toEuros(row.formulaPriceCents),
         price: row.priceCents === null ? null : toEuros(row.priceCents),
-        status: row.hidden ? 'hidden' : row.published ? 'published' : 'draft',
+        status: menuStatus(row),
         publishedAt: row.publishedAt,
         likeCount: row.likeCount,
     };

@@ -3,17 +3,16 @@ import {MAX_MENU_DAYS_AHEAD} from '@dailymenu/core/limits';
 import {toCents} from '@dailymenu/core/money';
 import {addDays} from '@dailymenu/core/parisTime';
 import {randomUUID} from 'node:crypto';
-import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
-import {insertOrUpdate} from '../database/bulkInsert';
-import {announceMenu} from '../notifications/outbox';
+import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
-import {updateRestaurant} from '../restaurants/editing';
 import {ownedRestaurant} from '../restaurants/lookUp';
 import type {RestaurantRow} from '../restaurants/tables';
+import {updateRestaurant} from '../restaurants/writing';
 import {menuOn, menusBefore, visibleMenu} from './lookUp';
-import {Menus, type MenuRow} from './tables';
+import {type MenuRow} from './tables';
+import {putMenu, updateMenu} from './writing';
 
 function assertPostable(db: Reader, date: string): void {
     if (date < db.today) {
@@ -30,7 +29,7 @@ export async function saveMenu(
     restaurant: RestaurantRow,
     date: string,
     input: MenuInput,
-): Promise<MenuRow> {
+): Promise<{menu: MenuRow; isFirstPublication: boolean}> {
     assertPostable(db, date);
     const published = input.status === 'published';
     const before = await menuOn(db, restaurant.id, date);
@@ -48,23 +47,17 @@ export async function saveMenu(
         ...(before ?? {id: randomUUID(), restaurantId: restaurant.id, date, hidden: false, likeCount: 0}),
         ...edit,
     };
-    await insertOrUpdate(db, Menus, menu, Object.keys(edit) as (keyof MenuRow)[]);
-    db.changed('restaurant', restaurant.id);
-    if (published && !before?.publishedAt) {
-        await announceMenu(db, restaurant, menu);
-    }
+    await putMenu(db, menu, Object.keys(edit) as (keyof MenuRow)[]);
     if (published && !restaurant.claimed) {
         await updateRestaurant(db, restaurant, {claimed: true});
     }
-    return menu;
+    return {menu, isFirstPublication: published && !before?.publishedAt};
 }
 
 export async function withdrawMenu(db: Writer, caller: Caller, id: string): Promise<MenuRow> {
     const {menu} = await visibleMenu(db, await userOf(db, caller), id);
     await ownedRestaurant(db, caller, menu.restaurantId);
-    await db.update(Menus, {id}, {published: false});
-    db.changed('restaurant', menu.restaurantId);
-    return {...menu, published: false};
+    return updateMenu(db, menu, {published: false});
 }
 
 /** That day's menu, and the one that "copy yesterday" takes: the latest published before it. */

@@ -1,16 +1,16 @@
 import type {FastifyInstance} from 'fastify';
+import {userOf} from '../accounts/users';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import {ownedRestaurant} from '../restaurants/lookUp';
 import {presentMenu} from './present';
-import {readForEditing, saveMenu, withdrawMenu} from './publishing';
+import {readForEditing, withdrawMenu} from './publishing';
+import {listOwned, readDetail} from './withRestaurant';
 
 export function menuRoutes(app: FastifyInstance, {database}: Context): void {
-    route(app, 'PUT /menus/:date', ({caller, params, body}) =>
-        database.write(async db => {
-            const restaurant = await ownedRestaurant(db, caller, body.restaurantId);
-            return presentMenu(await saveMenu(db, restaurant, params.date, body));
-        }),
+    route(app, 'GET /restaurants/:id', ({caller, params}) => database.read(db => readDetail(db, caller, params.id)));
+    route(app, 'GET /me/restaurants', ({caller, query}) =>
+        database.read(async db => listOwned(db, await userOf(db, caller), query)),
     );
     route(app, 'POST /menus/:id/withdraw', async ({caller, params}) =>
         presentMenu(await database.write(db => withdrawMenu(db, caller, params.id))),

@@ -1,4 +1,5 @@
 import type {Course} from '@dailymenu/core/api/menus';
+import {MENU_ON_SHOW} from '@dailymenu/core/visibility';
 import {column, table} from '../database/table';
 
 export interface MenuRow {
@@ -28,5 +29,10 @@ export const Menus = table<MenuRow>('menus', {
     publishedAt: column.text,
     likeCount: column.integer,
 });
+
+/** `MENU_ON_SHOW` as an SQL condition on `menus`. */
+export const MENU_IS_ON_SHOW = Object.entries(MENU_ON_SHOW)
+    .map(([flag, value]) => `menus.${flag} = ${value}`)
+    .join(' AND ');
 
 export const menuTables = [Menus];

@@ -1,18 +1,20 @@
 import type {InputOf} from '@dailymenu/core/api/endpoints';
 import type {Page} from '@dailymenu/core/api/fields';
 import type {ModerationAction, QueuedReport, Report, ReportInput} from '@dailymenu/core/api/moderation';
+import type {Viewer} from '@dailymenu/core/visibility';
 import {randomUUID} from 'node:crypto';
 import type {Reader, Writer} from '../database/access';
+import {readByIds} from '../database/byId';
 import {readPage} from '../database/paging';
-import {readByIds} from '../database/readByIds';
 import {visibleMenu} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
 import {Menus} from '../menus/tables';
+import {updateMenu} from '../menus/writing';
 import {Refusal} from '../refusal';
 import {visibleRestaurant} from '../restaurants/lookUp';
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants} from '../restaurants/tables';
-import type {Viewer} from '../restaurants/visibility';
+import {updateRestaurant} from '../restaurants/writing';
 import {Reports, type ReportRow} from './tables';
 
 export async function fileReport(db: Writer, reporter: Viewer, input: ReportInput): Promise<Report> {
@@ -39,9 +41,9 @@ export async function listReports(
     db: Reader,
     {status, ...page}: InputOf<'GET /reports'>['query'],
 ): Promise<Page<QueuedReport>> {
-    const query = db.createQueryBuilder(Reports, 'report').where({status});
     const {items: reports, nextCursor} = await readPage(
-        query,
+        db,
+        {table: Reports, where: 'status = :status', parameters: {status}},
         {by: ['createdAt', 'id'], direction: status === 'open' ? 'ASC' : 'DESC'},
         page,
     );
@@ -71,12 +73,10 @@ export async function settleReport(db: Writer, id: string, action: ModerationAct
     }
     const {targetType, targetId} = report;
     if (action !== 'dismiss') {
-        await db.update<{id: string; hidden: boolean}>(
-            targetType === 'menu' ? Menus : Restaurants,
-            {id: targetId},
-            {hidden: action === 'hide'},
-        );
-        db.changed('restaurant', report.restaurantId);
+        const change = {hidden: action === 'hide'};
+        await (targetType === 'menu'
+            ? updateMenu(db, {id: targetId, restaurantId: report.restaurantId}, change)
+            : updateRestaurant(db, {id: targetId}, change));
     }
     // A Hide answers everyone who reported the same thing.
     await db.update(Reports, action === 'hide' ? {targetId} : {id}, {status: 'resolved'});

@@ -1,10 +1,9 @@
 import type {Position} from '@dailymenu/core/distance';
+import {ANYONE, maySee} from '@dailymenu/core/visibility';
 import type {Reader} from '../database/access';
-import {selectRows} from '../database/select';
 import {ViewTallies, type ViewTally} from '../discovery/tables';
 import {Menus, type MenuRow} from '../menus/tables';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
-import {ANYONE, maySee} from '../restaurants/visibility';
 import {squareOf} from './grid';
 
 export interface Listing {
@@ -17,19 +16,23 @@ export interface Listing {
 /** Of these restaurants, the ones that anyone may see, each with its visible menus of these dates. */
 export async function readListings(db: Reader, ids: string[], dates: string[]): Promise<Map<string, Listing>> {
     const listings = new Map<string, Listing>();
-    for (const restaurant of await selectRows(db, Restaurants, 'id IN (:...ids)', {ids})) {
+    for (const restaurant of await db.rows('SELECT * FROM restaurants WHERE id IN (:...ids)', {ids}, Restaurants)) {
         if (maySee(ANYONE, restaurant)) {
             listings.set(restaurant.id, {restaurant, menus: []});
         }
     }
-    const ofThoseDays = '"restaurantId" IN (:...ids) AND date IN (:...dates)';
-    for (const menu of dates.length > 0 ? await selectRows(db, Menus, ofThoseDays, {ids, dates}) : []) {
+    const ofThoseDays = 'SELECT * FROM menus WHERE "restaurantId" IN (:...ids) AND date IN (:...dates)';
+    for (const menu of dates.length > 0 ? await db.rows(ofThoseDays, {ids, dates}, Menus) : []) {
         const listing = listings.get(menu.restaurantId);
         if (listing && maySee(ANYONE, listing.restaurant, menu)) {
             listing.menus.push(menu);
         }
     }
-    for (const tally of await selectRows(db, ViewTallies, '"restaurantId" IN (:...ids)', {ids})) {
+    for (const tally of await db.rows(
+        'SELECT * FROM view_tallies WHERE "restaurantId" IN (:...ids)',
+        {ids},
+        ViewTallies,
+    )) {
         const listing = listings.get(tally.restaurantId);
         if (listing) {
             listing.tally = tally;

@@ -5,9 +5,10 @@ import {repeat} from '../http/repeat';
 import {route} from '../http/route';
 import {listAlternatives, listNearby} from './list';
 import {drawMenus} from './menuMatch';
+import type {NearbyIndex} from './nearbyIndex';
 import {listPins} from './pins';
 
-export async function nearbyRoutes(app: FastifyInstance, {nearby}: Context): Promise<void> {
+export async function nearbyRoutes(app: FastifyInstance, {nearby}: Context & {nearby: NearbyIndex}): Promise<void> {
     await nearby.lookAhead();
     repeat(app, "load tomorrow's menus", MINUTE_MS, () => nearby.lookAhead());
 

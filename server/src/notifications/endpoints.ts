@@ -1,7 +1,8 @@
 import type {PushEndpointInput} from '@dailymenu/core/api/notifications';
 import {isIP} from 'node:net';
 import {encrypt, generateVAPIDKeys, type VapidKeys} from 'web-push';
-import {Sessions, type SessionRow} from '../accounts/tables';
+import {savePushEndpoint} from '../accounts/sessions';
+import {type SessionRow} from '../accounts/tables';
 import type {Reader, Writer} from '../database/access';
 import type {Database} from '../database/database';
 import {isLoopback} from '../exposure';
@@ -29,10 +30,6 @@ function assertEncrypts({p256dh, auth}: {p256dh: string; auth: string}): void {
     }
 }
 
-export async function forgetEndpoint(db: Writer, pushEndpoint: string): Promise<void> {
-    await db.update(Sessions, {pushEndpoint}, {pushEndpoint: null, pushKeys: null});
-}
-
 export async function setEndpoint(
     db: Writer,
     {id, language}: Pick<SessionRow, 'id' | 'language'>,
@@ -45,10 +42,8 @@ export async function setEndpoint(
     }
     if (endpoint) {
         assertUsable(new URL(endpoint), settings);
-        // A browser keeps its endpoint when somebody else signs in on it.
-        await forgetEndpoint(db, endpoint);
     }
-    await db.update(Sessions, {id}, {pushEndpoint: endpoint, pushKeys, language});
+    await savePushEndpoint(db, id, {pushEndpoint: endpoint, pushKeys, language});
 }
 
 async function storedKeys(db: Reader): Promise<VapidKeys | undefined> {

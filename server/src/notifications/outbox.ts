@@ -1,5 +1,6 @@
 import {parisInstant, parisTime} from '@dailymenu/core/parisTime';
 import {isQuietAt} from '@dailymenu/core/quietHours';
+import {ANYONE, maySee} from '@dailymenu/core/visibility';
 import type {ParseKeys} from 'i18next';
 import {randomUUID} from 'node:crypto';
 import {MoreThan} from 'typeorm';
@@ -9,7 +10,6 @@ import {inBatches} from '../database/batches';
 import {bulkInsert} from '../database/bulkInsert';
 import type {MenuRow} from '../menus/tables';
 import type {RestaurantRow} from '../restaurants/tables';
-import {ANYONE, maySee} from '../restaurants/visibility';
 import {Favourites} from '../saved/tables';
 import {asId, nextIdNumber} from './ids';
 import {Notices, Notifications, type NoticeRow} from './tables';

@@ -1,8 +1,8 @@
 import {In, LessThanOrEqual, type FindOptionsWhere} from 'typeorm';
+import {forgetPushEndpoint} from '../accounts/sessions';
 import {HOUR_MS} from '../clock';
 import type {Reader, Writer} from '../database/access';
 import {inBatches} from '../database/batches';
-import {forgetEndpoint} from './endpoints';
 import {prepareDeliveries, type Delivery} from './rendering';
 import {Notifications, type NotificationRow} from './tables';
 
@@ -56,7 +56,7 @@ export async function recordOutcomes(db: Writer, sent: SentPush[]): Promise<void
     await schedule(db, ended, null);
     for (const push of sent) {
         if (push.next === 'forgetEndpoint') {
-            await forgetEndpoint(db, push.endpoint);
+            await forgetPushEndpoint(db, push.endpoint);
         } else if (push.next === 'retry') {
             await schedule(db, [push.row.id], retryTime(db, push, push.waitMs));
             await db.increment(Notifications, {id: push.row.id}, 'pushTries', 1);

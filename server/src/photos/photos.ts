@@ -1,11 +1,11 @@
 import {PHOTO_LIMITS} from '@dailymenu/core/limits';
+import {ANYONE} from '@dailymenu/core/visibility';
 import type {Reader, Writer} from '../database/access';
 import {Refusal} from '../refusal';
-import {updateRestaurant} from '../restaurants/editing';
 import {visibleRestaurant} from '../restaurants/lookUp';
+import {publicNameOf} from '../restaurants/photoNames';
 import type {RestaurantRow} from '../restaurants/tables';
-import {ANYONE} from '../restaurants/visibility';
-import {publicNameOf} from './names';
+import {updateRestaurant} from '../restaurants/writing';
 import {Photos, type PhotoSizes} from './tables';
 
 /** A photo that the restaurant has already is left as it is. */

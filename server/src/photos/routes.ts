@@ -9,9 +9,9 @@ import type {Context} from '../context';
 import {route} from '../http/route';
 import {Refusal} from '../refusal';
 import {ownedRestaurant} from '../restaurants/lookUp';
+import {photoIdOf} from '../restaurants/photoNames';
 import {presentRestaurant} from '../restaurants/present';
 import {encodePhoto} from './encode';
-import {photoIdOf} from './names';
 import {addPhoto, readPhoto, removePhoto} from './photos';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;

@@ -1,7 +1,7 @@
-import {readCsv, type CsvRecord} from '../imports/csvFile';
-import {parseDecimal} from '../imports/decimal';
-import type {Tally} from '../imports/tally';
-import type {OnProgress} from '../imports/textFile';
+import {readCsv, type CsvRecord} from '../inputFiles/csvFile';
+import {parseDecimal} from '../inputFiles/decimal';
+import type {RowReasons} from '../inputFiles/rowReasons';
+import type {OnProgress} from '../inputFiles/textFile';
 import type {House} from './houseNumbers';
 import {readGazetteer, type Town} from './towns';
 import {wordsOf} from './words';
@@ -102,7 +102,11 @@ function toAddress({cells, overflows}: Row, towns: Map<string, Town>): Address |
 }
 
 /** The addresses of a BAN or BAL file, a few hundred at a time. */
-export async function* readAddresses(path: string, onProgress: OnProgress, skipped?: Tally): AsyncGenerator<Address[]> {
+export async function* readAddresses(
+    path: string,
+    onProgress: OnProgress,
+    skipped?: RowReasons,
+): AsyncGenerator<Address[]> {
     const {towns} = readGazetteer();
     // A file may be older than a merger of communes.
     const byCode = new Map([

@@ -1,8 +1,8 @@
 import type {Place} from '@dailymenu/core/api/places';
 import type {Position} from '@dailymenu/core/distance';
 import type {Reader} from '../database/access';
+import {readByIds} from '../database/byId';
 import type {Database} from '../database/database';
-import {readByIds} from '../database/readByIds';
 import {AddressBook} from './addressBook';
 import {AddressSearch} from './addressSearch';
 import {readBuiltInTowns} from './builtInTowns';

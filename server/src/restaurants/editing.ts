@@ -7,13 +7,14 @@ import {
 import type {Position} from '@dailymenu/core/distance';
 import {fold} from '@dailymenu/core/folding';
 import {randomUUID} from 'node:crypto';
-import type {Caller} from '../accounts/authenticator';
 import {userOf} from '../accounts/users';
 import type {Reader, Writer} from '../database/access';
+import type {Caller} from '../http/caller';
 import type {Geocoder} from '../places/geocoder';
 import {Refusal} from '../refusal';
 import {ownedRestaurant} from './lookUp';
-import {Restaurants, type RestaurantRow} from './tables';
+import {type RestaurantRow} from './tables';
+import {insertRestaurants, updateRestaurant} from './writing';
 
 /** A restaurant as its manager creates it; an import or the sample then sets what differs. */
 export function newRestaurant(fields: RestaurantInput & Position, ownerId: string, now: Date): RestaurantRow {
@@ -31,16 +32,6 @@ export function newRestaurant(fields: RestaurantInput & Position, ownerId: strin
         sourceKey: null,
         createdAt: now.toISOString(),
     };
-}
-
-export async function updateRestaurant(
-    db: Writer,
-    restaurant: RestaurantRow,
-    changes: Partial<RestaurantRow>,
-): Promise<RestaurantRow> {
-    await db.update(Restaurants, {id: restaurant.id}, changes);
-    db.changed('restaurant', restaurant.id);
-    return {...restaurant, ...changes};
 }
 
 function givenPosition({lat, lon}: RestaurantChanges): Position | undefined {
@@ -64,8 +55,7 @@ export async function createRestaurant(
     const owner = await userOf(db, caller, 'manager');
     const position = givenPosition(input) ?? (await locate(db, geocoder, input.address));
     const restaurant = newRestaurant({...input, ...position}, owner.id, db.now);
-    await db.insert(Restaurants, restaurant);
-    db.changed('restaurant', restaurant.id);
+    await insertRestaurants(db, [restaurant]);
     return restaurant;
 }
 

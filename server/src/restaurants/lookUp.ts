@@ -1,10 +1,10 @@
-import type {Caller} from '../accounts/authenticator';
+import {manages, maySee, type ANYONE, type Viewer} from '@dailymenu/core/visibility';
 import {userOf} from '../accounts/users';
 import type {Reader} from '../database/access';
-import {selectById} from '../database/select';
+import {readById} from '../database/byId';
+import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
 import {Restaurants, type RestaurantRow} from './tables';
-import {maySee, type ANYONE, type Viewer} from './visibility';
 
 /** What is absent and what the viewer may not see get the same refusal. */
 export function assertVisible(viewer: Viewer | typeof ANYONE, restaurant: RestaurantRow | undefined): RestaurantRow {
@@ -19,13 +19,13 @@ export async function visibleRestaurant(
     viewer: Viewer | typeof ANYONE,
     id: string,
 ): Promise<RestaurantRow> {
-    return assertVisible(viewer, await selectById(db, Restaurants, id));
+    return assertVisible(viewer, await readById(db, Restaurants, id));
 }
 
 export async function ownedRestaurant(db: Reader, caller: Caller, id: string): Promise<RestaurantRow> {
     const user = await userOf(db, caller);
     const restaurant = await visibleRestaurant(db, user, id);
-    if (restaurant.ownerId !== user.id || !user.roles.includes('manager')) {
+    if (!manages(user, restaurant)) {
         throw new Refusal(403, 'refusals.ownerOnly');
     }
     return restaurant;

@@ -1,5 +1,5 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
-import {photoUrlsOf} from '../photos/names';
+import {photoUrlsOf} from './photoNames';
 import type {RestaurantRow} from './tables';
 
 export function presentRestaurant(row: RestaurantRow): Restaurant {

@@ -1,12 +1,11 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
+import {ANYONE, maySee, type Viewer} from '@dailymenu/core/visibility';
 import type {Reader, Writer} from '../database/access';
+import {readByIds} from '../database/byId';
 import {readPage, type PageRequest} from '../database/paging';
-import {readByIds} from '../database/readByIds';
-import {selectRows} from '../database/select';
+import {withTodaysMenus} from '../menus/withRestaurant';
 import {visibleRestaurant} from '../restaurants/lookUp';
-import {withTodaysMenus} from '../restaurants/reading';
 import {Restaurants} from '../restaurants/tables';
-import {ANYONE, maySee, type Viewer} from '../restaurants/visibility';
 import {Favourites} from './tables';
 
 export async function addFavourite(db: Writer, user: Viewer, restaurantId: string): Promise<void> {
@@ -23,7 +22,7 @@ export async function removeFavourite(db: Writer, userId: string, restaurantId: 
 }
 
 export async function favouriteIds(db: Reader, userId: string): Promise<string[]> {
-    const favourites = await selectRows(db, Favourites, '"userId" = :userId', {userId});
+    const favourites = await db.rows('SELECT * FROM favourites WHERE "userId" = :userId', {userId}, Favourites);
     return favourites.map(favourite => favourite.restaurantId);
 }
 
@@ -32,8 +31,8 @@ export async function listFavourites(
     userId: string,
     page: PageRequest,
 ): Promise<AnswerOf<'GET /me/favourites'>> {
-    const query = db.createQueryBuilder(Favourites, 'favourite').where({userId});
-    const {items, nextCursor} = await readPage(query, {by: ['createdAt', 'restaurantId'], direction: 'DESC'}, page);
+    const own = {table: Favourites, where: '"userId" = :userId', parameters: {userId}};
+    const {items, nextCursor} = await readPage(db, own, {by: ['createdAt', 'restaurantId'], direction: 'DESC'}, page);
     const restaurants = await readByIds(
         db,
         Restaurants,

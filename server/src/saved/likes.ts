@@ -1,14 +1,16 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
+import {ANYONE, maySee, type Viewer} from '@dailymenu/core/visibility';
 import type {Reader, Writer} from '../database/access';
 import {inBatches} from '../database/batches';
+import {bulkInsert} from '../database/bulkInsert';
+import {readByIds} from '../database/byId';
 import {readPage, type PageRequest} from '../database/paging';
-import {readByIds} from '../database/readByIds';
 import {visibleMenu} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
 import {Menus} from '../menus/tables';
+import {updateMenu} from '../menus/writing';
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants} from '../restaurants/tables';
-import {ANYONE, maySee, type Viewer} from '../restaurants/visibility';
 import {Likes} from './tables';
 
 const ADD_LIKE = `INSERT INTO likes ("userId", "menuId", "createdAt") VALUES (:userId, :menuId, :createdAt)
@@ -18,15 +20,26 @@ const REMOVE_LIKE = 'DELETE FROM likes WHERE "userId" = :userId AND "menuId" = :
 /** Counts the likes of those menus again, leaving out the owner's. */
 export async function recountLikes(db: Writer, menuIds: string[]): Promise<void> {
     for (const batch of inBatches(menuIds)) {
-        const menus = await db.rows<{restaurantId: string}>(
-            `UPDATE menus SET "likeCount" = (
-                SELECT count(*) FROM likes JOIN restaurants ON restaurants.id = menus."restaurantId"
-                WHERE likes."menuId" = menus.id AND likes."userId" <> coalesce(restaurants."ownerId", '')
-             ) WHERE id IN (:...batch) RETURNING "restaurantId"`,
+        const menus = await db.rows<{id: string; restaurantId: string; likes: string}>(
+            `SELECT m.id, m."restaurantId", (
+                SELECT count(*) FROM likes WHERE likes."menuId" = m.id AND likes."userId" <> coalesce(r."ownerId", '')
+             ) AS likes FROM menus m JOIN restaurants r ON r.id = m."restaurantId" WHERE m.id IN (:...batch)`,
             {batch},
         );
-        new Set(menus.map(menu => menu.restaurantId)).forEach(id => db.changed('restaurant', id));
+        for (const menu of menus) {
+            await updateMenu(db, menu, {likeCount: Number(menu.likes)});
+        }
     }
+}
+
+/** For menus whose counts already include these likes. */
+export async function insertCountedLikes(db: Writer, userId: string, menuIds: string[]): Promise<void> {
+    await bulkInsert(
+        db,
+        Likes,
+        menuIds.map(menuId => ({userId, menuId, createdAt: db.now.toISOString()})),
+    );
+    db.changed('history', userId);
 }
 
 export async function setLiked(db: Writer, user: Viewer, menuId: string, liked: boolean): Promise<number> {
@@ -46,8 +59,8 @@ export async function likedMenuIds(db: Reader, userId: string): Promise<string[]
 }
 
 export async function listLiked(db: Reader, userId: string, page: PageRequest): Promise<AnswerOf<'GET /me/likes'>> {
-    const query = db.createQueryBuilder(Likes, 'liked').where({userId});
-    const {items: likes, nextCursor} = await readPage(query, {by: ['createdAt', 'menuId'], direction: 'DESC'}, page);
+    const own = {table: Likes, where: '"userId" = :userId', parameters: {userId}};
+    const {items: likes, nextCursor} = await readPage(db, own, {by: ['createdAt', 'menuId'], direction: 'DESC'}, page);
     const menus = [
         ...(
             await readByIds(

@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
 import {gzipSync} from 'node:zlib';
 import {describe, expect, test} from 'vitest';
-import {readCsv} from '../../src/imports/csvFile';
+import {readCsv} from '../../src/inputFiles/csvFile';
 import {useScratchFiles} from './scratch';
 
 const file = useScratchFiles();

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {expect, test, vi} from 'vitest';
 import {locatedTowns} from '../../src/places/towns';
-import {planImport} from '../../src/restaurants/import/plan';
-import {storeCandidates} from '../../src/restaurants/import/storing';
 import {Restaurants} from '../../src/restaurants/tables';
+import {planImport} from '../../src/workflows/importRestaurants/plan';
+import {storeCandidates} from '../../src/workflows/importRestaurants/storing';
 import {CENTRE, newManager, northOf, signIn} from '../support/cast';
 import {dailymenu} from '../support/commands';
 import {useServer} from '../support/useServer';

@@ -1,7 +1,7 @@
 import {formatAddress} from '@dailymenu/core/texts/address';
 import {describe, expect, test} from 'vitest';
 import {locatedTowns} from '../../src/places/towns';
-import {planImport} from '../../src/restaurants/import/plan';
+import {planImport} from '../../src/workflows/importRestaurants/plan';
 import {collection, point, useScratchFiles} from './scratch';
 
 const file = useScratchFiles();

@@ -1,11 +1,11 @@
-import {backedUpTables} from '../../src/backup/format';
-import {allTables} from '../../src/database/allTables';
+import {allTables} from '../../src/assembly/tables';
 import {Database} from '../../src/database/database';
 import {readSettings} from '../../src/settings';
+import {backedUpTables} from '../../src/workflows/backup/format';
 
 /** Opens the database that those settings name, for the time of some work. */
 export async function inDatabase<Result>(env: Record<string, string>, work: (database: Database) => Promise<Result>) {
-    const database = await Database.open(readSettings(env, {}).database, () => new Date());
+    const database = await Database.open(readSettings(env, {}).database, allTables, () => new Date());
     return work(database).finally(() => database.close());
 }
 
@@ -27,7 +27,7 @@ export const emptyTablesOf = (contents: Record<string, string[]>) =>
 
 export const NOT_BACKED_UP = {streets: [], address_towns: [], notices: [], notifications: []};
 
-const EVERY_ROW = backedUpTables
+const EVERY_ROW = backedUpTables(allTables)
     .map(({name, columns}) => `SELECT concat_ws('|', ${columns.map(each => `"${each.name}"`)}) AS line FROM ${name}`)
     .join(' UNION ALL ');
 

@@ -1,0 +1,59 @@
+import type {CsvLayout} from '../../inputFiles/csvHeader';
+
+const tagged = (key: string): string[] => [`addr:${key}`, `contact:${key}`];
+
+/** What a spreadsheet's columns, or a feature's properties, may be called. */
+export const COLUMNS = {
+    name: [
+        'name',
+        'nom',
+        'restaurant name',
+        'nom du restaurant',
+        'nom restaurant',
+        "nom de l'établissement",
+        'enseigne',
+        'restaurant',
+        'établissement',
+        'name:fr',
+    ],
+    lat: ['latitude', 'lat', 'y'],
+    lon: ['longitude', 'lon', 'lng', 'long', 'x'],
+    position: ['coordinates', 'coordonnées', 'coordonnées GPS', 'GPS', 'position', 'geo point', 'geo point 2d'],
+    address: ['address', 'adresse', 'adresse postale', 'adresse complète', 'street address', 'addr:full'],
+    houseNumber: [...tagged('housenumber'), 'housenumber', 'house number', 'numéro de voie', 'numéro de rue', 'numéro'],
+    street: [...tagged('street'), 'street', 'rue', 'voie', 'nom de la voie', 'addr:place', 'lieu-dit'],
+    postcode: [...tagged('postcode'), 'postcode', 'postal code', 'zip', 'zip code', 'code postal', 'CP'],
+    town: [...tagged('city'), 'city', 'town', 'ville', 'commune'],
+    phone: ['phone', 'contact:phone', 'téléphone', 'tél', 'phone number', 'numéro de téléphone', 'contact:mobile'],
+    cuisines: ['cuisine', 'cuisines', 'type de cuisine', 'spécialité', 'spécialités'],
+    atmospheres: ['atmosphere', 'atmospheres', 'ambiance', 'ambiances'],
+    terrace: ['outdoor_seating', 'terrace', 'terrasse'],
+    priceBand: ['price band', 'priceBand', 'gamme de prix'],
+    lunchMinutes: ['lunch minutes', 'avgLunchMinutes', 'duration', 'durée', 'durée du déjeuner', 'durée du repas'],
+    lunchOpen: ['lunch open', 'lunchOpen', 'opens', 'ouverture', 'ouverture midi', "heure d'ouverture"],
+    lunchClose: ['lunch close', 'lunchClose', 'closes', 'fermeture', 'fermeture midi', 'heure de fermeture'],
+    lunchHours: ['lunch hours', 'horaires midi', 'horaires du midi', 'horaires du déjeuner'],
+    openingHours: ['opening_hours', 'hours', 'horaires', "horaires d'ouverture"],
+    amenity: ['amenity'],
+    osmId: ['full_id', 'osm_url', 'meta_osm_url', 'osm_id', 'id'],
+    osmType: ['osm_type', 'type'],
+    osmWayId: ['osm_way_id'],
+} as const;
+
+export type Column = keyof typeof COLUMNS;
+export type Cells = Record<Column, string>;
+
+/** Empty, or one of the ways to write that nothing is known. */
+export function isBlank(cell: string): boolean {
+    return /^(-*|#?n\/a|n\.?c\.?|null|nan)$/i.test(cell);
+}
+
+export const CSV_LAYOUT: CsvLayout<Column> = {
+    columns: COLUMNS,
+    needs: [
+        ['name', 'lat', 'lon'],
+        ['name', 'position'],
+        ['name', 'address'],
+        ['name', 'street'],
+    ],
+};

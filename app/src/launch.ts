@@ -5,7 +5,7 @@ import {openLink, setLinkStage} from './services/links';
 import {startingLink, watchLinks} from './services/linksDevice';
 import {currentSession, useSession} from './services/session';
 import {startServices} from './services/startServices';
-import {hideToast} from './services/toast';
+import {hideAllToasts} from './services/toast';
 import {signedInTasks} from './signedInTasks';
 
 type SignInStep = 'SignIn/Email' | 'SignIn/Code' | 'SignIn/Name';
@@ -33,7 +33,7 @@ async function showRoot(): Promise<void> {
     setLinkStage('changing');
     stopTasks.splice(0).forEach(stop => stop());
     dismissDialog();
-    hideToast();
+    hideAllToasts();
     if (step) {
         navigator.showAlone(step);
         setLinkStage('signIn');

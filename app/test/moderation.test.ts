@@ -53,14 +53,15 @@ test('Dismiss leaves a restaurant visible, and the toast of a Hide undoes it', a
 
     await openQueue();
     await tap('Dismiss: Chez Mimi');
+    await see('Report dismissed: Chez Mimi');
     await seeNo('“Nom abusif”');
     expect(await statusForDiners()).toBe(200);
 
     await tap('Resolved');
     await tap('Hide: Chez Mimi');
-    await see('Diners no longer see it.');
+    await see('Hidden from diners: Chez Mimi');
     expect(await statusForDiners()).toBe(404);
     await tap('Undo');
-    await see('It is no longer hidden.');
+    await see('No longer hidden: Chez Mimi');
     expect(await statusForDiners()).toBe(200);
 });

@@ -1,4 +1,11 @@
-import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
+import {
+    test as base,
+    expect,
+    type BrowserContext,
+    type BrowserContextOptions,
+    type Locator,
+    type Page,
+} from '@playwright/test';
 import {readFileSync} from 'node:fs';
 import {CENTRE, type Backend, type Member} from '../../server/test/support/cast';
 import {startHostedServer} from '../../server/test/support/hostedServer';
@@ -52,6 +59,13 @@ export const test = base.extend<Fixtures>({
                         (window as any).pushSubscription ?? Promise.reject(new DOMException('', 'AbortError'));
                 }
             });
+            // A script clicks faster than a person, and the app would take that for double taps.
+            await context.addInitScript(() => {
+                let time = 0;
+                const stamp = event =>
+                    Object.defineProperty(event, 'timeStamp', {value: (time += (window as any).tapGapMs ?? 2000)});
+                addEventListener('click', stamp, {capture: true});
+            });
             contexts.push(context);
             context.on('weberror', error => faults.push(String(error.error().stack)));
             context.on('console', message => {
@@ -74,6 +88,19 @@ export const visible = (page: Page) => page.locator('.screen:not([inert])');
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 
 export const openTab = (page: Page, name: string) => page.getByRole('navigation').getByRole('button', {name}).click();
+
+/** Clicks a control, waits for `meanwhile`, and clicks the same place again: by the page's clock, `gapMs` later. */
+export async function doubleTap(control: Locator, meanwhile: () => Promise<unknown>, gapMs = 300) {
+    const page = control.page();
+    await control.hover();
+    await page.mouse.down();
+    await page.mouse.up();
+    await meanwhile();
+    await page.evaluate(`window.tapGapMs = ${gapMs}`);
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.evaluate('delete window.tapGapMs');
+}
 
 /** Waits until nothing has loaded for a second. Playwright's 'networkidle' never comes: the app waits on the server. */
 export function settled(page: Page) {

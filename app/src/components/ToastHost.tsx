@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {hideToast, useToast} from '../services/toast';
+import {hideToast, MAX_TOASTS_SHOWN, useToasts, type Toast} from '../services/toast';
 import {GUTTER, makeStyles, RADIUS} from '../styles/theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -10,17 +10,11 @@ import {useLargeText} from './useLargeText';
 const OVER_A_LIST = 84;
 const GAP = 12;
 
-export function ToastHost(): ReactNode {
+function ToastView({id, message, action}: Toast): ReactNode {
     const styles = useStyles();
-    const {toast, foot} = useToast();
     const stacked = useLargeText();
-    if (!toast) {
-        return null;
-    }
-    const {message, action} = toast;
-    const bottom = foot ? foot.height + GAP : OVER_A_LIST;
     return (
-        <View style={[styles.toast, {bottom}, !stacked && styles.inLine, !action && styles.passive]}>
+        <View testID="toast" style={[styles.toast, !stacked && styles.inLine, !action && styles.passive]}>
             <Text
                 role="alert"
                 variant="subtitle"
@@ -33,7 +27,7 @@ export function ToastHost(): ReactNode {
                     feedback="dim"
                     style={styles.action}
                     onPress={() => {
-                        hideToast();
+                        hideToast(id);
                         action.onPress();
                     }}>
                     <Text variant="title" color="primaryTint">
@@ -45,14 +39,24 @@ export function ToastHost(): ReactNode {
     );
 }
 
+/** The oldest is on top, so that none moves when it leaves. */
+export function ToastHost(): ReactNode {
+    const styles = useStyles();
+    const {toasts, foot} = useToasts();
+    return (
+        toasts.length > 0 && (
+            <View style={[styles.pile, {bottom: foot ? foot.height + GAP : OVER_A_LIST}]}>
+                {toasts.slice(0, MAX_TOASTS_SHOWN).map(toast => (
+                    <ToastView key={toast.id} {...toast} />
+                ))}
+            </View>
+        )
+    );
+}
+
 const useStyles = makeStyles(({colors}) => ({
-    toast: {
-        position: 'absolute',
-        left: GUTTER,
-        right: GUTTER,
-        borderRadius: RADIUS,
-        backgroundColor: colors.text,
-    },
+    pile: {position: 'absolute', left: GUTTER, right: GUTTER, gap: 8, pointerEvents: 'box-none'},
+    toast: {borderRadius: RADIUS, backgroundColor: colors.text},
     inLine: {flexDirection: 'row', alignItems: 'center'},
     besideAction: {flex: 1},
     passive: {pointerEvents: 'none'},

@@ -14,6 +14,8 @@ import {PAGED} from './paging';
 interface Verdict {
     id: string;
     action: ModerationAction;
+    /** What the report is about, in words. */
+    name: string;
 }
 
 export function fileReport(body: ReportInput): Promise<Report> {

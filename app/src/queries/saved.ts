@@ -2,15 +2,16 @@ import type {Page} from '@dailymenu/core/api/fields';
 import type {Menu} from '@dailymenu/core/api/menus';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {useQuery} from '@tanstack/react-query';
-import {useCallback} from 'react';
+import {createContext, useCallback, useContext} from 'react';
 import {create} from 'zustand';
 import {api} from '../services/api';
 import {messageOf} from '../services/apiError';
 import {ifOnline} from '../services/ifOnline';
+import {translator} from '../services/language';
 import {PERSISTED, queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
 import {useUser} from '../services/session';
-import {showToast} from '../services/toast';
+import {offerUndo, showToast} from '../services/toast';
 import {followLike, useLikeCount} from './likeCounts';
 
 const KINDS = {
@@ -26,6 +27,9 @@ const KINDS = {
     },
 } as const;
 type Kind = keyof typeof KINDS;
+
+/** Set around a list of favourites or of likes. There a tap takes the row away, so it offers Undo. */
+export const SavedListContext = createContext<Kind | undefined>(undefined);
 
 interface Toggle {
     on: boolean;
@@ -50,7 +54,7 @@ function confirm(kind: Kind, id: string, on: boolean): void {
 }
 
 /** Sends one request at a time, until the server holds what the last tap asked for. */
-async function saveTaps(kind: Kind, id: string): Promise<void> {
+async function saveTaps(kind: Kind, id: string, onFailure?: () => void): Promise<void> {
     const key = tapKey(kind, id);
     try {
         let sent: boolean | undefined;
@@ -60,6 +64,7 @@ async function saveTaps(kind: Kind, id: string): Promise<void> {
             confirm(kind, id, sent);
         }
     } catch (error) {
+        onFailure?.();
         showToast(messageOf(error));
         // The request may have arrived although its answer did not.
         void queryClient.invalidateQueries({queryKey: idsKey(kind)});
@@ -69,17 +74,21 @@ async function saveTaps(kind: Kind, id: string): Promise<void> {
 }
 
 /** Reads the stores, not what was last rendered: an answer may have come in since. */
-function flip(kind: Kind, id: string): void {
-    const key = tapKey(kind, id);
-    const unconfirmed = useTaps.getState()[key];
+function isOn(kind: Kind, id: string): boolean {
     const confirmed = queryClient.getQueryData<Page<string>>(idsKey(kind))?.items.includes(id);
-    useTaps.setState({[key]: !(unconfirmed ?? confirmed)});
-    if (unconfirmed === undefined) {
-        void saveTaps(kind, id);
+    return Boolean(useTaps.getState()[tapKey(kind, id)] ?? confirmed);
+}
+
+function turn(kind: Kind, id: string, on: boolean, onFailure?: () => void): void {
+    const key = tapKey(kind, id);
+    const isSaving = useTaps.getState()[key] !== undefined;
+    useTaps.setState({[key]: on});
+    if (!isSaving) {
+        void saveTaps(kind, id, onFailure);
     }
 }
 
-function useToggle(kind: Kind, id: string): Toggle & {confirmed: boolean} {
+function useToggle(kind: Kind, id: string, name: string): Toggle & {confirmed: boolean} {
     const {data: confirmed = false} = useQuery({
         queryKey: idsKey(kind),
         queryFn: ({signal}) => api(KINDS[kind].ids, {signal}),
@@ -87,16 +96,26 @@ function useToggle(kind: Kind, id: string): Toggle & {confirmed: boolean} {
         ...PERSISTED,
     });
     const on = useTaps(taps => taps[tapKey(kind, id)]) ?? confirmed;
-    return {on, confirmed, toggle: ifOnline(() => flip(kind, id))};
+    const isInOwnList = useContext(SavedListContext) === kind;
+
+    function toggle(): void {
+        const wasOn = isOn(kind, id);
+        const undo = ifOnline(() => turn(kind, id, true));
+        const withdrawUndo =
+            wasOn && isInOwnList ? offerUndo(translator.t(`myMenus.removed.${kind}`, {name}), undo) : undefined;
+        turn(kind, id, !wasOn, withdrawUndo);
+    }
+
+    return {on, confirmed, toggle: ifOnline(toggle)};
 }
 
-export function useFavourite(restaurantId: string): Toggle {
-    return useToggle('favourites', restaurantId);
+export function useFavourite({id, name}: Pick<Restaurant, 'id' | 'name'>): Toggle {
+    return useToggle('favourites', id, name);
 }
 
 /** An owner sees their own like, but it is not counted. */
-export function useLike(menu: Menu, restaurant: Pick<Restaurant, 'ownerId'>): Toggle & {count: number} {
-    const {on, confirmed, toggle} = useToggle('likes', menu.id);
+export function useLike(menu: Menu, restaurant: Pick<Restaurant, 'name' | 'ownerId'>): Toggle & {count: number} {
+    const {on, confirmed, toggle} = useToggle('likes', menu.id, restaurant.name);
     const change = useUser().id === restaurant.ownerId ? 0 : Number(on) - Number(confirmed);
     return {on, toggle, count: Math.max(0, useLikeCount(menu) + change)};
 }

@@ -31,7 +31,7 @@ export function LikeButton({menu, restaurant}: {menu: Menu; restaurant: Restaura
 
 export function FavouriteButton({restaurant}: {restaurant: Pick<Restaurant, 'id' | 'name'>}): ReactNode {
     const {t} = useTranslation();
-    const {on, toggle} = useFavourite(restaurant.id);
+    const {on, toggle} = useFavourite(restaurant);
     return (
         <IconButton
             role="checkbox"

@@ -7,7 +7,7 @@ import {undoDismissal} from '../../queries/discovery';
 import {setDismissed} from '../../queries/discoveryHistory';
 import {messageOf} from '../../services/apiError';
 import {ifOnline} from '../../services/ifOnline';
-import {showToast} from '../../services/toast';
+import {offerUndo, showToast} from '../../services/toast';
 
 /** Stands over a card's corner, not in it: a button inside a button is out of a screen reader's reach. */
 export function DismissButton({restaurant: {id, name}}: {restaurant: Restaurant}): ReactNode {
@@ -15,9 +15,11 @@ export function DismissButton({restaurant: {id, name}}: {restaurant: Restaurant}
     const report = (error: unknown): void => showToast(messageOf(error));
 
     function dismissWithUndo(): void {
-        const undo = {label: t('common.undo'), onPress: () => void undoDismissal(id).catch(report)};
-        showToast(t('discovery.dismissed', {name}), undo);
-        setDismissed(id, true).catch(report);
+        const withdrawUndo = offerUndo(t('discovery.dismissed', {name}), () => void undoDismissal(id).catch(report));
+        setDismissed(id, true).catch(error => {
+            withdrawUndo();
+            report(error);
+        });
     }
 
     return (

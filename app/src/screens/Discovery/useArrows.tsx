@@ -32,6 +32,7 @@ export function useArrows(step: number, count: number): Arrows {
                     key={icon}
                     icon={icon}
                     size={14}
+                    repeatable
                     label={t(label)}
                     disabled={atEnd}
                     style={atEnd && styles.disabled}

@@ -13,6 +13,7 @@ import {useAnswerRequest, useBookingRequests} from '../../queries/managerRequest
 import {useNow} from '../../services/clock';
 import {confirm} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
+import {showToast} from '../../services/toast';
 
 function Request({request}: {request: BookingRequest}): ReactNode {
     const {t} = useTranslation();
@@ -27,10 +28,19 @@ function Request({request}: {request: BookingRequest}): ReactNode {
         'aria-label': t('manager.requests.answerFor', {answer: label, name, when}),
     });
 
+    /** The answered row moves down the list, perhaps out of sight. The mutation shows a refusal by itself. */
+    function send(status: 'accepted' | 'declined'): void {
+        const done = t('manager.requests.answerFor', {answer: t(`bookings.status.${status}`), name, when});
+        answer.mutateAsync({id, status}).then(
+            () => showToast(done),
+            () => undefined,
+        );
+    }
+
     async function decline(): Promise<void> {
         const question = {title: t('manager.requests.declineTitle'), message: `${name}\n${when}`};
         if (await confirm({...question, label: t('manager.requests.decline'), destructive: true})) {
-            answer.mutate({id, status: 'declined'});
+            send('declined');
         }
     }
 
@@ -47,7 +57,7 @@ function Request({request}: {request: BookingRequest}): ReactNode {
                     <Button
                         {...named(t('manager.requests.accept'))}
                         busy={sending === 'accepted'}
-                        onPress={ifOnline(() => answer.mutate({id, status: 'accepted'}))}
+                        onPress={ifOnline(() => send('accepted'))}
                     />
                 </>
             )}

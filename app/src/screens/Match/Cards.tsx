@@ -74,6 +74,7 @@ export function Cards({items, total, filters, shuffle}: Props): ReactNode {
                     variant="secondary"
                     icon="arrow-left"
                     label={t('match.next')}
+                    repeatable
                     onPress={() => top.current?.skip()}
                     style={styles.grow}
                 />

@@ -1,4 +1,4 @@
-import type {Report} from '@dailymenu/core/api/moderation';
+import type {QueuedReport, Report} from '@dailymenu/core/api/moderation';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,7 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useReports, useSettleReport} from '../../queries/moderation';
-import {showToast} from '../../services/toast';
+import {offerUndo, showToast} from '../../services/toast';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {ReportRow} from './ReportRow';
 
@@ -18,10 +18,20 @@ export default function Queue(): ReactNode {
     const styles = useStyles();
     const [status, setStatus] = useState<Report['status']>('open');
     const query = useReports(status);
-    const settle = useSettleReport(({id, action}) => {
-        const undo = {label: t('common.undo'), onPress: () => settle.mutate({id, action: 'unhide'})};
-        showToast(t(`moderation.done.${action}`), action === 'hide' ? undo : undefined);
+    const settle = useSettleReport(({id, action, name}) => {
+        const message = t(`moderation.done.${action}`, {name});
+        if (action === 'hide') {
+            offerUndo(message, () => settle.mutate({id, action: 'unhide', name}));
+        } else {
+            showToast(message);
+        }
     });
+    const nameOf = ({
+        target: {
+            restaurant: {name},
+            menu,
+        },
+    }: QueuedReport): string => (menu ? t('moderation.menuOf', {name}) : name);
     return (
         <>
             <View style={styles.bar}>
@@ -45,7 +55,7 @@ export default function Queue(): ReactNode {
                     <ReportRow
                         report={item}
                         underWay={settle.isPending && settle.variables.id === item.id && settle.variables.action}
-                        onAction={action => settle.mutate({id: item.id, action})}
+                        onAction={action => settle.mutate({id: item.id, action, name: nameOf(item)})}
                     />
                 )}
                 maintainVisibleContentPosition={{disabled: true}}

@@ -4,6 +4,7 @@ import {PagedList} from '../../components/PagedList';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useFavourites} from '../../queries/myMenus';
+import {SavedListContext} from '../../queries/saved';
 import {useLanguage} from '../../services/language';
 import {FavouriteRow} from './FavouriteRow';
 import {NothingSaved} from './NothingSaved';
@@ -12,7 +13,7 @@ export default function Favourites(): ReactNode {
     const language = useLanguage();
     const query = useFavourites(useScreenVisible());
     return (
-        <>
+        <SavedListContext value="favourites">
             <PagedList
                 query={query}
                 keyExtractor={({restaurant}) => restaurant.id}
@@ -23,6 +24,6 @@ export default function Favourites(): ReactNode {
                 empty={<NothingSaved kind="noFavourite" />}
             />
             <StaleBanner query={query} />
-        </>
+        </SavedListContext>
     );
 }

@@ -9,6 +9,7 @@ import {StaleBanner} from '../../components/StaleBanner';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useFavourites} from '../../queries/myMenus';
+import {SavedListContext} from '../../queries/saved';
 import {useToday} from '../../services/clock';
 import {whyNoMenu} from '../Restaurant/whyNoMenu';
 import {UpcomingInvitations} from '../Sharing/UpcomingInvitations';
@@ -43,7 +44,7 @@ export default function Home(): ReactNode {
         [pages],
     );
     return (
-        <>
+        <SavedListContext value="favourites">
             <PagedList
                 query={query}
                 items={postedFirst}
@@ -62,6 +63,6 @@ export default function Home(): ReactNode {
                 empty={<NothingSaved kind="noFavourite" />}
             />
             <StaleBanner query={query} />
-        </>
+        </SavedListContext>
     );
 }

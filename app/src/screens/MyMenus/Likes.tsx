@@ -8,6 +8,7 @@ import {useFormat} from '../../components/useFormat';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useLikedMenus} from '../../queries/myMenus';
+import {SavedListContext} from '../../queries/saved';
 import {NothingSaved} from './NothingSaved';
 
 export default function Likes(): ReactNode {
@@ -17,7 +18,7 @@ export default function Likes(): ReactNode {
     const query = useLikedMenus(useScreenVisible());
     const open = useCallback((id: string) => navigation.push('Restaurant/Detail', {id}), [navigation]);
     return (
-        <>
+        <SavedListContext value="likes">
             <PagedList
                 query={query}
                 keyExtractor={({menu}) => menu.id}
@@ -31,6 +32,6 @@ export default function Likes(): ReactNode {
                 empty={<NothingSaved kind="noLike" />}
             />
             <StaleBanner query={query} />
-        </>
+        </SavedListContext>
     );
 }

@@ -8,7 +8,12 @@ export const en = {
     visible: 'Not hidden',
     actions: {hide: 'Hide', dismiss: 'Dismiss', unhide: 'Undo Hide'},
     actionOn: '{{action}}: {{name}}',
-    done: {hide: 'Diners no longer see it.', dismiss: 'Report dismissed.', unhide: 'It is no longer hidden.'},
+    menuOf: 'the menu of {{name}}',
+    done: {
+        hide: 'Hidden from diners: {{name}}',
+        dismiss: 'Report dismissed: {{name}}',
+        unhide: 'No longer hidden: {{name}}',
+    },
     empty: {
         open: {title: 'Nothing to review', message: 'What diners report appears here.'},
         resolved: {title: 'No resolved reports', message: 'What you hide or dismiss moves here.'},
@@ -25,10 +30,11 @@ export const fr: typeof en = {
     visible: 'Non masqué',
     actions: {hide: 'Masquer', dismiss: 'Classer', unhide: 'Rétablir'},
     actionOn: '{{action}} : {{name}}',
+    menuOf: 'le menu de {{name}}',
     done: {
-        hide: 'Les clients ne le voient plus.',
-        dismiss: 'Signalement classé sans suite.',
-        unhide: 'Il n’est plus masqué.',
+        hide: 'Masqué aux clients : {{name}}',
+        dismiss: 'Signalement classé : {{name}}',
+        unhide: 'De nouveau visible : {{name}}',
     },
     empty: {
         open: {title: 'Rien à traiter', message: 'Les signalements des clients s’affichent ici.'},

@@ -7,6 +7,7 @@ export const en = {
         message: 'Tap the star on a restaurant that you like.',
     },
     noLike: {title: 'No liked menus yet', message: 'Tap the heart on a menu to keep it here.'},
+    removed: {favourites: 'Removed from your favourites: {{name}}', likes: 'No longer liked: the menu of {{name}}'},
     browse: 'See menus nearby',
 };
 
@@ -19,5 +20,6 @@ export const fr: typeof en = {
         message: 'Touchez l’étoile d’un restaurant qui vous plaît.',
     },
     noLike: {title: 'Aucun menu aimé pour l’instant', message: 'Touchez le cœur d’un menu pour le garder ici.'},
+    removed: {favourites: 'Retiré de vos favoris : {{name}}', likes: 'Retiré de vos menus aimés : {{name}}'},
     browse: 'Voir les menus à proximité',
 };

@@ -109,8 +109,8 @@ export function LeafletMap({label, area, focus, rings, markers, onMoved, onPress
             </div>
             {moves && !focus && (
                 <View style={styles.zoom}>
-                    <MapButton icon="plus" label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
-                    <MapButton icon="minus" label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />
+                    <MapButton repeatable icon="plus" label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
+                    <MapButton repeatable icon="minus" label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />
                 </View>
             )}
             {tileUrl && (

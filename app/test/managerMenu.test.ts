@@ -4,7 +4,6 @@ import {
     goBack,
     network,
     newDiner,
-    newManager,
     openTab,
     see,
     seeNo,
@@ -14,33 +13,21 @@ import {
     startApp,
     storage,
     tap,
-    TODAY,
     TOMORROW,
     type,
     unreachable,
     visible,
 } from './support';
-import {expectTyped, openDashboard} from './support/manager';
+import {expectTyped, manage, menuOn, openDashboard} from './support/manager';
 import {expectListed, newDistrict} from './support/nearby';
 
 const server = serverForFile();
 beforeEach(() => server.setTime(START));
 
 const POST = /^Post today's menu/;
-const menuOn = async (manager, restaurant, date = TODAY) =>
-    (await manager.ok('GET', `/restaurants/${restaurant.id}/menus/${date}`)).menu;
-
-async function manage(prepare = async (_manager, _restaurant): Promise<unknown> => undefined) {
-    const manager = await newManager(server);
-    const restaurant = await manager.createRestaurant();
-    await prepare(manager, restaurant);
-    await startApp(server, {as: manager});
-    await openDashboard();
-    return {manager, restaurant};
-}
 
 test("three taps post a copy of the latest menu, and Monday's editor says that it is Friday's", async () => {
-    const {manager, restaurant} = await manage(async (owner, place) => {
+    const {manager, restaurant} = await manage(server, async (owner, place) => {
         await owner.publish(place, {date: '2027-03-12', formulaPrice: 11});
         await server.setTime('2027-03-15T09:30:00Z');
         await owner.get('/me');
@@ -61,7 +48,7 @@ test("three taps post a copy of the latest menu, and Monday's editor says that i
 });
 
 test('copying asks before it replaces typed text, and a typed menu can move to another day', async () => {
-    const {manager, restaurant} = await manage((owner, place) => owner.publish(place));
+    const {manager, restaurant} = await manage(server, (owner, place) => owner.publish(place));
     await tap(/^Edit today's menu/);
     await expectTyped('Main 1', 'Bœuf bourguignon');
     await type('Main 1', 'Quenelle de brochet');
@@ -79,7 +66,7 @@ test('copying asks before it replaces typed text, and a typed menu can move to a
 });
 
 test('errors stand beside their fields, a draft may be incomplete, and prices are read as typed', async () => {
-    const {manager, restaurant} = await manage();
+    const {manager, restaurant} = await manage(server);
     await tap(POST);
     await tap('Copy yesterday');
     await see('There is no earlier menu to copy.');
@@ -119,7 +106,7 @@ test('errors stand beside their fields, a draft may be incomplete, and prices ar
 });
 
 test('a draft survives being offline, a restart and an expired sign-in, and goes once it is sent', async () => {
-    const {manager, restaurant} = await manage();
+    const {manager, restaurant} = await manage(server);
     await see('Not posted');
     await network.goOffline();
     await tap(POST);
@@ -150,7 +137,7 @@ test('a draft survives being offline, a restart and an expired sign-in, and goes
 });
 
 test('a draft that could not be saved offers no retry that would publish it', async () => {
-    await manage();
+    await manage(server);
     await tap(POST);
     await type('Main 1', 'Andouillette');
     await type('Menu price (€)', '15');
@@ -161,7 +148,7 @@ test('a draft that could not be saved offers no retry that would publish it', as
 });
 
 test("what was typed before midnight is offered for the new day, and never posted under yesterday's date", async () => {
-    await manage();
+    await manage(server);
     await tap(POST);
     await type('Main 1', 'Saucisson brioché');
     await type('Menu price (€)', '13');
@@ -215,7 +202,7 @@ test('an edit, a withdrawal and a closing show at once on the dashboard and in N
 });
 
 test('what a moderator hid stays on the dashboard, labelled', async () => {
-    await manage(async (owner, place) => {
+    await manage(server, async (owner, place) => {
         const menu = await owner.publish(place);
         const moderator = await newDiner(server);
         await server.makeModerator(moderator.user.authSubject);
@@ -237,7 +224,7 @@ test('what a moderator hid stays on the dashboard, labelled', async () => {
 test('requests are accepted and declined, and the manager is told when the diner was first', async () => {
     const diners = await Promise.all(['Bea', 'Carl', 'Dora'].map(name => newDiner(server, name)));
     const bookings: any[] = [];
-    await manage(async (_owner, {id: restaurantId}) => {
+    await manage(server, async (_owner, {id: restaurantId}) => {
         for (const diner of diners) {
             bookings.push(
                 await diner.ok('POST', '/bookings', {restaurantId, date: TOMORROW, time: '12:30', partySize: 2}),
@@ -263,7 +250,7 @@ test('requests are accepted and declined, and the manager is told when the diner
 });
 
 test('a manager of many restaurants finds one by name', async () => {
-    await manage(owner =>
+    await manage(server, owner =>
         Promise.all([...Array(40).keys(), 'Zéphyr'].map(name => owner.createRestaurant({name: `Relais ${name}`}))),
     );
     await see(/42 restaurants/);

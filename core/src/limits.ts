@@ -2,6 +2,8 @@ export const RADIUS_KM = {min: 0.5, default: 2, max: 10} as const;
 export const MAX_PRICE_EUROS = 500;
 export const MAX_COURSES = 30;
 export const MAX_MENU_DAYS_AHEAD = 366;
+/** As far as a table can be booked, since a menu opens a closed day. */
+export const UPCOMING_MENU_DAYS = 14;
 export const MAX_PAGE_SIZE = 100;
 export const PAST_MENUS_SHOWN = 7;
 export const PHOTO_LIMITS = {count: 6, bytes: 10 * 1024 * 1024, pixels: 50_000_000} as const;

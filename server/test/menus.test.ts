@@ -11,6 +11,7 @@ beforeAll(async () => {
 });
 
 const detail = (viewer, restaurant) => viewer.ok('GET', `/restaurants/${restaurant.id}`);
+const daysOf = menus => menus.map(menu => Number(menu.date.slice(-2)));
 
 describe('publishing', () => {
     test('publishing again is an edit that keeps the id, the likes and the time', async () => {
@@ -86,7 +87,7 @@ describe('publishing', () => {
 });
 
 describe('earlier menus', () => {
-    test('Detail has the seven latest that were published and are visible', async () => {
+    test('Detail has the seven latest that were published, and a hidden one for its owner alone', async () => {
         const restaurant = await manager.createRestaurant();
         for (let day = 10; day <= 21; day++) {
             await manager.publish(restaurant, {date: `2027-03-${day}`, status: day === 18 ? 'draft' : 'published'});
@@ -96,9 +97,11 @@ describe('earlier menus', () => {
         );
         await server.setTime('2027-03-20T10:00:00Z');
 
-        const {pastMenus} = await detail(diner, restaurant);
+        const [seen, owned] = [await detail(diner, restaurant), await detail(manager, restaurant)];
 
-        expect(pastMenus.map(menu => Number(menu.date.slice(-2)))).toEqual([19, 17, 15, 14, 13, 12, 11]);
+        expect(daysOf(seen.pastMenus)).toEqual([19, 17, 15, 14, 13, 12, 11]);
+        expect(daysOf(owned.pastMenus)).toEqual([19, 17, 16, 15, 14, 13, 12]);
+        expect(owned.pastMenus[2].status).toBe('hidden');
     });
 
     test('the menu to copy is the latest earlier one', async () => {
@@ -109,5 +112,6 @@ describe('earlier menus', () => {
             menu: null,
             previous: {date: TOMORROW},
         });
+        expect(daysOf((await manager.ok('GET', `/restaurants/${restaurant.id}/menus/${TODAY}`)).later)).toEqual([10]);
     });
 });

@@ -22,7 +22,7 @@ const screens = {
         tab: 'profile',
         title: 'manager.restaurant.editTitle',
     }),
-    'Manager/Menu': defineScreen<{restaurantId: string}>({
+    'Manager/Menu': defineScreen<{restaurantId: string; date?: string}>({
         path: '/manager/restaurants/:restaurantId/menu',
         tab: 'profile',
         title: 'manager.menu.title',

@@ -2,7 +2,8 @@ import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Menu, MenuInput} from '@dailymenu/core/api/menus';
 import type {Restaurant, RestaurantChanges, RestaurantInput, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
-import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
+import {MAX_PAGE_SIZE, UPCOMING_MENU_DAYS} from '@dailymenu/core/limits';
+import {addDays} from '@dailymenu/core/parisTime';
 import {
     keepPreviousData,
     useInfiniteQuery,
@@ -11,7 +12,7 @@ import {
     type UseInfiniteQueryResult,
     type UseQueryResult,
 } from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {useOnline} from '../services/online';
@@ -22,17 +23,33 @@ import {updateUser} from './account';
 import {PAGED} from './paging';
 
 type MyRestaurants = InfiniteData<AnswerOf<'GET /me/restaurants'>>;
-type DayMenus = AnswerOf<'GET /restaurants/:id/menus/:date'>;
+
+/** A restaurant's menus of every status up to a day, after the latest one that was published before today. */
+export interface PlannedMenus {
+    menus: Menu[];
+    until: string;
+}
 
 const LIST_KEY = [...KEYS.manager, 'restaurants'];
 /** The queries that show a restaurant or its menu. */
 const AFFECTED = [KEYS.manager, KEYS.restaurant, KEYS.nearby, KEYS.pins, KEYS.favourites, KEYS.likes];
 
+/** These answers carry their dates and stay from one day to the next, for use offline, so their keys hold no day. */
+function useRenewedDaily(): void {
+    const today = useToday();
+    const last = useRef(today);
+    useEffect(() => {
+        if (last.current !== today) {
+            last.current = today;
+            void queryClient.invalidateQueries({queryKey: KEYS.manager}, {cancelRefetch: false});
+        }
+    }, [today]);
+}
+
 /** Each page carries its date: offline, an earlier day's list still leads to the editors. */
 export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQueryResult<MyRestaurants> {
-    const today = useToday();
     const online = useOnline();
-    useEffect(() => void queryClient.invalidateQueries({queryKey: LIST_KEY}, {cancelRefetch: false}), [today]);
+    useRenewedDaily();
     return useInfiniteQuery({
         queryKey: [...LIST_KEY, text],
         // Renewing the list asks for every loaded page again, so the later ones are large.
@@ -41,6 +58,7 @@ export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQue
         ...PAGED,
         ...(text === '' && PERSISTED),
         enabled: visible,
+        staleTime: 0,
         placeholderData: online ? keepPreviousData : undefined,
     });
 }
@@ -73,10 +91,13 @@ export function showRestaurant(restaurant: Restaurant): Restaurant {
     return restaurant;
 }
 
-const dayKey = (restaurantId: string, date: string): string[] => [...KEYS.manager, 'menus', restaurantId, date];
+const plannedKey = (restaurantId: string): string[] => [...KEYS.manager, 'menus', restaurantId];
 
 function showMenu(menu: Menu): Menu {
-    queryClient.setQueryData<DayMenus>(dayKey(menu.restaurantId, menu.date), day => day && {...day, menu});
+    queryClient.setQueryData<PlannedMenus>(
+        plannedKey(menu.restaurantId),
+        planned => planned && {...planned, menus: [...planned.menus.filter(({date}) => date !== menu.date), menu]},
+    );
     showSaved(menu.restaurantId, {menu});
     return menu;
 }
@@ -100,15 +121,18 @@ export async function findTwins(name: string, {lat, lon}: Position): Promise<Res
     return (await api('GET /restaurants/twins', {query: {name, lat, lon}})).items;
 }
 
-/** A day's menu, and the latest one published before it. */
-export function fetchDayMenus(id: string, date: string, signal?: AbortSignal): Promise<DayMenus> {
-    return api('GET /restaurants/:id/menus/:date', {params: {id, date}, signal});
-}
-
-export function useDayMenus(restaurantId: string, date: string): UseQueryResult<DayMenus> {
+export function usePlannedMenus(id: string, enabled = true): UseQueryResult<PlannedMenus> {
+    const date = useToday();
+    useRenewedDaily();
     return useQuery({
-        queryKey: dayKey(restaurantId, date),
-        queryFn: ({signal}) => fetchDayMenus(restaurantId, date, signal),
+        queryKey: plannedKey(id),
+        async queryFn({signal}) {
+            const {previous, menu, later} = await api('GET /restaurants/:id/menus/:date', {params: {id, date}, signal});
+            const menus = [previous, menu, ...later].filter(each => each !== null);
+            return {menus, until: addDays(date, UPCOMING_MENU_DAYS)};
+        },
+        ...PERSISTED,
+        enabled,
         staleTime: 0,
     });
 }

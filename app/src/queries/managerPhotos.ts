@@ -1,56 +1,47 @@
-import {create} from 'zustand';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {api} from '../services/api';
 import {ApiError, messageOf} from '../services/apiError';
-import type {PickedPhoto} from '../services/photoPicker';
-import {useSession} from '../services/session';
+import {fileOf, type PickedPhoto} from '../services/photoPicker';
 import {showRestaurant} from './manager';
 
-interface WaitingPhoto extends PickedPhoto {
-    /** Why it was not sent. */
+export interface PhotoChanges {
+    added: (PickedPhoto & {failed?: boolean})[];
+    /** By their URLs. */
+    removed: string[];
+    /** Why the first of them that could not be sent was not. */
     failure?: string;
 }
 
-const NONE: WaitingPhoto[] = [];
+export const NO_PHOTO_CHANGES: PhotoChanges = {added: [], removed: []};
 
-/** By restaurant. They wait in memory alone, since a picked file does not outlive the app. */
-const useWaiting = create<Record<string, WaitingPhoto[]>>(() => ({}));
-useSession.subscribe(({session}) => session || useWaiting.setState({}, true));
+/** Sends the changes, removals first to make room, and gives those that failed. */
+export async function sendPhotoChanges(restaurant: Restaurant, {added, removed}: PhotoChanges): Promise<PhotoChanges> {
+    const {id} = restaurant;
+    const left: PhotoChanges = {added: [], removed: []};
+    let latest = restaurant;
 
-export function useWaitingPhotos(key: string): WaitingPhoto[] {
-    return useWaiting(waiting => waiting[key] ?? NONE);
-}
-
-export function setWaitingPhotos(key: string, photos: WaitingPhoto[]): void {
-    useWaiting.setState({[key]: photos});
-}
-
-/**
- * Sends the photos that wait under `key`, in order, and gives the first failure. Those that fail go on waiting, under
- * the restaurant's id.
- */
-export async function sendWaitingPhotos(key: string, id: string): Promise<string | undefined> {
-    const waiting = (): WaitingPhoto[] => useWaiting.getState()[key] ?? NONE;
-    const settle = (photo: WaitingPhoto, outcome: WaitingPhoto[]): void =>
-        setWaitingPhotos(
-            key,
-            waiting().flatMap(other => (other === photo ? outcome : [other])),
-        );
-    for (const photo of waiting()) {
-        const form = new FormData();
-        form.append('photo', photo.file);
+    async function attempt(request: Promise<Restaurant>, onFailure: () => void): Promise<void> {
         try {
-            showRestaurant(await api('POST /restaurants/:id/photos', {params: {id}, form}));
-            settle(photo, []);
+            latest = await request;
         } catch (error) {
-            settle(photo, [{...photo, failure: (error instanceof ApiError && error.fields.photo) || messageOf(error)}]);
+            left.failure ??= (error instanceof ApiError && error.fields.photo) || messageOf(error);
+            onFailure();
         }
     }
-    const left = waiting();
-    useWaiting.setState({[key]: NONE, [id]: left});
-    return left.find(photo => photo.failure)?.failure;
-}
 
-export async function removePhoto(id: string, url: string): Promise<void> {
-    const name = url.slice(url.lastIndexOf('/') + 1);
-    showRestaurant(await api('DELETE /restaurants/:id/photos/:name', {params: {id, name}}));
+    for (const url of removed) {
+        const params = {id, name: url.slice(url.lastIndexOf('/') + 1)};
+        await attempt(api('DELETE /restaurants/:id/photos/:name', {params}), () => left.removed.push(url));
+    }
+    for (const photo of added) {
+        const form = new FormData();
+        form.append('photo', fileOf(photo));
+        await attempt(api('POST /restaurants/:id/photos', {params: {id}, form}), () =>
+            left.added.push({...photo, failed: true}),
+        );
+    }
+    if (latest !== restaurant) {
+        showRestaurant(latest);
+    }
+    return left;
 }

@@ -1,11 +1,11 @@
 import {launchImageLibrary} from 'react-native-image-picker';
 
+/** Plain data, so that a draft can keep it. The device may drop the file behind it between two starts. */
 export interface PickedPhoto {
-    /** For a preview. It does not outlive the app. */
     uri: string;
     bytes: number;
-    /** What FormData takes. */
-    file: Blob;
+    name: string;
+    type: string;
 }
 
 const LONGEST_SIDE = 2048;
@@ -24,10 +24,15 @@ export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     if (errorCode) {
         throw new Error(errorCode);
     }
-    return assets.map(({uri = '', fileSize = 0, fileName: name = 'photo', type = 'image/jpeg'}) => ({
+    return assets.map(({uri = '', fileSize: bytes = 0, fileName: name = 'photo', type = 'image/jpeg'}) => ({
         uri,
-        bytes: fileSize,
-        // React Native's FormData reads the file from its URI.
-        file: {uri, name, type} as unknown as Blob,
+        bytes,
+        name,
+        type,
     }));
+}
+
+/** What FormData takes. React Native's reads the file from its URI. */
+export function fileOf({uri, name, type}: PickedPhoto): Blob {
+    return {uri, name, type} as unknown as Blob;
 }

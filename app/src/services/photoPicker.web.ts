@@ -1,5 +1,18 @@
 import type {PickedPhoto} from './photoPicker';
 
+/** By their object URLs, which also end with the page. */
+const files = new Map<string, File>();
+
+function hold(file: File): PickedPhoto {
+    const uri = URL.createObjectURL(file);
+    files.set(uri, file);
+    return {uri, bytes: file.size, name: file.name, type: file.type};
+}
+
+export function fileOf({uri}: PickedPhoto): Blob {
+    return files.get(uri) ?? new Blob();
+}
+
 export function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     // Safari turns HEIC into JPEG when it is not among the accepted types.
     const accept = 'image/jpeg,image/png,image/webp';
@@ -10,7 +23,7 @@ export function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     return new Promise(resolve => {
         input.onchange = input.oncancel = () => {
             input.remove();
-            resolve([...(input.files ?? [])].map(file => ({uri: URL.createObjectURL(file), bytes: file.size, file})));
+            resolve([...(input.files ?? [])].map(hold));
         };
         input.click();
     });

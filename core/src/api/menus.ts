@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {anyClash} from '../courses';
 import {MAX_COURSES, MAX_LENGTH} from '../limits';
 import {because} from '../validation';
 import {COURSE_TYPES, DISH_TAGS} from '../vocabulary';
@@ -25,7 +26,7 @@ const courseInputSchema = z.object({
     type: z.enum(COURSE_TYPES),
     name: textField(1, MAX_LENGTH.courseName),
     dishTags: setField(DISH_TAGS)
-        .refine(tags => !tags.includes('vegetarian') || tags.length === 1, because('validation.vegetarianClash'))
+        .refine(tags => !anyClash(tags, tags), because('validation.vegetarianClash'))
         .nullish()
         .transform(tags => tags ?? []),
 });
@@ -67,9 +68,9 @@ export const menuEndpoints = {
         response: menuSchema,
     },
     'GET /restaurants/:id/menus/:date': {
-        summary: "For the owner: a day's menu, and the latest earlier one to copy",
+        summary: "For the owner: a day's menu, the latest earlier one to copy, and those of the next 14 days",
         params: z.object({id: idField, date: dateField}),
-        response: z.object({menu: menuSchema.nullable(), previous: menuSchema.nullable()}),
+        response: z.object({menu: menuSchema.nullable(), previous: menuSchema.nullable(), later: z.array(menuSchema)}),
     },
     'PUT /menus/:id/like': {summary: 'Like a menu', params: idParams, response: likeCountSchema},
     'DELETE /menus/:id/like': {summary: 'Take a like back', params: idParams, response: likeCountSchema},

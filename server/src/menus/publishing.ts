@@ -10,7 +10,7 @@ import {Refusal} from '../refusal';
 import {ownedRestaurant} from '../restaurants/lookUp';
 import type {RestaurantRow} from '../restaurants/tables';
 import {updateRestaurant} from '../restaurants/writing';
-import {menuOn, menusBefore, visibleMenu} from './lookUp';
+import {menuOn, visibleMenu} from './lookUp';
 import {type MenuRow} from './tables';
 import {putMenu, updateMenu} from './writing';
 
@@ -58,14 +58,4 @@ export async function withdrawMenu(db: Writer, caller: Caller, id: string): Prom
     const {menu} = await visibleMenu(db, await userOf(db, caller), id);
     await ownedRestaurant(db, caller, menu.restaurantId);
     return updateMenu(db, menu, {published: false});
-}
-
-/** That day's menu, and the one that "copy yesterday" takes: the latest published before it. */
-export async function readForEditing(
-    db: Reader,
-    {id: restaurantId}: RestaurantRow,
-    date: string,
-): Promise<{menu: MenuRow | null; previous: MenuRow | null}> {
-    const [previous = null] = await menusBefore(db, restaurantId, date, 1);
-    return {menu: await menuOn(db, restaurantId, date), previous};
 }

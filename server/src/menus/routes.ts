@@ -3,8 +3,9 @@ import {userOf} from '../accounts/users';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import {ownedRestaurant} from '../restaurants/lookUp';
+import {readForEditing} from './forEditing';
 import {presentMenu} from './present';
-import {readForEditing, withdrawMenu} from './publishing';
+import {withdrawMenu} from './publishing';
 import {listOwned, readDetail} from './withRestaurant';
 
 export function menuRoutes(app: FastifyInstance, {database}: Context): void {
@@ -16,13 +17,6 @@ export function menuRoutes(app: FastifyInstance, {database}: Context): void {
         presentMenu(await database.write(db => withdrawMenu(db, caller, params.id))),
     );
     route(app, 'GET /restaurants/:id/menus/:date', ({caller, params}) =>
-        database.read(async db => {
-            const {menu, previous} = await readForEditing(
-                db,
-                await ownedRestaurant(db, caller, params.id),
-                params.date,
-            );
-            return {menu: menu && presentMenu(menu), previous: previous && presentMenu(previous)};
-        }),
+        database.read(async db => readForEditing(db, (await ownedRestaurant(db, caller, params.id)).id, params.date)),
     );
 }

@@ -2,7 +2,7 @@ import type {AnswerOf, InputOf} from '@dailymenu/core/api/endpoints';
 import type {RestaurantDetail, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {fold} from '@dailymenu/core/folding';
 import {PAST_MENUS_SHOWN} from '@dailymenu/core/limits';
-import {ANYONE, maySee, type Viewer} from '@dailymenu/core/visibility';
+import {ANYONE, isPublic, maySee, type Viewer} from '@dailymenu/core/visibility';
 import {In, Like} from 'typeorm';
 import {userOf} from '../accounts/users';
 import type {Reader} from '../database/access';
@@ -37,21 +37,34 @@ export async function withTodaysMenus(
     return restaurants.map(restaurant => withMenu(viewer, restaurant, menuOf.get(restaurant.id)));
 }
 
-export async function readDetail(db: Reader, caller: Caller, id: string): Promise<RestaurantDetail> {
-    const restaurant = await readById(db, Restaurants, id);
-    const menus = await db.rows(
-        `SELECT * FROM menus WHERE "restaurantId" = :id AND date <= :today AND (date = :today OR ${MENU_IS_ON_SHOW})
-         ORDER BY date DESC LIMIT ${PAST_MENUS_SHOWN + 1}`,
-        {id, today: db.today},
+/** Oldest first, from the oldest past one that diners are shown. Past drafts are left out. */
+function menusAroundToday(db: Reader, id: string): Promise<MenuRow[]> {
+    const oldestShown = `SELECT date FROM menus WHERE "restaurantId" = :id AND date < :today AND ${MENU_IS_ON_SHOW}
+                         ORDER BY date DESC LIMIT 1 OFFSET ${PAST_MENUS_SHOWN - 1}`;
+    return db.rows(
+        `SELECT * FROM menus WHERE "restaurantId" = :id AND date BETWEEN COALESCE((${oldestShown}), '') AND :until
+         AND (date >= :today OR published OR hidden) ORDER BY date`,
+        {id, today: db.today, until: db.today},
         Menus,
     );
-    const todays = menus[0]?.date === db.today ? menus.shift() : undefined;
+}
+
+export async function readDetail(db: Reader, caller: Caller, id: string): Promise<RestaurantDetail> {
+    const found = await readById(db, Restaurants, id);
+    const rows = await menusAroundToday(db, id);
     // Who is asking matters only for what not everyone may see.
-    const viewer = restaurant && maySee(ANYONE, restaurant, todays) ? ANYONE : await userOf(db, caller);
+    const isAllPublic = found && isPublic(found) && rows.every(row => isPublic(found, row));
+    const viewer = isAllPublic ? ANYONE : await userOf(db, caller);
+    const restaurant = assertVisible(viewer, found);
+    const menus = rows.filter(row => maySee(viewer, restaurant, row)).map(presentMenu);
     return {
         date: db.today,
-        ...withMenu(viewer, assertVisible(viewer, restaurant), todays),
-        pastMenus: menus.slice(0, PAST_MENUS_SHOWN).map(presentMenu),
+        restaurant: presentRestaurant(restaurant),
+        menu: menus.find(({date}) => date === db.today) ?? null,
+        pastMenus: menus
+            .filter(({date}) => date < db.today)
+            .slice(-PAST_MENUS_SHOWN)
+            .reverse(),
     };
 }
 

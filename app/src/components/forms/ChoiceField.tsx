@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {Chip, ChipGroup} from '../Chip';
 import type {IconName} from '../Icon';
 import {FieldFrame, type FieldProps} from './FieldFrame';
+import {toggled} from './toggled';
 import {useFormField} from './useFormField';
 
 type Value = string | number;
@@ -15,8 +16,6 @@ interface Props extends FieldProps {
 export function ChoiceField({name, choices, multiple, ...frame}: Props): ReactNode {
     const {value, setValue, error} = useFormField<Value | Value[]>(name);
     const chosen = [value].flat();
-    const toggled = (one: Value): Value[] =>
-        chosen.includes(one) ? chosen.filter(other => other !== one) : [...chosen, one];
     return (
         <FieldFrame {...frame} error={error}>
             <ChipGroup label={frame.label} single={!multiple}>
@@ -26,7 +25,7 @@ export function ChoiceField({name, choices, multiple, ...frame}: Props): ReactNo
                         {...chip}
                         role={multiple ? 'checkbox' : 'radio'}
                         selected={chosen.includes(one)}
-                        onPress={() => setValue(multiple ? toggled(one) : one)}
+                        onPress={() => setValue(multiple ? toggled(chosen, one) : one)}
                     />
                 ))}
             </ChipGroup>

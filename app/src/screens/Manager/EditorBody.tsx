@@ -13,7 +13,7 @@ export function EditorBody({
     banners,
     children,
 }: {
-    draft: Draft;
+    draft: Omit<Draft<unknown>, 'markSent'>;
     banners: ReactNode;
     children: ReactNode;
 }): ReactNode {
@@ -33,7 +33,9 @@ export function EditorBody({
                 <Banner tone="info" message={t('manager.draft.restored')} action={{label, onPress: discard}} />
             )}
             {banners}
-            <View style={styles.fields}>{children}</View>
+            <View key={draft.discards} style={styles.fields}>
+                {children}
+            </View>
         </>
     );
 }

@@ -1,3 +1,4 @@
+import {addDays} from '@dailymenu/core/parisTime';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,13 +9,35 @@ import {BillOfFare} from '../../components/menus/BillOfFare';
 import {RestaurantLine} from '../../components/menus/RestaurantLine';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Touchable} from '../../components/Touchable';
+import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
+import {usePlannedMenus} from '../../queries/manager';
 import type {KnownRestaurant} from '../../queries/restaurant';
 import {useToday} from '../../services/clock';
 import {useLanguage} from '../../services/language';
 import {GUTTER, makeStyles} from '../../styles/theme';
+import {DayTiles} from './DayTiles';
 import {menuDraftKey, useDrafts} from './drafts';
 import {MenuStatus} from './MenuStatus';
+
+const WEEK = [1, 2, 3, 4, 5, 6, 7];
+
+/** Showing them also keeps these menus on the device, for the editor to open offline. */
+function ComingDays({restaurant}: Pick<KnownRestaurant, 'restaurant'>): ReactNode {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const today = useToday();
+    const {id, name} = restaurant;
+    return (
+        <DayTiles
+            label={t('manager.dashboard.comingDays', {name})}
+            restaurant={restaurant}
+            planned={usePlannedMenus(id, useScreenVisible()).data}
+            dates={WEEK.map(days => addDays(today, days))}
+            onPress={date => navigation.push('Manager/Menu', {restaurantId: id, date})}
+        />
+    );
+}
 
 /** A restaurant on the dashboard: its name leads to its editor, and its button to today's menu. */
 export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
@@ -60,6 +83,7 @@ export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
                         onPress={() => navigation.push('Manager/Menu', {restaurantId: id})}
                     />
                 )}
+                {!closed && restaurant.claimed && <ComingDays restaurant={restaurant} />}
             </View>
         </View>
     );

@@ -1,18 +1,27 @@
+import {hashKey} from '@tanstack/react-query';
 import * as v from 'valibot';
 import {accountStore} from '../../services/stores';
 
-/** What was typed in an editor and not sent, by key. */
+/** The fields that were changed in an editor and not sent, by key. */
 export const useDrafts = accountStore<Record<string, object>>('drafts', v.record(v.string(), v.object({})), {});
 
 export const restaurantDraftKey = (id: string): string => `restaurant/${id}`;
 export const menuDraftKey = (restaurantId: string, date: string): string => `menu/${restaurantId}/${date}`;
 
-export function readDraft<Values>(key: string): Values | undefined {
-    return useDrafts.getState()[key] as Values | undefined;
+/** The fields of `values` that differ from `base`. */
+export function changedFields<Values extends object>(values: Values, base: Values): Partial<Values> {
+    const names = (Object.keys(base) as (keyof Values)[]).filter(
+        name => hashKey([values[name]]) !== hashKey([base[name]]),
+    );
+    return Object.fromEntries(names.map(name => [name, values[name]])) as Partial<Values>;
 }
 
-export function keepDraft(key: string, values: object): void {
-    useDrafts.setState({[key]: values});
+export function readDraft<Values>(key: string): Partial<Values> | undefined {
+    return useDrafts.getState()[key];
+}
+
+export function keepDraft(key: string, changes: object): void {
+    useDrafts.setState({[key]: changes});
 }
 
 export function dropDraft(key: string): void {

@@ -1,52 +1,62 @@
 import {hashKey} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import type {Form} from '../../components/forms/useForm';
-import {dropDraft, keepDraft, readDraft, useDrafts} from './drafts';
+import {changedFields, dropDraft, keepDraft, readDraft, useDrafts} from './drafts';
 
-export interface Draft {
+export interface Draft<Values> {
     /** Whether the form holds changes that the server has not. */
     unsent: boolean;
     /** Whether those changes were there when the editor opened. */
     restored: boolean;
+    /** Goes up at each Discard, for the fields that hold state of their own. */
+    discards: number;
     discard(): void;
-    /** Once the server has what the form holds. */
-    markSent(): void;
+    /** Once the server has these values. */
+    markSent(sent: Values): void;
 }
 
-const same = (one: object, other: object): boolean => hashKey([one]) === hashKey([other]);
+const isEmpty = (changes: object): boolean => Object.keys(changes).length === 0;
 
 /**
- * Keeps a form's changes on the device as they are typed; start the form from `readDraft(key) ?? saved`.
- * An untouched form follows `saved`, so an editor can open before the server has answered.
+ * Keeps a form's changed fields on the device as they are typed; start the form from `{...saved, ...readDraft(key)}`.
+ * The other fields follow `saved`, so an editor can open before the server has answered, and shows what another device
+ * has changed.
  */
-export function useDraft<Values extends object>(key: string, {values, setValues}: Form<Values>, saved: Values): Draft {
+export function useDraft<Values extends object>(key: string, form: Form<Values>, saved: Values): Draft<Values> {
     const [restored, setRestored] = useState(() => readDraft(key) !== undefined);
+    const [discards, setDiscards] = useState(0);
     const unsent = useDrafts(drafts => key in drafts);
-    const untouched = useRef(saved);
+    const base = useRef(saved);
     const savedHash = hashKey([saved]);
+    const {values} = form;
 
     useEffect(() => {
-        if (same(values, saved)) {
-            dropDraft(key);
-        } else if (same(values, untouched.current)) {
-            void setValues(saved);
-        } else {
-            keepDraft(key, values);
+        const merged = {...saved, ...changedFields(values, base.current)};
+        base.current = saved;
+        if (!isEmpty(changedFields(values, merged))) {
+            void form.setValues(merged);
         }
-        untouched.current = saved;
+        const changes = changedFields(merged, saved);
+        if (isEmpty(changes)) {
+            dropDraft(key);
+            setRestored(false);
+        } else {
+            keepDraft(key, changes);
+        }
         // eslint-disable-next-line react-hooks/exhaustive-deps -- `saved` counts by its content
     }, [key, values, savedHash]);
 
     return {
         unsent,
         restored: restored && unsent,
+        discards,
         discard() {
-            setRestored(false);
-            void setValues(saved);
+            setDiscards(count => count + 1);
+            form.resetForm({values: saved});
         },
-        markSent() {
+        markSent(sent) {
             setRestored(false);
-            untouched.current = values;
+            base.current = sent;
             dropDraft(key);
         },
     };

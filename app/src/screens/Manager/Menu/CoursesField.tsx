@@ -1,24 +1,18 @@
 import type {Course} from '@dailymenu/core/api/menus';
+import {clash} from '@dailymenu/core/courses';
 import {MAX_COURSES} from '@dailymenu/core/limits';
-import {COURSE_TYPES, DISH_TAGS, type CourseType, type DishTag} from '@dailymenu/core/vocabulary';
+import {COURSE_TYPES, DISH_TAGS, type CourseType} from '@dailymenu/core/vocabulary';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, ChipGroup} from '../../../components/Chip';
 import {Input} from '../../../components/forms/Input';
+import {toggled} from '../../../components/forms/toggled';
 import {useFormField} from '../../../components/forms/useFormField';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {FieldError} from '../FieldError';
 import {blankCourse, isNamed} from './values';
-
-/** Vegetarian takes the place of meat and fish, and they take its place. */
-function toggled(tags: DishTag[], tag: DishTag): DishTag[] {
-    if (tags.includes(tag)) {
-        return tags.filter(other => other !== tag);
-    }
-    return tag === 'vegetarian' ? [tag] : [...tags.filter(other => other !== 'vegetarian'), tag];
-}
 
 interface LineProps {
     course: Course;
@@ -61,7 +55,12 @@ function CourseLine({course, label, sentIndex, autoFocus, onChange, onRemove}: L
                             key={tag}
                             label={t(`vocabulary.dishTag.${tag}`)}
                             selected={course.dishTags.includes(tag)}
-                            onPress={() => onChange({...course, dishTags: toggled(course.dishTags, tag)})}
+                            onPress={() =>
+                                onChange({
+                                    ...course,
+                                    dishTags: toggled(course.dishTags, tag).filter(other => !clash(tag, other)),
+                                })
+                            }
                         />
                     ))}
                 </ChipGroup>

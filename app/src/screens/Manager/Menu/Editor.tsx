@@ -5,23 +5,24 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/Banner';
-import {DayField} from '../../../components/bookings/SlotFields';
 import {Button} from '../../../components/Button';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {TextField} from '../../../components/forms/TextField';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../components/useFormat';
-import {useDayMenus, withdrawMenu} from '../../../queries/manager';
+import {usePlannedMenus, withdrawMenu} from '../../../queries/manager';
 import type {KnownRestaurant} from '../../../queries/restaurant';
 import {useNow, useToday} from '../../../services/clock';
 import {choose, confirm} from '../../../services/dialog';
 import {ifOnline} from '../../../services/ifOnline';
 import {showToast} from '../../../services/toast';
 import {isPublic} from '../../Restaurant/visibility';
+import {DayTiles} from '../DayTiles';
 import {keepDraft, menuDraftKey, readDraft} from '../drafts';
 import {EditorBody} from '../EditorBody';
 import {MenuStatus} from '../MenuStatus';
 import {Owned} from '../Owned';
+import {menuOn} from '../plannedDays';
 import {CoursesField} from './CoursesField';
 import {useCopying} from './useCopying';
 import {useMenuForm} from './useMenuForm';
@@ -57,31 +58,40 @@ interface DayProps {
 function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayProps): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
-    const day = useDayMenus(restaurant.id, date).data;
-    const menu = day ? day.menu : todays?.date === date ? todays : undefined;
+    const planned = usePlannedMenus(restaurant.id);
+    const known = menuOn(planned.data, date);
+    const menu = known === undefined && todays?.date === date ? todays : known;
     const {form, draft, saveDraft} = useMenuForm(restaurant.id, date, menu);
-    const {leftover, ...copying} = useCopying(restaurant.id, form, day?.previous);
+    const {leftover, ...copying} = useCopying(restaurant.id, date, form, planned);
     const isOut = Boolean(menu && menu.status !== 'draft');
 
     /** Each day has its own menu, but one that was typed before the day was chosen can come along. */
     async function changeDay(next: string): Promise<void> {
-        // This form stays on its day: the other day gets a form of its own.
-        void form.setFieldValue('date', date);
         const nextKey = menuDraftKey(restaurant.id, next);
+        const there = menuOn(planned.data, next);
         if (next !== date && draft.unsent && !isBlank(form.values) && !readDraft(nextKey)) {
+            const day = format.date(next);
             const choice = await choose({
                 title: t('manager.menu.moveTitle'),
+                message:
+                    there === null
+                        ? undefined
+                        : t(there ? 'manager.menu.taken' : 'manager.menu.notLoaded', {date: day}),
                 choices: [
-                    {value: 'move', label: t('manager.menu.move', {date: format.date(next)})},
                     {value: 'keep', label: t('manager.menu.keep', {date: format.date(date)})},
+                    {
+                        value: 'move',
+                        label: t(there ? 'manager.menu.moveOver' : 'manager.menu.move', {date: day}),
+                        destructive: there !== null,
+                    },
                 ],
             });
             if (!choice) {
                 return;
             }
             if (choice === 'move') {
-                keepDraft(nextKey, {...form.values, date: next});
-                draft.markSent();
+                keepDraft(nextKey, form.values);
+                draft.markSent(form.values);
             }
         }
         onDateChange(next);
@@ -91,11 +101,14 @@ function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayP
         <>
             {menu?.status === 'hidden' && <Banner tone="warning" message={t('manager.menu.isHidden')} />}
             {!isPublic(restaurant) && <Banner tone="warning" message={t('manager.menu.restaurantUnseen')} />}
+            {menu === undefined && !planned.isFetching && (
+                <Banner tone="warning" message={t('manager.menu.notLoaded')} />
+            )}
             {leftover && (
                 <Banner
                     tone="info"
                     message={t('manager.menu.leftover', {date: format.date(leftover)})}
-                    action={{label: t('manager.menu.useLeftover'), onPress: () => copying.takeLeftover(leftover)}}
+                    action={{label: t('manager.draft.use'), onPress: () => copying.takeLeftover(leftover)}}
                 />
             )}
         </>
@@ -111,7 +124,14 @@ function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayP
                         </Text>
                         <MenuStatus menu={menu} />
                     </View>
-                    <DayField dates={bookingDates(useNow())} onChange={changeDay} />
+                    <DayTiles
+                        label={t('bookings.request.day')}
+                        restaurant={restaurant}
+                        planned={planned.data}
+                        dates={bookingDates(useNow())}
+                        selected={date}
+                        onPress={changeDay}
+                    />
                     <Button
                         variant="secondary"
                         icon="clone"
@@ -140,11 +160,12 @@ function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayP
     );
 }
 
-export default function Editor({restaurantId}: {restaurantId: string}): ReactNode {
+export default function Editor({restaurantId, date: asked = ''}: {restaurantId: string; date?: string}): ReactNode {
     const today = useToday();
-    const [chosen, setChosen] = useState(today);
+    const dates = bookingDates(useNow());
+    const [chosen, setChosen] = useState(asked);
     // At midnight the editor moves on, and offers what was typed as a leftover.
-    const date = chosen < today ? today : chosen;
+    const date = dates.includes(chosen) ? chosen : today;
     return (
         <Owned id={restaurantId}>
             {known => <DayEditor key={date} known={known} date={date} onDateChange={setChosen} />}

@@ -1,15 +1,17 @@
-import type {Menu} from '@dailymenu/core/api/menus';
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, type UseQueryResult} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Form} from '../../../components/forms/useForm';
 import {useFormat} from '../../../components/useFormat';
-import {fetchDayMenus} from '../../../queries/manager';
+import type {PlannedMenus} from '../../../queries/manager';
+import {noAnswer} from '../../../services/apiError';
 import {useToday} from '../../../services/clock';
 import {confirm} from '../../../services/dialog';
 import {useLanguage} from '../../../services/language';
+import {isOnline} from '../../../services/online';
 import {showToast} from '../../../services/toast';
 import {dropDraft, leftoverDates, menuDraftKey, readDraft, useDrafts} from '../drafts';
+import {latestPublishedBefore, menuOn} from '../plannedDays';
 import {isBlank, menuValues, type MenuValues} from './values';
 
 interface Copying {
@@ -22,8 +24,13 @@ interface Copying {
     takeLeftover(date: string): Promise<void>;
 }
 
-/** Fills the form from an earlier day. `previous` is undefined until the server has said. */
-export function useCopying(restaurantId: string, form: Form<MenuValues>, previous: Menu | null | undefined): Copying {
+/** Fills the form of `date` from an earlier day. */
+export function useCopying(
+    restaurantId: string,
+    date: string,
+    form: Form<MenuValues>,
+    planned: UseQueryResult<PlannedMenus>,
+): Copying {
     const {t} = useTranslation();
     const format = useFormat();
     const language = useLanguage();
@@ -33,38 +40,52 @@ export function useCopying(restaurantId: string, form: Form<MenuValues>, previou
     // Typing goes on while the earlier menu is fetched.
     const typed = useRef(form.values);
     typed.current = form.values;
-    const {date} = form.values;
 
-    async function fillFrom(source: MenuValues): Promise<boolean> {
+    async function fillFrom(day: string, source: MenuValues): Promise<boolean> {
         const agreed =
             isBlank(typed.current) ||
             (await confirm({
                 title: t('manager.menu.replaceTitle'),
-                message: t('manager.menu.replaceMessage', {date: format.date(source.date)}),
+                message: t('manager.menu.replaceMessage', {date: format.date(day)}),
                 label: t('manager.menu.replace'),
                 destructive: true,
             }));
         if (agreed) {
-            void form.setValues({...source, date});
-            setCopiedFrom(source.date);
+            void form.setValues(source);
+            setCopiedFrom(day);
         }
         return agreed;
     }
 
+    /** What the device kept may be days old, so it serves only when the server cannot be asked. */
+    async function latestKnown(): Promise<PlannedMenus> {
+        const isFresh = planned.isFetchedAfterMount && planned.isSuccess;
+        const {data, error} = isFresh || !isOnline() ? planned : await planned.refetch({cancelRefetch: false});
+        if (!data) {
+            throw error ?? noAnswer('offline');
+        }
+        return data;
+    }
+
     const copy = useMutation({
         async mutationFn() {
-            const menu = previous ?? (await fetchDayMenus(restaurantId, date)).previous;
-            return menu ? fillFrom(menuValues(menu, menu.date, language)) : showToast(t('manager.menu.nothingToCopy'));
+            const menu = latestPublishedBefore(await latestKnown(), date);
+            return menu ? fillFrom(menu.date, menuValues(menu, language)) : showToast(t('manager.menu.nothingToCopy'));
         },
     });
 
     async function takeLeftover(day: string): Promise<void> {
         const key = menuDraftKey(restaurantId, day);
-        const source = readDraft<MenuValues>(key);
-        if (source && (await fillFrom(source))) {
+        if (await fillFrom(day, {...menuValues(menuOn(planned.data, day), language), ...readDraft<MenuValues>(key)})) {
             dropDraft(key);
         }
     }
 
-    return {copiedFrom, busy: copy.isPending, copyPrevious: () => copy.mutate(), leftover, takeLeftover};
+    return {
+        copiedFrom: isBlank(form.values) ? undefined : copiedFrom,
+        busy: copy.isPending,
+        copyPrevious: () => copy.mutate(),
+        leftover,
+        takeLeftover,
+    };
 }

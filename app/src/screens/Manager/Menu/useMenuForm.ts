@@ -11,12 +11,13 @@ import {useLanguage} from '../../../services/language';
 import {showToast} from '../../../services/toast';
 import {dropDraft, leftoverDates, menuDraftKey, readDraft, useDrafts} from '../drafts';
 import {useDraft, type Draft} from '../useDraft';
+import {usePriceQuestion} from './usePriceQuestion';
 import {menuFields, menuValues, type MenuValues} from './values';
 
 interface MenuForm {
     /** Submitting it publishes. */
     form: Form<MenuValues>;
-    draft: Draft;
+    draft: Draft<MenuValues>;
     saveDraft(): Promise<void>;
 }
 
@@ -26,12 +27,17 @@ export function useMenuForm(restaurantId: string, date: string, menu: Menu | nul
     const navigation = useNavigation();
     const today = useToday();
     const key = menuDraftKey(restaurantId, date);
-    const saved = menuValues(menu, date, useLanguage());
+    const saved = menuValues(menu, useLanguage());
+    const confirmPrices = usePriceQuestion();
+    // That of the last attempt, whose rules the errors follow.
     const status = useRef<MenuInput['status']>('published');
 
     async function send(input: MenuInput): Promise<void> {
+        if (!(await confirmPrices(input))) {
+            return;
+        }
         const sent = await saveMenu(date, input);
-        draft.markSent();
+        draft.markSent(form.values);
         if (date === today) {
             leftoverDates(useDrafts.getState(), restaurantId, today).forEach(day =>
                 dropDraft(menuDraftKey(restaurantId, day)),
@@ -41,9 +47,9 @@ export function useMenuForm(restaurantId: string, date: string, menu: Menu | nul
         navigation.back();
     }
 
-    const form = useForm({
+    const form: Form<MenuValues> = useForm({
         schema: menuInputSchema,
-        initialValues: readDraft<MenuValues>(key) ?? saved,
+        initialValues: {...saved, ...readDraft<MenuValues>(key)},
         toInput: values => ({...menuFields(values), restaurantId, status: status.current}),
         onSubmit: input =>
             send(input).catch(error => {
@@ -56,13 +62,12 @@ export function useMenuForm(restaurantId: string, date: string, menu: Menu | nul
     });
     const draft = useDraft(key, form, saved);
 
-    async function saveDraft(): Promise<void> {
+    async function submitAs(wanted: MenuInput['status']): Promise<void> {
         if (!form.isSubmitting) {
-            status.current = 'draft';
+            status.current = wanted;
             await form.submitForm();
-            status.current = 'published';
         }
     }
 
-    return {form, draft, saveDraft};
+    return {form: {...form, submitForm: () => submitAs('published')}, draft, saveDraft: () => submitAs('draft')};
 }

@@ -3,7 +3,6 @@ import {COURSE_TYPES, type CourseType, type Language} from '@dailymenu/core/voca
 
 /** A menu as it is typed. */
 export interface MenuValues {
-    date: string;
     courses: Course[];
     price: string;
     formulaPrice: string;
@@ -18,13 +17,12 @@ export function isBlank({courses, price, formulaPrice}: MenuValues): boolean {
 }
 
 /** There is always a line to type a starter, a main course and a dessert on. */
-export function menuValues(menu: Menu | null | undefined, date: string, language: Language): MenuValues {
+export function menuValues(menu: Menu | null | undefined, language: Language): MenuValues {
     const typed = (price?: number | null): string =>
         price?.toFixed(2).replace('.', language === 'fr' ? ',' : '.') ?? '';
     const courses = menu?.courses ?? [];
     const missing = COURSE_TYPES.filter(type => type !== 'drink' && !courses.some(course => course.type === type));
     return {
-        date,
         courses: [...courses, ...missing.map(blankCourse)],
         price: typed(menu?.price),
         formulaPrice: typed(menu?.formulaPrice),

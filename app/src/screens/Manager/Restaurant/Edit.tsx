@@ -6,7 +6,6 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {editRestaurant} from '../../../queries/manager';
-import {useWaitingPhotos} from '../../../queries/managerPhotos';
 import {confirm} from '../../../services/dialog';
 import {ifOnline} from '../../../services/ifOnline';
 import {showToast} from '../../../services/toast';
@@ -17,7 +16,6 @@ function EditForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {id, name, closed} = restaurant;
-    const reason = useWaitingPhotos(id).find(photo => photo.failure)?.failure;
     const closing = useMutation({
         mutationFn: (close: boolean) => editRestaurant(id, {closed: close}),
         onSuccess: saved => showToast(t(saved.closed ? 'manager.restaurant.closedNow' : 'manager.restaurant.reopened')),
@@ -38,7 +36,6 @@ function EditForm({restaurant}: {restaurant: Restaurant}): ReactNode {
         <>
             {restaurant.status === 'hidden' && <Banner tone="warning" message={t('manager.restaurant.isHidden')} />}
             {closed && <Banner tone="warning" message={t('manager.restaurant.isClosed')} action={reopen} />}
-            {reason && <Banner tone="error" message={t('manager.photos.notSent', {reason})} />}
         </>
     );
     return (

@@ -1,106 +1,113 @@
-import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {PHOTO_LIMITS} from '@dailymenu/core/limits';
-import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FieldFrame} from '../../../components/forms/FieldFrame';
+import {toggled} from '../../../components/forms/toggled';
+import {useFormField} from '../../../components/forms/useFormField';
 import {Icon} from '../../../components/Icon';
 import {StatusLabel} from '../../../components/StatusLabel';
 import {Touchable} from '../../../components/Touchable';
-import {removePhoto, setWaitingPhotos, useWaitingPhotos} from '../../../queries/managerPhotos';
-import {confirm} from '../../../services/dialog';
-import {ifOnline} from '../../../services/ifOnline';
+import type {PhotoChanges} from '../../../queries/managerPhotos';
 import {pickPhotos} from '../../../services/photoPicker';
 import {SERVER_URL} from '../../../services/serverUrl';
 import {makeStyles, RADIUS} from '../../../styles/theme';
 
+const TONES = {toSend: 'info', toRemove: 'warning', failed: 'error'} as const;
+
 interface ThumbnailProps {
     uri: string;
     number: number;
-    onRemove: () => void;
-    children?: ReactNode;
+    state?: keyof typeof TONES;
+    /** Removes it, or takes its removal back. */
+    onPress: () => void;
+    onError?: () => void;
 }
 
-function Thumbnail({uri, number, onRemove, children}: ThumbnailProps): ReactNode {
+function Thumbnail({uri, number, state, onPress, onError}: ThumbnailProps): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
+    const leaving = state === 'toRemove';
     return (
         <View style={styles.thumbnail}>
-            <Image source={{uri}} aria-label={t('manager.photos.photo', {number})} style={StyleSheet.absoluteFill} />
+            <Image
+                source={{uri}}
+                aria-label={t('manager.photos.photo', {number})}
+                onError={onError}
+                style={[StyleSheet.absoluteFill, leaving && styles.faded]}
+            />
             <Touchable
                 feedback="dim"
-                aria-label={t('manager.photos.remove', {number})}
-                onPress={onRemove}
+                aria-label={t(leaving ? 'manager.photos.keep' : 'manager.photos.remove', {number})}
+                onPress={onPress}
                 style={styles.remove}>
                 <View style={styles.disc}>
-                    <Icon name="xmark" size={14} color="text" />
+                    <Icon name={leaving ? 'rotate-left' : 'xmark'} size={14} color="text" />
                 </View>
             </Touchable>
-            <View style={styles.state}>{children}</View>
+            <View style={styles.state}>
+                {state && <StatusLabel tone={TONES[state]} label={t(`manager.photos.${state}`)} />}
+            </View>
         </View>
     );
 }
 
-/** The restaurant's photos, then the picked ones, which wait under `id` until the form is saved. */
-export function PhotosField({id, photoUrls}: Pick<Restaurant, 'id' | 'photoUrls'>): ReactNode {
+interface Props {
+    photoUrls: string[];
+    onPick: () => void;
+    /** A picked photo's file is gone, or is no picture. */
+    onLost: (uri: string) => void;
+}
+
+/** The form's `photos`: the restaurant's own, then the picked ones. Nothing is added or removed before Save. */
+export function PhotosField({photoUrls, onPick, onLost}: Props): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
-    const waiting = useWaitingPhotos(id);
-    const removal = useMutation({mutationFn: (url: string) => removePhoto(id, url)});
+    const {value, setValue} = useFormField<PhotoChanges>('photos');
+    const {added, removed} = value;
     const [trouble, setTrouble] = useState<string>();
     const {count} = PHOTO_LIMITS;
-    const room = count - photoUrls.length - waiting.length;
+    const room = count - photoUrls.filter(url => !removed.includes(url)).length - added.length;
+
+    function change(changes: Partial<PhotoChanges>): void {
+        setTrouble(undefined);
+        setValue({added, removed, ...changes});
+    }
 
     async function add(): Promise<void> {
         const picked = await pickPhotos(room).catch(() => setTrouble(t('manager.photos.noAccess')));
-        if (picked) {
+        if (picked?.length) {
+            onPick();
             const light = picked.filter(photo => photo.bytes <= PHOTO_LIMITS.bytes);
             const tooMany = light.length > room ? t('manager.photos.tooMany', {count}) : undefined;
+            change({added: [...added, ...light.slice(0, room)]});
             setTrouble(light.length < picked.length ? t('manager.photos.tooLarge') : tooMany);
-            setWaitingPhotos(id, [...waiting, ...light.slice(0, room)]);
-        }
-    }
-
-    async function removeSaved(url: string): Promise<void> {
-        const question = {title: t('manager.photos.removeTitle'), label: t('manager.photos.removeConfirm')};
-        if (await confirm({...question, destructive: true})) {
-            removal.mutate(url);
         }
     }
 
     return (
-        <FieldFrame
-            label={t('manager.photos.label')}
-            hint={t('manager.photos.hint', {count})}
-            error={trouble ?? waiting.find(photo => photo.failure)?.failure}>
-            {room < count && (
+        <FieldFrame label={t('manager.photos.label')} hint={t('manager.photos.hint', {count})} error={trouble}>
+            {photoUrls.length + added.length > 0 && (
                 <View style={styles.grid}>
                     {photoUrls.map((url, index) => (
                         <Thumbnail
                             key={url}
                             uri={`${SERVER_URL}${url}?size=card`}
                             number={index + 1}
-                            onRemove={ifOnline(() => removeSaved(url))}
+                            state={removed.includes(url) ? 'toRemove' : undefined}
+                            onPress={() => change({removed: toggled(removed, url)})}
                         />
                     ))}
-                    {waiting.map((photo, index) => (
+                    {added.map((photo, index) => (
                         <Thumbnail
-                            key={index}
+                            key={photo.uri}
                             uri={photo.uri}
                             number={photoUrls.length + index + 1}
-                            onRemove={() =>
-                                setWaitingPhotos(
-                                    id,
-                                    waiting.filter(other => other !== photo),
-                                )
-                            }>
-                            <StatusLabel
-                                tone={photo.failure ? 'error' : 'info'}
-                                label={t(photo.failure ? 'manager.photos.failed' : 'manager.photos.toSend')}
-                            />
-                        </Thumbnail>
+                            state={photo.failed ? 'failed' : 'toSend'}
+                            onPress={() => change({added: toggled(added, photo)})}
+                            onError={() => onLost(photo.uri)}
+                        />
                     ))}
                 </View>
             )}
@@ -112,6 +119,7 @@ export function PhotosField({id, photoUrls}: Pick<Restaurant, 'id' | 'photoUrls'
 const useStyles = makeStyles(({colors}) => ({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
     thumbnail: {width: '31%', aspectRatio: 1, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: colors.fill},
+    faded: {opacity: 0.3},
     remove: {alignSelf: 'flex-end', alignItems: 'center', justifyContent: 'center'},
     disc: {
         width: 28,

@@ -1,17 +1,18 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {ATMOSPHERES, CUISINES} from '@dailymenu/core/vocabulary';
-import type {ReactNode} from 'react';
+import {setIn} from 'formik';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {TextField} from '../../../components/forms/TextField';
-import {useForm} from '../../../components/forms/useForm';
+import {useForm, type Form} from '../../../components/forms/useForm';
 import {useNavigation} from '../../../navigation/useNavigation';
-import {sendWaitingPhotos} from '../../../queries/managerPhotos';
+import {NO_PHOTO_CHANGES, sendPhotoChanges} from '../../../queries/managerPhotos';
 import {useLanguage} from '../../../services/language';
 import {showToast} from '../../../services/toast';
-import {readDraft, restaurantDraftKey} from '../drafts';
+import {changedFields, keepDraft, readDraft, restaurantDraftKey} from '../drafts';
 import {EditorBody} from '../EditorBody';
 import {useDraft} from '../useDraft';
 import {AddressField} from './AddressField';
@@ -38,32 +39,52 @@ export function RestaurantForm({restaurant, banners, children}: Props): ReactNod
     const key = restaurantDraftKey(id);
     const saved = restaurant ? restaurantValues(restaurant, language) : NEW_RESTAURANT;
 
-    const form = useForm({
+    const form: Form<RestaurantValues> = useForm({
         schema: restaurantFormSchema,
-        initialValues: readDraft<RestaurantValues>(key) ?? saved,
+        initialValues: {...saved, ...readDraft<RestaurantValues>(key)},
         toInput: restaurantInput,
         async onSubmit(fields) {
-            const sent = await save(fields);
+            const {values} = form;
+            const sent = await save(fields, changedFields(values, saved));
             if (!sent) {
                 return;
             }
-            draft.markSent();
-            const failure = await sendWaitingPhotos(id, sent.id);
+            const left = await sendPhotoChanges(sent, values.photos);
+            draft.markSent(restaurant && left.failure ? {...values, photos: NO_PHOTO_CHANGES} : values);
             const done = t(restaurant ? 'manager.restaurant.saved' : 'manager.restaurant.created');
-            showToast(failure ? t('manager.photos.notSent', {reason: failure}) : done);
-            if (!failure) {
+            showToast(left.failure ? t('manager.photos.notSent', {reason: left.failure}) : done);
+            if (!left.failure) {
                 navigation.back();
-            } else if (!restaurant) {
+            } else if (restaurant) {
+                void form.setFieldValue('photos', left);
+            } else {
                 // From here on it is an edit, so trying again creates no second restaurant.
+                keepDraft(restaurantDraftKey(sent.id), {photos: left});
                 navigation.replace('Manager/Restaurant', {id: sent.id});
             }
         },
     });
     const draft = useDraft(key, form, saved);
+    const {photos} = form.values;
+    const [hasLostPhoto, setHasLostPhoto] = useState(false);
+
+    // Several may be reported at once.
+    function dropLostPhoto(uri: string): void {
+        setHasLostPhoto(true);
+        form.setFormikState(state =>
+            setIn(
+                state,
+                'values.photos.added',
+                state.values.photos.added.filter(photo => photo.uri !== uri),
+            ),
+        );
+    }
 
     const allBanners = (
         <>
             {banners}
+            {photos.failure && <Banner tone="error" message={t('manager.photos.notSent', {reason: photos.failure})} />}
+            {hasLostPhoto && <Banner tone="warning" message={t('manager.photos.lost')} />}
             {defaulted.length > 0 && <Banner tone="info" message={t('manager.restaurant.defaulted')} />}
         </>
     );
@@ -95,7 +116,7 @@ export function RestaurantForm({restaurant, banners, children}: Props): ReactNod
                     choices={ATMOSPHERES.map(value => ({value, label: t(`vocabulary.atmosphere.${value}`)}))}
                 />
                 <LunchFields defaulted={defaulted} />
-                <PhotosField id={id} photoUrls={photoUrls} />
+                <PhotosField photoUrls={photoUrls} onPick={() => setHasLostPhoto(false)} onLost={dropLostPhoto} />
                 {children}
             </EditorBody>
         </FormScreen>

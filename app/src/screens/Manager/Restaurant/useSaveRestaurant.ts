@@ -1,14 +1,18 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {formatCoordinates} from '@dailymenu/core/coordinates';
+import {isInFrance} from '@dailymenu/core/france';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import {useTranslation} from 'react-i18next';
 import {createRestaurant, editRestaurant, findTwins} from '../../../queries/manager';
-import {choose} from '../../../services/dialog';
+import {choose, confirm} from '../../../services/dialog';
 import {useLanguage} from '../../../services/language';
 import {useUser} from '../../../services/session';
-import type {RestaurantFields} from './values';
+import {restaurantChanges, type RestaurantFields, type RestaurantValues} from './values';
 
-/** Saves a new restaurant, or the `current` one. Gives undefined if the manager backs out on hearing of a twin. */
-export function useSaveRestaurant(current?: Restaurant): (fields: RestaurantFields) => Promise<Restaurant | undefined> {
+type Save = (fields: RestaurantFields, changed: Partial<RestaurantValues>) => Promise<Restaurant | undefined>;
+
+/** Saves a new restaurant, or the `current` one. Gives undefined if the manager backs out at a question. */
+export function useSaveRestaurant(current?: Restaurant): Save {
     const {t} = useTranslation();
     const language = useLanguage();
     const user = useUser();
@@ -30,18 +34,27 @@ export function useSaveRestaurant(current?: Restaurant): (fields: RestaurantFiel
         });
     }
 
-    return async fields => {
+    function confirmAbroad(fields: RestaurantFields): Promise<boolean> {
+        return confirm({
+            title: t('manager.doubt.abroadTitle'),
+            message: t('manager.doubt.abroadMessage', {coordinates: formatCoordinates(fields)}),
+            label: t('manager.doubt.save'),
+            cancelLabel: t('manager.doubt.correct'),
+        });
+    }
+
+    return async (fields, changed) => {
+        if (changed.position && !isInFrance(fields) && !(await confirmAbroad(fields))) {
+            return undefined;
+        }
         const twin = await twinOf(fields);
         const choice = twin ? await askAbout(twin) : 'goAhead';
         if (!choice) {
             return undefined;
         }
         const target = choice === 'update' ? twin : current;
-        if (!target) {
-            return createRestaurant(fields);
-        }
-        // An import's "Near Lanester" is shown translated, and stays as it is stored.
-        const isSameAddress = fields.address === formatAddress(target.address, language);
-        return editRestaurant(target.id, isSameAddress ? {...fields, address: target.address} : fields);
+        return target
+            ? editRestaurant(target.id, restaurantChanges(fields, changed, current?.defaulted))
+            : createRestaurant(fields);
     };
 }

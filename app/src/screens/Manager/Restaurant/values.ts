@@ -1,10 +1,11 @@
-import {restaurantInputSchema, type Restaurant} from '@dailymenu/core/api/restaurants';
+import {restaurantInputSchema, type Restaurant, type RestaurantChanges} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
 import {formatPhone} from '@dailymenu/core/phone';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import {because} from '@dailymenu/core/validation';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {z} from 'zod';
+import {NO_PHOTO_CHANGES, type PhotoChanges} from '../../../queries/managerPhotos';
 
 export interface Placement extends Position {
     /** One that comes from the address, or its street, no longer holds once the address is retyped. */
@@ -19,6 +20,7 @@ export interface RestaurantValues extends Pick<
     position: Placement | null;
     phone: string;
     avgLunchMinutes: string;
+    photos: PhotoChanges;
 }
 
 export const NEW_RESTAURANT: RestaurantValues = {
@@ -32,6 +34,7 @@ export const NEW_RESTAURANT: RestaurantValues = {
     avgLunchMinutes: '40',
     lunchOpen: '12:00',
     lunchClose: '14:00',
+    photos: NO_PHOTO_CHANGES,
 };
 
 export function restaurantValues(restaurant: Restaurant, language: Language): RestaurantValues {
@@ -47,6 +50,7 @@ export function restaurantValues(restaurant: Restaurant, language: Language): Re
         avgLunchMinutes: String(restaurant.avgLunchMinutes),
         lunchOpen,
         lunchClose,
+        photos: NO_PHOTO_CHANGES,
     };
 }
 
@@ -59,4 +63,19 @@ export type RestaurantFields = z.output<typeof restaurantFormSchema>;
 
 export function restaurantInput(values: RestaurantValues): object {
     return {...values, avgLunchMinutes: Number(values.avgLunchMinutes)};
+}
+
+/** What an edit sends: the fields that were `changed`, and the guessed ones, which saving confirms. */
+export function restaurantChanges(
+    fields: RestaurantFields,
+    changed: Partial<RestaurantValues>,
+    defaulted: Restaurant['defaulted'] = [],
+): RestaurantChanges {
+    const names: string[] = [
+        ...Object.keys(changed),
+        // Without a position, the server would look a new address up.
+        ...('address' in changed || 'position' in changed ? ['lat', 'lon'] : []),
+        ...defaulted.flatMap(name => (name === 'lunchHours' ? ['lunchOpen', 'lunchClose'] : name)),
+    ];
+    return Object.fromEntries(Object.entries(fields).filter(([name]) => names.includes(name)));
 }

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {Platform, StyleSheet, type ScrollViewProps} from 'react-native';
+import {Platform, StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {KeyboardAvoidingView, KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useColors} from '../styles/theme';
 
 export interface KeyboardFrameProps extends ScrollViewProps {
     footer: ReactNode;
@@ -9,13 +10,30 @@ export interface KeyboardFrameProps extends ScrollViewProps {
 /** Room for the footer, and for the message under the field. */
 const CLEARANCE = 112;
 
-/** Keeps the focused field and the footer above the keyboard. On Android the navigator shrinks the screen. */
+/**
+ * Keeps the focused field and the footer above the keyboard. The scroll view adds the keyboard's whole height to its
+ * content, so it must not also shrink: on iOS the footer rises over it, and on Android, where the navigator shrinks the
+ * screen, the system's own scrolling is enough.
+ */
 export function KeyboardFrame({footer, ...scroll}: KeyboardFrameProps): ReactNode {
+    const {background} = useColors();
+    const enabled = Platform.OS === 'ios';
     return (
-        <KeyboardAvoidingView behavior="padding" automaticOffset enabled={Platform.OS === 'ios'} style={styles.frame}>
-            <KeyboardAwareScrollView bottomOffset={CLEARANCE} keyboardShouldPersistTaps="handled" {...scroll} />
-            {footer}
-        </KeyboardAvoidingView>
+        <View style={styles.frame}>
+            <KeyboardAwareScrollView
+                enabled={enabled}
+                bottomOffset={CLEARANCE}
+                keyboardShouldPersistTaps="handled"
+                {...scroll}
+            />
+            <KeyboardAvoidingView
+                enabled={enabled}
+                behavior="position"
+                automaticOffset
+                contentContainerStyle={{backgroundColor: background}}>
+                {footer}
+            </KeyboardAvoidingView>
+        </View>
     );
 }
 

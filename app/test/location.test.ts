@@ -198,6 +198,40 @@ test('a typed place is kept among the recent ones, and takes over when the permi
     await seeNo('Recent places');
 });
 
+test("a launch in the background asks for no position, and a refusal there is not taken for the diner's", async () => {
+    await start({centre: onDevice});
+    await tap(/^Near you/);
+    await pickNantes();
+    await tap(/^Nantes/);
+    await tap('Use my position');
+    await see('Chez Lyon');
+    const source = () => appModule('services/centre').currentCentre().source;
+
+    await appState.toBackground();
+    geolocation.requests = 0;
+    await startApp(server);
+    await see('Chez Lyon');
+    expect([geolocation.requests, source()]).toEqual([0, 'device']);
+
+    geolocation.answer = 'silent';
+    await appState.toForeground();
+    await appState.toBackground();
+    await act(async () => geolocation.answerLate());
+    expect(source()).toBe('lastKnown');
+
+    geolocation.answer = 'position';
+    Object.assign(geolocation.position, FAR);
+    await appState.toForeground();
+    await see('Chez Loin');
+});
+
+test('Android takes a fix from the GPS while the network provider is silent', async () => {
+    geolocation.onlyGpsAnswers = true;
+    await start({platform: 'android'});
+    await tap('Use my position');
+    await see('Chez Lyon');
+});
+
 test('an "only this time" permission that has run out keeps the last centre, and asks only on a tap', async () => {
     await start({centre: onDevice, platform: 'android'});
     await see(OUTDATED);

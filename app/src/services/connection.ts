@@ -15,5 +15,8 @@ export function watchConnection(): void {
     NetInfo.addEventListener(({isConnected, isInternetReachable}) =>
         onlineManager.setOnline(isConnected !== false && (isConnected === null || isInternetReachable !== false)),
     );
-    AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+    // The system may launch the app in the background, for a fetch or a push.
+    const followState = (): void => focusManager.setFocused(AppState.currentState === 'active');
+    followState();
+    AppState.addEventListener('change', followState);
 }

@@ -76,15 +76,15 @@ function refresh(): void {
     const centre = currentCentre();
     const {pending, problem} = useLocationAttempt.getState();
     const mayBeBackFromSettings = problem === 'blocked' || problem === 'off';
-    if (!pending && (mayBeBackFromSettings || (centre && centre.source !== 'manual'))) {
+    if (focusManager.isFocused() && !pending && (mayBeBackFromSettings || (centre && centre.source !== 'manual'))) {
         void centreOnDevice(false);
     }
 }
 
-/** Renews the device's position at start and on each return to the app. Nothing waits for it. */
+/** Renews the device's position each time the app comes to the front. Nothing waits for it. */
 export function followDevice(): () => void {
     refresh();
-    const stop = focusManager.subscribe(focused => focused && refresh());
+    const stop = focusManager.subscribe(refresh);
     return () => {
         stop();
         forgetAttempt();

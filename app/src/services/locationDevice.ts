@@ -1,6 +1,6 @@
 import Geolocation, {type GeolocationError} from '@react-native-community/geolocation';
-import {Linking, PermissionsAndroid, Platform} from 'react-native';
-import {FIX_OPTIONS, toFix, type LocationDevice, type LocationProblem} from './locationTypes';
+import {AppState, Linking, PermissionsAndroid, Platform} from 'react-native';
+import {FIX_OPTIONS, toFix, type LocationDevice, type LocationProblem, type Reading} from './locationTypes';
 
 const isAndroid = (): boolean => Platform.OS === 'android';
 
@@ -27,9 +27,32 @@ function iosQuestion(): Promise<undefined> {
 function problemOf({code, message, PERMISSION_DENIED, POSITION_UNAVAILABLE}: GeolocationError): LocationProblem {
     // iOS asks once, and reports Location Services being off as a refusal. Parental controls have no code of their own.
     if (code === PERMISSION_DENIED || message.includes('not authorized')) {
-        return 'blocked';
+        // It also refuses an app that has gone to the background, which says nothing of the diner's choice.
+        return AppState.currentState === 'background' ? 'noFix' : 'blocked';
     }
     return code === POSITION_UNAVAILABLE && isAndroid() ? 'off' : 'noFix';
+}
+
+function readOnce(enableHighAccuracy: boolean): Promise<Reading> {
+    return new Promise(resolve =>
+        Geolocation.getCurrentPosition(
+            ({coords}) => resolve({fix: toFix(coords)}),
+            error => resolve({problem: problemOf(error)}),
+            {...FIX_OPTIONS, enableHighAccuracy},
+        ),
+    );
+}
+
+/**
+ * On Android a request listens to one provider. The network's can be enabled and silent, and the GPS fails indoors and
+ * under an approximate permission, so the first fix of either is taken.
+ */
+function readNetworkAndGps(): Promise<Reading> {
+    const readings = [readOnce(false), readOnce(true)] as const;
+    return new Promise(resolve => {
+        readings.forEach(pending => pending.then(reading => reading.fix && resolve(reading)));
+        void Promise.all(readings).then(([network]) => resolve(network));
+    });
 }
 
 export const locationDevice: LocationDevice = {
@@ -45,14 +68,7 @@ export const locationDevice: LocationDevice = {
             return {problem};
         }
         onAllowed();
-        return new Promise(resolve =>
-            Geolocation.getCurrentPosition(
-                ({coords}) => resolve({fix: toFix(coords)}),
-                error => resolve({problem: problemOf(error)}),
-                // On Android high accuracy is the GPS alone, which fails indoors and under an approximate permission.
-                {...FIX_OPTIONS, enableHighAccuracy: !isAndroid()},
-            ),
-        );
+        return isAndroid() ? readNetworkAndGps() : readOnce(true);
     },
     openSettings: problem =>
         problem === 'off' ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS') : Linking.openSettings(),

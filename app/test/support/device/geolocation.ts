@@ -1,4 +1,5 @@
 import {CENTRE} from '../../../../server/test/support/cast';
+import {appState} from './appState';
 import {controls, provide, whenKilled} from './device';
 
 const CODES = {PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3};
@@ -10,6 +11,9 @@ export const geolocation = controls(() => ({
     /** 'silent' calls back only at `answerLate()`. */
     answer: 'position' as 'position' | 'silent' | keyof typeof CODES,
     answerLate: (): void => undefined,
+    /** On Android: the network provider is enabled, and never answers. */
+    onlyGpsAnswers: false,
+    requests: 0,
     /** On Android: the permissions held, the user's reply to the next question, and how many were put. */
     held: [] as string[],
     reply: 'precise' as 'precise' | 'approximate' | 'denied' | 'never_ask_again',
@@ -35,7 +39,16 @@ provide('@react-native-community/geolocation', {
         },
         getCurrentPosition(found, failed, {enableHighAccuracy}) {
             const {lat, lon, accuracy} = geolocation.position;
-            const give = () => found({coords: {latitude: lat, longitude: lon, accuracy}, timestamp: Date.now()});
+            const isIos = require('react-native').Platform.OS === 'ios';
+            // Core Location refuses an app in the background that may only locate while it is in use.
+            const give = () =>
+                isIos && appState.currentState === 'background'
+                    ? failed(failure('PERMISSION_DENIED'))
+                    : found({coords: {latitude: lat, longitude: lon, accuracy}, timestamp: Date.now()});
+            geolocation.requests++;
+            if (!enableHighAccuracy && geolocation.onlyGpsAnswers) {
+                return;
+            }
             if (enableHighAccuracy && geolocation.held.join() === COARSE) {
                 failed(failure('POSITION_UNAVAILABLE'));
             } else if (geolocation.answer === 'position') {

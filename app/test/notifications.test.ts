@@ -20,8 +20,11 @@ import {
     startHeadless,
     tap,
     TOMORROW,
+    unreachable,
     visible,
 } from './support';
+import {rememberCentre} from './support/centre';
+import {startOnDetail} from './support/detail';
 import {newDistrict} from './support/nearby';
 
 const server = serverForFile();
@@ -67,6 +70,52 @@ test('acceptance check 5: a favourite publishes, one notification comes, and a t
     await startApp(server);
     await publish({date: TOMORROW});
     expect((await shown(2)).id).not.toBe(notification.id);
+});
+
+test('acceptance check 5 on Android, after Home: a wait that ends empty, a failure and a wake stop nothing', async () => {
+    const {publish, diner, centre} = await withFavourite();
+    const polls = () => network.requests.filter(request => request === 'GET /me/notifications').length;
+    const waitBriefly = (_request, url) =>
+        url.searchParams.has('waitSeconds') && url.searchParams.set('waitSeconds', '2');
+    network.intercept = waitBriefly;
+    await rememberCentre(diner, centre);
+    await startApp(server, {as: diner, platform: 'android'});
+    await waitFor(() => expect(polls()).toBeGreaterThan(0));
+    await appState.toBackground();
+    const before = polls();
+    await waitFor(() => expect(polls()).toBeGreaterThan(before));
+    await publish();
+    await shown(1);
+    expect(backgroundFetch.scheduled).toEqual([]);
+
+    network.intercept = unreachable;
+    await waitFor(() => expect(backgroundFetch.scheduled).toMatchObject([{delay: 10_000}]));
+    network.intercept = waitBriefly;
+    await backgroundFetch.wake(backgroundFetch.scheduled[0].taskId);
+    await publish({date: TOMORROW});
+    const notification = await shown(2);
+    await backgroundFetch.wake();
+    expect(backgroundFetch.finished).toHaveLength(2);
+
+    await notifications.tapInBackground(notification);
+    await appState.toForeground();
+    await see(ON_DETAIL);
+});
+
+test('acceptance check 9 on Android, after Home: the diner hears that the booking was accepted', async () => {
+    const {restaurant, diner, manager} = await withFavourite();
+    await startOnDetail(server, diner, restaurant, {platform: 'android'});
+    await tap('Request booking');
+    await tap('Tomorrow');
+    await tap('12:30');
+    await tap('Send request');
+    await see('Pending');
+    await appState.toBackground();
+    const [{id}] = (await diner.ok('GET', '/me/bookings')).items;
+    await manager.ok('PATCH', `/bookings/${id}`, {status: 'accepted'});
+    expect((await shown(1)).body).toMatch(/^Booking accepted/);
+    await appState.toForeground();
+    await see('Accepted');
 });
 
 test('acceptance check 6: nothing comes for a menu published in quiet hours', async () => {

@@ -29,45 +29,51 @@ function urlOf(path: string, {params = {}, query = {}}: Call): string {
     return `${SERVER_URL}${filled}${search.length > 0 ? `?${new URLSearchParams(search)}` : ''}`;
 }
 
-/** One request to "METHOD /path", and its JSON answer. Every failure is an ApiError. */
+/** Resolves once the request has ended, well or not. */
+function transmit(request: XMLHttpRequest, body: string | FormData | undefined, signal?: AbortSignal): Promise<void> {
+    return new Promise(resolve => {
+        const abort = (): void => request.abort();
+        signal?.addEventListener('abort', abort);
+        request.addEventListener('loadend', () => {
+            signal?.removeEventListener('abort', abort);
+            resolve();
+        });
+        request.send(body);
+    });
+}
+
+/**
+ * One request to "METHOD /path", and its JSON answer. Every failure is an ApiError. It does not use `fetch`, which
+ * React Native settles inside a timer: Android runs none while the app is in the background.
+ */
 export async function send(endpoint: string, call: Call, accessToken?: string): Promise<unknown> {
     const [method, path] = endpoint.split(' ') as [string, string];
     if (method !== 'GET' && !isOnline()) {
         throw noAnswer('offline');
     }
-    // React Native has neither AbortSignal.any nor AbortSignal.timeout.
-    const controller = new AbortController();
-    const abort = (): void => controller.abort();
-    const timer = setTimeout(abort, call.timeoutMs ?? (call.form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS));
-    call.signal?.addEventListener('abort', abort);
-    if (call.signal?.aborted) {
-        abort();
+    const headers = {
+        'Accept-Language': translator.language,
+        ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+        ...(call.body !== undefined && {'Content-Type': 'application/json'}),
+    };
+    const request = new XMLHttpRequest();
+    request.open(method, urlOf(path, call));
+    request.timeout = call.timeoutMs ?? (call.form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    if (!call.signal?.aborted) {
+        await transmit(request, call.form ?? JSON.stringify(call.body), call.signal);
     }
 
-    let response: Response;
     let answer: unknown;
     try {
-        response = await fetch(urlOf(path, call), {
-            method,
-            signal: controller.signal,
-            headers: {
-                'Accept-Language': translator.language,
-                ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
-                ...(call.body !== undefined && {'Content-Type': 'application/json'}),
-            },
-            body: call.form ?? JSON.stringify(call.body),
-        });
-        // A page from a proxy or a captive portal fails here too: it is not the server's answer.
-        answer = response.status === 204 ? undefined : await response.json();
+        // With no answer, or with a page from a proxy or a captive portal, there is no JSON to read.
+        answer = request.status === 204 ? undefined : JSON.parse(request.responseText);
     } catch {
         throw noAnswer(isOnline() ? 'unreachable' : 'offline');
-    } finally {
-        clearTimeout(timer);
-        call.signal?.removeEventListener('abort', abort);
     }
-    noteServerTime(response.headers.get('Date'));
-    if (!response.ok) {
-        throw new ApiError(response.status, answer as ErrorBody);
+    noteServerTime(request.getResponseHeader('Date'));
+    if (request.status >= 300) {
+        throw new ApiError(request.status, answer as ErrorBody);
     }
     return answer;
 }

@@ -1,4 +1,7 @@
+import {focusManager} from '@tanstack/react-query';
+import {Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import {reportCrash} from '../crashReports';
 import {currentSession} from '../session';
 import {startServices} from '../startServices';
 import {fetchMessages} from './inbox';
@@ -7,7 +10,21 @@ import {showMessage} from './showMessage';
 /** The shortest that either system allows. */
 const INTERVAL_MINUTES = 15;
 
+let endPause: (() => void) | undefined;
+
+/** Android runs no timer while the app is in the background, so there the system is asked for a wake. */
+export function pause(ms: number): Promise<void> {
+    return new Promise(resume => {
+        endPause = resume;
+        setTimeout(resume, ms);
+        if (Platform.OS === 'android' && !focusManager.isFocused()) {
+            BackgroundFetch.scheduleTask({taskId: 'pause', delay: ms, periodic: false}).catch(reportCrash);
+        }
+    });
+}
+
 async function wake({taskId, timeout}: {taskId: string; timeout?: boolean}): Promise<void> {
+    endPause?.();
     await startServices();
     if (!timeout && currentSession()) {
         // What could not be fetched waits on the server for the next wake.

@@ -1,5 +1,5 @@
 import Config from 'react-native-config';
-import {scheduleFetches} from './backgroundFetch';
+import {pause, scheduleFetches} from './backgroundFetch';
 import {pollMessages} from './inbox';
 import {notifier} from './notifier';
 import {scriptedGateway} from './scriptedGateway';
@@ -12,7 +12,7 @@ const fetchingGateway: PushGateway = {
         await scheduleFetches().catch(() => undefined);
         return null;
     },
-    onMessage: pollMessages,
+    onMessage: callback => pollMessages(callback, {pause}),
     onOpen: notifier.onTap,
 };
 

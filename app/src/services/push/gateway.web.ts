@@ -26,8 +26,9 @@ export const gateway: PushGateway = {
     },
     // Over HTTP/1.1 a browser keeps six connections to a host, so hidden tabs share one.
     onMessage: callback =>
-        pollMessages(callback, async request =>
-            document.hidden && isSecureContext ? await navigator.locks.request('inbox', request) : request(),
-        ),
+        pollMessages(callback, {
+            inTurn: async request =>
+                document.hidden && isSecureContext ? await navigator.locks.request('inbox', request) : request(),
+        }),
     onOpen: notifier.onTap,
 };

@@ -8,7 +8,9 @@ import type {Message} from './types';
 
 const WAIT_SECONDS = 25;
 const TIMEOUT_MS = (WAIT_SECONDS + 10) * 1000;
-const PAUSE_MS = {afterNothing: 1000, afterFailure: 10_000};
+/** From the start of a request that brings nothing, for a server that answers at once instead of waiting. */
+const MIN_INTERVAL_MS = 1000;
+const AFTER_FAILURE_MS = 10_000;
 
 type OnMessage = (message: Message) => unknown;
 
@@ -30,22 +32,28 @@ export async function fetchMessages(onMessage: OnMessage, waitSeconds = 0, signa
     return items.length > 0;
 }
 
-/** Keeps a request waiting on the server, until the function that it returns is called. `inTurn` wraps each one. */
+interface Polling {
+    /** Wraps each request. */
+    inTurn?: (request: () => Promise<boolean>) => Promise<boolean>;
+    pause?: (ms: number) => Promise<void>;
+}
+
+/** Keeps a request waiting on the server, until the function that it returns is called. */
 export function pollMessages(
     onMessage: OnMessage,
-    inTurn = (request: () => Promise<boolean>): Promise<boolean> => request(),
+    {inTurn = request => request(), pause = ms => new Promise(resume => setTimeout(resume, ms))}: Polling,
 ): () => void {
     let current = new AbortController();
 
     async function poll(signal: AbortSignal): Promise<void> {
         while (!signal.aborted && isOnline()) {
+            const startedAt = Date.now();
             const pauseMs = await inTurn(() => fetchMessages(onMessage, WAIT_SECONDS, signal)).then(
-                gotAny => (gotAny ? 0 : PAUSE_MS.afterNothing),
-                () => PAUSE_MS.afterFailure,
+                gotAny => (gotAny ? 0 : Math.min(MIN_INTERVAL_MS, startedAt + MIN_INTERVAL_MS - Date.now())),
+                () => AFTER_FAILURE_MS,
             );
-            // Android runs no timer in the background, so a pause is only taken when it is needed.
             if (pauseMs > 0 && !signal.aborted) {
-                await new Promise(resume => setTimeout(resume, pauseMs));
+                await pause(pauseMs);
             }
         }
     }

@@ -1,3 +1,4 @@
+import {setTimeout as setNativeTimeout} from 'node:timers';
 import {controls, listeners, provide, whenKilled} from './device';
 
 const changes = listeners();
@@ -40,15 +41,75 @@ async function carry(url: URL, init: RequestInit, signal: AbortSignal) {
     return intercepted instanceof Response ? intercepted : realFetch(url, {...init, signal});
 }
 
-globalThis.fetch = async (url, init = {}) => {
-    const [bornIn, request] = [life, new AbortController()];
-    init.signal?.addEventListener('abort', () => request.abort());
-    underWay.add(request);
-    const answer = carry(new URL(String(url)), init, request.signal);
-    await Promise.allSettled([answer]);
-    underWay.delete(request);
-    // A killed app hears nothing more.
-    return bornIn === life ? answer : new Promise(() => undefined);
+/** What React Native's has, as far as the app uses it. It needs no JavaScript timer, even for its time-out. */
+class Request extends EventTarget {
+    timeout = 0;
+    status = 0;
+    responseText = '';
+    #url!: URL;
+    #method = 'GET';
+    #headers = {};
+    #answerHeaders = new Headers();
+    #controller = new AbortController();
+
+    open(method: string, url: string) {
+        [this.#method, this.#url] = [method, new URL(url)];
+    }
+
+    setRequestHeader(name: string, value: string) {
+        this.#headers[name] = value;
+    }
+
+    getResponseHeader(name: string) {
+        return this.#answerHeaders.get(name);
+    }
+
+    abort() {
+        this.#controller.abort();
+    }
+
+    async send(body) {
+        const bornIn = life;
+        const {signal} = this.#controller;
+        const timer = this.timeout > 0 ? setNativeTimeout(() => this.abort(), this.timeout).unref() : undefined;
+        underWay.add(this.#controller);
+        const answer = carry(this.#url, {method: this.#method, headers: this.#headers, body}, signal);
+        const ending = await Promise.race([
+            answer.then(async response => ({response, text: await response.text()})).catch(() => undefined),
+            new Promise<undefined>(resolve => signal.addEventListener('abort', () => resolve(undefined))),
+        ]);
+        clearTimeout(timer);
+        underWay.delete(this.#controller);
+        if (ending) {
+            [this.status, this.responseText] = [ending.response.status, ending.text];
+            this.#answerHeaders = ending.response.headers;
+        }
+        // A killed app hears nothing more.
+        if (bornIn === life) {
+            this.dispatchEvent(new Event(ending ? 'load' : 'error'));
+            this.dispatchEvent(new Event('loadend'));
+        }
+    }
+}
+
+globalThis.XMLHttpRequest = Request as any;
+
+// React Native's own, which is built on XMLHttpRequest and settles inside a timer.
+globalThis.fetch = async (url, {method = 'GET', headers = {}, body, signal} = {}) => {
+    const request = new Request();
+    request.open(method, String(url));
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    signal?.addEventListener('abort', () => request.abort());
+    await new Promise(resolve => {
+        request.addEventListener('loadend', () => setTimeout(resolve));
+        request.send(body);
+    });
+    return request.status
+        ? new Response(request.responseText || null, {
+              status: request.status,
+              headers: {date: request.getResponseHeader('date') ?? ''},
+          })
+        : unreachable();
 };
 
 whenKilled(() => {

@@ -6,10 +6,21 @@ import {because} from '../validation';
 // PostgreSQL refuses NUL, and neither database keeps half a surrogate pair.
 const STORABLE = /^(?:[\t\n\r]|[^\p{Cc}\p{Cs}])*$/u;
 
+// Zero-width spaces, fillers and marks of direction. Emoji and some scripts need the three kinds that are spared.
+const INVISIBLE =
+    /(?![\p{Join_Control}\p{Variation_Selector}\p{Emoji_Component}])[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+const SHOWS_SOMETHING = /[^\s\p{M}\p{Default_Ignorable_Code_Point}]/u;
+
+function visibleText(typed: string): string {
+    const text = typed.replace(INVISIBLE, '');
+    return SHOWS_SOMETHING.test(text) ? text : '';
+}
+
 /** Text that a person typed, trimmed, with accents composed so that lengths count what the eye sees. */
 export function textField(min: number, max: number): z.ZodString {
     return z
         .string()
+        .overwrite(visibleText)
         .trim()
         .normalize()
         .min(min)

@@ -39,7 +39,7 @@ describe('codes', () => {
         const code = await mail.codeFor('bea@example.com');
         const {user} = await visitor.ok('POST', '/auth/otp/verify', {email: 'BEA@example.com', code});
 
-        expect(mail.mails[0].subject).toBe(`${code} est votre code Menu du jour`);
+        expect(mail.mails[0].subject).toBe(`${code} est votre code Daily Menu`);
         expect(user).toMatchObject({authSubject: 'bea@example.com', displayName: '', roles: ['diner']});
 
         await mail.stop();

@@ -5,7 +5,7 @@ export const en = {
 };
 
 export const fr: typeof en = {
-    codeSubject: '{{code}} est votre code Menu du jour',
+    codeSubject: '{{code}} est votre code Daily Menu',
     codeBody:
         'Votre code de connexion est {{code}}\n\nIl est valable une fois, pendant {{minutes}} minutes. Si vous ne l’avez pas demandé, ignorez ce message.\n',
 };

@@ -76,7 +76,7 @@ test('a host invites, a guest without JavaScript and a new user answer, and the 
 test('signing in from the browser that answered as a guest adopts the reply', async ({open, server}) => {
     const {host, url, path} = await planLunch(server);
     const page = await open(url);
-    await answerOnPage(page, 'Zo');
+    await answerOnPage(page, 'Zoe');
     await page.getByRole('link', {name: 'Continue in the browser'}).click();
     await shows(page, 'Sign in to open your invitation.');
 

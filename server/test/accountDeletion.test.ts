@@ -75,3 +75,14 @@ test.skipIf(onPostgres)('the address cannot be read in the free space of the SQL
     await diner.ok('DELETE', '/me');
     expect(await isInFile()).toBe(false);
 });
+
+test('a device of a deleted account is told so at its next refresh, unlike one whose sign-in merely ended', async () => {
+    const diner = await newDiner(server);
+    const tablet = await signIn(server, diner.user.authSubject);
+    const refresh = () => diner.post('/auth/refresh', {refreshToken: tablet.refreshToken, userId: diner.user.id});
+    await tablet.ok('POST', '/auth/sign-out', {refreshToken: tablet.refreshToken});
+    expect(await refresh()).toMatchObject({status: 401, body: {code: 'signInNeeded'}});
+
+    await diner.ok('DELETE', '/me');
+    expect(await refresh()).toMatchObject({status: 401, body: {code: 'accountDeleted'}});
+});

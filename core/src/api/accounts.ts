@@ -3,7 +3,7 @@ import {MAX_LENGTH} from '../limits';
 import {because} from '../validation';
 import {ROLES} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
-import {setField, textField, timeField} from './fields';
+import {idField, setField, textField, timeField} from './fields';
 
 export const emailField = z
     .string()
@@ -12,6 +12,7 @@ export const emailField = z
     .min(1)
     .max(MAX_LENGTH.email)
     .pipe(z.email(because('validation.email')));
+export const MAX_CODE_TRIES = 5;
 export const codeField = z
     .string()
     .overwrite(typed => typed.replace(/\s/g, ''))
@@ -77,7 +78,9 @@ export const accountEndpoints = {
     'POST /auth/refresh': {
         summary: 'Exchange a refresh token for new tokens',
         public: true,
-        body: refreshBody,
+        body: refreshBody.extend({
+            userId: idField.optional().describe('With it, a refusal says `accountDeleted` if that is why'),
+        }),
         response: signedInSchema,
     },
     'POST /auth/sign-out': {summary: "End this device's sign-in and its pushes", public: true, body: refreshBody},

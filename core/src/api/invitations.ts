@@ -30,7 +30,9 @@ const invitationSchema = z.object({
     namesake: z
         .string()
         .nullable()
-        .describe('Once the caller has answered: their first name, if someone without an account answered under it'),
+        .describe(
+            "Once the caller has answered: a guest's name, if it is their first name or was given in this browser",
+        ),
     booking: z
         .object({
             id: z.string(),
@@ -100,7 +102,7 @@ export const invitationEndpoints = {
         response: listOf(invitationSchema),
     },
     'POST /me/invitations/adopt': {
-        summary: "Make the replies that this browser gave as a guest the caller's own",
+        summary: "Make the replies that this browser gave as a guest, under the caller's name, their own",
         response: z.object({adopted: z.number()}),
     },
 } satisfies EndpointTable;

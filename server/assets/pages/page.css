@@ -240,7 +240,37 @@ button,
     background: var(--primary);
     color: var(--on-primary);
 }
-button:active,
+button:disabled {
+    background: var(--fill);
+    color: var(--muted);
+    cursor: default;
+}
+button:disabled::before {
+    margin-right: 6px;
+    content: '✓' / '';
+}
+.plain {
+    min-height: 44px;
+    padding: 0;
+    background: none;
+    font-size: 0.875rem;
+    font-weight: 400;
+    text-align: start;
+}
+/* Takes the second tap of a double tap, on the page that the first one loaded. */
+.tap-shield {
+    position: fixed;
+    z-index: 1;
+    inset: 0;
+    visibility: hidden;
+    animation: tap-shield 0.6s;
+}
+@keyframes tap-shield {
+    from {
+        visibility: visible;
+    }
+}
+button:enabled:active,
 a:active {
     filter: brightness(0.88);
 }

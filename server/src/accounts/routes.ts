@@ -48,7 +48,9 @@ export function accountRoutes(app: FastifyInstance, context: Context): void {
         return signedIn;
     });
 
-    route(app, 'POST /auth/refresh', ({body}) => database.write(db => refreshSession(db, body.refreshToken)));
+    route(app, 'POST /auth/refresh', ({body}) =>
+        database.write(db => refreshSession(db, body.refreshToken, body.userId)),
+    );
     route(app, 'POST /auth/sign-out', ({body}) => database.write(db => endSession(db, body.refreshToken)));
 
     route(app, 'GET /me', ({caller}) => database.read(db => presentCaller(db, caller)));

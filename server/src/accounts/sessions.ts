@@ -6,7 +6,7 @@ import {DAY_MS, timestampBefore} from '../clock';
 import type {Reader, Writer} from '../database/access';
 import {Refusal} from '../refusal';
 import {digest, newToken} from '../tokens';
-import {Sessions, TokenPairs, type SessionRow} from './tables';
+import {Sessions, TokenPairs, Users, type SessionRow} from './tables';
 import {presentCaller} from './users';
 
 const IDLE_LIFE_MS = 365 * DAY_MS;
@@ -46,11 +46,13 @@ export async function startSession(db: Writer, userId: string, language: Languag
 }
 
 /** The token stays good until one of its successors is used, since the answer may be lost on the way. */
-export async function refreshSession(db: Writer, refreshToken: string): Promise<SignedIn> {
+export async function refreshSession(db: Writer, refreshToken: string, userId?: string): Promise<SignedIn> {
     const hash = digest(refreshToken);
     const session = await findSession(db, hash);
     if (!session || session.refreshedAt < timestampBefore(db.now, IDLE_LIFE_MS)) {
-        throw new Refusal(401, 'refusals.signInNeeded');
+        // Nothing is kept of a deleted account, so the device says whose it is.
+        const isDeleted = userId && !(await db.findOneBy(Users, {id: userId}));
+        throw new Refusal(401, isDeleted ? 'refusals.accountDeleted' : 'refusals.signInNeeded');
     }
     await db.rows(
         `DELETE FROM token_pairs

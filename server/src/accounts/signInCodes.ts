@@ -1,3 +1,4 @@
+import {MAX_CODE_TRIES} from '@dailymenu/core/api/accounts';
 import {randomInt, randomUUID} from 'node:crypto';
 import {LessThanOrEqual, MoreThan} from 'typeorm';
 import {MINUTE_MS, timestampBefore} from '../clock';
@@ -7,7 +8,6 @@ import {digest} from '../tokens';
 import {SignInCodes} from './tables';
 
 export const CODE_LIFE_MINUTES = 10;
-const MAX_TRIES = 5;
 
 /** Unused codes alive at once. They are counted in the database, so the limits hold across servers. */
 const MAX_LIVE = {addressAndClient: 5, address: 10, client: 200};
@@ -63,7 +63,7 @@ export async function discardCode(db: Writer, id: string): Promise<void> {
 export async function redeemCode(db: Writer, {email, client}: Applicant, code: string): Promise<boolean> {
     for (const live of await db.findBy(SignInCodes, {email, createdAt: MoreThan(expiryLine(db))})) {
         const tries = live.client === digest(client) ? 'ownTries' : 'otherTries';
-        if (live.ownTries >= MAX_TRIES || live[tries] >= MAX_TRIES) {
+        if (live.ownTries >= MAX_CODE_TRIES || live[tries] >= MAX_CODE_TRIES) {
             continue;
         }
         if (live.codeHash === digest(live.id + code)) {

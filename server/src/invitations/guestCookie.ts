@@ -17,3 +17,7 @@ export function rememberGuest(reply: FastifyReply, key: string, publicUrl: strin
     const secure = publicUrl.startsWith('https:');
     reply.setCookie(NAME, key, {path: '/', httpOnly: true, sameSite: 'lax', secure, maxAge: LIFE_MS / 1000});
 }
+
+export function forgetGuest(reply: FastifyReply): void {
+    reply.clearCookie(NAME, {path: '/'});
+}

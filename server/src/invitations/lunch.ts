@@ -18,7 +18,7 @@ const OPEN_AFTER_START_MS = HOUR_MS;
 
 export type Reply = Pick<ReplyRow, 'id' | 'userId' | 'answer'> & {
     name: string;
-    /** Set when the browser that is asking speaks for it. */
+    /** Set when the browser that is asking speaks for it. None speaks for an account: its cookie outlasts a sign-out. */
     browser: string | null;
 };
 
@@ -46,7 +46,7 @@ export async function addReplies(db: Reader, gatherings: Gathering[], guestKey?:
     const rows = await db.rows<Reply & {invitationId: string}>(
         `SELECT r.id, r."invitationId", r."userId", r.answer, coalesce(r."guestName", u."displayName") AS name, b.browser
          FROM replies r LEFT JOIN users u ON u.id = r."userId"
-         LEFT JOIN reply_browsers b ON b."replyId" = r.id AND b.browser = :browser
+         LEFT JOIN reply_browsers b ON b."replyId" = r.id AND b.browser = :browser AND r."userId" IS NULL
          WHERE r."invitationId" IN (:...ids) ORDER BY r."createdAt", r.id`,
         {ids: [...byId.keys()], browser: guestKey ? digest(guestKey) : ''},
     );
@@ -153,7 +153,10 @@ export function replyOfBrowser({replies}: Lunch): Reply | undefined {
     return replies.find(({browser}) => browser);
 }
 
-/** A guest's reply under the name of that member's reply: perhaps the same person, on the page and then in the app. */
-export function guestNamesakeOf({replies}: Lunch, own: Reply | undefined): Reply | undefined {
-    return own?.userId ? replies.find(({userId, name}) => !userId && fold(name) === fold(own.name)) : undefined;
+/** A guest's reply under that member's name, or from their browser: perhaps the same person, before using the app. */
+export function guestNamesakeOf(lunch: Lunch, own: Reply | undefined): Reply | undefined {
+    if (!own?.userId) {
+        return undefined;
+    }
+    return lunch.replies.find(({userId, name}) => !userId && fold(name) === fold(own.name)) ?? replyOfBrowser(lunch);
 }

@@ -14,7 +14,7 @@ import {textsIn} from '../texts';
 import {newToken} from '../tokens';
 import {associationRoutes} from './association';
 import {calendarFile} from './calendar';
-import {guestKeyOf, rememberGuest} from './guestCookie';
+import {forgetGuest, guestKeyOf, rememberGuest} from './guestCookie';
 import {addReplies, asLunch, readGathering, type Lunch} from './lunch';
 import {invitationPage} from './pages/invitationPage';
 import {failurePage, noticePage} from './pages/noticePage';
@@ -38,6 +38,7 @@ const REPLY_LIMIT = {max: 200, timeWindow: 5 * MINUTE_MS, hook: 'preHandler'} as
 const PICTURE_LIMIT = {max: 120, timeWindow: MINUTE_MS};
 
 const pictureParams = z.object({language: z.enum(LANGUAGES), kind: z.enum(['r', 'i']), key: idField});
+const anotherGuest = z.object({forget: z.literal('yes')});
 const typedName = z.object({name: z.string().overwrite(name => name.slice(0, 200))}).catch({name: ''});
 
 function open(rateLimit?: typeof PICTURE_LIMIT): RouteShorthandOptions {
@@ -109,6 +110,13 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context & {n
         return send(reply, restaurantPage(venueOn(day, keyInPath(request)), day.date, visitOf(request, settings)));
     });
 
+    // A link that lost its key, and the slash with it.
+    for (const prefix of Object.values(LINK_PREFIXES)) {
+        app.get(prefix.slice(0, -1), open(), (request, reply) =>
+            send(reply, noticePage('unknown', visitOf(request, settings))),
+        );
+    }
+
     app.get(invitationRoute, open(), async (request, reply) => send(reply, await invitationFor(request)));
 
     app.post(invitationRoute, {...open(REPLY_LIMIT), errorHandler: showRefusedReply}, async (request, reply) => {
@@ -117,6 +125,11 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context & {n
             throw new Refusal(403, 'linkPages.formUnreadable');
         }
         const token = keyInPath(request);
+        const page = linkPath({kind: 'invitation', token});
+        if (anotherGuest.safeParse(request.body).success) {
+            forgetGuest(reply);
+            return reply.redirect(page, 303);
+        }
         const {name, answer, same, key} = replyFormSchema.parse(request.body);
         const guestKey = guestKeyOf(request) ?? key ?? newToken();
         const namesake = await database.write(db =>
@@ -125,7 +138,7 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context & {n
         rememberGuest(reply, guestKey, publicUrlFor(request, settings));
         return namesake
             ? send(reply, await invitationFor(request, {name, question: {namesake, answer}}))
-            : reply.redirect(linkPath({kind: 'invitation', token}), 303);
+            : reply.redirect(page, 303);
     });
 
     app.get(calendarPath(':token'), open(), async (request, reply) => {

@@ -1,6 +1,7 @@
 import type {Answer} from '@dailymenu/core/api/invitations';
 import {fold} from '@dailymenu/core/folding';
 import {randomUUID} from 'node:crypto';
+import {Users} from '../accounts/tables';
 import type {Writer} from '../database/access';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
@@ -46,14 +47,18 @@ export async function replyAsMember(db: Writer, token: string, userId: string, a
     }
 }
 
-/** The phone app cannot read the browser's cookie, so there the user vouches for it, as a guest may on the page. */
-export async function absorbNamesake(db: Writer, token: string, userId: string): Promise<void> {
-    const lunch = await readLunch(db, token);
+/** The user vouches that a guest's reply is theirs, as a guest may on the page. */
+export async function absorbNamesake(db: Writer, token: string, userId: string, guestKey?: string): Promise<void> {
+    const lunch = await readLunch(db, token, guestKey);
     assertOpen(lunch);
     const namesake = guestNamesakeOf(lunch, asMember(lunch, userId).reply);
     if (namesake) {
         await db.delete(Replies, {id: namesake.id});
     }
+}
+
+function goesBy(displayName: string, guestName: string): boolean {
+    return [displayName, firstName(displayName)].some(name => fold(name) === fold(guestName));
 }
 
 interface GuestReply {
@@ -77,10 +82,6 @@ export async function replyAsGuest(
     const lunch = await readLunch(db, token, guestKey);
     assertOpen(lunch);
     const own = replyOfBrowser(lunch);
-    if (own?.userId) {
-        await record(db, lunch, own, {userId: own.userId, guestName: null, answer});
-        return null;
-    }
     const name = typed || own?.name;
     if (!name) {
         throw new Refusal(422, 'invitationMessages.firstNameNeeded', {field: 'name'});
@@ -89,7 +90,7 @@ export async function replyAsGuest(
     const isNewName = !own || !isSameName(own.name);
     const namesakes = isNewName ? lunch.replies.filter(reply => isSameName(reply.name)) : [];
     const guest = namesakes.find(({userId}) => !userId);
-    const isHostsName = isNewName && lunch.hostName && [lunch.hostName, firstName(lunch.hostName)].some(isSameName);
+    const isHostsName = isNewName && lunch.hostName && goesBy(lunch.hostName, name);
     if (guest && !isSamePerson) {
         return 'guest';
     }
@@ -106,17 +107,22 @@ export async function replyAsGuest(
     return null;
 }
 
-/** Makes a browser's guest replies the user's. Where they had answered both ways, the later answer stands. */
+/**
+ * Makes the replies that a browser gave under the user's name theirs. Another name may be somebody who borrowed the
+ * device. Where they had answered both ways, the later answer stands.
+ */
 export async function adoptReplies(db: Writer, userId: string, guestKey: string | undefined): Promise<number> {
     if (!guestKey) {
         return 0;
     }
-    const guestReplies = await db.rows<ReplyRow & {hostId: string | null}>(
+    const {displayName = ''} = (await db.findOneBy(Users, {id: userId})) ?? {};
+    const ofBrowser = await db.rows<ReplyRow & {guestName: string; hostId: string | null}>(
         `SELECT r.*, i."hostId" FROM reply_browsers b
          JOIN replies r ON r.id = b."replyId" JOIN invitations i ON i.id = r."invitationId"
          WHERE b.browser = :browser AND r."userId" IS NULL`,
         {browser: digest(guestKey)},
     );
+    const guestReplies = ofBrowser.filter(({guestName}) => goesBy(displayName, guestName));
     for (const guest of guestReplies) {
         if (guest.hostId === userId) {
             await db.delete(Replies, {id: guest.id});
@@ -124,7 +130,6 @@ export async function adoptReplies(db: Writer, userId: string, guestKey: string 
         }
         const own = await db.findOneBy(Replies, {invitationId: guest.invitationId, userId});
         if (own) {
-            await db.update(ReplyBrowsers, {replyId: own.id}, {replyId: guest.id});
             await db.delete(Replies, {id: own.id});
         }
         const {answer, answeredAt} = own && own.answeredAt > guest.answeredAt ? own : guest;

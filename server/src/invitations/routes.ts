@@ -33,7 +33,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
     ): Promise<Invitation> =>
         database.write(async db => {
             await work(db, request.params.token);
-            return present(request, await readLunch(db, request.params.token));
+            return present(request, await readLunch(db, request.params.token, guestKeyOf(request)));
         });
 
     route(
@@ -47,7 +47,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         SPARINGLY,
     );
     route(app, 'GET /invitations/:token', request =>
-        database.read(async db => present(request, await readLunch(db, request.params.token))),
+        database.read(async db => present(request, await readLunch(db, request.params.token, guestKeyOf(request)))),
     );
     route(
         app,
@@ -69,7 +69,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
                 await adoptReplies(db, request.caller.userId, guestKeyOf(request));
                 await replyAsMember(db, token, request.caller.userId, request.body.answer);
                 if (request.body.isNamesake) {
-                    await absorbNamesake(db, token, request.caller.userId);
+                    await absorbNamesake(db, token, request.caller.userId, guestKeyOf(request));
                 }
             }),
         SPARINGLY,

@@ -159,6 +159,8 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     'GET /me/invitations': [members(200)],
     'POST /me/invitations/adopt': [members(200)],
     'GET /r/*': [everyone(200), ({restaurant}) => ({params: {'*': restaurant.id}})],
+    'GET /r': [everyone(404)],
+    'GET /i': [everyone(404)],
     'GET /i/*': [everyone(200), theInvitation],
     'POST /i/*': [
         everyone(303),

@@ -7,6 +7,7 @@ export const en = {
     tooManyRequests: 'Too many requests. Wait a moment and try again.',
     loopbackOnly: 'This server only answers its own machine.',
     signInNeeded: 'Sign in to continue.',
+    accountDeleted: 'This account has been deleted.',
     wrongCode: 'This code is wrong or has expired.',
     tooManyCodes: 'Several codes were just sent to this address. Use one of them, or try again in 10 minutes.',
     mailUnavailable: 'The code could not be sent. Check the address, and try again in a moment.',
@@ -32,6 +33,7 @@ export const fr: typeof en = {
     tooManyRequests: 'Trop de requêtes. Patientez un instant et réessayez.',
     loopbackOnly: 'Ce serveur ne répond qu’à sa propre machine.',
     signInNeeded: 'Connectez-vous pour continuer.',
+    accountDeleted: 'Ce compte a été supprimé.',
     wrongCode: 'Ce code est incorrect ou a expiré.',
     tooManyCodes:
         'Plusieurs codes viennent d’être envoyés à cette adresse. Utilisez-en un, ou réessayez dans 10 minutes.',

@@ -59,8 +59,7 @@ export function replyForm(token: string, own: Reply | undefined, visit: Visit, a
             !attempt?.nameError && {
                 text: t(own.answer === 'in' ? 'linkPages.youAreIn' : 'linkPages.youAreOut', {name: own.name}),
                 answer: own.answer,
-                opposite: own.answer === 'in' ? 'out' : 'in',
-                canRename: !own.userId,
+                someoneElse: t('linkPages.someoneElse', {name: own.name}),
             },
     });
 }

@@ -3,6 +3,10 @@ export interface Position {
     lon: number;
 }
 
+export interface Circle extends Position {
+    radiusKm: number;
+}
+
 /** A position on the unit sphere. Made once per place, it lets a distance cost no sine or cosine. */
 export interface SpherePoint {
     x: number;

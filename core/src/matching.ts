@@ -1,124 +1,63 @@
 import type {Menu} from './api/menus';
-import type {Filters} from './api/nearby';
-import type {Restaurant} from './api/restaurants';
-import {walkMinutes} from './distance';
-import {foldedWords} from './folding';
-import {toCents} from './money';
-import {ATMOSPHERES, CUISINES, DISH_TAGS} from './vocabulary';
+import type {Restaurant, RestaurantWithMenu} from './api/restaurants';
+import {distanceM, radiusInMetres, type Circle} from './distance';
+import {wordsOf, type Column, type FilterSetting, type MatchRecord, type OfRecord} from './filterKinds';
+import {COLUMNS, FILTER_NAMES, filterNamed, type FilterName, type Filters} from './filters';
+import {maskOf} from './masks';
 
-/** The filter groups, one bit each, in rising order. */
-export const GROUP = {cuisines: 1, atmospheres: 2, dishTags: 4, maxPrice: 8, readyWithin: 16, text: 32} as const;
-
-/** What matching needs of a restaurant and its menu. Sets are bit masks over their vocabulary. */
-export interface MatchRecord {
-    cuisines: number;
-    atmospheres: number;
-    dishTags: number;
-    mainDishTags: number;
-    priceCents: number;
-    lunchMinutes: number;
-    /** The folded names of the restaurant and its dishes, as `markedWords` writes them. */
-    words: string;
+/** One for each of `COLUMNS`. */
+export function columnValues(restaurant: Restaurant, menu: Menu | null): number[] {
+    return COLUMNS.map(column => column(restaurant, menu));
 }
 
-export interface PreparedFilter {
-    /** Those that it restricts, as `GROUP` bits. */
-    groups: number;
-    cuisines: number;
-    atmospheres: number;
-    dishTags: number;
-    mainOnly: boolean;
-    maxPriceCents: number;
-    readyWithin: number;
-    words: string[];
+export function toMatchRecord(restaurant: Restaurant, menu: Menu | null): MatchRecord {
+    const values = columnValues(restaurant, menu);
+    return {valueAt: position => values[position] as number, words: wordsOf(restaurant, menu)};
 }
 
-// Both stay small integers, which V8 stores unboxed. No menu fails any price filter and passes the lack of one.
-const NO_LIMIT = 2 ** 30 - 1;
-const NO_PRICE = NO_LIMIT;
-
-export function maskOf<Value>(vocabulary: readonly Value[], values: readonly Value[] = []): number {
-    return values.reduce((mask, value) => mask | (1 << vocabulary.indexOf(value)), 0);
+function positionOf(column: Column): number {
+    return COLUMNS.indexOf(column);
 }
 
-/**
- * Marks where each word starts, so that "Riz" is not found in "Chorizo": by a capital, which a search skips to far
- * sooner than to a space, or by a space where the word starts with no Latin letter.
- */
-function markedWords(text: string): string[] {
-    return foldedWords(text).map(word => {
-        const initial = word.charAt(0);
-        return initial >= 'a' && initial <= 'z' ? initial.toUpperCase() + word.slice(1) : ` ${word}`;
-    });
+export function settingOf(name: FilterName, filters: Filters): FilterSetting {
+    const {switchName} = filterNamed(name);
+    return {positionOf, isSwitchedOn: switchName !== undefined && filters[switchName] === true};
 }
 
-export function toMatchRecord(
-    restaurant: Pick<Restaurant, 'name' | 'cuisines' | 'atmospheres' | 'avgLunchMinutes'>,
-    menu: Pick<Menu, 'courses' | 'price'> | null,
-): MatchRecord {
-    const courses = menu?.courses ?? [];
-    const tagsOf = (some: typeof courses): number =>
-        some.reduce((mask, course) => mask | maskOf(DISH_TAGS, course.dishTags), 0);
-    return {
-        cuisines: maskOf(CUISINES, restaurant.cuisines),
-        atmospheres: maskOf(ATMOSPHERES, restaurant.atmospheres),
-        dishTags: tagsOf(courses),
-        mainDishTags: tagsOf(courses.filter(course => course.type === 'main')),
-        priceCents: typeof menu?.price === 'number' ? toCents(menu.price) : NO_PRICE,
-        lunchMinutes: restaurant.avgLunchMinutes,
-        words: markedWords([restaurant.name, ...courses.map(course => course.name)].join(' ')).join(''),
+/** The one matching function: for the list, its counts, the map, Menu match, discovery and the offline list. */
+export class Matcher {
+    /** The filters that restrict something. */
+    readonly tests: {name: FilterName; bit: number; passes: OfRecord<boolean>}[] = [];
+
+    constructor(filters: Filters) {
+        for (const name of FILTER_NAMES) {
+            const wanted = filters[name];
+            const passes = wanted !== undefined && filterNamed(name).testFor(wanted, settingOf(name, filters));
+            if (passes) {
+                this.tests.push({name, bit: maskOf(FILTER_NAMES, [name]), passes});
+            }
+        }
+    }
+
+    /** The filters that a record fails, as a mask of `FILTER_NAMES`. */
+    failing(record: MatchRecord, distanceM: number): number {
+        let failing = 0;
+        for (const {bit, passes} of this.tests) {
+            failing |= bit * Number(!passes(record, distanceM));
+        }
+        return failing;
+    }
+
+    matches(record: MatchRecord, distanceM: number): boolean {
+        return this.failing(record, distanceM) === 0;
+    }
+}
+
+/** Tells which cards lie within a search's radius and pass its filters. */
+export function matchesSearch(search: Circle & {filters: Filters}): (card: RestaurantWithMenu) => boolean {
+    const matcher = new Matcher(search.filters);
+    return ({restaurant, menu}) => {
+        const metres = distanceM(search, restaurant);
+        return metres <= radiusInMetres(search.radiusKm) && matcher.matches(toMatchRecord(restaurant, menu), metres);
     };
-}
-
-export function prepareFilter(filters: Filters): PreparedFilter {
-    const cuisines = maskOf(CUISINES, filters.cuisines);
-    const atmospheres = maskOf(ATMOSPHERES, filters.atmospheres);
-    const dishTags = maskOf(DISH_TAGS, filters.dishTags);
-    const words = filters.text ? markedWords(filters.text) : [];
-    const maxPriceCents = typeof filters.maxPrice === 'number' ? toCents(filters.maxPrice) : NO_LIMIT;
-    const readyWithin = filters.readyWithin ?? NO_LIMIT;
-    return {
-        groups:
-            (cuisines && GROUP.cuisines) |
-            (atmospheres && GROUP.atmospheres) |
-            (dishTags && GROUP.dishTags) |
-            (maxPriceCents === NO_LIMIT ? 0 : GROUP.maxPrice) |
-            (readyWithin === NO_LIMIT ? 0 : GROUP.readyWithin) |
-            (words.length && GROUP.text),
-        cuisines,
-        atmospheres,
-        dishTags,
-        mainOnly: filters.mainOnly ?? false,
-        maxPriceCents,
-        readyWithin,
-        words,
-    };
-}
-
-/** The dish tags that the filter looks at. */
-export function dishTagsInPlay(record: MatchRecord, filter: PreparedFilter): number {
-    return filter.mainOnly ? record.mainDishTags : record.dishTags;
-}
-
-export function minutesNeeded(record: MatchRecord, distanceM: number): number {
-    return record.lunchMinutes + walkMinutes(distanceM);
-}
-
-function lacksAWord({words}: MatchRecord, filter: PreparedFilter): boolean {
-    return filter.words.some(word => !words.includes(word));
-}
-
-/**
- * The groups that the record fails, as `GROUP` bits. None is a match; exactly one feeds that group's counts.
- * It branches on the filter alone: a branch on the record would be mispredicted half the time.
- */
-export function failingGroups(record: MatchRecord, distanceM: number, filter: PreparedFilter): number {
-    const failing =
-        (+((record.cuisines & filter.cuisines) === 0) * GROUP.cuisines) |
-        (+((record.atmospheres & filter.atmospheres) === 0) * GROUP.atmospheres) |
-        (+((dishTagsInPlay(record, filter) & filter.dishTags) === 0) * GROUP.dishTags) |
-        (+(record.priceCents > filter.maxPriceCents) * GROUP.maxPrice) |
-        (+(minutesNeeded(record, distanceM) > filter.readyWithin) * GROUP.readyWithin);
-    const {groups} = filter;
-    return (failing & groups) | ((groups & GROUP.text) === 0 ? 0 : +lacksAWord(record, filter) * GROUP.text);
 }

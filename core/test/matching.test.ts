@@ -1,7 +1,9 @@
 import {expect, test} from 'vitest';
+import {AlternativesCounter, ListCounter} from '../src/counting';
+import {anyOf} from '../src/filterKinds';
+import {FILTER_NAMES} from '../src/filters';
 import {fold} from '../src/folding';
-import {failingGroups, GROUP, prepareFilter, toMatchRecord} from '../src/matching';
-import {AlternativesTally, CountsTally} from '../src/tally';
+import {Matcher, toMatchRecord} from '../src/matching';
 
 const restaurant: any = {
     name: 'Chez Léon',
@@ -18,6 +20,11 @@ const menu: any = {
 };
 const record = toMatchRecord(restaurant, menu);
 
+function failedBy(someRecord, distanceM, filters) {
+    const failing = new Matcher(filters).failing(someRecord, distanceM);
+    return FILTER_NAMES.filter((_, position) => failing & (1 << position));
+}
+
 test.each([
     ['Bœuf  à l’ÉTOUFFÉE !', 'boeuf a l etouffee'],
     ['ŒUFS, Lætitia', 'oeufs laetitia'],
@@ -28,47 +35,58 @@ test.each([
     expect(fold(text)).toBe(folded);
 });
 
-test.each<[any, number]>([
-    [{}, 0],
-    [{cuisines: [], maxPrice: null, readyWithin: null, text: ' ? '}, 0],
-    [{cuisines: ['thai', 'world']}, 0],
-    [{cuisines: ['thai'], atmospheres: ['quiet']}, GROUP.cuisines | GROUP.atmospheres],
-    [{dishTags: ['vegetarian']}, 0],
-    [{dishTags: ['vegetarian'], mainOnly: true}, GROUP.dishTags],
-    [{maxPrice: 19.9, readyWithin: 30}, 0],
-    [{maxPrice: 19.89, readyWithin: 29}, GROUP.maxPrice | GROUP.readyWithin],
-    [{maxPrice: 0}, GROUP.maxPrice],
-    [{text: 'boeuf'}, 0],
-    [{text: 'LEON creme brul'}, 0],
-    [{text: 'riz'}, GROUP.text],
-    [{text: 'boeuf carottes'}, GROUP.text],
-])('at 800 m, %j fails the groups %i', (filters, failing) => {
-    expect(failingGroups(record, 800, prepareFilter(filters))).toBe(failing);
+test.each<[any, string[]]>([
+    [{}, []],
+    [{cuisines: [], maxPrice: null, readyWithin: null, text: ' ? '}, []],
+    [{cuisines: ['thai', 'world']}, []],
+    [{cuisines: ['thai'], atmospheres: ['quiet']}, ['cuisines', 'atmospheres']],
+    [{dishTags: ['vegetarian']}, []],
+    [{dishTags: ['vegetarian'], mainOnly: true}, ['dishTags']],
+    [{maxPrice: 19.9, readyWithin: 30}, []],
+    [{maxPrice: 19.89, readyWithin: 29}, ['maxPrice', 'readyWithin']],
+    [{maxPrice: 0}, ['maxPrice']],
+    [{text: 'boeuf'}, []],
+    [{text: 'LEON creme brul'}, []],
+    [{text: 'riz'}, ['text']],
+    [{text: 'boeuf carottes'}, ['text']],
+])('at 800 m, %j fails %j', (filters, failing) => {
+    expect(failedBy(record, 800, filters)).toEqual(failing);
 });
 
 test('without a menu, a restaurant can meet every filter but a dish or a price', () => {
-    const failing = filters => failingGroups(toMatchRecord(restaurant, null), 0, prepareFilter(filters));
+    const failing = filters => failedBy(toMatchRecord(restaurant, null), 0, filters);
 
-    expect(failing({cuisines: ['french'], atmospheres: ['terrace'], readyWithin: 30})).toBe(0);
-    expect(failing({dishTags: ['meat'], maxPrice: 500})).toBe(GROUP.dishTags | GROUP.maxPrice);
+    expect(failing({cuisines: ['french'], atmospheres: ['terrace'], readyWithin: 30})).toEqual([]);
+    expect(failing({dishTags: ['meat'], maxPrice: 500})).toEqual(['dishTags', 'maxPrice']);
 });
 
-test('a menu that fails one group counts in that group alone', () => {
-    const tally = new CountsTally({cuisines: ['thai']});
+test('a menu that fails one filter counts in that filter alone', () => {
+    const counter = new ListCounter({cuisines: ['thai']});
 
-    expect([tally.add(record, 800), tally.total]).toEqual([false, 0]);
-    expect(tally.counts()).toEqual({cuisines: {french: 1, world: 1}, atmospheres: {}, dishTags: {}, readyWithin: {}});
+    expect([counter.add(record, 800), counter.total]).toEqual([false, 0]);
+    expect(counter.counts()).toEqual({cuisines: {french: 1, world: 1}, atmospheres: {}, dishTags: {}, readyWithin: {}});
 });
 
 test('the ways out of an empty list are a wider radius, a larger budget or one filter less', () => {
-    const tally = new AlternativesTally({maxPrice: 15, atmospheres: ['terrace']}, 2);
-    tally.add(record, 2000);
-    tally.add(toMatchRecord(restaurant, {...menu, price: 15}), 3001);
+    const counter = new AlternativesCounter({maxPrice: 15, atmospheres: ['terrace']}, 2);
+    counter.add(record, 2000);
+    counter.add(toMatchRecord(restaurant, {...menu, price: 15}), 3001);
 
-    expect(tally.alternatives()).toEqual({
+    expect(counter.alternatives()).toEqual({
         radiusKm: {5: 1, 10: 1},
         maxPrice: {20: 1, 25: 1, 30: 1},
         without: {maxPrice: 1},
         unfiltered: 1,
     });
+});
+
+test('a vocabulary that outgrows its mask is refused where it is declared', () => {
+    const declare = size =>
+        anyOf(
+            Array.from({length: size}, (_, number) => `v${number}`),
+            {read: () => []},
+        );
+
+    expect(declare(31).options).toHaveLength(31);
+    expect(() => declare(32)).toThrow('A mask holds 31 values');
 });

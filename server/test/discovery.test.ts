@@ -117,6 +117,28 @@ describe('history', () => {
         expect(await statusWith(nextCursor)).toBe(409);
     });
 
+    test('asked about some cards only, it gives those that are still suggestions, with their reasons of now', async () => {
+        const {diner, add, discover} = await newTown();
+        const [kept, silent, opened, far] = [
+            await add(),
+            await add({menu: null}),
+            await add(),
+            await add({metres: 2500}),
+        ];
+        await add();
+        await open(diner, opened);
+        await diner.ok('PUT', `/menus/${kept.menu.id}/like`);
+
+        const page = await discover({
+            only: JSON.stringify([kept.id, silent.id, opened.id, far.id, 'unknown']),
+            limit: 1,
+        });
+
+        expect(idsOf(page).sort()).toEqual([kept.id, silent.id].sort());
+        expect(page.items.find(item => item.menu).reason).toEqual({kind: 'mostLiked'});
+        expect([page.total, page.nextCursor]).toEqual([3, undefined]);
+    });
+
     test('when all are seen, it names the nearest radius that has more under the same filters', async () => {
         const {diner, add, discover} = await newTown();
         const [near, seen] = [await add(), await add({metres: 2500})];
@@ -152,18 +174,21 @@ describe('order', () => {
             (diner, {id}) =>
                 diner.ok('POST', '/bookings', {restaurantId: id, date: TOMORROW, time: '12:30', partySize: 2}),
         ],
-    ])('a %s teaches a cuisine at once, and the fourth card is still something different', async (_deed, act) => {
-        const {diner, add, addMany, discover} = await newTown();
-        await addMany(10, ['japanese', 'greek']);
-        await discover();
-        await act(diner, await add({metres: 5000, cuisines: ['japanese']}));
-        await act(diner, await add({metres: 5000, cuisines: ['japanese']}));
+    ])(
+        'a %s teaches a cuisine at once, and the fourth card is still something different',
+        async (_interaction, act) => {
+            const {diner, add, addMany, discover} = await newTown();
+            await addMany(10, ['japanese', 'greek']);
+            await discover();
+            await act(diner, await add({metres: 5000, cuisines: ['japanese']}));
+            await act(diner, await add({metres: 5000, cuisines: ['japanese']}));
 
-        const {items} = await discover();
+            const {items} = await discover();
 
-        expect(items[0].reason).toEqual({kind: 'cuisine', cuisine: 'japanese'});
-        expect(items[3]).toMatchObject({restaurant: {cuisines: ['greek']}, reason: {kind: 'different'}});
-    });
+            expect(items[0].reason).toEqual({kind: 'cuisine', cuisine: 'japanese'});
+            expect(items[3]).toMatchObject({restaurant: {cuisines: ['greek']}, reason: {kind: 'different'}});
+        },
+    );
 
     test('paging gives each once while menus, likes, favourites and restaurants arrive between pages', async () => {
         // Later than anything that the other tests have stamped.

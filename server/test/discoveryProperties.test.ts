@@ -27,7 +27,7 @@ const anyPlace = fc.record({
     dishTag,
     price: fc.integer({min: 8, max: 20}),
     likes: fc.nat(9),
-    deed: mostly('none', 'opened', 'openedYesterday', 'dismissed', 'favourite', 'liked'),
+    interaction: mostly('none', 'opened', 'openedYesterday', 'dismissed', 'favourite', 'liked'),
 });
 
 const anyFilters = fc.oneof(
@@ -46,7 +46,7 @@ const anyFilters = fc.oneof(
 
 const isVisible = place => !['hidden', 'closed'].includes(place.state);
 const hasMenu = place => place.menu === 'published';
-const isDiscovered = place => ['opened', 'openedYesterday', 'favourite'].includes(place.deed);
+const isDiscovered = place => ['opened', 'openedYesterday', 'favourite'].includes(place.interaction);
 
 /** The rules, read again without the product's code. */
 function passes(place, {cuisines = [], atmospheres = [], dishTags = [], maxPrice, readyWithin = Infinity}) {
@@ -62,7 +62,7 @@ function passes(place, {cuisines = [], atmospheres = [], dishTags = [], maxPrice
 
 function isTrue(reason, place, places) {
     const liked = places
-        .filter(other => ['favourite', 'liked'].includes(other.deed) && other.state !== 'own')
+        .filter(other => ['favourite', 'liked'].includes(other.interaction) && other.state !== 'own')
         .flatMap(other => other.cuisines);
     const rivals = places.filter(
         other => other !== place && isVisible(other) && other.metres <= 2000 && hasMenu(other),
@@ -97,17 +97,17 @@ async function store(db, place, centre, ownerId) {
     if (menu) {
         await db.update(Menus, {id: menu.id}, {hidden: place.menu === 'hidden', likeCount: place.likes});
     }
-    const canAct = isVisible(place) && (place.deed !== 'liked' || (hasMenu(place) && state !== 'own'));
-    return {...place, id: row.id, menuId: menu && menu.id, deed: canAct ? place.deed : 'none'};
+    const canAct = isVisible(place) && (place.interaction !== 'liked' || (hasMenu(place) && state !== 'own'));
+    return {...place, id: row.id, menuId: menu && menu.id, interaction: canAct ? place.interaction : 'none'};
 }
 
 async function perform(diner, place) {
-    if (place.deed.startsWith('opened')) {
+    if (place.interaction.startsWith('opened')) {
         await diner.ok('POST', '/views', {restaurantId: place.id});
-    } else if (place.deed === 'liked') {
+    } else if (place.interaction === 'liked') {
         place.likes = (await diner.ok('PUT', `/menus/${place.menuId}/like`)).likeCount;
-    } else if (place.deed !== 'none') {
-        await diner.ok('PUT', `/${place.deed === 'favourite' ? 'favourites' : 'dismissals'}/${place.id}`);
+    } else if (place.interaction !== 'none') {
+        await diner.ok('PUT', `/${place.interaction === 'favourite' ? 'favourites' : 'dismissals'}/${place.id}`);
     }
 }
 
@@ -127,16 +127,19 @@ test('any neighbourhood: the right places, once each, with true reasons, in an o
             return stored;
         });
         await server.setTime('2027-03-08T09:00:00Z');
-        await Promise.all(places.filter(({deed}) => deed === 'openedYesterday').map(place => perform(diner, place)));
+        await Promise.all(
+            places.filter(({interaction}) => interaction === 'openedYesterday').map(place => perform(diner, place)),
+        );
         await server.setTime('2027-03-09T11:00:00Z');
-        for (const place of places.filter(({deed}) => deed !== 'openedYesterday')) {
+        for (const place of places.filter(({interaction}) => interaction !== 'openedYesterday')) {
             await perform(diner, place);
         }
         const discover = query => diner.ok('GET', `/discover?${searching({...centre, filters, ...query})}`);
 
         const whole = await discover({limit: 100});
         const counted = places.filter(
-            place => isVisible(place) && place.metres <= 2000 && place.state !== 'own' && place.deed !== 'dismissed',
+            place =>
+                isVisible(place) && place.metres <= 2000 && place.state !== 'own' && place.interaction !== 'dismissed',
         );
         const expected = counted.filter(place => !isDiscovered(place) && passes(place, filters));
         expect(whole.items.map(item => item.restaurant.id).sort()).toEqual(expected.map(place => place.id).sort());

@@ -1,17 +1,17 @@
-import {prepareFilter} from '@dailymenu/core/matching';
 import {expect, test} from 'vitest';
-import {recall} from '../src/discovery/history';
+import {toHistory} from '../src/discovery/history';
 import {suggest} from '../src/discovery/suggest';
-import {Day} from '../src/nearby/day';
-import {Places} from '../src/nearby/places';
+import {toListing} from '../src/nearby/reading';
 import {newRestaurant} from '../src/restaurants/editing';
+import {ListingStore} from '../src/searchIndex/listingStore';
 import {CENTRE, northOf, restaurantInput, START, TODAY} from './support/cast';
 
 const YESTERDAY = '2027-03-08';
 const FISH = 0b010;
 
 function dayOf(places: Record<string, any>) {
-    const day = new Day(TODAY, new Places());
+    const store = new ListingStore();
+    store.holdDates([TODAY]);
     for (const [id, {metres = 1000, openings = 20, likeCount = 0, dish = 'meat', ...fields}] of Object.entries(
         places,
     )) {
@@ -26,25 +26,26 @@ function dayOf(places: Record<string, any>) {
             publishedAt: START,
             likeCount,
         };
-        const tally = {restaurantId: id, total: openings, lastDate: YESTERDAY, beforeLastDate: 0};
-        day.places.set(id, {restaurant: row, menus: [menu], tally}, [day]);
+        const count = {total: openings, lastDate: YESTERDAY, beforeLastDate: 0};
+        store.set(id, {...toListing(row, [menu]), openings: count});
     }
-    return day;
+    return store.day(TODAY)!;
 }
 
 /** The strips of 400 diners who all did the same. */
-function strips(places, deeds: any[] = []) {
+function strips(places, interactions: any[] = []) {
     const day = dayOf(places);
-    const seeker = {history: recall(deeds, day), circle: {...CENTRE, radiusKm: 2}, filter: prepareFilter({})};
+    const history = toHistory({rulingOut: interactions, teachingTaste: interactions}, TODAY);
+    const search = {...CENTRE, radiusKm: 2, filters: {}};
     return Array.from({length: 400}, (_, diner) =>
-        suggest(day, {...seeker, userId: `diner ${diner}`}, 10).cards.map(card => card.place.id),
+        suggest(day, {history, search, userId: `diner ${diner}`}, {limit: 10}).cards.map(card => card.restaurant.id),
     );
 }
 
 /** How often `special` comes before a place that differs in nothing else. `known` is out of range. */
-function lead(special, deed?, known = special) {
-    const deeds = deed ? [{restaurantId: 'known', dishTags: 0, ...deed}] : [];
-    const all = strips({special, plain: {}, known: {...known, metres: 9000}}, deeds);
+function lead(special, interaction?, known = special) {
+    const interactions = interaction ? [{restaurantId: 'known', dishTags: 0, ...interaction}] : [];
+    const all = strips({special, plain: {}, known: {...known, metres: 9000}}, interactions);
     return all.filter(([first]) => first === 'special').length / all.length;
 }
 
@@ -61,8 +62,8 @@ test.each([
     ["today's likes", {likeCount: 3}, undefined],
     ['a recent arrival', {createdAt: START}, undefined],
     ['being little seen', {openings: 0}, undefined],
-])('%s brings a place forward', (_signal, special, deed) => {
-    expect(lead(special, deed)).toBeGreaterThan(lead({}) + 0.08);
+])('%s brings a place forward', (_signal, special, interaction) => {
+    expect(lead(special, interaction)).toBeGreaterThan(lead({}) + 0.08);
 });
 
 test('a cuisine dismissed yesterday falls back', () => {

@@ -1,11 +1,12 @@
 import {expect, onTestFinished, test} from 'vitest';
+import {indexSource} from '../src/assembly/serverContext';
 import {allTables} from '../src/assembly/tables';
 import {DAY_MS} from '../src/clock';
 import {pruneChanges} from '../src/database/changeFeed';
 import {Database} from '../src/database/database';
-import {NearbyIndex} from '../src/nearby/nearbyIndex';
 import {packageFile} from '../src/packageFile';
 import {Geocoder} from '../src/places/geocoder';
+import {SearchIndex} from '../src/searchIndex/searchIndex';
 import {readSettings} from '../src/settings';
 import {newManager} from './support/cast';
 import {dailymenu} from './support/commands';
@@ -20,9 +21,9 @@ test('a server that was cut off for days learns of the changes that were pruned 
     // It follows changes only when the test says so.
     const cutOff = await Database.open(readSettings(server.env, {}).database, allTables, () => now);
     onTestFinished(() => cutOff.close());
-    const [nearby, geocoder] = [new NearbyIndex(cutOff, () => now), await Geocoder.open(cutOff)];
+    const [searchIndex, geocoder] = [new SearchIndex(cutOff, () => now, indexSource), await Geocoder.open(cutOff)];
     const known = async () => [
-        (await nearby.today()).card(id)?.restaurant.name,
+        (await searchIndex.today()).card(id)?.restaurant.name,
         (await geocoder.suggest('12 avenue foch nancy')).length > 0,
     ];
     await cutOff.changes.catchUp();

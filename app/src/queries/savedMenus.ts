@@ -1,8 +1,9 @@
 // The menus that the device keeps, so that Nearby opens at once and can be searched offline.
 import type {NearbyItem, Search} from '@dailymenu/core/api/nearby';
-import {distanceM, radiusInMetres, walkMinutes} from '@dailymenu/core/distance';
+import {distanceM, walkMinutes} from '@dailymenu/core/distance';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
-import {failingGroups, prepareFilter, toMatchRecord} from '@dailymenu/core/matching';
+import {byDistanceThenId} from '@dailymenu/core/listOrder';
+import {matchesSearch} from '@dailymenu/core/matching';
 import {hashKey} from '@tanstack/react-query';
 import * as v from 'valibot';
 import {savedAnswer} from '../services/savedFormat';
@@ -46,16 +47,10 @@ export const useSavedMenus = accountStore<SavedMenus>('menus', savedSchema, {
     listed: 0,
 });
 
-/** The server's order. */
-function byDistance(one: NearbyItem, other: NearbyItem): number {
-    const [id, otherId] = [one.restaurant.id, other.restaurant.id];
-    return one.distanceM - other.distanceM || Number(id > otherId) - Number(id < otherId);
-}
-
 /** Whether a listing goes far enough to have held that match, had it been on offer. */
 export function reaches({items, total}: Listing, match: NearbyItem): boolean {
     const last = items.at(-1);
-    return total !== undefined && (!last || items.length >= total || byDistance(match, last) <= 0);
+    return total !== undefined && (!last || items.length >= total || byDistanceThenId(match, last) <= 0);
 }
 
 export function measuredFrom(search: Search, items: NearbyItem[]): NearbyItem[] {
@@ -66,11 +61,7 @@ export function measuredFrom(search: Search, items: NearbyItem[]): NearbyItem[] 
 }
 
 function matching(search: Search, items: NearbyItem[]): NearbyItem[] {
-    const filter = prepareFilter(search.filters);
-    return measuredFrom(search, items)
-        .filter(item => item.distanceM <= radiusInMetres(search.radiusKm))
-        .filter(item => failingGroups(toMatchRecord(item.restaurant, item.menu), item.distanceM, filter) === 0)
-        .sort(byDistance);
+    return measuredFrom(search, items.filter(matchesSearch(search))).sort(byDistanceThenId);
 }
 
 /** Adds an answer to the day's menus, less those that it would have listed if they were still on offer. */

@@ -1,8 +1,8 @@
 // What a search and its variations would give: from the server or, when it cannot answer, from the saved menus.
 import type {Alternatives, Counts, Search} from '@dailymenu/core/api/nearby';
+import {AlternativesCounter, ListCounter} from '@dailymenu/core/counting';
 import {radiusInMetres} from '@dailymenu/core/distance';
 import {toMatchRecord} from '@dailymenu/core/matching';
-import {AlternativesTally, CountsTally} from '@dailymenu/core/tally';
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
@@ -25,8 +25,8 @@ async function askServer(search: Search, signal: AbortSignal): Promise<SearchCou
 }
 
 function countSaved(search: Search): SearchCounts {
-    const within = new CountsTally(search.filters);
-    const around = new AlternativesTally(search.filters, search.radiusKm);
+    const within = new ListCounter(search.filters);
+    const around = new AlternativesCounter(search.filters, search.radiusKm);
     for (const {restaurant, menu, distanceM} of measuredFrom(search, useSavedMenus.getState().items)) {
         const record = toMatchRecord(restaurant, menu);
         around.add(record, distanceM);

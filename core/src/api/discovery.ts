@@ -1,9 +1,10 @@
 import {z} from 'zod';
+import {MAX_PAGE_SIZE} from '../limits';
 import {CUISINES} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
 import {cursorField, idField, limitField, listOf} from './fields';
 import {menuSchema} from './menus';
-import {nearbyItemSchema, searchQuery} from './nearby';
+import {idListField, nearbyItemSchema, searchQuery} from './nearby';
 
 const reasonSchema = z.discriminatedUnion('kind', [
     z
@@ -40,7 +41,13 @@ const oneRestaurant = z.object({restaurantId: idField});
 export const discoveryEndpoints = {
     'GET /discover': {
         summary: 'New for you: restaurants around a centre that the caller has never opened, best first',
-        query: searchQuery.extend({limit: limitField(10), cursor: cursorField}),
+        query: searchQuery.extend({
+            limit: limitField(10),
+            cursor: cursorField,
+            only: idListField(MAX_PAGE_SIZE)
+                .optional()
+                .describe('JSON: ids. In place of a page, the items are those of them that are still suggestions'),
+        }),
         response: discoveryPageSchema,
     },
     'POST /views': {summary: "Record that a restaurant's Detail was displayed", body: oneRestaurant},

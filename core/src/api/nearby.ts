@@ -1,8 +1,15 @@
 import {z} from 'zod';
+import {
+    COUNTED_FILTER_NAMES,
+    FILTER_NAMES,
+    FILTERS,
+    type CountedFilterName,
+    type FilterName,
+    type Filters,
+} from '../filters';
 import {MAX_LENGTH, RADIUS_KM} from '../limits';
 import {MAX_MAP_ZOOM, MENU_MATCH_CARDS} from '../searchChoices';
 import {because} from '../validation';
-import {ATMOSPHERES, CUISINES, DISH_TAGS} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
 import {
     cursorField,
@@ -19,18 +26,26 @@ import {
 import {menuSchema} from './menus';
 import {restaurantSchema} from './restaurants';
 
-const filtersSchema = z
-    .strictObject({
-        cuisines: setField(CUISINES),
-        dishTags: setField(DISH_TAGS),
-        atmospheres: setField(ATMOSPHERES),
-        maxPrice: priceField.nullable(),
-        readyWithin: z.number().int().min(1).max(600).nullable(),
-        mainOnly: z.boolean(),
-        text: textField(0, MAX_LENGTH.wish),
-    })
-    .partial();
-export type Filters = z.infer<typeof filtersSchema>;
+export type {Filters};
+
+/** The other filters take a set of their options. */
+const SINGLE_VALUE_FIELDS: Partial<Record<FilterName, z.ZodType>> = {
+    maxPrice: priceField.nullable(),
+    readyWithin: z.number().int().min(1).max(600).nullable(),
+    text: textField(0, MAX_LENGTH.wish),
+};
+
+const filterFields = FILTER_NAMES.flatMap((name): [string, z.ZodType][] => {
+    const {options, switchName} = FILTERS[name];
+    const field = SINGLE_VALUE_FIELDS[name] ?? setField(options as [string]);
+    return switchName
+        ? [
+              [name, field],
+              [switchName, z.boolean()],
+          ]
+        : [[name, field]];
+});
+const filtersSchema: z.ZodType<Filters> = z.strictObject(Object.fromEntries(filterFields)).partial();
 
 /** Many clients write an unset key as null. */
 function withoutNull(_key: string, value: unknown): unknown {
@@ -47,6 +62,11 @@ const jsonField = z.string().transform((json, context): unknown => {
     }
 });
 
+/** Restaurant ids in a query string, as a JSON array. */
+export function idListField(most: number): z.ZodType<string[], string> {
+    return jsonField.pipe(z.array(idField).max(most));
+}
+
 /** Where to look and what for: the part that the list, the map, Menu match and discovery share. */
 export const searchQuery = z.object({
     lat: queryNumber(latField),
@@ -55,7 +75,7 @@ export const searchQuery = z.object({
     filters: jsonField
         .pipe(filtersSchema)
         .default({})
-        .describe('JSON with any of cuisines, dishTags, atmospheres, maxPrice, readyWithin, mainOnly and text'),
+        .describe(`JSON with any of ${filterFields.map(([key]) => key).join(', ')}`),
 });
 export type Search = z.infer<typeof searchQuery>;
 
@@ -69,8 +89,9 @@ export type NearbyItem = z.infer<typeof nearbyItemSchema>;
 
 /** Zeros are left out. */
 const countByValue = z.record(z.string(), z.number());
+const countFields = Object.fromEntries(COUNTED_FILTER_NAMES.map(name => [name, countByValue]));
 const countsSchema = z
-    .object({cuisines: countByValue, dishTags: countByValue, atmospheres: countByValue, readyWithin: countByValue})
+    .object(countFields as Record<CountedFilterName, typeof countByValue>)
     .describe('The total with that group set to that value alone; zeros are left out');
 export type Counts = z.infer<typeof countsSchema>;
 
@@ -121,10 +142,10 @@ export const nearbyEndpoints = {
     'GET /restaurants/nearby/match': {
         summary: 'Up to five matching menus, drawn at random',
         query: searchQuery.extend({
-            exclude: jsonField
-                .pipe(z.array(idField).max(MENU_MATCH_CARDS))
-                .default([])
-                .describe('JSON: the ids of the previous draw'),
+            exclude: idListField(MENU_MATCH_CARDS).default([]).describe('JSON: the ids of the previous draw'),
+            only: idListField(MENU_MATCH_CARDS)
+                .optional()
+                .describe('JSON: ids. Nothing is drawn, and the items are those of them that still match'),
         }),
         response: listOf(nearbyItemSchema).extend({date: z.string(), total: z.number()}),
     },

@@ -2,17 +2,21 @@ import {Authenticator} from '../accounts/authenticator';
 import {systemClock} from '../clock';
 import type {Context, Surroundings} from '../context';
 import {Database} from '../database/database';
-import {NearbyIndex} from '../nearby/nearbyIndex';
+import {readOpeningCounts} from '../discovery/reading';
+import {readListings, readRestaurantIds} from '../nearby/reading';
 import {Geocoder} from '../places/geocoder';
+import {SearchIndex, type IndexSource} from '../searchIndex/searchIndex';
 import type {Settings} from '../settings';
 import {allTables} from './tables';
 
 /** Everything that routes share, built once from the settings. */
 export interface ServerContext extends Context {
     authenticator: Authenticator;
-    nearby: NearbyIndex;
+    searchIndex: SearchIndex;
     geocoder: Geocoder;
 }
+
+export const indexSource: IndexSource = {readIds: readRestaurantIds, readListings, readOpenings: readOpeningCounts};
 
 export async function openContext(settings: Settings, overrides: Partial<Surroundings> = {}): Promise<ServerContext> {
     const {clock = systemClock, print = console.log} = overrides;
@@ -23,7 +27,7 @@ export async function openContext(settings: Settings, overrides: Partial<Surroun
         print,
         database,
         authenticator: new Authenticator(database, clock),
-        nearby: new NearbyIndex(database, clock),
+        searchIndex: new SearchIndex(database, clock, indexSource),
         geocoder: await Geocoder.open(database),
     };
 }

@@ -1,52 +1,55 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
-import type {Search} from '@dailymenu/core/api/nearby';
-import {prepareFilter} from '@dailymenu/core/matching';
+import type {InputOf} from '@dailymenu/core/api/endpoints';
 import {RADIUS_CHOICES_KM} from '@dailymenu/core/searchChoices';
 import {z} from 'zod';
-import {decodeCursor, encodeCursor, type PageRequest} from '../database/paging';
-import {listAnswer} from '../nearby/cards';
-import type {Day} from '../nearby/day';
+import {decodeCursor, encodeCursor} from '../database/paging';
 import {Refusal} from '../refusal';
-import type {DayMemory} from './memory';
-import {suggest} from './suggest';
-import {PODIUM_SIZE, survey, type Seeker} from './survey';
+import {listAnswer} from '../searchIndex/answers';
+import type {Day} from '../searchIndex/day';
+import {candidatesAmong, countSuggestions, placesAround, type SuggestionRequest} from './candidates';
+import type {HistoryCache} from './historyCache';
+import {BEST_LIKED_COUNT, suggest, type PageStart} from './suggest';
 
 const cursorSchema = z.object({
     date: z.string(),
     offset: z.number().int().min(0),
     asOfMs: z.number(),
-    podium: z.array(z.number()).max(PODIUM_SIZE),
+    bestLiked: z.array(z.number()).max(BEST_LIKED_COUNT),
 });
 
-function widerRadiusKm(day: Day, seeker: Seeker): number | null {
-    for (const radiusKm of RADIUS_CHOICES_KM.filter(choice => choice > seeker.circle.radiusKm)) {
-        const circle = {...seeker.circle, radiusKm};
-        if (survey(day, {...seeker, circle}, {haveMenus: true}).total > 0) {
-            return radiusKm;
-        }
-    }
-    return null;
-}
-
-export async function discover(memory: DayMemory, userId: string, query: Search & PageRequest): Promise<Buffer> {
-    const {day} = memory;
-    const {date} = day;
-    const after = query.cursor ? decodeCursor(query.cursor, cursorSchema) : undefined;
-    if (after && after.date !== date) {
+function readCursor(cursor: string, day: Day): PageStart {
+    const {date, ...start} = decodeCursor(cursor, cursorSchema);
+    if (date !== day.date) {
         throw new Refusal(409, 'refusals.dayChanged');
     }
-    const history = await memory.historyOf(userId, after?.asOfMs);
-    const seeker = {userId, history, circle: query, filter: prepareFilter(query.filters)};
-    const {cards, total, progress, next} = suggest(day, seeker, query.limit, after);
+    return start;
+}
+
+function widerRadiusKm(day: Day, request: SuggestionRequest): number | null {
+    const hasSuggestions = (radiusKm: number): boolean =>
+        countSuggestions(candidatesAmong(placesAround(day, {...request, search: {...request.search, radiusKm}}))) > 0;
+    return RADIUS_CHOICES_KM.find(choice => choice > request.search.radiusKm && hasSuggestions(choice)) ?? null;
+}
+
+export async function discover(
+    day: Day,
+    histories: HistoryCache,
+    userId: string,
+    {limit, cursor, only, ...search}: InputOf<'GET /discover'>['query'],
+): Promise<Buffer> {
+    const {date} = day;
+    const start = cursor && !only ? readCursor(cursor, day) : undefined;
+    const request = {userId, search, history: await histories.historyOf(userId, start?.asOfMs)};
+    const {cards, reasonOf, total, progress, next} = suggest(day, request, only ? {only} : {limit, start});
     return listAnswer<Omit<DiscoveryPage, 'items'>>(
-        day,
         {
             date,
             total,
             progress,
-            widerRadiusKm: total === 0 ? widerRadiusKm(day, seeker) : null,
+            widerRadiusKm: total === 0 ? widerRadiusKm(day, request) : null,
             nextCursor: next && encodeCursor({date, ...next}),
         },
-        cards.map(({place: {slot, distanceM}, reason}) => ({slot, distanceM, extra: {reason}})),
+        cards,
+        card => ({reason: reasonOf(card)}),
     );
 }

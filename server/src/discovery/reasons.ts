@@ -1,23 +1,23 @@
 import type {Reason} from '@dailymenu/core/api/discovery';
 import {walkMinutes} from '@dailymenu/core/distance';
 import {CUISINES} from '@dailymenu/core/vocabulary';
-import type {Row} from '../nearby/row';
-import {leadCuisine, type Outlook} from './ranking';
-import {isNew} from './traits';
+import type {Found} from '../searchIndex/entries';
+import {isNew, leadCuisine, type RankingInputs} from './ranking';
 
 const CLOSE_BY_MINUTES = 5;
 
 /** The rarest thing that is true of a card. */
-export function reasonFor(place: Row, {taste, newSinceMs}: Outlook, mostLiked: Row | undefined): Reason {
-    const cuisine = CUISINES[leadCuisine(place, taste)];
-    if (place.slot === mostLiked?.slot) {
+export function reasonFor({restaurant, distanceM}: Found, inputs: RankingInputs, mostLiked: Found | undefined): Reason {
+    const {taste} = inputs;
+    const cuisine = CUISINES[leadCuisine(restaurant, taste)];
+    if (restaurant === mostLiked?.restaurant) {
         return {kind: 'mostLiked'};
     }
-    if (isNew(place, newSinceMs)) {
+    if (isNew(restaurant, inputs)) {
         return {kind: 'new'};
     }
     if (cuisine && taste.habits !== 0) {
-        return place.cuisines & taste.habits ? {kind: 'cuisine', cuisine} : {kind: 'different'};
+        return restaurant.cuisines & taste.habits ? {kind: 'cuisine', cuisine} : {kind: 'different'};
     }
-    return {kind: walkMinutes(place.distanceM) <= CLOSE_BY_MINUTES ? 'closeBy' : 'unopened'};
+    return {kind: walkMinutes(distanceM) <= CLOSE_BY_MINUTES ? 'closeBy' : 'unopened'};
 }

@@ -1,9 +1,10 @@
+import {firstPosition, withoutFirst} from '@dailymenu/core/masks';
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
-import type {Day} from '../nearby/day';
-import type {Deed, Lesson} from './history';
-import {ownedBy, priceBandMask} from './traits';
+import type {Day} from '../searchIndex/day';
+import {ownedBy, type IndexedRestaurant} from '../searchIndex/entries';
+import type {Interaction} from './history';
 
-const LESSON_WEIGHT: Record<Deed['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
+const EVIDENCE: Record<Interaction['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
 
 /** Evidence that every value starts against, so that one opening is not taken for a passion. */
 const DOUBT = 2;
@@ -22,14 +23,14 @@ export interface Taste {
     habits: number;
 }
 
-function lowestBit(mask: number): number {
-    return 31 - Math.clz32(mask & -mask);
+/** Empty when an import only guessed the band. */
+export function priceBandMask({priceBand}: IndexedRestaurant): number {
+    return priceBand === null ? 0 : 1 << (priceBand - 1);
 }
 
-function credit(evidence: number[], mask: number, weight: number): void {
-    for (let rest = mask; rest !== 0; rest &= rest - 1) {
-        const value = lowestBit(rest);
-        evidence[value] = (evidence[value] ?? 0) + weight;
+function addEvidence(evidence: number[], mask: number, weight: number): void {
+    for (let rest = mask; rest !== 0; rest = withoutFirst(rest)) {
+        (evidence[firstPosition(rest)] as number) += weight;
     }
 }
 
@@ -38,23 +39,23 @@ function likingsFrom(evidence: number[]): Likings {
     return evidence.map(weight => weight / (strongest + DOUBT));
 }
 
-export function learnTaste(userId: string, lessons: Lesson[], day: Day): Taste {
+export function learnTaste(userId: string, interactions: Interaction[], day: Day): Taste {
     const noEvidence = (values: number): number[] => new Array<number>(values).fill(0);
     const cuisines = noEvidence(CUISINES.length);
     const atmospheres = noEvidence(ATMOSPHERES.length);
     const dishTags = noEvidence(DISH_TAGS.length);
     const priceBands = noEvidence(PRICE_BANDS);
-    const isOwn = ownedBy(userId, day);
+    const isOwn = ownedBy(userId);
     let habits = 0;
-    for (const {slot, deed} of lessons) {
-        const place = day.places.layer.get(slot);
-        if (place && !isOwn(place)) {
-            const weight = LESSON_WEIGHT[deed.kind];
-            credit(cuisines, place.cuisines, weight);
-            credit(atmospheres, place.atmospheres, weight);
-            credit(dishTags, deed.dishTags, weight);
-            credit(priceBands, priceBandMask(place), weight);
-            habits |= 'atMs' in deed ? place.cuisines : 0;
+    for (const interaction of interactions) {
+        const restaurant = day.restaurantsById.get(interaction.restaurantId);
+        if (restaurant && !isOwn(restaurant)) {
+            const weight = EVIDENCE[interaction.kind];
+            addEvidence(cuisines, restaurant.cuisines, weight);
+            addEvidence(atmospheres, restaurant.atmospheres, weight);
+            addEvidence(dishTags, interaction.dishTags, weight);
+            addEvidence(priceBands, priceBandMask(restaurant), weight);
+            habits |= 'atMs' in interaction ? restaurant.cuisines : 0;
         }
     }
     return {
@@ -67,15 +68,15 @@ export function learnTaste(userId: string, lessons: Lesson[], day: Day): Taste {
 }
 
 /** The position of the best-liked value in the mask, or -1 when it is empty. */
-export function bestLiked(likings: Likings, mask: number): number {
-    let best = lowestBit(mask);
-    for (let rest = mask & (mask - 1); rest !== 0; rest &= rest - 1) {
-        const value = lowestBit(rest);
+export function preferredIn(likings: Likings, mask: number): number {
+    let best = firstPosition(mask);
+    for (let rest = withoutFirst(mask); rest !== 0; rest = withoutFirst(rest)) {
+        const value = firstPosition(rest);
         best = (likings[value] ?? 0) > (likings[best] ?? 0) ? value : best;
     }
     return best;
 }
 
 export function likingFor(likings: Likings, mask: number): number {
-    return mask === 0 ? 0 : (likings[bestLiked(likings, mask)] ?? 0);
+    return mask === 0 ? 0 : (likings[preferredIn(likings, mask)] ?? 0);
 }

@@ -8,8 +8,8 @@ import {z} from 'zod';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {publicUrlFor} from '../http/request';
-import type {NearbyIndex} from '../nearby/nearbyIndex';
 import {Refusal} from '../refusal';
+import type {SearchIndex} from '../searchIndex/searchIndex';
 import {textsIn} from '../texts';
 import {newToken} from '../tokens';
 import {associationRoutes} from './association';
@@ -50,8 +50,11 @@ function send(reply: FastifyReply, {status, html}: Page): FastifyReply {
 }
 
 /** All that a shared link gives without signing in. */
-export async function linkPageRoutes(app: FastifyInstance, context: Context & {nearby: NearbyIndex}): Promise<void> {
-    const {database, nearby, settings, clock} = context;
+export async function linkPageRoutes(
+    app: FastifyInstance,
+    context: Context & {searchIndex: SearchIndex},
+): Promise<void> {
+    const {database, searchIndex, settings, clock} = context;
     await app.register(cookie);
     await app.register(formbody);
     const paint = previewPainter();
@@ -59,7 +62,7 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context & {n
     const invitationRoute = `${LINK_PREFIXES.invitation}*`;
 
     async function lunchAt(token: string, guestKey?: string): Promise<Lunch> {
-        const day = await nearby.today();
+        const day = await searchIndex.today();
         return database.read(async db => {
             const gathering = await readGathering(db, token);
             // A browser that has never replied is shown a count, and no name.
@@ -106,7 +109,7 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context & {n
     });
 
     app.get(restaurantRoute, open(), async (request, reply) => {
-        const day = await nearby.today();
+        const day = await searchIndex.today();
         return send(reply, restaurantPage(venueOn(day, keyInPath(request)), day.date, visitOf(request, settings)));
     });
 
@@ -151,7 +154,7 @@ export async function linkPageRoutes(app: FastifyInstance, context: Context & {n
     app.get('/previews/:language/:kind/:key.png', open(PICTURE_LIMIT), async (request, reply) => {
         const {language, kind, key} = pictureParams.parse(request.params);
         const lunch = kind === 'i' ? await lunchAt(key) : undefined;
-        const day = await nearby.today();
+        const day = await searchIndex.today();
         const venue = lunch ? lunch.status === 'open' && lunch.venue : venueOn(day, key);
         if (!venue) {
             throw new Refusal(404, 'refusals.notFound');

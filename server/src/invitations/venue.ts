@@ -7,8 +7,8 @@ import {menuOn} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
 import {Menus} from '../menus/tables';
 import {withMenu} from '../menus/withRestaurant';
-import type {Day} from '../nearby/day';
 import {Restaurants} from '../restaurants/tables';
+import type {Day} from '../searchIndex/day';
 import type {InvitationRow} from './tables';
 
 /** A restaurant and its menu of one day, as anyone may see them. */

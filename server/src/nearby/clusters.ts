@@ -1,5 +1,5 @@
 import {RADIANS} from '@dailymenu/core/distance';
-import type {Row} from './row';
+import type {IndexedRestaurant} from '../searchIndex/entries';
 
 /** A pin needs a square of 64 pixels, and the world is 256 pixels wide at zoom 0. */
 const SQUARES_AT_ZOOM_0 = 256 / 64;
@@ -15,14 +15,14 @@ function mapY(lat: number): number {
     return (0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI)) * SQUARES_AT_ZOOM_0;
 }
 
-/** Sixteen bits each way tell apart the squares of one search, and make a key that V8 stores unboxed. */
+/** Sixteen bits each way tell apart the squares of one search. */
 function keyOf(x: number, y: number): number {
     return (y << 16) | (x & 0xffff);
 }
 
 /** The menus that one pin stands for. */
 export class Cluster {
-    readonly slots: number[] = [];
+    readonly restaurants: IndexedRestaurant[] = [];
     lowestPriceCents = Infinity;
     /** The mean position of those in its own square. */
     lat = NaN;
@@ -40,8 +40,9 @@ export class Cluster {
         return Math.max(this.right - this.left, this.bottom - this.top);
     }
 
-    add({slot, lat, lon, priceCents}: Row, x: number, y: number): void {
-        const count = this.slots.push(slot);
+    add(restaurant: IndexedRestaurant, priceCents: number, x: number, y: number): void {
+        const {lat, lon} = restaurant;
+        const count = this.restaurants.push(restaurant);
         const towards = (mean: number, value: number): number => (count > 1 ? mean + (value - mean) / count : value);
         this.lat = towards(this.lat, lat);
         this.lon = towards(this.lon, lon);
@@ -52,7 +53,7 @@ export class Cluster {
 
     /** It stays where it is. */
     absorb(other: Cluster): void {
-        other.slots.forEach(slot => this.slots.push(slot));
+        other.restaurants.forEach(restaurant => this.restaurants.push(restaurant));
         this.cover(other.left, other.top, other.lowestPriceCents);
         this.cover(other.right, other.bottom, other.lowestPriceCents);
     }
@@ -87,21 +88,21 @@ export class Clustering {
         this.scale = 2 ** zoom;
     }
 
-    add(menu: Row): void {
-        const x = mapX(menu.lon) * this.scale;
-        const y = mapY(menu.lat) * this.scale;
+    add(restaurant: IndexedRestaurant, priceCents: number): void {
+        const x = mapX(restaurant.lon) * this.scale;
+        const y = mapY(restaurant.lat) * this.scale;
         let cluster = this.bySquare.get(keyOf(x, y));
         if (!cluster) {
             cluster = new Cluster();
             this.bySquare.set(keyOf(x, y), cluster);
         }
-        cluster.add(menu, x, y);
+        cluster.add(restaurant, priceCents, x, y);
     }
 
     /** Call it once, last. Neighbouring squares can have their pins side by side: the larger takes the smaller in. */
     finish(): Cluster[] {
         const placed = new Map<number, Cluster>();
-        for (const cluster of [...this.bySquare.values()].sort((a, b) => b.slots.length - a.slots.length)) {
+        for (const cluster of [...this.bySquare.values()].sort((a, b) => b.restaurants.length - a.restaurants.length)) {
             const other = overlapped(placed, cluster);
             if (other) {
                 other.absorb(cluster);

@@ -3,8 +3,8 @@ import type {Pin} from '@dailymenu/core/api/nearby';
 import type {Position} from '@dailymenu/core/distance';
 import {toEuros} from '@dailymenu/core/money';
 import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
+import type {Day} from '../searchIndex/day';
 import {Clustering, type Cluster} from './clusters';
-import type {Day} from './day';
 
 type PinsEndpoint = 'GET /restaurants/nearby/pins';
 type PinsQuery = InputOf<PinsEndpoint>['query'];
@@ -19,29 +19,28 @@ function toSixDecimals(degrees: number): number {
     return Math.round(degrees * 1e6) / 1e6;
 }
 
-function toPin({lat, lon, slots, lowestPriceCents, span}: Cluster, zoom: number, {places}: Day): Pin {
+function toPin({lat, lon, restaurants, lowestPriceCents, span}: Cluster, zoom: number): Pin {
     const spreadAt = zoom + Math.max(1, Math.ceil(-Math.log2(span)));
     const splits = spreadAt <= MAX_MAP_ZOOM;
     return {
         lat: toSixDecimals(lat),
         lon: toSixDecimals(lon),
-        count: slots.length,
+        count: restaurants.length,
         price: toEuros(lowestPriceCents),
-        restaurantIds: splits ? [] : slots.map(slot => places.slots.idOf(slot)),
+        restaurantIds: splits ? [] : restaurants.map(({id}) => id),
         expansionZoom: splits ? spreadAt : null,
     };
 }
 
 export function listPins(day: Day, query: PinsQuery): Buffer {
     const clustering = new Clustering(query.zoom);
-    let total = 0;
-    day.matchingMenus(query, menu => {
-        total++;
-        if (isInView(menu, query)) {
-            clustering.add(menu);
+    const matches = day.matchingMenus(query);
+    for (const {restaurant, menu} of matches) {
+        if (menu && isInView(restaurant, query)) {
+            clustering.add(restaurant, menu.priceCents);
         }
-    });
-    const items = clustering.finish().map(cluster => toPin(cluster, query.zoom, day));
-    // Hundreds of objects would otherwise wait for the rest of their group of requests, and reach the old heap.
-    return Buffer.from(JSON.stringify({date: day.date, total, items} satisfies AnswerOf<PinsEndpoint>));
+    }
+    const items = clustering.finish().map(cluster => toPin(cluster, query.zoom));
+    // Written out here, to spare checking hundreds of pins against the schema.
+    return Buffer.from(JSON.stringify({date: day.date, total: matches.length, items} satisfies AnswerOf<PinsEndpoint>));
 }

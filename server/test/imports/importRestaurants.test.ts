@@ -55,7 +55,9 @@ test('a running server gets unclaimed restaurants, and the report tells what bec
             defaulted: ['priceBand', 'avgLunchMinutes', 'lunchHours'],
         }),
     );
-    await vi.waitUntil(async () => (await server.context.nearby.today()).card(restaurants[0].id), {timeout: 20_000});
+    await vi.waitUntil(async () => (await server.context.searchIndex.today()).card(restaurants[0].id), {
+        timeout: 20_000,
+    });
 });
 
 test("the report names the file's first lines, though restaurants are stored by name", async () => {

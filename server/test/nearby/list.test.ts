@@ -128,6 +128,16 @@ test('Menu match draws five at most, and repeats the previous draw only to make 
     expect(new Set(draws.flat()).size).toBe(10);
 });
 
+test('Menu match, asked about some cards only, gives those that still match', async () => {
+    const [cheap, dear] = [await open('Cheap', {}, {price: 12}), await open('Dear', {}, {price: 20})];
+    await open('Not asked about', {}, {price: 12});
+    const only = JSON.stringify([cheap.restaurant.id, dear.restaurant.id, 'unknown']);
+
+    const answer = await get('/match', {only, filters: {maxPrice: 15}});
+
+    expect([namesIn(answer), answer.total]).toEqual([['Cheap'], 2]);
+});
+
 test('pins keep to the view, split at their expansion zoom, and name the menus that share a spot', async () => {
     const twins = [await open('Twin', {}, {price: 12}), await open('Other twin')].map(({restaurant}) => restaurant.id);
     await open('Neighbour', northOf(here, 540), {price: 9});

@@ -1,9 +1,9 @@
 import type {Filters} from '@dailymenu/core/api/nearby';
-import type {GROUP} from '@dailymenu/core/matching';
+import type {FilterName} from '@dailymenu/core/filters';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../components/useFormat';
 
-export type Group = keyof typeof GROUP;
+export type Group = FilterName;
 
 /** One value that is set, and the filters that remain without it. */
 interface SetFilter {

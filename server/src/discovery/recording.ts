@@ -1,13 +1,13 @@
 import type {Viewer} from '@dailymenu/core/visibility';
 import type {Writer} from '../database/access';
 import {visibleRestaurant} from '../restaurants/lookUp';
-import {Dismissals, Views, ViewTallies} from './tables';
+import {Dismissals, OpeningCounts, Views} from './tables';
 
-async function tallyView(db: Writer, restaurantId: string): Promise<void> {
-    const tally = await db.findOneBy(ViewTallies, {restaurantId});
-    const total = tally?.total ?? 0;
-    const beforeLastDate = tally?.lastDate === db.today ? tally.beforeLastDate : total;
-    await db.upsert(ViewTallies, {restaurantId, total: total + 1, lastDate: db.today, beforeLastDate}, [
+async function countOpening(db: Writer, restaurantId: string): Promise<void> {
+    const count = await db.findOneBy(OpeningCounts, {restaurantId});
+    const total = count?.total ?? 0;
+    const beforeLastDate = count?.lastDate === db.today ? count.beforeLastDate : total;
+    await db.upsert(OpeningCounts, {restaurantId, total: total + 1, lastDate: db.today, beforeLastDate}, [
         'restaurantId',
     ]);
     db.changed('restaurant', restaurantId);
@@ -18,7 +18,7 @@ export async function recordView(db: Writer, user: Viewer, restaurantId: string)
     const view = {userId: user.id, restaurantId};
     if (!(await db.existsBy(Views, view))) {
         await db.insert(Views, {...view, date: db.today, firstViewedAt: db.now.toISOString()});
-        await tallyView(db, restaurantId);
+        await countOpening(db, restaurantId);
         db.changed('history', user.id);
     }
 }

@@ -2,6 +2,7 @@ import asyncStorage from '@react-native-async-storage/async-storage/jest';
 import {waitFor} from '@testing-library/react-native';
 import release from './releases/0.1.0.json';
 import {
+    appModule,
     crashlytics,
     goBack,
     keychain,
@@ -87,6 +88,14 @@ describe('what 0.1.0 stored', () => {
         await goBack();
         await tap(/^Finish/);
         await expectTyped('Main 1', 'Quenelle de brochet');
+
+        const answers = appModule('services/queryClient')
+            .queryClient.getQueryCache()
+            .getAll()
+            .map(query => query.state.data);
+        expect(JSON.stringify(answers)).toMatch(
+            /"lunchDays":null,"closedUntil":null,"services":\[\].*"mainPrice":null/,
+        );
 
         const sent = await sentOnceOnline('/');
         expect(sent).toContain(`after=${stateOf('inbox').after}`);

@@ -1,15 +1,20 @@
-import type {DishTag} from './vocabulary';
+import {DIETS, type Diet, type DietMark, type DishTag} from './vocabulary';
 
-const CLASHES: DishTag[][] = [
-    ['vegetarian', 'meat'],
-    ['vegetarian', 'fish'],
-];
+type Label = DishTag | DietMark;
 
-/** Whether one course cannot be both. */
-export function clash(one: DishTag, other: DishTag): boolean {
-    return one !== other && CLASHES.some(pair => pair.includes(one) && pair.includes(other));
+const WITHOUT_ANIMALS: Label[] = ['vegetarian', 'vegan'];
+const WITH_ANIMALS: Label[] = ['meat', 'fish'];
+
+/** Whether one course cannot bear all these tags and marks. */
+export function labelsClash(labels: Label[]): boolean {
+    return [WITHOUT_ANIMALS, WITH_ANIMALS].every(side => side.some(label => labels.includes(label)));
 }
 
-export function anyClash(some: DishTag[], others: DishTag[]): boolean {
-    return some.some(one => others.some(other => clash(one, other)));
+/** Nothing else is inferred, and never an allergen: vegan does not imply `noMilk`. */
+const IMPLIED_BY: Partial<Record<Diet, Label[]>> = {vegetarian: ['vegan'], noPork: ['vegan', 'vegetarian']};
+
+/** The diets that a course suits, by its owner's word. What is unmarked is unknown, and is left out. */
+export function dietsOf({dishTags, diets = []}: {dishTags: DishTag[]; diets?: DietMark[]}): Diet[] {
+    const labels: Label[] = [...dishTags, ...diets];
+    return DIETS.filter(diet => labels.some(label => label === diet || IMPLIED_BY[diet]?.includes(label)));
 }

@@ -25,6 +25,32 @@ describe('publishing', () => {
         expect((await detail(diner, restaurant)).menu).toEqual(edited);
     });
 
+    test('marks, supplements and the smaller prices come back as given, until an edit leaves them out', async () => {
+        const courses = [
+            {type: 'main', name: 'Dahl', dishTags: [], diets: ['vegan', 'noGluten']},
+            {type: 'main', name: 'Entrecôte', dishTags: ['meat'], supplement: 4.35},
+        ];
+        const prices = {formulaPrice: 12.5, formulaKind: 'mainDessert', mainPrice: 9.9};
+        const {restaurant, menu} = await manager.openWithMenu({}, {courses, ...prices});
+
+        expect(menu).toMatchObject(prices);
+        expect(menu.courses).toEqual(courses);
+        expect((await detail(diner, restaurant)).menu).toEqual(menu);
+        expect((await diner.nearby({limit: 100})).items.map(item => item.menu)).toContainEqual(menu);
+        await manager.publish(restaurant);
+        expect((await detail(diner, restaurant)).menu).toMatchObject({formulaKind: null, mainPrice: null});
+    });
+
+    test('Detail has the menus of the next 14 days, soonest first, and the drafts for their owner alone', async () => {
+        const {restaurant} = await manager.openWithMenu();
+        for (const day of [24, 23, 12, 11, 10]) {
+            await manager.publish(restaurant, {date: `2027-03-${day}`, status: day === 11 ? 'draft' : 'published'});
+        }
+
+        expect(daysOf((await detail(diner, restaurant)).upcomingMenus)).toEqual([10, 12, 23]);
+        expect(daysOf((await detail(manager, restaurant)).upcomingMenus)).toEqual([10, 11, 12, 23]);
+    });
+
     test('a draft may be incomplete, reaches its owner alone, and is replaced by publishing', async () => {
         const restaurant = await manager.createRestaurant();
         const draft = await manager.publish(restaurant, {status: 'draft', courses: [], price: null});
@@ -52,6 +78,20 @@ describe('publishing', () => {
         ['courses.0.dishTags', {courses: [{type: 'main', name: 'Quiche', dishTags: ['meat', 'vegetarian']}]}],
         ['courses.0.name', {courses: [{type: 'main', name: 'x'.repeat(121), dishTags: []}]}],
         ['courses.0.name', {courses: [{type: 'main', name: 'a\0b', dishTags: []}]}],
+        ['courses.0.diets', {courses: [{type: 'main', name: 'Thon', dishTags: ['fish'], diets: ['vegan']}]}],
+        ['courses.0.diets.0', {courses: [{type: 'main', name: 'Dahl', diets: ['vegetarian']}]}],
+        ['courses.0.supplement', {courses: [{type: 'dessert', name: 'Baba', supplement: -2}]}],
+        [
+            'courses',
+            {
+                courses: [
+                    {type: 'main', name: 'Entrecôte', supplement: 4},
+                    {type: 'dessert', name: 'Flan'},
+                ],
+            },
+        ],
+        ['mainPrice', {mainPrice: 501}],
+        ['formulaKind', {formulaKind: 'dessertAlone'}],
         ['price', {price: null}],
         ['price', {price: 500.01}],
         ['price', {price: 12.345}],

@@ -22,6 +22,10 @@ describe.each(readdirSync(RELEASES).filter(name => /^\d/.test(name)))('what rele
         onTestFinished(server.stop);
         const view = await hostsView(Object.assign(new Visitor(server), {headers}), scene);
         expect(view).toMatchObject(answers);
+        expect(view[`/restaurants/${scene.restaurant.id}`]).toMatchObject({
+            restaurant: {lunchDays: null, closedUntil: null, services: []},
+            menu: {formulaKind: null, mainPrice: null},
+        });
         const photo = await fetch(server.url + view[`/restaurants/${scene.restaurant.id}`].restaurant.photoUrls[0]);
         expect(await sharp(await photo.arrayBuffer()).metadata()).toMatchObject({width: 8, height: 6});
     }

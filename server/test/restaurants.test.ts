@@ -11,6 +11,9 @@ test.each([
     ['cuisines.0', {cuisines: ['martian']}],
     ['priceBand', {priceBand: 5}],
     ['lunchClose', {lunchClose: '11:00'}],
+    ['lunchDays.0', {lunchDays: [0]}],
+    ['closedUntil', {closedUntil: '2027-02-30'}],
+    ['services.0', {services: ['valet']}],
     ['lat', {lat: 91}],
     ['lat', {lon: undefined}],
     ['address', {address: 'Lyon', lat: undefined, lon: undefined}],
@@ -42,6 +45,22 @@ test('an edit changes what it names and nothing else', async () => {
     expect((await edit({phone: ''})).body.phone).toBeNull();
     expect((await edit({lunchOpen: '15:00'})).status).toBe(422);
     expect((await edit({address: 'somewhere else'})).body.fields).toHaveProperty('address');
+});
+
+test('lunch days, a holiday and services are unknown until given, and stay through other edits', async () => {
+    const manager = await newManager(server);
+    const restaurant = await manager.createRestaurant();
+    const path = `/restaurants/${restaurant.id}`;
+    const unknown = {lunchDays: null, closedUntil: null, services: []};
+    const given = {lunchDays: [2, 5], closedUntil: '2027-08-22', services: ['takeaway']};
+
+    expect((await manager.ok('GET', path)).restaurant).toMatchObject(unknown);
+    await manager.ok('PATCH', path, {...given, lunchDays: [5, 2, 5]});
+    await manager.ok('PATCH', path, {priceBand: 3});
+    expect((await manager.ok('GET', path)).restaurant).toMatchObject(given);
+    await manager.ok('PATCH', path, unknown);
+    expect((await manager.ok('GET', path)).restaurant).toMatchObject(unknown);
+    expect(await manager.createRestaurant({name: 'Le Garet', ...given})).toMatchObject(given);
 });
 
 test('a closed restaurant is left to its owner until it reopens', async () => {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {ANSWERS_VERSION, withAddedFields} from './olderAnswers';
 
 /** Valibot, because it runs at start-up: zod, which the forms load later, is several times its size. */
 export type SavedSchema<Data> = v.GenericSchema<unknown, Data>;
@@ -12,10 +13,11 @@ interface SavedFormat<Data> {
 /** How the device keeps data: as JSON that must fit `schema`, with a `version` to raise when its shape changes. */
 export function savedFormat<Data extends object>(schema: SavedSchema<Data>, version: number): SavedFormat<Data> {
     return {
-        serialize: data => JSON.stringify({...data, version}),
+        serialize: data => JSON.stringify({...data, version, answers: ANSWERS_VERSION}),
         deserialize(text) {
             try {
-                const {version: found = 0, ...data} = JSON.parse(text ?? '');
+                const {version: found = 0, answers, ...saved} = JSON.parse(text ?? '');
+                const data = answers === ANSWERS_VERSION ? saved : JSON.parse(JSON.stringify(saved), withAddedFields);
                 return found === version && v.is(schema, data) ? (data as Data) : undefined;
             } catch {
                 return undefined;

@@ -1,12 +1,18 @@
 import {z} from 'zod';
-import {anyClash} from '../courses';
+import {labelsClash} from '../courses';
 import {MAX_COURSES, MAX_LENGTH} from '../limits';
 import {because} from '../validation';
-import {COURSE_TYPES, DISH_TAGS} from '../vocabulary';
+import {COURSE_TYPES, DIET_MARKS, DISH_TAGS, FORMULA_KINDS} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
 import {dateField, idField, idParams, priceField, setField, textField} from './fields';
 
-const courseSchema = z.object({type: z.enum(COURSE_TYPES), name: z.string(), dishTags: z.array(z.enum(DISH_TAGS))});
+const courseSchema = z.object({
+    type: z.enum(COURSE_TYPES),
+    name: z.string(),
+    dishTags: z.array(z.enum(DISH_TAGS)),
+    diets: z.array(z.enum(DIET_MARKS)).optional().describe("The owner's marks; absent when there is none"),
+    supplement: z.number().optional().describe('Euros on top of the price; absent when there is none'),
+});
 export type Course = z.infer<typeof courseSchema>;
 
 export const menuSchema = z.object({
@@ -15,6 +21,8 @@ export const menuSchema = z.object({
     date: z.string(),
     courses: z.array(courseSchema),
     formulaPrice: z.number().nullable(),
+    formulaKind: z.enum(FORMULA_KINDS).nullable().describe('What the formula includes, if the owner has said'),
+    mainPrice: z.number().nullable().describe('Of a main course alone'),
     price: z.number().nullable().describe('Null in a draft alone'),
     status: z.enum(['draft', 'published', 'hidden']),
     publishedAt: z.string().nullable(),
@@ -22,14 +30,21 @@ export const menuSchema = z.object({
 });
 export type Menu = z.infer<typeof menuSchema>;
 
-const courseInputSchema = z.object({
-    type: z.enum(COURSE_TYPES),
-    name: textField(1, MAX_LENGTH.courseName),
-    dishTags: setField(DISH_TAGS)
-        .refine(tags => !anyClash(tags, tags), because('validation.vegetarianClash'))
-        .nullish()
-        .transform(tags => tags ?? []),
-});
+const courseInputSchema = z
+    .object({
+        type: z.enum(COURSE_TYPES),
+        name: textField(1, MAX_LENGTH.courseName),
+        dishTags: setField(DISH_TAGS)
+            .refine(tags => !labelsClash(tags), because('validation.vegetarianClash'))
+            .nullish()
+            .transform(tags => tags ?? []),
+        diets: setField(DIET_MARKS).nullish(),
+        supplement: priceField.nullish(),
+    })
+    .refine(({dishTags, diets}) => labelsClash(dishTags) || !labelsClash([...dishTags, ...(diets ?? [])]), {
+        path: ['diets'],
+        ...because('validation.dietClash'),
+    });
 
 export const menuInputSchema = z
     .object({
@@ -41,12 +56,21 @@ export const menuInputSchema = z
             .transform(courses => courses ?? []),
         price: priceField.nullable().default(null),
         formulaPrice: priceField.nullable().default(null),
+        formulaKind: z.enum(FORMULA_KINDS).nullable().default(null),
+        mainPrice: priceField.nullable().default(null),
         status: z.enum(['draft', 'published']),
     })
     .refine(menu => menu.status === 'draft' || menu.courses.some(course => course.type === 'main'), {
         path: ['courses'],
         ...because('validation.mainCourseNeeded'),
     })
+    .refine(
+        menu => menu.status === 'draft' || menu.courses.some(({type, supplement}) => type === 'main' && !supplement),
+        {
+            path: ['courses'],
+            ...because('validation.mainWithoutSupplement'),
+        },
+    )
     .refine(menu => menu.status === 'draft' || menu.price !== null, {
         path: ['price'],
         ...because('validation.priceNeeded'),

@@ -2,9 +2,20 @@ import {z} from 'zod';
 import {MAX_LENGTH} from '../limits';
 import {toE164} from '../phone';
 import {because} from '../validation';
-import {ATMOSPHERES, CUISINES} from '../vocabulary';
+import {ATMOSPHERES, CUISINES, SERVICES, WEEKDAYS} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
-import {idParams, latField, listOf, lonField, pageQuery, queryNumber, setField, textField, timeField} from './fields';
+import {
+    dateField,
+    idParams,
+    latField,
+    listOf,
+    lonField,
+    pageQuery,
+    queryNumber,
+    setField,
+    textField,
+    timeField,
+} from './fields';
 import {menuSchema} from './menus';
 
 export const restaurantSchema = z.object({
@@ -21,6 +32,9 @@ export const restaurantSchema = z.object({
     avgLunchMinutes: z.number(),
     lunchOpen: z.string(),
     lunchClose: z.string(),
+    lunchDays: z.array(z.literal(WEEKDAYS)).nullable().describe('1 for Monday to 7; null if unknown'),
+    closedUntil: z.string().nullable().describe('The last day of a holiday, which may be past'),
+    services: z.array(z.enum(SERVICES)),
     photoUrls: z.array(z.string()).describe('Relative to the server; add `?size=card` for the small size'),
     status: z.enum(['active', 'hidden']),
     closed: z.boolean(),
@@ -35,7 +49,11 @@ export type Restaurant = z.infer<typeof restaurantSchema>;
 export const restaurantWithMenuSchema = z.object({restaurant: restaurantSchema, menu: menuSchema.nullable()});
 export type RestaurantWithMenu = z.infer<typeof restaurantWithMenuSchema>;
 
-const restaurantDetailSchema = restaurantWithMenuSchema.extend({date: z.string(), pastMenus: z.array(menuSchema)});
+const restaurantDetailSchema = restaurantWithMenuSchema.extend({
+    date: z.string(),
+    pastMenus: z.array(menuSchema),
+    upcomingMenus: z.array(menuSchema).describe('Of the next 14 days, soonest first'),
+});
 export type RestaurantDetail = z.infer<typeof restaurantDetailSchema>;
 
 const phoneField = z
@@ -57,6 +75,12 @@ export const restaurantFields = z.object({
     avgLunchMinutes: z.number().int().min(5).max(240),
     lunchOpen: timeField,
     lunchClose: timeField,
+    lunchDays: z
+        .array(z.literal(WEEKDAYS))
+        .overwrite(days => WEEKDAYS.filter(day => days.includes(day)))
+        .nullish(),
+    closedUntil: dateField.nullish(),
+    services: setField(SERVICES).optional(),
 });
 
 export function lunchEndsAfterItStarts({
@@ -98,7 +122,7 @@ export const restaurantEndpoints = {
         response: restaurantSchema,
     },
     'GET /restaurants/:id': {
-        summary: "A restaurant with today's menu and the last seven",
+        summary: "A restaurant with today's menu, the last seven and the coming ones",
         params: idParams,
         response: restaurantDetailSchema,
     },

@@ -22,6 +22,8 @@ export const en = {
     priceNeeded: 'A published menu needs a price.',
     mainCourseNeeded: 'A published menu needs at least one main course.',
     vegetarianClash: 'A vegetarian course cannot also be meat or fish.',
+    dietClash: 'A vegan course cannot also be meat or fish.',
+    mainWithoutSupplement: 'At least one main course must come without a supplement.',
     lunchHours: 'Lunch must end after it starts.',
     bothCoordinates: 'Give both the latitude and the longitude.',
 };
@@ -50,6 +52,8 @@ export const fr: typeof en = {
     priceNeeded: 'Un menu publié doit avoir un prix.',
     mainCourseNeeded: 'Un menu publié doit avoir au moins un plat.',
     vegetarianClash: 'Un plat végétarien ne peut pas contenir de viande ou de poisson.',
+    dietClash: 'Un plat végan ne peut pas contenir de viande ou de poisson.',
+    mainWithoutSupplement: 'Au moins un plat doit être sans supplément.',
     lunchHours: 'Le service doit finir après avoir commencé.',
     bothCoordinates: 'Indiquez la latitude et la longitude.',
 };

@@ -1,9 +1,13 @@
-import type {Atmosphere, CourseType, Cuisine, DishTag} from '../vocabulary';
+import type {Atmosphere, CourseType, Cuisine, Diet, DishTag, FormulaKind, Service, Weekday} from '../vocabulary';
 
 type Labels = {
     cuisine: Record<Cuisine, string>;
     atmosphere: Record<Atmosphere, string>;
     dishTag: Record<DishTag, string>;
+    diet: Record<Diet, string>;
+    service: Record<Service, string>;
+    formulaKind: Record<FormulaKind, string>;
+    weekday: Record<Weekday, string>;
     course: Record<CourseType, string>;
 };
 
@@ -46,6 +50,21 @@ export const en: Labels = {
         romantic: 'Romantic',
     },
     dishTag: {meat: 'Meat', fish: 'Fish', vegetarian: 'Vegetarian'},
+    diet: {
+        vegetarian: 'Vegetarian',
+        vegan: 'Vegan',
+        noPork: 'No pork',
+        noGluten: 'No gluten',
+        noMilk: 'No milk',
+        noNuts: 'No nuts',
+    },
+    service: {mealVouchers: 'Meal vouchers', takeaway: 'Takeaway', wheelchair: 'Wheelchair access'},
+    formulaKind: {
+        starterMain: 'Starter and main',
+        mainDessert: 'Main and dessert',
+        either: 'Main with starter or dessert',
+    },
+    weekday: {1: 'Monday', 2: 'Tuesday', 3: 'Wednesday', 4: 'Thursday', 5: 'Friday', 6: 'Saturday', 7: 'Sunday'},
     course: {starter: 'Starter', main: 'Main', dessert: 'Dessert', drink: 'Drink'},
 };
 
@@ -88,5 +107,16 @@ export const fr: Labels = {
         romantic: 'Romantique',
     },
     dishTag: {meat: 'Viande', fish: 'Poisson', vegetarian: 'Végétarien'},
+    diet: {
+        vegetarian: 'Végétarien',
+        vegan: 'Végan',
+        noPork: 'Sans porc',
+        noGluten: 'Sans gluten',
+        noMilk: 'Sans lait',
+        noNuts: 'Sans fruits à coque',
+    },
+    service: {mealVouchers: 'Titres-restaurant', takeaway: 'À emporter', wheelchair: 'Accès en fauteuil roulant'},
+    formulaKind: {starterMain: 'Entrée et plat', mainDessert: 'Plat et dessert', either: 'Plat avec entrée ou dessert'},
+    weekday: {1: 'Lundi', 2: 'Mardi', 3: 'Mercredi', 4: 'Jeudi', 5: 'Vendredi', 6: 'Samedi', 7: 'Dimanche'},
     course: {starter: 'Entrée', main: 'Plat', dessert: 'Dessert', drink: 'Boisson'},
 };

@@ -6,7 +6,9 @@ import {inBatches} from './batches';
 async function insert<Row>(db: Writer, {options}: EntitySchema<Row>, rows: Row[], onConflict: string): Promise<void> {
     const names = Object.keys(options.columns) as (keyof Row & string)[];
     const values = rows.map(row =>
-        names.map(name => (options.columns[name]?.type === 'simple-json' ? JSON.stringify(row[name]) : row[name])),
+        names.map(name =>
+            options.columns[name]?.type === 'simple-json' && row[name] !== null ? JSON.stringify(row[name]) : row[name],
+        ),
     );
     const lists = values.map((_, index) => `(:...${index})`);
     await db.rows(

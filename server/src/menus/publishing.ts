@@ -11,7 +11,7 @@ import {ownedRestaurant} from '../restaurants/lookUp';
 import type {RestaurantRow} from '../restaurants/tables';
 import {updateRestaurant} from '../restaurants/writing';
 import {menuOn, visibleMenu} from './lookUp';
-import {type MenuRow} from './tables';
+import type {MenuRow, StoredCourse} from './tables';
 import {putMenu, updateMenu} from './writing';
 
 function assertPostable(db: Reader, date: string): void {
@@ -21,6 +21,16 @@ function assertPostable(db: Reader, date: string): void {
     if (date > addDays(db.today, MAX_MENU_DAYS_AHEAD)) {
         throw new Refusal(422, 'refusals.menuTooFarAhead', {field: 'date'});
     }
+}
+
+const centsOrNull = (euros: number | null): number | null => (euros === null ? null : toCents(euros));
+
+function storedCourse({diets, supplement, ...course}: MenuInput['courses'][number]): StoredCourse {
+    return {
+        ...course,
+        ...(diets?.length ? {diets} : {}),
+        ...(supplement ? {supplementCents: toCents(supplement)} : {}),
+    };
 }
 
 /** Creates or replaces the restaurant's one menu for that date. An edit keeps the id, the likes and any Hide. */
@@ -37,9 +47,11 @@ export async function saveMenu(
         throw new Refusal(409, 'refusals.draftOverPublished');
     }
     const edit = {
-        courses: input.courses,
-        priceCents: input.price === null ? null : toCents(input.price),
-        formulaPriceCents: input.formulaPrice === null ? null : toCents(input.formulaPrice),
+        courses: input.courses.map(storedCourse),
+        priceCents: centsOrNull(input.price),
+        formulaPriceCents: centsOrNull(input.formulaPrice),
+        formulaKind: input.formulaKind,
+        mainPriceCents: centsOrNull(input.mainPrice),
         published,
         publishedAt: before?.publishedAt ?? (published ? db.now.toISOString() : null),
     };

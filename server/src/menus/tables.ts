@@ -1,14 +1,18 @@
-import type {Course} from '@dailymenu/core/api/menus';
+import type {Course, Menu} from '@dailymenu/core/api/menus';
 import {MENU_ON_SHOW} from '@dailymenu/core/visibility';
 import {column, table} from '../database/table';
+
+export type StoredCourse = Omit<Course, 'supplement'> & {supplementCents?: number};
 
 export interface MenuRow {
     id: string;
     restaurantId: string;
     date: string;
-    courses: Course[];
+    courses: StoredCourse[];
     priceCents: number | null;
     formulaPriceCents: number | null;
+    formulaKind: Menu['formulaKind'];
+    mainPriceCents: number | null;
     published: boolean;
     /** By a moderator. Apart from `published`, so that nothing the owner does undoes it. */
     hidden: boolean;
@@ -24,6 +28,8 @@ export const Menus = table<MenuRow>('menus', {
     courses: column.json,
     priceCents: column.integer,
     formulaPriceCents: column.integer,
+    formulaKind: column.text,
+    mainPriceCents: column.integer,
     published: column.boolean,
     hidden: column.boolean,
     publishedAt: column.text,

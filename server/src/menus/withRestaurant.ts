@@ -1,7 +1,8 @@
 import type {AnswerOf, InputOf} from '@dailymenu/core/api/endpoints';
 import type {RestaurantDetail, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {fold} from '@dailymenu/core/folding';
-import {PAST_MENUS_SHOWN} from '@dailymenu/core/limits';
+import {PAST_MENUS_SHOWN, UPCOMING_MENU_DAYS} from '@dailymenu/core/limits';
+import {addDays} from '@dailymenu/core/parisTime';
 import {ANYONE, isPublic, maySee, type Viewer} from '@dailymenu/core/visibility';
 import {In, Like} from 'typeorm';
 import {userOf} from '../accounts/users';
@@ -44,7 +45,7 @@ function menusAroundToday(db: Reader, id: string): Promise<MenuRow[]> {
     return db.rows(
         `SELECT * FROM menus WHERE "restaurantId" = :id AND date BETWEEN COALESCE((${oldestShown}), '') AND :until
          AND (date >= :today OR published OR hidden) ORDER BY date`,
-        {id, today: db.today, until: db.today},
+        {id, today: db.today, until: addDays(db.today, UPCOMING_MENU_DAYS)},
         Menus,
     );
 }
@@ -65,6 +66,7 @@ export async function readDetail(db: Reader, caller: Caller, id: string): Promis
             .filter(({date}) => date < db.today)
             .slice(-PAST_MENUS_SHOWN)
             .reverse(),
+        upcomingMenus: menus.filter(({date}) => date > db.today),
     };
 }
 

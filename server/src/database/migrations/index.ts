@@ -8,6 +8,7 @@ import Discovery from './007-Discovery';
 import Moderation from './008-Moderation';
 import Photos from './009-Photos';
 import Passkeys from './010-Passkeys';
+import LunchDetails from './011-LunchDetails';
 
 export const migrations = [
     Accounts,
@@ -20,4 +21,5 @@ export const migrations = [
     Moderation,
     Photos,
     Passkeys,
+    LunchDetails,
 ];

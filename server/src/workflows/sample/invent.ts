@@ -127,6 +127,8 @@ export function inventMenu(
         courses,
         priceCents,
         formulaPriceCents: courses[0]?.type === 'starter' && dice.chance(0.6) ? priceCents - 300 : null,
+        formulaKind: null,
+        mainPriceCents: null,
         published: true,
         hidden: false,
         publishedAt: parisInstant(date, '00:00').toISOString(),

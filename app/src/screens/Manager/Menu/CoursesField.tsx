@@ -1,5 +1,5 @@
 import type {Course} from '@dailymenu/core/api/menus';
-import {clash} from '@dailymenu/core/courses';
+import {labelsClash} from '@dailymenu/core/courses';
 import {MAX_COURSES} from '@dailymenu/core/limits';
 import {COURSE_TYPES, DISH_TAGS, type CourseType} from '@dailymenu/core/vocabulary';
 import {useState, type ReactNode} from 'react';
@@ -58,7 +58,7 @@ function CourseLine({course, label, sentIndex, autoFocus, onChange, onRemove}: L
                             onPress={() =>
                                 onChange({
                                     ...course,
-                                    dishTags: toggled(course.dishTags, tag).filter(other => !clash(tag, other)),
+                                    dishTags: toggled(course.dishTags, tag).filter(other => !labelsClash([tag, other])),
                                 })
                             }
                         />

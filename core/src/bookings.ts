@@ -61,6 +61,11 @@ export function canBecome(booking: Slot & {status: BookingStatus}, change: Booki
     return TRANSITIONS[change].from.includes(booking.status) && isComing(booking, now);
 }
 
+/** A request that can still be accepted, or an accepted table until the end of its day, since a party can run late. */
+export function isHeld(booking: Slot & {status: BookingStatus}, now: Date): boolean {
+    return booking.status === 'accepted' ? booking.date >= parisDate(now) : canBecome(booking, 'accepted', now);
+}
+
 /** The status as people read it: a request still pending at its slot was not confirmed. */
 export function shownStatus(booking: Slot & {status: BookingStatus}, now: Date): BookingStatus | 'notConfirmed' {
     return booking.status === 'pending' && !isComing(booking, now) ? 'notConfirmed' : booking.status;

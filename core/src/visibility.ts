@@ -37,6 +37,11 @@ export function maySee(viewer: Viewer | typeof ANYONE, restaurant: RestaurantSta
     );
 }
 
+/** To those who have a table or a lunch there, a closed restaurant keeps its name, and a hidden one does not. */
+export function mayBeNamed(restaurant: RestaurantState): boolean {
+    return isPublic({...restaurant, closed: false});
+}
+
 /** An owner who has left the manager's role keeps the restaurant, but no longer acts for it. */
 export function manages(user: Viewer, restaurant: Pick<Restaurant, 'ownerId'>): boolean {
     return restaurant.ownerId === user.id && user.roles.includes('manager');

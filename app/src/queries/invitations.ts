@@ -86,7 +86,7 @@ export function useRemoveReply(token: string): Write<string> {
 }
 
 export function useBookHeadcount(token: string): Write<void> {
-    return useWrite(token, () => api('PUT /invitations/:token/booking', {params: {token}}));
+    return useWrite(token, () => api('PUT /invitations/:token/booking', {params: {token}, query: {}}));
 }
 
 export function useCancelLunch(token: string): Write<'keep' | 'cancel'> {

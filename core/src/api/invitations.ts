@@ -8,6 +8,17 @@ import {restaurantSchema} from './restaurants';
 export const answerField = z.enum(['in', 'out']);
 export type Answer = z.infer<typeof answerField>;
 
+const lunchBookingSchema = z.object({
+    id: z.string(),
+    status: z.enum(['pending', 'accepted']),
+    date: z.string(),
+    time: z.string(),
+    partySize: z.number(),
+    sizeDiffers: z.boolean().describe('From the headcount'),
+    timeDiffers: z.boolean().describe("From the lunch's day and time"),
+});
+export type LunchBooking = z.infer<typeof lunchBookingSchema>;
+
 const invitationSchema = z.object({
     id: z.string(),
     token: z.string(),
@@ -33,19 +44,10 @@ const invitationSchema = z.object({
         .describe(
             "Once the caller has answered: a guest's name, if it is their first name or was given in this browser",
         ),
-    booking: z
-        .object({
-            id: z.string(),
-            status: z.enum(['pending', 'accepted']),
-            date: z.string(),
-            time: z.string(),
-            partySize: z.number(),
-            sizeDiffers: z.boolean(),
-            timeDiffers: z.boolean(),
-        })
-        .nullable()
-        .describe('The live booking, and how it differs from the headcount and from the day and time'),
+    booking: lunchBookingSchema.nullable().describe('The accepted table, or else the request that awaits an answer'),
+    bookingChange: lunchBookingSchema.nullable().describe('The request that would replace the accepted table'),
     bookingDeclined: z.boolean().describe('The restaurant declined the latest request'),
+    bookingNotConfirmed: z.boolean().describe('The latest request was still unanswered at its time'),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
@@ -93,8 +95,20 @@ export const invitationEndpoints = {
         response: invitationSchema,
     },
     'PUT /invitations/:token/booking': {
-        summary: 'For the host: request a table for the headcount, replacing a booking that differs',
+        summary: 'For the host: request a table for the headcount. An accepted table stands until that is accepted',
         params,
+        query: z.object({
+            otherTable: z
+                .enum(['change', 'keep'])
+                .optional()
+                .describe('Needed when the host has an accepted table there that day, at another time'),
+        }),
+        response: invitationSchema,
+    },
+    'POST /invitations/:token/link': {
+        summary: 'For the host: replace the link, so that the old one leads nowhere, and keep or remove the replies',
+        params,
+        body: z.object({replies: z.enum(['keep', 'remove']).default('keep')}),
         response: invitationSchema,
     },
     'GET /me/invitations': {

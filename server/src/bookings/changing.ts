@@ -5,9 +5,9 @@ import type {Writer} from '../database/access';
 import {readSelection} from '../database/paging';
 import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
-import {Restaurants} from '../restaurants/tables';
-import {announceBooking} from './announcing';
-import {AWAITING_ANSWER, bookingsOf, COMING, MADE} from './queries';
+import {Restaurants, type RestaurantRow} from '../restaurants/tables';
+import {announceBooking, tellDiner} from './announcing';
+import {bookingsOf, LIVE, MADE, onePerParty} from './queries';
 import {Bookings, type BookingRow} from './tables';
 
 const ALREADY = {
@@ -16,9 +16,20 @@ const ALREADY = {
     cancelled: 'bookingMessages.alreadyCancelled',
 } as const;
 
-async function setStatus(db: Writer, booking: BookingRow, status: BookingChange): Promise<BookingRow> {
-    const changed = {...booking, status};
-    await db.update(Bookings, {id: booking.id}, {status});
+/** An accepted change ends the table that it replaces, and a cancelled table ends the change that was asked of it. */
+async function storeStatus(db: Writer, booking: BookingRow, status: BookingChange): Promise<BookingRow> {
+    const {id, restaurantId, replacesId} = booking;
+    await db.update(Bookings, {id}, {status});
+    if (status === 'accepted' && replacesId) {
+        await db.update(Bookings, {id: replacesId}, {status: 'cancelled'});
+    } else if (status === 'cancelled') {
+        await db.update(Bookings, {restaurantId, replacesId: id, status: 'pending'}, {status});
+    }
+    return {...booking, status};
+}
+
+export async function setStatus(db: Writer, booking: BookingRow, status: BookingChange): Promise<BookingRow> {
+    const changed = await storeStatus(db, booking, status);
     await announceBooking(db, changed, await db.findOneByOrFail(Restaurants, {id: booking.restaurantId}));
     return changed;
 }
@@ -55,17 +66,16 @@ export async function changeBooking(
     return setStatus(db, booking, change);
 }
 
-/** Cancels on the diner's behalf, with notice. A booking that is over, declined or cancelled stays as it is. */
-export async function cancelIfLive(db: Writer, booking: BookingRow): Promise<BookingRow> {
-    return canBecome(booking, 'cancelled', db.now) ? setStatus(db, booking, 'cancelled') : booking;
+/** Before an account goes. Its bookings stay in the managers' lists, without a name or a note. */
+export async function cancelComingBookings(db: Writer, userId: string): Promise<void> {
+    for (const booking of onePerParty(await readSelection(db, bookingsOf(db, userId, MADE, LIVE)))) {
+        await setStatus(db, booking, 'cancelled');
+    }
+    await db.update(Bookings, {userId}, {note: ''});
 }
 
-/** Before an account goes: cancels its own bookings, and declines the requests that nobody will be left to answer. */
-export async function cancelComingBookings(db: Writer, userId: string): Promise<void> {
-    for (const booking of await readSelection(db, bookingsOf(db, userId, MADE, COMING))) {
-        await cancelIfLive(db, booking);
-    }
-    for (const booking of await readSelection(db, bookingsOf(db, userId, AWAITING_ANSWER))) {
-        await setStatus(db, booking, 'declined');
-    }
+/** At a restaurant that has lost its manager, nobody is left to answer a request or to know of a table. */
+export async function endUnmanagedBooking(db: Writer, booking: BookingRow, restaurant: RestaurantRow): Promise<void> {
+    await storeStatus(db, booking, booking.status === 'accepted' ? 'cancelled' : 'declined');
+    await tellDiner(db, booking, restaurant, {text: 'bookingMessages.toDiner.unmanaged'});
 }

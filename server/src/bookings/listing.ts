@@ -1,6 +1,6 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Page} from '@dailymenu/core/api/fields';
-import {ANYONE, maySee} from '@dailymenu/core/visibility';
+import {ANYONE, mayBeNamed, maySee} from '@dailymenu/core/visibility';
 import {z} from 'zod';
 import {Users} from '../accounts/tables';
 import type {Reader} from '../database/access';
@@ -16,7 +16,7 @@ import {
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
 import {AWAITING_ANSWER, bookingsOf, COMING, MADE, MANAGED, PAST} from './queries';
-import type {BookingRow} from './tables';
+import {Bookings, type BookingRow} from './tables';
 
 type Section = [selection: Selection<BookingRow>, direction: 'ASC' | 'DESC'];
 
@@ -50,6 +50,19 @@ function restaurantsOf(db: Reader, bookings: BookingRow[]): Promise<Map<string, 
     return readByIds(db, Restaurants, ids);
 }
 
+/** Gives each request the accepted table that it would replace. */
+async function withReplacedTables(
+    db: Reader,
+    bookings: BookingRow[],
+): Promise<(BookingRow & {replaces: BookingRow | null})[]> {
+    const ids = bookings.flatMap(({replacesId}) => replacesId ?? []);
+    const tables = await readByIds(db, Bookings, ids);
+    return bookings.map(booking => {
+        const table = tables.get(booking.replacesId ?? '');
+        return {...booking, replaces: table?.status === 'accepted' ? table : null};
+    });
+}
+
 export async function listBookings(
     db: Reader,
     userId: string,
@@ -62,9 +75,13 @@ export async function listBookings(
     const {items, nextCursor} = await readSections(db, sections, page);
     const restaurants = await restaurantsOf(db, items);
     return {
-        items: items.map(booking => {
+        items: (await withReplacedTables(db, items)).map(booking => {
             const found = restaurants.get(booking.restaurantId);
-            return {...booking, restaurant: found && maySee(ANYONE, found) ? presentRestaurant(found) : null};
+            return {
+                ...booking,
+                restaurant: found && maySee(ANYONE, found) ? presentRestaurant(found) : null,
+                restaurantName: found && mayBeNamed(found) ? found.name : null,
+            };
         }),
         nextCursor,
     };
@@ -83,14 +100,14 @@ export async function listRequests(
     ];
     const {items, nextCursor} = await readSections(db, sections, page);
     const restaurants = await restaurantsOf(db, items);
-    const dinerIds = items.map(booking => booking.userId);
+    const dinerIds = items.flatMap(booking => booking.userId ?? []);
     const diners = await readByIds(db, Users, dinerIds);
     return {
         pendingCount: (await readSelection(db, awaiting)).length,
-        items: items.map(booking => ({
+        items: (await withReplacedTables(db, items)).map(booking => ({
             ...booking,
             restaurantName: restaurants.get(booking.restaurantId)?.name ?? '',
-            dinerName: diners.get(booking.userId)?.displayName ?? '',
+            dinerName: diners.get(booking.userId ?? '')?.displayName ?? '',
         })),
         nextCursor,
     };

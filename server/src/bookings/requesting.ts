@@ -1,17 +1,37 @@
 import type {BookingInput} from '@dailymenu/core/api/bookings';
-import {BOOKING_DAYS_AHEAD, bookingDates, bookingSlots, isComing, takesBookings} from '@dailymenu/core/bookings';
+import {
+    BOOKING_DAYS_AHEAD,
+    bookingDates,
+    bookingSlots,
+    isComing,
+    isHeld,
+    takesBookings,
+} from '@dailymenu/core/bookings';
 import {ANYONE, manages} from '@dailymenu/core/visibility';
 import {randomUUID} from 'node:crypto';
+import {MoreThan} from 'typeorm';
 import {Users} from '../accounts/tables';
 import {userOf} from '../accounts/users';
+import {DAY_MS, timestampBefore} from '../clock';
 import type {Reader, Writer} from '../database/access';
+import {readSelection} from '../database/paging';
 import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
 import {visibleRestaurant} from '../restaurants/lookUp';
 import type {RestaurantRow} from '../restaurants/tables';
 import type {Settings} from '../settings';
 import {announceBooking} from './announcing';
+import {assertNotBlocked} from './blocking';
+import {setStatus} from './changing';
+import {bookingsOf, LIVE, MADE, onePerParty, tableReplacedBy} from './queries';
 import {Bookings, type BookingRow} from './tables';
+
+/** For one diner: tables and requests that are coming, and requests made to one restaurant in 24 hours. */
+const MAX_COMING = 30;
+const MAX_REQUESTS_A_DAY = 20;
+
+export type BookingSettings = Pick<Settings, 'mode' | 'RATE_LIMITS'>;
+type NewBooking = BookingRow & {userId: string};
 
 /** Such an owner could not answer a request. */
 async function ownerHasLeftRole(db: Reader, restaurant: RestaurantRow): Promise<boolean> {
@@ -31,8 +51,43 @@ async function assertBookable(db: Reader, restaurant: RestaurantRow, {date, time
     }
 }
 
+/** With the new request stored. Cancelled ones count towards the daily cap: each has notified the manager twice. */
+async function assertWithinCaps(db: Reader, {userId, restaurantId}: NewBooking): Promise<void> {
+    const since = MoreThan(timestampBefore(db.now, DAY_MS));
+    if ((await db.countBy(Bookings, {userId, restaurantId, createdAt: since})) > MAX_REQUESTS_A_DAY) {
+        throw new Refusal(429, 'bookingMessages.tooManyRequestsHere', {values: {max: MAX_REQUESTS_A_DAY}});
+    }
+    if (onePerParty(await readSelection(db, bookingsOf(db, userId, MADE, LIVE))).length > MAX_COMING) {
+        throw new Refusal(409, 'bookingMessages.tooManyBookings', {values: {max: MAX_COMING}});
+    }
+}
+
+/** Withdraws the party's earlier request, and gives its accepted table, which stands until the new one is accepted. */
+async function tableToReplace(db: Writer, userId: string, input: BookingInput): Promise<BookingRow | null> {
+    const {restaurantId, replacesId} = input;
+    if (!replacesId) {
+        return null;
+    }
+    const named = await db.findOneBy(Bookings, {id: replacesId, userId, restaurantId});
+    if (!named || !isHeld(named, db.now)) {
+        throw new Refusal(409, 'bookingMessages.nothingToChange');
+    }
+    const table = named.status === 'accepted' ? named : await tableReplacedBy(db, named);
+    const earlier = table ? {replacesId: table.id} : {id: named.id};
+    await db.update(Bookings, {...earlier, userId, status: 'pending'}, {status: 'cancelled'});
+    return table;
+}
+
+async function assertNotHeldAlready(db: Reader, booking: NewBooking): Promise<void> {
+    const {userId, restaurantId, date, time, partySize, note, replacesId} = booking;
+    const tables = await db.findBy(Bookings, {userId, restaurantId, date, time, status: 'accepted'});
+    if (tables.some(table => table.id !== replacesId || (table.partySize === partySize && table.note === note))) {
+        throw new Refusal(409, 'bookingMessages.alreadyBooked');
+    }
+}
+
 /** A request that was not confirmed can no longer be cancelled, so it must not bar a later slot of its day. */
-async function makeWayFor(db: Writer, {userId, restaurantId, date}: BookingRow): Promise<void> {
+async function supersedeUnansweredRequest(db: Writer, {userId, restaurantId, date}: NewBooking): Promise<void> {
     const pending = await db.findOneBy(Bookings, {userId, restaurantId, date, status: 'pending', superseded: false});
     if (!pending) {
         return;
@@ -47,24 +102,32 @@ export async function requestBooking(
     db: Writer,
     caller: Caller,
     input: BookingInput,
-    mode: Settings['mode'],
+    {mode, RATE_LIMITS}: BookingSettings,
 ): Promise<BookingRow> {
     const diner = await userOf(db, caller);
     const restaurant = await visibleRestaurant(db, ANYONE, input.restaurantId);
     await assertBookable(db, restaurant, input);
-    const acceptsByItself = mode !== 'live' && restaurant.sourceKey?.startsWith('sample:');
-    const booking: BookingRow = {
+    await assertNotBlocked(db, diner.id, restaurant);
+    const booking: NewBooking = {
         ...input,
         id: randomUUID(),
         userId: diner.id,
         note: input.note ?? '',
-        status: acceptsByItself ? 'accepted' : 'pending',
+        status: 'pending',
+        replacesId: (await tableToReplace(db, diner.id, input))?.id ?? null,
         superseded: false,
         createdAt: db.now.toISOString(),
     };
-    await makeWayFor(db, booking);
+    await supersedeUnansweredRequest(db, booking);
+    await assertNotHeldAlready(db, booking);
     await db.insert(Bookings, booking);
+    if (RATE_LIMITS === 'on') {
+        await assertWithinCaps(db, booking);
+    }
     db.changed('history', diner.id);
+    if (mode !== 'live' && restaurant.sourceKey?.startsWith('sample:')) {
+        return setStatus(db, booking, 'accepted');
+    }
     await announceBooking(db, booking, restaurant);
     return booking;
 }

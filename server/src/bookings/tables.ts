@@ -15,8 +15,15 @@ export const Bookings = table<BookingRow>('bookings', {
     partySize: column.integer,
     note: column.text,
     status: column.text,
+    replacesId: column.text,
     superseded: column.boolean,
     createdAt: column.text,
 });
 
-export const bookingTables = [Bookings];
+export const BlockedDiners = table<{managerId: string; userId: string; createdAt: string}>('blocked_diners', {
+    managerId: column.key,
+    userId: column.key,
+    createdAt: column.text,
+});
+
+export const bookingTables = [Bookings, BlockedDiners];

@@ -1,24 +1,29 @@
 import type {InvitationChanges, InvitationInput} from '@dailymenu/core/api/invitations';
-import {BOOKING_DAYS_AHEAD, bookingDates, isComing, PARTY_SIZE} from '@dailymenu/core/bookings';
+import {BOOKING_DAYS_AHEAD, bookingDates, isComing} from '@dailymenu/core/bookings';
+import {linkPath} from '@dailymenu/core/links';
 import {ANYONE} from '@dailymenu/core/visibility';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {randomBytes, randomUUID} from 'node:crypto';
 import {IsNull, MoreThanOrEqual, type FindOptionsWhere} from 'typeorm';
 import {userOf} from '../accounts/users';
-import {cancelIfLive} from '../bookings/changing';
-import {requestBooking} from '../bookings/requesting';
-import {Bookings} from '../bookings/tables';
+import type {BookingSettings} from '../bookings/requesting';
 import type {Reader, Writer} from '../database/access';
 import type {Caller} from '../http/caller';
+import {forgetNotices} from '../notifications/outbox';
 import {Refusal} from '../refusal';
 import {visibleRestaurant} from '../restaurants/lookUp';
-import type {Settings} from '../settings';
-import {assertOpen, liveBookingOf, readLunch, type Lunch} from './lunch';
+import {bookHeadcount, cancelTable, takeOverBookings} from './booking';
+import {assertOpen, readLunch, type Lunch} from './lunch';
 import {tellGuests} from './notices';
 import {Invitations, Replies, type InvitationRow} from './tables';
 
 const MAX_COMING = 100;
 const TOKEN_BYTES = 16;
+
+/** Hexadecimal, because chats take a "_" for formatting and leave a final "-" out of the link. */
+function newLinkToken(): string {
+    return randomBytes(TOKEN_BYTES).toString('hex');
+}
 
 function hostedFromToday(db: Reader, hostId: string): FindOptionsWhere<InvitationRow> {
     return {hostId, date: MoreThanOrEqual(db.today), cancelledAt: IsNull()};
@@ -36,18 +41,12 @@ function assertPlannable(db: Reader, slot: {date: string; time: string}): void {
     }
 }
 
-async function hostedLunch(db: Reader, caller: Caller, token: string): Promise<Lunch> {
+export async function hostedLunch(db: Reader, caller: Caller, token: string): Promise<Lunch> {
     const lunch = await readLunch(db, token);
     if (lunch.hostId !== caller.userId) {
         throw new Refusal(403, 'invitationMessages.hostOnly');
     }
     return lunch;
-}
-
-async function cancelBookingOf(db: Writer, {booking}: Lunch): Promise<void> {
-    if (booking) {
-        await cancelIfLive(db, await db.findOneByOrFail(Bookings, {id: booking.id}));
-    }
 }
 
 /** The host's same invitation, if nothing has happened to it yet: the answer that gave its link may have been lost. */
@@ -78,8 +77,7 @@ export async function createInvitation(
     if ((await db.countBy(Invitations, hostedFromToday(db, host.id))) >= MAX_COMING) {
         throw new Refusal(409, 'invitationMessages.tooManyInvitations', {values: {max: MAX_COMING}});
     }
-    // Hexadecimal, because chats take a "_" for formatting and leave a final "-" out of the link.
-    const token = randomBytes(TOKEN_BYTES).toString('hex');
+    const token = newLinkToken();
     await db.insert(Invitations, {
         ...planned,
         id: randomUUID(),
@@ -88,24 +86,8 @@ export async function createInvitation(
         revision: 0,
         createdAt: db.now.toISOString(),
     });
+    await takeOverBookings(db, host.id);
     return token;
-}
-
-/** Leaves one live booking that agrees with the invitation. If the new request is refused, the old one stands. */
-export async function bookHeadcount(db: Writer, caller: Caller, token: string, mode: Settings['mode']): Promise<void> {
-    const lunch = await hostedLunch(db, caller, token);
-    assertOpen(lunch);
-    const live = liveBookingOf(lunch);
-    if (live && !live.sizeDiffers && !live.timeDiffers) {
-        return;
-    }
-    const {restaurantId, date, time, headcount} = lunch;
-    if (headcount > PARTY_SIZE.max) {
-        throw new Refusal(422, 'invitationMessages.partyTooLarge', {values: {headcount, max: PARTY_SIZE.max}});
-    }
-    await cancelBookingOf(db, lunch);
-    const booking = await requestBooking(db, caller, {restaurantId, date, time, partySize: headcount}, mode);
-    await db.update(Invitations, {id: lunch.id}, {bookingId: booking.id});
 }
 
 export async function changeInvitation(
@@ -113,7 +95,7 @@ export async function changeInvitation(
     caller: Caller,
     token: string,
     changes: InvitationChanges,
-    mode: Settings['mode'],
+    settings: BookingSettings,
 ): Promise<void> {
     const lunch = await hostedLunch(db, caller, token);
     assertOpen(lunch);
@@ -124,13 +106,14 @@ export async function changeInvitation(
         await tellGuests(db, {...lunch, date, time}, 'moved');
     }
     if (changes.booking === 'cancel') {
-        await cancelBookingOf(db, lunch);
-    } else if (changes.booking === 'move' && liveBookingOf(lunch)) {
-        await bookHeadcount(db, caller, token, mode);
+        await cancelTable(db, lunch);
+    } else if (changes.booking === 'move' && lunch.table.booking) {
+        await bookHeadcount(db, caller, {...lunch, date, time}, settings);
     }
+    await takeOverBookings(db, caller.userId);
 }
 
-async function callOff(db: Writer, lunch: Lunch): Promise<void> {
+async function cancelLunch(db: Writer, lunch: Lunch): Promise<void> {
     await db.update(Invitations, {id: lunch.id}, {cancelledAt: db.now.toISOString(), revision: lunch.revision + 1});
     await tellGuests(db, lunch, 'cancelled');
 }
@@ -146,11 +129,24 @@ export async function cancelInvitation(
         throw new Refusal(409, 'invitationMessages.lunchPast');
     }
     if (lunch.status !== 'cancelled') {
-        await callOff(db, lunch);
+        await cancelLunch(db, lunch);
     }
     if (booking === 'cancel') {
-        await cancelBookingOf(db, lunch);
+        await cancelTable(db, lunch);
     }
+}
+
+/** Whoever has only the old link is shut out. Gives the new token. */
+export async function renewLink(db: Writer, lunch: Lunch, replies: 'keep' | 'remove'): Promise<string> {
+    assertOpen(lunch);
+    const token = newLinkToken();
+    if (replies === 'remove') {
+        await db.delete(Replies, {invitationId: lunch.id});
+    }
+    await db.update(Invitations, {id: lunch.id}, {token, revision: lunch.revision + 1});
+    await forgetNotices(db, linkPath({kind: 'invitation', token: lunch.token}));
+    await tellGuests(db, await readLunch(db, token), 'newLink');
+    return token;
 }
 
 export async function removeReply(db: Writer, caller: Caller, token: string, replyId: string): Promise<void> {
@@ -163,7 +159,7 @@ export async function cancelComingInvitations(db: Writer, userId: string): Promi
     for (const {token} of await db.findBy(Invitations, hostedFromToday(db, userId))) {
         const lunch = await readLunch(db, token);
         if (lunch.status !== 'past') {
-            await callOff(db, lunch);
+            await cancelLunch(db, lunch);
         }
     }
     await db.update(Invitations, {hostId: userId}, {note: ''});

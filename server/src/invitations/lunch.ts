@@ -1,12 +1,13 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
-import {shownStatus} from '@dailymenu/core/bookings';
 import {fold} from '@dailymenu/core/folding';
 import {addDays, parisInstant} from '@dailymenu/core/parisTime';
-import type {BookingRow} from '../bookings/tables';
+import {Bookings, type BookingRow} from '../bookings/tables';
 import {HOUR_MS} from '../clock';
 import type {Reader} from '../database/access';
+import {readByIds} from '../database/byId';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
+import {tableOf, type LunchTable} from './lunchTable';
 import {remembered} from './remembered';
 import type {InvitationRow, ReplyRow} from './tables';
 import {readVenues, type Venue} from './venue';
@@ -22,19 +23,19 @@ export type Reply = Pick<ReplyRow, 'id' | 'userId' | 'answer'> & {
     browser: string | null;
 };
 
-type LatestBooking = Pick<BookingRow, 'id' | 'status' | 'date' | 'time' | 'partySize'>;
-
 /** An invitation with all that belongs to it, before anyone's right to see it is weighed. */
 export interface Gathering extends Omit<InvitationRow, 'bookingId' | 'createdAt' | 'erasedAt'> {
     hostName: string | null;
     /** The host, and those who are in. */
     headcount: number;
     replies: Reply[];
-    booking: LatestBooking | null;
+    /** The latest request, then the table that it was to replace, if any. */
+    bookings: BookingRow[];
 }
 
-export type OpenLunch = Gathering & {status: 'open'; venue: Venue};
-export type Lunch = OpenLunch | (Gathering & {status: Exclude<Invitation['status'], 'open'>; venue: Venue | null});
+type AsOfNow = Gathering & {table: LunchTable};
+export type OpenLunch = AsOfNow & {status: 'open'; venue: Venue};
+export type Lunch = OpenLunch | (AsOfNow & {status: Exclude<Invitation['status'], 'open'>; venue: Venue | null});
 
 export function firstName(displayName: string): string {
     return displayName.replace(/\s.*/s, '') || '?';
@@ -55,38 +56,28 @@ export async function addReplies(db: Reader, gatherings: Gathering[], guestKey?:
     }
 }
 
-type Joined = Omit<Gathering, 'replies' | 'booking'> &
-    Pick<BookingRow, 'status' | 'partySize'> &
-    Record<'bookingId' | 'bookedDate' | 'bookedTime', string>;
+type Joined = Omit<Gathering, 'replies' | 'bookings'> & Pick<InvitationRow, 'bookingId'>;
 
 /** Soonest first, with no replies yet. */
 export async function readGatherings(db: Reader, tokens: string[]): Promise<Gathering[]> {
     const rows = await db.rows<Joined>(
-        `SELECT i.id, i.token, i."restaurantId", i."hostId", i."bookingId", i.date, i.time, i.note, i.language, i.revision,
-                i."cancelledAt", u."displayName" AS "hostName",
-                b.status, b."partySize", b.date AS "bookedDate", b.time AS "bookedTime",
+        `SELECT i.*, u."displayName" AS "hostName",
                 (SELECT 1 + count(*) FROM replies r WHERE r."invitationId" = i.id AND r.answer = 'in') AS headcount
-         FROM invitations i LEFT JOIN users u ON u.id = i."hostId" LEFT JOIN bookings b ON b.id = i."bookingId"
+         FROM invitations i LEFT JOIN users u ON u.id = i."hostId"
          WHERE i.token IN (:...tokens) ORDER BY i.date, i.time, i.id`,
         {tokens},
     );
+    const requestIds = rows.flatMap(({bookingId}) => bookingId ?? []);
+    const requests = await readByIds(db, Bookings, requestIds);
+    const tableIds = [...requests.values()].flatMap(({replacesId}) => replacesId ?? []);
+    const tables = await readByIds(db, Bookings, tableIds);
     return rows.map(row => {
-        const {bookingId: id, status, partySize, bookedDate: date, bookedTime: time} = row;
-        const booking = id ? {id, status, partySize, date, time} : null;
+        const request = requests.get(row.bookingId ?? '');
         return {
-            id: row.id,
-            token: row.token,
-            restaurantId: row.restaurantId,
-            hostId: row.hostId,
-            date: row.date,
-            time: row.time,
-            note: row.note,
-            language: row.language,
-            revision: row.revision,
-            cancelledAt: row.cancelledAt,
+            ...row,
             hostName: row.hostName === '' ? '?' : row.hostName,
             headcount: Number(row.headcount),
-            booking: booking && shownStatus(booking, db.now) !== 'notConfirmed' ? booking : null,
+            bookings: [request, tables.get(request?.replacesId ?? '')].filter(booking => booking !== undefined),
             replies: [],
         };
     });
@@ -102,18 +93,29 @@ export async function readGathering(db: Reader, token: string): Promise<Gatherin
 
 const startMs = remembered((date: string, time: string) => parisInstant(date, time).getTime());
 
+export function hasEnded({date, time}: Pick<InvitationRow, 'date' | 'time'>, now: Date): boolean {
+    return now.getTime() >= startMs(date, time) + OPEN_AFTER_START_MS;
+}
+
 /** An expired lunch holds nothing, whether or not its rows have been erased yet. */
 export function asLunch(gathering: Gathering, venue: Venue | null, now: Date): Lunch {
     const {date, time, cancelledAt} = gathering;
-    const isPast = now.getTime() >= startMs(date, time) + OPEN_AFTER_START_MS;
+    const isPast = hasEnded(gathering, now);
     if (isPast && now >= parisInstant(addDays(date, DAYS_KEPT), time)) {
-        const erased = {hostId: null, hostName: null, note: '', headcount: 1, replies: [], booking: null};
-        return {...gathering, ...erased, status: 'expired', venue: null};
+        const erased = {hostId: null, hostName: null, note: '', headcount: 1, replies: [], bookings: []};
+        return {
+            ...gathering,
+            ...erased,
+            table: tableOf({...gathering, ...erased}, now),
+            status: 'expired',
+            venue: null,
+        };
     }
+    const table = tableOf(gathering, now);
     if (cancelledAt || !venue) {
-        return {status: cancelledAt ? 'cancelled' : 'hidden', venue, ...gathering};
+        return {status: cancelledAt ? 'cancelled' : 'hidden', venue, table, ...gathering};
     }
-    return isPast ? {status: 'past', venue, ...gathering} : {status: 'open', venue, ...gathering};
+    return isPast ? {status: 'past', venue, table, ...gathering} : {status: 'open', venue, table, ...gathering};
 }
 
 export async function readLunch(db: Reader, token: string, guestKey?: string): Promise<Lunch> {
@@ -134,19 +136,6 @@ export function assertOpen(lunch: Lunch): asserts lunch is OpenLunch {
     if (lunch.status !== 'open') {
         throw new Refusal(lunch.status === 'hidden' ? 404 : 409, CLOSED_BECAUSE[lunch.status]);
     }
-}
-
-export function liveBookingOf(lunch: Lunch): Invitation['booking'] {
-    const {booking} = lunch;
-    if (booking?.status !== 'pending' && booking?.status !== 'accepted') {
-        return null;
-    }
-    return {
-        ...booking,
-        status: booking.status,
-        sizeDiffers: booking.partySize !== lunch.headcount,
-        timeDiffers: booking.date !== lunch.date || booking.time !== lunch.time,
-    };
 }
 
 export function replyOfBrowser({replies}: Lunch): Reply | undefined {

@@ -2,11 +2,13 @@ import {linkPath} from '@dailymenu/core/links';
 import type {Writer} from '../database/access';
 import {expireWith, notify, type Message} from '../notifications/outbox';
 import {Restaurants} from '../restaurants/tables';
-import type {Lunch} from './lunch';
+import type {Gathering, Lunch} from './lunch';
+
+type News = 'moved' | 'cancelled' | 'newLink' | 'placeUnavailable' | 'placeAvailable';
 
 async function messageAbout(
     db: Writer,
-    {restaurantId, date, time, token}: Lunch,
+    {restaurantId, date, time, token}: Gathering,
     wording: Pick<Message, 'text' | 'values' | 'personId' | 'replyId'>,
 ): Promise<Message> {
     const restaurant = await db.findOneByOrFail(Restaurants, {id: restaurantId});
@@ -26,8 +28,8 @@ export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string)
     }
 }
 
-/** A new time may suit someone who could not make it; a cancellation concerns only those who were in. */
-export async function tellGuests(db: Writer, lunch: Lunch, news: 'moved' | 'cancelled'): Promise<void> {
+/** A new time may suit someone who could not make it; other news concerns only those who were in. */
+export async function tellGuests(db: Writer, lunch: Gathering, news: News): Promise<void> {
     const concerned = lunch.replies.filter(({answer}) => news === 'moved' || answer === 'in');
     const userIds = concerned.flatMap(({userId}) => userId ?? []);
     const message = await messageAbout(db, lunch, {text: `invitationMessages.${news}`});
@@ -35,4 +37,9 @@ export async function tellGuests(db: Writer, lunch: Lunch, news: 'moved' | 'canc
         await expireWith(db, message);
     }
     await notify(db, userIds, message);
+}
+
+export async function tellHost(db: Writer, lunch: Gathering, news: News): Promise<void> {
+    const message = await messageAbout(db, lunch, {text: `invitationMessages.${news}`});
+    await notify(db, lunch.hostId ? [lunch.hostId] : [], message);
 }

@@ -1,6 +1,7 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import {webLink} from '@dailymenu/core/links';
-import {guestNamesakeOf, liveBookingOf, type Lunch, type Reply} from './lunch';
+import {guestNamesakeOf, type Lunch, type Reply} from './lunch';
+import {compareWithLunch} from './lunchTable';
 
 interface Onlooker {
     isHost: boolean;
@@ -13,7 +14,7 @@ export function asMember(lunch: Lunch, userId: string): Onlooker {
 
 /** The one place that decides who sees which names, for the API and the page alike. */
 export function presentInvitation(lunch: Lunch, {isHost, reply: own}: Onlooker, publicUrl: string): Invitation {
-    const {id, token, status, venue, date, time, hostName} = lunch;
+    const {id, token, status, venue, date, time, hostName, table} = lunch;
     const replies = lunch.replies.filter(({answer}) => isHost || (own && answer === 'in'));
     return {
         id,
@@ -32,7 +33,9 @@ export function presentInvitation(lunch: Lunch, {isHost, reply: own}: Onlooker, 
         headcount: lunch.headcount,
         replies: replies.map(({id, name, answer}) => ({id, name, answer, isYou: id === own?.id})),
         namesake: guestNamesakeOf(lunch, own)?.name ?? null,
-        booking: liveBookingOf(lunch),
-        bookingDeclined: lunch.booking?.status === 'declined',
+        booking: table.booking && compareWithLunch(table.booking, lunch),
+        bookingChange: table.change && compareWithLunch(table.change, lunch),
+        bookingDeclined: table.latest === 'declined',
+        bookingNotConfirmed: table.latest === 'notConfirmed',
     };
 }

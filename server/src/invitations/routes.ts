@@ -8,9 +8,10 @@ import type {Caller} from '../http/caller';
 import {repeat} from '../http/repeat';
 import {languageOf, publicUrlFor} from '../http/request';
 import {route} from '../http/route';
+import {bookHeadcount, takeOverBookings} from './booking';
 import {eraseExpiredInvitations} from './expiry';
 import {guestKeyOf} from './guestCookie';
-import {bookHeadcount, cancelInvitation, changeInvitation, createInvitation, removeReply} from './hosting';
+import {cancelInvitation, changeInvitation, createInvitation, hostedLunch, removeReply, renewLink} from './hosting';
 import {readLunch, type Lunch} from './lunch';
 import {asMember, presentInvitation} from './present';
 import {absorbNamesake, adoptReplies, replyAsMember} from './replying';
@@ -54,7 +55,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         'PATCH /invitations/:token',
         request =>
             writeThenPresent(request, (db, token) =>
-                changeInvitation(db, request.caller, token, request.body, settings.mode),
+                changeInvitation(db, request.caller, token, request.body, settings),
             ),
         SPARINGLY,
     );
@@ -80,7 +81,22 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
     route(
         app,
         'PUT /invitations/:token/booking',
-        request => writeThenPresent(request, (db, token) => bookHeadcount(db, request.caller, token, settings.mode)),
+        request =>
+            writeThenPresent(request, async (db, token) => {
+                const {caller, query} = request;
+                await takeOverBookings(db, caller.userId);
+                await bookHeadcount(db, caller, await hostedLunch(db, caller, token), settings, query);
+            }),
+        SPARINGLY,
+    );
+    route(
+        app,
+        'POST /invitations/:token/link',
+        request =>
+            database.write(async db => {
+                const lunch = await hostedLunch(db, request.caller, request.params.token);
+                return present(request, await readLunch(db, await renewLink(db, lunch, request.body.replies)));
+            }),
         SPARINGLY,
     );
     route(app, 'GET /me/invitations', async request => {

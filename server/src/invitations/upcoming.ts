@@ -1,5 +1,6 @@
 import type {Reader} from '../database/access';
-import {addReplies, asLunch, readGatherings, type Lunch} from './lunch';
+import {inBatches} from '../database/batches';
+import {addReplies, asLunch, hasEnded, readGatherings, type Gathering, type Lunch} from './lunch';
 import {readVenues} from './venue';
 
 const MAX_LISTED = 200;
@@ -27,4 +28,20 @@ export async function readComingLunches(db: Reader, userId: string): Promise<Lun
     return gatherings
         .map((gathering, index) => asLunch(gathering, venues[index] ?? null, db.now))
         .filter(({status}) => status !== 'past');
+}
+
+/** The lunches that are still on at some restaurants. */
+export async function lunchesComingTo(db: Reader, restaurantIds: string[]): Promise<Gathering[]> {
+    const found = await db.rows<{token: string}>(
+        `SELECT token FROM invitations
+         WHERE "restaurantId" IN (:...restaurantIds) AND date >= :today AND "cancelledAt" IS NULL`,
+        {restaurantIds, today: db.today},
+    );
+    const lunches: Gathering[] = [];
+    for (const tokens of inBatches(found.map(({token}) => token))) {
+        const some = await readGatherings(db, tokens);
+        await addReplies(db, some);
+        lunches.push(...some.filter(lunch => !hasEnded(lunch, db.now)));
+    }
+    return lunches;
 }

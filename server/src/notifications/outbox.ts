@@ -110,6 +110,11 @@ export async function expireWith(db: Writer, message: Message): Promise<void> {
     await db.update(Notices, {link: message.link, expiresAt: MoreThan(expiresAt)}, {expiresAt});
 }
 
+/** For a link that no longer leads anywhere. */
+export async function forgetNotices(db: Writer, link: string): Promise<void> {
+    await db.delete(Notices, {link});
+}
+
 function menuNotice(db: Writer, restaurant: RestaurantRow, {id, date}: MenuRow): NoticeRow {
     const link = `/r/${restaurant.id}`;
     return {

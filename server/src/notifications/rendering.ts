@@ -2,7 +2,7 @@ import type {Notification} from '@dailymenu/core/api/notifications';
 import {formatDate, formatPrice} from '@dailymenu/core/format';
 import {toEuros} from '@dailymenu/core/money';
 import {parisTime} from '@dailymenu/core/parisTime';
-import {ANYONE, maySee} from '@dailymenu/core/visibility';
+import {ANYONE, mayBeNamed, maySee} from '@dailymenu/core/visibility';
 import type {Language} from '@dailymenu/core/vocabulary';
 import type {ParseKeys} from 'i18next';
 import type {EntitySchema} from 'typeorm';
@@ -84,14 +84,15 @@ export async function prepareDeliveries(db: Reader, rows: NotificationRow[], ask
         }
         const {kind, restaurantId, link, expiresAt} = notice;
         const menu = menus.get(notice.menuId);
-        // A manager still hears of the bookings at a restaurant that diners no longer see.
-        const viewer = kind === 'booking' && user.id === restaurant.ownerId ? user : ANYONE;
-        if (expiresAt <= now || !wantsNotifying(user, time) || !maySee(viewer, restaurant, menu)) {
+        if (expiresAt <= now || !wantsNotifying(user, time) || (menu && !maySee(ANYONE, restaurant, menu))) {
             return [];
         }
         const language = asked ?? session.language;
         const body = menu ? menuBody(db, menu, language) : noticeBody(notice, people.get(notice.personId), language);
-        const notification = {id: row.id, kind, restaurantId, title: restaurant.name, body: shorten(body), link};
+        // News of a table or a lunch matters all the more at a hidden restaurant, and goes out without its name.
+        const isNamed = mayBeNamed(restaurant) || user.id === restaurant.ownerId;
+        const title = isNamed ? restaurant.name : textsIn[language]('notificationMessages.untitled');
+        const notification = {id: row.id, kind, restaurantId, title, body: shorten(body), link};
         return [{row, session, expiresAt, notification}];
     });
     const passed = new Set(deliveries.map(delivery => delivery.row));

@@ -3,16 +3,13 @@ import type {FastifyInstance} from 'fastify';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import type {Geocoder} from '../places/geocoder';
-import {createRestaurant, editRestaurant} from './editing';
+import {createRestaurant} from './editing';
 import {presentRestaurant} from './present';
 import {findTwins} from './twins';
 
 export function restaurantRoutes(app: FastifyInstance, {database, geocoder}: Context & {geocoder: Geocoder}): void {
     route(app, 'POST /restaurants', async ({caller, body}) =>
         presentRestaurant(await database.write(db => createRestaurant(db, geocoder, caller, body))),
-    );
-    route(app, 'PATCH /restaurants/:id', async ({caller, params, body}) =>
-        presentRestaurant(await database.write(db => editRestaurant(db, geocoder, caller, params.id, body))),
     );
     route(app, 'GET /restaurants/twins', async ({query}) => {
         const twins = await database.read(db => findTwins(db, query));

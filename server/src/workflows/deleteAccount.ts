@@ -4,16 +4,13 @@ import {cancelComingBookings} from '../bookings/changing';
 import type {Writer} from '../database/access';
 import {cancelComingInvitations} from '../invitations/hosting';
 import {Restaurants} from '../restaurants/tables';
-import {updateRestaurants} from '../restaurants/writing';
 import {likedMenuIds, recountLikes} from '../saved/likes';
+import {changeAvailability} from './changeAvailability';
 
 async function unclaimRestaurants(db: Writer, ownerId: string): Promise<void> {
     const owned = await db.find(Restaurants, {select: {id: true}, where: {ownerId}});
-    await updateRestaurants(
-        db,
-        owned.map(({id}) => id),
-        {ownerId: null, claimed: false},
-    );
+    const ids = owned.map(({id}) => id);
+    await changeAvailability(db, ids, {ownerId: null});
 }
 
 /** Tells those who were counting on the user, then erases the row, which takes all that is theirs with it. */

@@ -1,12 +1,43 @@
 import type {FastifyInstance} from 'fastify';
 import {userOf} from '../accounts/users';
+import {requestBooking} from '../bookings/requesting';
+import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {route} from '../http/route';
+import {takeOverBookings} from '../invitations/booking';
 import {presentMenu} from '../menus/present';
+import type {Geocoder} from '../places/geocoder';
+import {editRestaurant} from '../restaurants/editing';
+import {presentRestaurant} from '../restaurants/present';
+import {changeAvailability} from './changeAvailability';
 import {deleteAccount} from './deleteAccount';
 import {postMenu} from './postMenu';
 
-export function workflowRoutes(app: FastifyInstance, {database}: Context): void {
+export function workflowRoutes(
+    app: FastifyInstance,
+    {database, geocoder, settings}: Context & {geocoder: Geocoder},
+): void {
+    route(app, 'PATCH /restaurants/:id', ({caller, params, body: {closed, ...changes}}) =>
+        database.write(async db => {
+            const edited = await editRestaurant(db, geocoder, caller, params.id, changes);
+            if (closed !== undefined) {
+                await changeAvailability(db, [edited.id], {closed});
+            }
+            return presentRestaurant({...edited, closed: closed ?? edited.closed});
+        }),
+    );
+    route(
+        app,
+        'POST /bookings',
+        ({caller, body}) =>
+            database.write(async db => {
+                const booking = await requestBooking(db, caller, body, settings);
+                await takeOverBookings(db, caller.userId);
+                return booking;
+            }),
+        // Each request notifies the manager.
+        {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}},
+    );
     route(app, 'PUT /menus/:date', async ({caller, params, body}) =>
         presentMenu(await database.write(db => postMenu(db, caller, params.date, body))),
     );

@@ -1,6 +1,6 @@
 import {addDays} from '@dailymenu/core/parisTime';
 import {newAuthenticator} from './authenticator';
-import {CENTRE, menuInput, restaurantInput, signIn, type Member} from './cast';
+import {CENTRE, menuInput, newDiner, restaurantInput, signIn, type Member} from './cast';
 import {addPasskey, photoForm, SCENE_SETTINGS, type People, type Scene} from './scene';
 
 /** With these, the server has all of its routes. */
@@ -41,6 +41,11 @@ const firstPage = () => ({query: {limit: 5, cursor: undefined}});
 const theRestaurant = ({restaurant}: Stage) => ({params: {id: restaurant.id, restaurantId: restaurant.id}});
 const theMenu = ({menu}: Stage) => ({params: {id: menu.id}});
 const theInvitation = ({invitation: {token}}: Stage) => ({params: {token, '*': token}});
+const theBlockedDiner = async ({server, lunch}: Stage) => {
+    const diner = await newDiner(server);
+    await diner.ok('POST', '/bookings', {...lunch, partySize: 2});
+    return {params: {id: diner.user.id}};
+};
 const newSignIn = async ({server}: Stage) => ({body: {refreshToken: (await signIn(server, EMAIL)).refreshToken}});
 
 /**
@@ -142,6 +147,9 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     ],
     'GET /me/bookings': [members(200), firstPage],
     'GET /me/booking-requests': [only(200, 'owner', 'otherManager'), firstPage],
+    'GET /me/blocked-diners': [only(200, 'owner', 'otherManager')],
+    'PUT /me/blocked-diners/:id': [{...only(204, 'owner'), otherManager: 404}, theBlockedDiner],
+    'DELETE /me/blocked-diners/:id': [only(204, 'owner', 'otherManager'), theBlockedDiner],
 
     'POST /invitations': [members(200), ({lunch}) => ({body: lunch})],
     'GET /invitations/:token': [members(200), theInvitation],
@@ -156,6 +164,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
         ({invitation: {token, replies}}) => ({params: {token, id: replies[0].id}}),
     ],
     'PUT /invitations/:token/booking': [only(200, 'host'), theInvitation],
+    'POST /invitations/:token/link': [only(200, 'host'), stage => ({...theInvitation(stage), body: {replies: 'keep'}})],
     'GET /me/invitations': [members(200)],
     'POST /me/invitations/adopt': [members(200)],
     'GET /r/*': [everyone(200), ({restaurant}) => ({params: {'*': restaurant.id}})],

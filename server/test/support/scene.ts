@@ -67,6 +67,8 @@ export async function useEverything(people: People) {
     await addPasskey(host);
     await diner.ok('PUT', `/dismissals/${scene.restaurant.id}`);
     await diner.ok('PUT', `/invitations/${scene.invitation.token}/reply`, {answer: 'in'});
+    await diner.ok('POST', '/bookings', {...scene.lunch, partySize: 1});
+    await people.owner.ok('PUT', `/me/blocked-diners/${diner.user.id}`);
     await stranger.ok('POST', '/auth/passkey/options');
     await stranger.ok('POST', '/auth/otp/request', {email: 'undecided@example.com'});
     return scene;

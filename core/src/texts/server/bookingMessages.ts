@@ -10,12 +10,28 @@ export const en = {
     alreadyCancelled: 'This booking has already been cancelled.',
     restaurantUnavailable: 'A hidden or closed restaurant cannot accept a booking.',
     dinerOnly: 'Only the diner can cancel a booking.',
+    alreadyBooked: 'You already have a table at that time.',
+    nothingToChange: 'That booking can no longer be changed. Send a new request.',
+    tooManyBookings: 'You already have {{max}} bookings coming. Cancel one first.',
+    tooManyRequestsHere: 'You have sent this restaurant {{max}} requests in a day. Call it instead.',
+    dinerBlocked: 'This restaurant does not take your requests here. Call it instead.',
+    dinerNotFound: 'This person has made no booking with you.',
+    changeToDiner: {
+        declined: 'Change declined. Your table for {{partySize}} on {{date}} at {{time}} stands.',
+        cancelled: 'Change withdrawn. Your table for {{partySize}} on {{date}} at {{time}} stands.',
+    },
     toDiner: {
+        unavailable: 'Restaurant unavailable: do not count on a table for {{partySize}} on {{date}} at {{time}}.',
+        available: 'The restaurant is available again. Your booking for {{partySize}} on {{date}} at {{time}} stands.',
+        unmanaged:
+            'The restaurant no longer takes bookings here, so yours for {{partySize}} on {{date}} at {{time}} is cancelled. Call it to book.',
         accepted: 'Booking accepted: a table for {{partySize}} on {{date}} at {{time}}.',
         declined: 'Booking declined: no table for {{partySize}} on {{date}} at {{time}}.',
         cancelled: 'Booking cancelled: a table for {{partySize}} on {{date}} at {{time}}.',
     },
     toManager: {
+        change: '{{name}} asks to change a table for {{formerSize}} at {{formerTime}} to {{partySize}} on {{date}} at {{time}}.',
+        changeWithdrawn: '{{name}} withdrew a change. The table for {{partySize}} on {{date}} at {{time}} stands.',
         pending: '{{name}} asks for a table for {{partySize}} on {{date}} at {{time}}.',
         cancelled: '{{name}} cancelled a table for {{partySize}} on {{date}} at {{time}}.',
     },
@@ -33,12 +49,31 @@ export const fr: typeof en = {
     alreadyCancelled: 'Cette réservation a déjà été annulée.',
     restaurantUnavailable: 'Un restaurant masqué ou fermé ne peut pas accepter de réservation.',
     dinerOnly: 'Seule la personne qui a réservé peut annuler.',
+    alreadyBooked: 'Vous avez déjà une table à cette heure.',
+    nothingToChange: 'Cette réservation ne peut plus être modifiée. Envoyez une nouvelle demande.',
+    tooManyBookings: 'Vous avez déjà {{max}} réservations à venir. Annulez-en une d’abord.',
+    tooManyRequestsHere: 'Vous avez envoyé {{max}} demandes à ce restaurant en un jour. Appelez-le.',
+    dinerBlocked: 'Ce restaurant ne prend pas vos demandes ici. Appelez-le.',
+    dinerNotFound: 'Cette personne n’a fait aucune réservation chez vous.',
+    changeToDiner: {
+        declined: 'Modification refusée. Votre table pour {{partySize}} le {{date}} à {{time}} est maintenue.',
+        cancelled: 'Modification retirée. Votre table pour {{partySize}} le {{date}} à {{time}} est maintenue.',
+    },
     toDiner: {
+        unavailable:
+            'Restaurant indisponible : ne comptez pas sur une table pour {{partySize}} le {{date}} à {{time}}.',
+        available:
+            'Le restaurant est de nouveau disponible. Votre réservation pour {{partySize}} le {{date}} à {{time}} est maintenue.',
+        unmanaged:
+            'Le restaurant ne prend plus de réservations ici : la vôtre, pour {{partySize}} le {{date}} à {{time}}, est annulée. Appelez-le pour réserver.',
         accepted: 'Réservation acceptée : une table pour {{partySize}} le {{date}} à {{time}}.',
         declined: 'Réservation refusée : pas de table pour {{partySize}} le {{date}} à {{time}}.',
         cancelled: 'Réservation annulée : une table pour {{partySize}} le {{date}} à {{time}}.',
     },
     toManager: {
+        change: '{{name}} demande à passer d’une table pour {{formerSize}} à {{formerTime}} à une table pour {{partySize}} le {{date}} à {{time}}.',
+        changeWithdrawn:
+            '{{name}} a retiré sa modification. La table pour {{partySize}} le {{date}} à {{time}} est maintenue.',
         pending: '{{name}} demande une table pour {{partySize}} le {{date}} à {{time}}.',
         cancelled: '{{name}} a annulé une table pour {{partySize}} le {{date}} à {{time}}.',
     },

@@ -15,6 +15,11 @@ export const en = {
     when: '{{day}} at {{time}}',
     replyIn: '{{name}} is in for {{date}} at {{time}}. That makes {{headcount}}.',
     replyOut: "{{name}} can't make it on {{date}} at {{time}}.",
+    tableBegun: 'The time of the table has passed, so it cannot be cancelled here. Call the restaurant.',
+    otherTable: 'You already have a table for {{partySize}} there at {{time}} that day.',
+    newLink: 'Lunch on {{date}} at {{time}} has a new link.',
+    placeUnavailable: 'Restaurant unavailable: lunch on {{date}} at {{time}} needs another place.',
+    placeAvailable: 'The restaurant is available again for lunch on {{date}} at {{time}}.',
     moved: 'Lunch has moved to {{date}} at {{time}}.',
     cancelled: 'Lunch on {{date}} at {{time}} is cancelled.',
 };
@@ -37,6 +42,11 @@ export const fr: typeof en = {
     when: '{{day}} à {{time}}',
     replyIn: '{{name}} sera là {{date}} à {{time}}. Vous êtes {{headcount}}.',
     replyOut: '{{name}} ne pourra pas venir {{date}} à {{time}}.',
+    tableBegun: 'L’heure de la table est passée : elle ne peut plus être annulée ici. Appelez le restaurant.',
+    otherTable: 'Vous y avez déjà une table pour {{partySize}} à {{time}} ce jour-là.',
+    newLink: 'Le déjeuner du {{date}} à {{time}} a un nouveau lien.',
+    placeUnavailable: 'Restaurant indisponible : le déjeuner du {{date}} à {{time}} devra se faire ailleurs.',
+    placeAvailable: 'Le restaurant est de nouveau disponible pour le déjeuner du {{date}} à {{time}}.',
     moved: 'Le déjeuner est déplacé au {{date}} à {{time}}.',
     cancelled: 'Le déjeuner du {{date}} à {{time}} est annulé.',
 };

@@ -9,6 +9,7 @@ import Moderation from './008-Moderation';
 import Photos from './009-Photos';
 import Passkeys from './010-Passkeys';
 import LunchDetails from './011-LunchDetails';
+import Tables from './012-Tables';
 
 export const migrations = [
     Accounts,
@@ -22,4 +23,5 @@ export const migrations = [
     Photos,
     Passkeys,
     LunchDetails,
+    Tables,
 ];

@@ -1,7 +1,7 @@
 import {build} from 'esbuild';
 import {chmodSync, mkdirSync, writeFileSync} from 'node:fs';
 import manifest from '../package.json';
-import {buildTowns} from './buildTowns';
+import {writeGazetteer} from './gazetteer/write';
 
 const FOLDER = '../dist/server';
 // V8's default of 16 MB makes a busy server larger, and no running program can change it.
@@ -31,4 +31,4 @@ for (const {path, text} of outputFiles) {
     writeFileSync(path, `${SHEBANG}\n${insideFunction(text)}`);
     chmodSync(path, 0o755);
 }
-buildTowns();
+writeGazetteer();

@@ -284,3 +284,26 @@ test('the search says when a village is located through a town, finds nothing, f
     await network.goOnline();
     await see('Brest');
 });
+
+test.each([
+    ['a station', 'matabiau', 'Station · Toulouse', 'Toulouse Matabiau'],
+    ['a village that borrows a position', 'azincourt', /the search starts from Fruges/, 'Fruges'],
+])('%s is named as the centre that is really used', async (_kind, typed, row, centre) => {
+    await start();
+    await tap('Type a town or address');
+    await type(FIELD, typed);
+    await tap(row);
+    await seeNo(FIELD);
+    await see(new RegExp(centre));
+    await seeNo(/Azincourt/);
+});
+
+test('a known restaurant is a landmark', async () => {
+    await start();
+    await tap('Type a town or address');
+    await type(FIELD, 'chez loin');
+    await see('Around a restaurant');
+    await tap('Chez Loin');
+    await see(/^1 menu/);
+    await seeNo('Chez Lyon');
+});

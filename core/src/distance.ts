@@ -19,6 +19,10 @@ export const WALK_METRES_PER_MINUTE = 80;
 
 export const RADIANS = Math.PI / 180;
 
+export function positionIn({lat, lon}: {lat?: number | null; lon?: number | null}): Position | undefined {
+    return typeof lat === 'number' && typeof lon === 'number' ? {lat, lon} : undefined;
+}
+
 export function onSphere({lat, lon}: Position): SpherePoint {
     const ring = Math.cos(lat * RADIANS);
     return {x: ring * Math.cos(lon * RADIANS), y: ring * Math.sin(lon * RADIANS), z: Math.sin(lat * RADIANS)};

@@ -24,9 +24,9 @@ async function importFile(path) {
 beforeAll(async () => {
     manager = await newManager(server);
     expect(await first('azincourt')).toHaveProperty('locatedThrough');
-    expect(await geocode('12 avenue foch nancy')).toEqual([]);
+    expect(await geocode('12 avenue foch nancy')).toMatchObject([{kind: 'town', label: 'Nancy'}]);
     await dailymenu(['import', 'addresses', packageFile('server/test/fixtures/addresses-ban.csv')], server.env);
-    await vi.waitUntil(() => first('12 avenue foch nancy'), {timeout: 20_000});
+    await vi.waitUntil(async () => (await first('12 avenue foch nancy')).kind === 'address', {timeout: 20_000});
 });
 
 describe('address search', () => {
@@ -58,6 +58,10 @@ describe('address search', () => {
         ['1 rue de l’eglise seynod', "1 Rue de l'Église, Seynod, 74600 Annecy"],
         ["1 Rue de l'Église, Annecy-le-Vieux, 74940 Annecy", "1 Rue de l'Église, Annecy-le-Vieux, 74940 Annecy"],
         ["1 rue de l'église 74600 annecy", "1 Rue de l'Église, Seynod, 74600 Annecy"],
+        ['ZAC des Coquetiers, 12 avenue Foch, 54000 Nancy', '12 Avenue Foch, 54000 Nancy'],
+        ['Bât. B 12 av Foch Nancy', '12 Avenue Foch, 54000 Nancy'],
+        ['Résidence les Tilleuls, 12 bis av Foch, bât. C, 2e étage, Nancy', '12 bis Avenue Foch, 54000 Nancy'],
+        ['12 avenue Foch 54520 Nancy', '12 Avenue Foch, 54000 Nancy'],
         ['bois d amont azincourt', "Le Bois d'Amont, 62310 Azincourt"],
     ])('%s', async (q, label) => {
         expect((await first(q))?.label).toBe(label);
@@ -84,8 +88,21 @@ describe('address search', () => {
         expect((await first('place nancy', {lat: 49.11, lon: 6.17})).label).toBe('Place de Nancy, 57000 Metz');
     });
 
-    test('a street of another town is not offered for the town named', async () => {
-        expect(await geocode('12 avenue foch toulouse')).toEqual([]);
+    test.each([
+        ['12 avenue foch toulouse', 'Toulouse'],
+        ['3 rue des Inconnus, 54000 Nancy', 'Nancy'],
+        ['rue des Inconnus Saint-Étienne', 'Saint-Étienne'],
+    ])('for %s, which was never imported, the town is offered as a town', async (q, label) => {
+        expect(await geocode(q)).toMatchObject([{kind: 'town', label}]);
+    });
+
+    test('a known restaurant is a landmark, the nearest first, unless it is closed', async () => {
+        const create = (name, lat) => manager.createRestaurant({name, lat, lon: 6.18});
+        await create('Le Grand Bouillon', 48.69);
+        await create('Grand Bouillon de Metz', 49.11);
+        await manager.ok('PATCH', `/restaurants/${(await create('Grand Bouillon fermé', 49.1)).id}`, {closed: true});
+        const {items} = await manager.ok('GET', '/geocode/restaurants?q=grand+bou&lat=49.1&lon=6.18');
+        expect(items.map(({name}) => name)).toEqual(['Grand Bouillon de Metz', 'Le Grand Bouillon']);
     });
 
     test('a village gets its own position from its addresses', async () => {
@@ -121,6 +138,7 @@ describe('a restaurant given no coordinates', () => {
         ['12 avenue Foch, Metz', 49.112],
         ['10 rue de Rivoli, Paris', 48.8555],
         ['Rue Stanislas, 54000', 48.692],
+        ['ZAC du Centre, 14 avenue Foch, Nancy', 48.688003],
         ["6 L'Orée du Bois, Metz", 49.1],
         ["1 rue de l'Église, 74600 Annecy", 45.885],
     ])('stands at %s', async (address, lat) => {

@@ -42,7 +42,7 @@ test('a second run changes nothing, and a later file moves and adds addresses', 
     const before = await stored();
     expect((await run(NATIONAL)).stdout).toContain('21 read, 0 new');
     expect(await stored()).toEqual(before);
-    expect(await first('1 rue neuve nancy')).toBeUndefined();
+    expect(await first('1 rue neuve nancy')).toMatchObject({kind: 'town'});
 
     const later = await run(`${LOCAL_HEADER}54395,Av. Foch,12,,6.17,48.68\n54395,Rue Neuve,1,,"6,18","48,69"`);
     expect(later.stdout).toContain('2 read, 1 new');

@@ -5,7 +5,7 @@ import {readFileSync} from 'node:fs';
 import Papa from 'papaparse';
 import {describe, expect, test} from 'vitest';
 import {closestTownFinder} from '../src/places/closestTown';
-import {locatedTowns, readGazetteer} from '../src/places/towns';
+import {isOverseas, locatedTowns, readGazetteer} from '../src/places/towns';
 import {realData} from './support/commands';
 import {useServer} from './support/useServer';
 
@@ -20,7 +20,9 @@ describe('town search', () => {
         ['aix', 'Aix-en-Provence'],
         ['st etienne', 'Saint-Étienne'],
         ['ste-maxime', 'Sainte-Maxime'],
-        ['saint-de', 'Saint-Denis (974)'],
+        ['saint-de', 'Saint-Denis (93)'],
+        ['saint-denis 974', 'Saint-Denis (974)'],
+        ['fort de france', 'Fort-de-France'],
         ['havre', 'Le Havre'],
         ['villeneuve d’ascq', "Villeneuve-d'Ascq"],
         ['clermontferrand', 'Clermont-Ferrand'],
@@ -71,14 +73,16 @@ describe('town search', () => {
     test('every town of 5,000 people is first by its name and postcode, and offered despite a typo', async () => {
         const towns = readGazetteer().towns.filter(({population, partOf}) => population >= 5000 && !partOf);
         const missed: string[] = [];
-        for (const {name, postcodes} of towns) {
+        for (const {name, postcodes, code} of towns) {
             const letters = fold(name).replaceAll(' ', '');
             const typo = `${letters.slice(0, 3)}w${letters.slice(3)}`;
-            const found = [await first(name), await first(`${name} ${postcodes[0]}`)];
+            // Overseas, a town comes first for those who are there.
+            const near = isOverseas(code) ? await first(`${name} ${postcodes[0]}`) : undefined;
+            const found = [await first(name, near), await first(`${name} ${postcodes[0]}`)];
             if (found.some(place => place?.city !== name)) {
                 missed.push(name);
             }
-            if (letters.length > 3 && !(await suggest(typo)).some(({city}) => city === name)) {
+            if (letters.length > 3 && !(await suggest(typo, near)).some(({city}) => city === name)) {
                 missed.push(typo);
             }
         }
@@ -99,6 +103,36 @@ describe('town search', () => {
                 expect(distanceM(place, {lat, lon}), row.query).toBeLessThan(tolerance);
             }
         }
+    });
+});
+
+describe('stations and districts', () => {
+    test.each([
+        ['La Défense', 'La Défense', 48.892, 2.238],
+        ['defense', 'La Défense', 48.892, 2.238],
+        ['Part-Dieu', 'Lyon Part-Dieu', 45.76, 4.86],
+        ['Gare de Lyon', 'Paris Gare de Lyon', 48.844, 2.374],
+        ['Bastille', 'Paris Bastille', 48.853, 2.369],
+        ['métro Bastille, Paris', 'Paris Bastille', 48.853, 2.369],
+        ['gare st lazare', 'Paris St-Lazare', 48.876, 2.325],
+        ['châtelet', 'Châtelet', 48.858, 2.347],
+        ['gare de nantes', 'Nantes', 47.217, -1.542],
+        ['matab', 'Toulouse Matabiau', 43.611, 1.454],
+        ['la joliette', 'La Joliette', 43.305, 5.367],
+        ['sophia antipolis', 'Sophia Antipolis', 43.62, 7.05],
+    ])('%s is %s', async (text, label, lat, lon) => {
+        const place = (await first(text))!;
+        expect(place).toMatchObject({label, kind: expect.stringMatching(/station|district/)});
+        expect(distanceM(place, {lat, lon})).toBeLessThan(1200);
+    });
+
+    test("a city's name alone offers none of its stations", async () => {
+        expect((await suggest('lyon')).filter(({kind, city}) => kind === 'station' && city === 'Lyon')).toEqual([]);
+    });
+
+    test('of namesakes, the nearer comes first', async () => {
+        expect(await first('opéra', {lat: 43.3, lon: 5.37})).toMatchObject({kind: 'district', city: 'Marseille'});
+        expect(await first('opéra')).toMatchObject({kind: 'district', city: 'Paris'});
     });
 });
 

@@ -1,3 +1,4 @@
+import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Place} from '@dailymenu/core/api/places';
 import {keepPreviousData, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useDebounce} from 'use-debounce';
@@ -8,6 +9,8 @@ import {useOnline} from '../services/online';
 const TYPING_PAUSE_MS = 200;
 
 export interface PlaceSearch {
+    /** As it stood at the last pause in typing. */
+    text: string;
     /** Those of the previous text, until the answer comes. */
     places: Place[];
     /** Whether `places` answer the text as it stands. */
@@ -30,8 +33,21 @@ export function usePlaceSearch(text: string): PlaceSearch {
         placeholderData: q && online ? keepPreviousData : undefined,
     });
     return {
+        text: q,
         places: (typed && query.data) || [],
         settled: q === typed && query.isSuccess && !query.isPlaceholderData,
         query,
     };
+}
+
+/** Restaurants of that name, to search around. They are extras, so a failure shows none. */
+export function useRestaurantLandmarks(q: string): AnswerOf<'GET /geocode/restaurants'>['items'] {
+    const {lat, lon} = useCentre() ?? {};
+    const {data} = useQuery({
+        queryKey: ['restaurantLandmarks', q, lat, lon],
+        queryFn: ({signal}) => api('GET /geocode/restaurants', {query: {q, lat, lon}, signal}),
+        enabled: q !== '',
+        gcTime: 0,
+    });
+    return data?.items ?? [];
 }

@@ -5,7 +5,7 @@ import {latField, listOf, lonField, queryNumber, textField} from './fields';
 
 const placeSchema = z.object({
     label: z.string(),
-    kind: z.enum(['town', 'street', 'address']),
+    kind: z.enum(['town', 'district', 'station', 'street', 'address']),
     city: z.string(),
     postcode: z.string().nullable(),
     lat: z.number(),
@@ -17,14 +17,21 @@ const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+const placeQuerySchema = z.object({
+    q: textField(1, MAX_LENGTH.address),
+    lat: queryNumber(latField).optional(),
+    lon: queryNumber(lonField).optional(),
+});
+
 export const placeEndpoints = {
     'GET /geocode': {
-        summary: 'Towns, streets and addresses by name or postcode, best first',
-        query: z.object({
-            q: textField(1, MAX_LENGTH.address),
-            lat: queryNumber(latField).optional(),
-            lon: queryNumber(lonField).optional(),
-        }),
+        summary: 'Towns, districts, stations, streets and addresses by name or postcode, best first',
+        query: placeQuerySchema,
         response: listOf(placeSchema),
+    },
+    'GET /geocode/restaurants': {
+        summary: 'A few restaurants anywhere whose name starts with the text, nearest first, to search around',
+        query: placeQuerySchema,
+        response: listOf(z.object({name: z.string(), address: z.string(), lat: z.number(), lon: z.number()})),
     },
 } satisfies EndpointTable;

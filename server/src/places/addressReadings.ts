@@ -14,7 +14,7 @@ export interface AddressReading {
     towns: {town: TownIndex; fit: Fit | 'near' | 'large'}[];
 }
 
-export interface AddressWish {
+export interface AddressSearchOptions {
     near?: Position;
     typos: boolean;
 }
@@ -46,7 +46,7 @@ function splitNumber(words: string[]): Omit<AddressReading, 'towns'>[] {
 export function addressReadings(
     {towns, book}: {towns: TownSearch; book: AddressBook},
     {words, area}: Reading,
-    {near, typos}: AddressWish,
+    {near, typos}: AddressSearchOptions,
 ): AddressReading[] {
     const readings: AddressReading[] = [];
     const add = (rest: string[], found: AddressReading['towns']): void => {
@@ -59,11 +59,11 @@ export function addressReadings(
         if (/^(\d+|de|du|des|d)$/.test(name[0] ?? '') || (!isLast && LINKING_WORDS.has(name.at(-1) ?? ''))) {
             return [];
         }
-        const wish = {limit: TOWNS_TRIED.byName, near, among: book.covered};
+        const options = {limit: TOWNS_TRIED.byName, near, among: book.covered};
         const found = towns
-            .find({words: name, area}, wish)
+            .find({words: name, area}, options)
             .filter(({fit}, rank) => fit === 'whole' || ((isLast || fit === 'words') && rank < TOWNS_TRIED.byStart));
-        return typos && found.length === 0 ? towns.find({words: name, area}, {...wish, typos}) : found;
+        return typos && found.length === 0 ? towns.find({words: name, area}, {...options, typos}) : found;
     };
     for (let size = 1; size < words.length && size <= MAX_TOWN_WORDS; size++) {
         add(words.slice(0, -size), named(words.slice(-size), true));

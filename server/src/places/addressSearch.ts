@@ -2,13 +2,13 @@ import type {Place} from '@dailymenu/core/api/places';
 import {onSphere} from '@dailymenu/core/distance';
 import type {Reader} from '../database/access';
 import type {AddressBook} from './addressBook';
-import {addressReadings, type AddressWish} from './addressReadings';
+import {addressReadings, type AddressSearchOptions} from './addressReadings';
 import {findHouse, type House} from './houseNumbers';
-import {Podium} from './podium';
 import type {Reading} from './query';
 import {namesLocality} from './streetIds';
 import {StreetName, type StreetMatch} from './streetNames';
 import {readStreets, type StreetRow} from './tables';
+import {TopScores} from './topScores';
 import type {TownSearch} from './townSearch';
 import type {TownIndex, TownTable} from './townTable';
 import {spelledOut} from './words';
@@ -60,8 +60,8 @@ export class AddressSearch {
     ) {}
 
     /** Best first. */
-    async find(db: Reader, readings: Reading[], wish: AddressWish): Promise<AddressMatch[]> {
-        const candidates = await this.rankStreets(db, readings, wish);
+    async find(db: Reader, readings: Reading[], options: AddressSearchOptions): Promise<AddressMatch[]> {
+        const candidates = await this.rankStreets(db, readings, options);
         if (candidates.length === 0) {
             return [];
         }
@@ -74,13 +74,13 @@ export class AddressSearch {
             .sort((a, b) => b.score - a.score);
     }
 
-    private async rankStreets(db: Reader, readings: Reading[], wish: AddressWish): Promise<Candidate[]> {
+    private async rankStreets(db: Reader, readings: Reading[], options: AddressSearchOptions): Promise<Candidate[]> {
         const typed = ` ${readings[0]?.words.map(spelledOut).join(' ')} `;
-        const near = wish.near && onSphere(wish.near);
-        const best = new Podium<Candidate>(STREETS_READ, ({id}) => id);
+        const near = options.near && onSphere(options.near);
+        const best = new TopScores<Candidate>(STREETS_READ, ({id}) => id);
         let leastCost = Infinity;
-        for (const {number, street, towns} of readings.flatMap(reading => addressReadings(this, reading, wish))) {
-            const name = new StreetName(street, wish.typos);
+        for (const {number, street, towns} of readings.flatMap(reading => addressReadings(this, reading, options))) {
+            const name = new StreetName(street, options.typos);
             const searched = towns
                 .filter(({fit}) => TOWN_COST[fit] < leastCost + WORTH_A_LOOK)
                 .flatMap(({town, fit}) => this.book.coveredParts(town).map(part => ({town: part, fit})));

@@ -1,5 +1,6 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import {packageFile} from '../packageFile';
+import type {Landmark} from './landmarkSearch';
 import {spellingColumns, type SpellingColumns} from './townNames';
 import type {Gazetteer} from './towns';
 import {postcodeColumns, type PostcodeColumns} from './townSearch';
@@ -10,16 +11,18 @@ interface BuiltInTowns extends Pick<Gazetteer, 'departments'> {
     towns: TownColumns;
     spellings: SpellingColumns;
     postcodes: PostcodeColumns;
+    landmarks: Landmark[];
 }
 
 const FILE = packageFile('dist/server/townSearch.json');
 
-export function writeBuiltInTowns({towns, departments}: Gazetteer): void {
+export function writeBuiltInTowns({towns, departments}: Gazetteer, landmarks: Landmark[]): void {
     const built: BuiltInTowns = {
         departments,
         towns: townColumns(towns),
         spellings: spellingColumns(towns),
         postcodes: postcodeColumns(towns),
+        landmarks,
     };
     writeFileSync(FILE, JSON.stringify(built));
 }

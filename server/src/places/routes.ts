@@ -1,10 +1,11 @@
+import {positionIn} from '@dailymenu/core/distance';
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import type {Geocoder} from './geocoder';
 
 export function placeRoutes(app: FastifyInstance, {geocoder}: Context & {geocoder: Geocoder}): void {
-    route(app, 'GET /geocode', async ({query: {q, lat, lon}}) => ({
-        items: await geocoder.suggest(q, lat === undefined || lon === undefined ? undefined : {lat, lon}),
+    route(app, 'GET /geocode', async ({query}) => ({
+        items: await geocoder.suggest(query.q, positionIn(query)),
     }));
 }

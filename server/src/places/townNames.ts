@@ -13,10 +13,10 @@ interface Spelling {
     wordEnds: number;
     town: TownIndex;
     /** 0 for the name itself, and more for what is further from it. */
-    remove: number;
+    spellingCost: number;
 }
 
-const REMOVE = {shortened: 0.6, wordsIgnored: 1.2, former: 2};
+const SPELLING_COST = {shortened: 0.6, wordsIgnored: 1.2, former: 2};
 const MAX_WORD_END = 30;
 const ORDINAL = /(\d) (er|ere|e|em|eme|ieme)\b| arr(ondissement|t)?$/g;
 
@@ -28,16 +28,16 @@ const withoutOrdinal = (words: string[]): string[] =>
         .split(' ');
 const significant = (words: string[]): string[] => words.filter(word => !LINKING_WORDS.has(word));
 
-function spellingsOf(town: TownIndex, {partOf}: Town, name: string, remove: number): Spelling[] {
+function spellingsOf(town: TownIndex, {partOf}: Town, name: string, spellingCost: number): Spelling[] {
     const words = withoutOrdinal(wordsOf(name));
     const short = significant(words);
     const withoutSaint = /^sainte?$/.test(short[0] ?? '') ? short.slice(1) : [];
     const forms: [string[], number][] = [
         [words, 0],
-        [LINKING_WORDS.has(words[0] ?? '') ? words.slice(1) : [], REMOVE.shortened],
-        [short, REMOVE.shortened],
-        [withoutSaint, REMOVE.shortened],
-        [partOf ? words.slice(1) : [], REMOVE.shortened],
+        [LINKING_WORDS.has(words[0] ?? '') ? words.slice(1) : [], SPELLING_COST.shortened],
+        [short, SPELLING_COST.shortened],
+        [withoutSaint, SPELLING_COST.shortened],
+        [partOf ? words.slice(1) : [], SPELLING_COST.shortened],
     ];
     const spellings: Spelling[] = [];
     for (const [form, further] of forms) {
@@ -48,7 +48,12 @@ function spellingsOf(town: TownIndex, {partOf}: Town, name: string, remove: numb
                 (ends, word) => ends | (1 << Math.min((length += word.length), MAX_WORD_END)),
                 0,
             );
-            spellings.push({letters, wordEnds: form === withoutSaint ? 0 : wordEnds, town, remove: remove + further});
+            spellings.push({
+                letters,
+                wordEnds: form === withoutSaint ? 0 : wordEnds,
+                town,
+                spellingCost: spellingCost + further,
+            });
         }
     }
     return spellings;
@@ -60,14 +65,14 @@ export function spellingColumns(towns: Town[]): SpellingColumns {
     const sorted = towns
         .flatMap((town, index) => [
             ...spellingsOf(index, town, town.name, 0),
-            ...(town.former?.names ?? []).flatMap(name => spellingsOf(index, town, name, REMOVE.former)),
+            ...(town.former?.names ?? []).flatMap(name => spellingsOf(index, town, name, SPELLING_COST.former)),
         ])
         .sort((a, b) => (a.letters < b.letters ? -1 : 1));
     return {
         letters: sorted.map(({letters}) => letters),
         wordEnds: sorted.map(({wordEnds}) => wordEnds),
         town: sorted.map(({town}) => town),
-        remove: sorted.map(({remove}) => remove),
+        spellingCost: sorted.map(({spellingCost}) => spellingCost),
     };
 }
 
@@ -78,25 +83,25 @@ function typedForms(typed: string[]): string[] {
     return [...new Set(forms)].filter(Boolean);
 }
 
-type Visitor = (town: TownIndex, fit: Fit, remove: number) => void;
+type Visitor = (town: TownIndex, fit: Fit, spellingCost: number) => void;
 
 /** Every way to write each town's name, in columns: two letters can start ten thousand of them. */
 export class TownNames {
     private readonly lexicon: Lexicon;
     private readonly towns: Uint32Array;
     private readonly wordEnds: Int32Array;
-    private readonly removes: Float64Array;
+    private readonly spellingCosts: Float64Array;
 
-    constructor({letters, town, wordEnds, remove}: SpellingColumns) {
+    constructor({letters, town, wordEnds, spellingCost}: SpellingColumns) {
         this.lexicon = new Lexicon(letters);
         this.towns = new Uint32Array(town);
         this.wordEnds = new Int32Array(wordEnds);
-        this.removes = new Float64Array(remove);
+        this.spellingCosts = new Float64Array(spellingCost);
     }
 
     /** Visits the names that start with the words. */
     startingWith(words: string[], visit: Visitor): void {
-        const {towns, wordEnds, removes} = this;
+        const {towns, wordEnds, spellingCosts} = this;
         let further = 0;
         for (const typed of typedForms(words)) {
             const {from, longer, to} = this.lexicon.startingWith(typed);
@@ -104,9 +109,9 @@ export class TownNames {
             for (let at = from; at < to; at++) {
                 const ends = wordEnds[at] as number;
                 const fit = ends !== 0 && at < longer ? 'whole' : ends & wordEnd ? 'words' : 'letters';
-                visit(towns[at] as number, fit, (removes[at] as number) + further);
+                visit(towns[at] as number, fit, (spellingCosts[at] as number) + further);
             }
-            further = REMOVE.wordsIgnored;
+            further = SPELLING_COST.wordsIgnored;
         }
     }
 
@@ -114,7 +119,7 @@ export class TownNames {
     resembling(words: string[], visit: Visitor): void {
         for (const at of typedForms(words).flatMap(typed => this.lexicon.resembling(typed, 1))) {
             if (this.wordEnds[at] !== 0) {
-                visit(this.towns[at] as number, 'typo', this.removes[at] as number);
+                visit(this.towns[at] as number, 'typo', this.spellingCosts[at] as number);
             }
         }
     }

@@ -1,7 +1,7 @@
 import {onSphere, type Position} from '@dailymenu/core/distance';
 import {Lexicon} from './lexicon';
-import {Podium} from './podium';
 import {isPostcode, type Reading} from './query';
+import {TopScores} from './topScores';
 import type {Fit, TownNames} from './townNames';
 import {departmentOf, type Town} from './towns';
 import type {TownIndex, TownTable} from './townTable';
@@ -12,7 +12,7 @@ export interface TownMatch {
     score: number;
 }
 
-export interface TownWish {
+export interface TownSearchOptions {
     limit: number;
     near?: Position;
     /** Looks for misspelt names instead. */
@@ -22,9 +22,9 @@ export interface TownWish {
 }
 
 // Scores count in powers of ten of the population: "aix" is Aix-en-Provence before it is a village called Aix.
-const FIT_COST: Record<Fit, number> = {whole: 0, words: 2.2, letters: 4.5, typo: 5};
+export const FIT_COST: Record<Fit, number> = {whole: 0, words: 2.2, letters: 4.5, typo: 5};
 
-export const townPodium = (places: number): Podium<TownMatch> => new Podium(places, ({town}) => town);
+export const topTowns = (size: number): TopScores<TownMatch> => new TopScores(size, ({town}) => town);
 
 export interface PostcodeColumns {
     postcodes: string[];
@@ -54,14 +54,14 @@ export class TownSearch {
         this.postcodeTowns = new Uint32Array(towns);
     }
 
-    find({words, area}: Reading, {limit, near, typos, among}: TownWish): TownMatch[] {
-        const best = townPodium(limit);
+    find({words, area}: Reading, {limit, near, typos, among}: TownSearchOptions): TownMatch[] {
+        const best = topTowns(limit);
         const point = near && onSphere(near);
         const digits = words.length === 0 ? area : /^\d{2,4}$/.exec(words.join(' '))?.[0];
         let inArea: ((town: TownIndex) => boolean) | undefined;
-        const consider = (town: TownIndex, fit: Fit, remove: number): void => {
+        const consider = (town: TownIndex, fit: Fit, spellingCost: number): void => {
             if ((!among || among[town]) && (digits || !area || (inArea ??= this.areaTest(area))(town))) {
-                const score = this.table.prominence(town, point) - (FIT_COST[fit] + remove);
+                const score = this.table.prominence(town, point) - (FIT_COST[fit] + spellingCost);
                 if (score > best.scoreToBeat) {
                     best.offer({town, fit, score});
                 }

@@ -2,14 +2,11 @@ import type {Place} from '@dailymenu/core/api/places';
 import {metresBetween, onSphere, type Position, type SpherePoint} from '@dailymenu/core/distance';
 import {fold} from '@dailymenu/core/folding';
 import {groupBy} from './grouping';
-import {departmentOf, type Town} from './towns';
+import {nearBonus, OVERSEAS_COST, populationScore} from './prominence';
+import {departmentOf, isOverseas, type Town} from './towns';
 
 /** A town's place in the gazetteer, where the largest come first. */
 export type TownIndex = number;
-
-// In powers of ten of the population.
-const NEAR_BONUS = 3.5;
-const HALF_BONUS_M = 25_000;
 
 const COLUMN = {size: 0, x: 1, y: 2, z: 3, lat: 4, lon: 5};
 const COLUMNS = 6;
@@ -65,7 +62,7 @@ export class TownTable {
         this.parts = groupBy(this.cities.keys(), part => [this.cityOf(part)]);
         this.figures = new Float64Array(COLUMNS * codes.length);
         populations.forEach((population, town) => {
-            this.figures[COLUMNS * town + COLUMN.size] = Math.log10(population + 10);
+            this.figures[COLUMNS * town + COLUMN.size] = populationScore(population);
             this.setPosition(town, {lat: lats[town], lon: lons[town]} as Position);
         });
     }
@@ -107,7 +104,11 @@ export class TownTable {
     }
 
     prominence(town: TownIndex, near?: SpherePoint): number {
-        const bonus = near ? NEAR_BONUS / (1 + this.metresFrom(town, near) / HALF_BONUS_M) : 0;
+        const bonus = near
+            ? nearBonus(this.metresFrom(town, near))
+            : isOverseas(this.codeOf(town))
+              ? -OVERSEAS_COST
+              : 0;
         return this.figure(town, COLUMN.size) + bonus;
     }
 

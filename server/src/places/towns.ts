@@ -32,13 +32,16 @@ export function readGazetteer(): Gazetteer {
     return JSON.parse(readFileSync(GAZETTEER_FILE, 'utf8'));
 }
 
+export function isOverseas(townCode: string): boolean {
+    return townCode >= '97';
+}
+
 export function departmentOf(townCode: string): string {
-    return townCode.slice(0, townCode >= '97' ? 3 : 2);
+    return townCode.slice(0, isOverseas(townCode) ? 3 : 2);
 }
 
 /** The towns with a position of their own, largest first. Arrondissements stand in for their city. */
-export function locatedTowns(): Town[] {
-    const {towns} = readGazetteer();
+export function locatedTowns(towns: Town[] = readGazetteer().towns): Town[] {
     const divided = new Set(towns.map(town => town.partOf));
     return towns.filter(town => !town.locatedThrough && !divided.has(town.code));
 }

@@ -1,8 +1,10 @@
+import {positionIn} from '@dailymenu/core/distance';
 import {ANYONE, maySee} from '@dailymenu/core/visibility';
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import type {Geocoder} from '../places/geocoder';
+import {findByName} from './byName';
 import {createRestaurant} from './editing';
 import {presentRestaurant} from './present';
 import {findTwins} from './twins';
@@ -11,6 +13,9 @@ export function restaurantRoutes(app: FastifyInstance, {database, geocoder}: Con
     route(app, 'POST /restaurants', async ({caller, body}) =>
         presentRestaurant(await database.write(db => createRestaurant(db, geocoder, caller, body))),
     );
+    route(app, 'GET /geocode/restaurants', async ({query}) => ({
+        items: await database.read(db => findByName(db, query.q, positionIn(query))),
+    }));
     route(app, 'GET /restaurants/twins', async ({query}) => {
         const twins = await database.read(db => findTwins(db, query));
         return {items: twins.filter(twin => maySee(ANYONE, twin)).map(presentRestaurant)};

@@ -98,6 +98,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     'PUT /me/push-endpoint': [members(204), () => ({body: {endpoint: null, keys: null}})],
     'GET /push-key': [members(200)],
 
+    'GET /geocode/restaurants': [members(200), () => ({query: {q: 'Chez', ...CENTRE}})],
     'GET /geocode': [members(200), () => ({query: {q: '12 rue Terme, Lyon', ...CENTRE}})],
     'GET /restaurants/nearby': [members(200), () => search(firstPage().query)],
     'GET /restaurants/nearby/alternatives': [members(200), () => search()],

@@ -1,4 +1,3 @@
-import type {Place} from '@dailymenu/core/api/places';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,7 +15,7 @@ import {useServerConfig} from '../../queries/serverConfig';
 import {forgetPlaces, useCentre, useRecentPlaces, type NamedPlace} from '../../services/centre';
 import {centreOnDevice, centreOnPlace, useLocationAttempt} from '../../services/location';
 import {GUTTER, useColors} from '../../styles/theme';
-import {PlaceResults} from './PlaceResults';
+import {asCentre, PlaceResults} from './PlaceResults';
 import {useLocating, useProblem} from './useProblem';
 
 function MyPosition({onFound}: {onFound: () => void}): ReactNode {
@@ -56,14 +55,14 @@ function MyPosition({onFound}: {onFound: () => void}): ReactNode {
     );
 }
 
-interface PlacesProps {
+interface PlaceSectionProps {
     title: string;
     icon: IconName;
     places: NamedPlace[];
     onPick: (place: NamedPlace) => void;
 }
 
-function Places({title, icon, places, onPick}: PlacesProps): ReactNode {
+function PlaceSection({title, icon, places, onPick}: PlaceSectionProps): ReactNode {
     return places.length === 0 ? null : (
         <>
             <SectionHeader title={title} />
@@ -73,8 +72,6 @@ function Places({title, icon, places, onPick}: PlacesProps): ReactNode {
         </>
     );
 }
-
-const named = ({lat, lon, label}: Place): NamedPlace => ({lat, lon, name: label});
 
 export default function Change(): ReactNode {
     const {t} = useTranslation();
@@ -99,7 +96,7 @@ export default function Change(): ReactNode {
     useEffect(() => {
         if (first) {
             setSubmitted(undefined);
-            pick(named(first));
+            pick(asCentre(first));
         }
     }, [first, pick]);
 
@@ -120,11 +117,11 @@ export default function Change(): ReactNode {
                 />
             </View>
             {text.trim() ? (
-                <PlaceResults search={search} onPick={place => pick(named(place))} />
+                <PlaceResults search={search} onPick={pick} />
             ) : (
                 <>
                     <MyPosition onFound={back} />
-                    <Places
+                    <PlaceSection
                         title={t('location.change.recent')}
                         icon="clock-rotate-left"
                         places={recent}
@@ -133,7 +130,7 @@ export default function Change(): ReactNode {
                     {recent.length > 0 && (
                         <Button variant="plain" label={t('location.change.forget')} onPress={forgetPlaces} />
                     )}
-                    <Places title={t('location.sampleCities')} icon="city" places={cities} onPick={pick} />
+                    <PlaceSection title={t('location.sampleCities')} icon="city" places={cities} onPick={pick} />
                 </>
             )}
         </Screen>

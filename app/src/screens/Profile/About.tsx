@@ -14,6 +14,7 @@ export default function About(): ReactNode {
     const credits = [
         {key: 'osm', name: t('profile.about.osmName'), url: 'https://www.openstreetmap.org/copyright'},
         {key: 'geonames', name: 'GeoNames', url: 'https://www.geonames.org'},
+        {key: 'trainline', name: 'Trainline', url: 'https://github.com/trainline-eu/stations'},
         {key: 'ban', name: 'Base Adresse Nationale', url: 'https://adresse.data.gouv.fr'},
         {key: 'etalab', name: 'Etalab', url: 'https://github.com/datagouv/decoupage-administratif'},
         {key: 'fontAwesome', name: 'Font Awesome Free', url: 'https://fontawesome.com/license/free'},

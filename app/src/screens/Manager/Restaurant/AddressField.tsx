@@ -15,14 +15,14 @@ const SUGGESTIONS = 4;
 const FULL_ADDRESS_LENGTH = 10;
 const HOUSE_NUMBER = /^\d{1,4}(?: ?(?:bis|ter))?(?=[ ,])/i;
 
-/** The form's `address`, with suggestions until it has a `position`. A town is never one. */
+/** The form's `address`, with suggestions until it has a `position`. A town or a station is never one. */
 export function AddressField(): ReactNode {
     const {t} = useTranslation();
     const address = useFormField<string>('address');
     const position = useFormField<Placement | null>('position');
     const typed = position.value ? '' : address.value.trim();
     const {places, settled, query} = usePlaceSearch(typed);
-    const suggestions = places.filter(place => place.kind !== 'town').slice(0, SUGGESTIONS);
+    const suggestions = places.filter(({kind}) => kind === 'street' || kind === 'address').slice(0, SUGGESTIONS);
     const failed = query.isError || query.isPaused;
 
     // A street that lacks the typed number in the data keeps it in the address.

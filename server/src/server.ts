@@ -1,4 +1,5 @@
 import type {FastifyInstance} from 'fastify';
+import type {Socket} from 'node:net';
 import {openContext, type ServerContext} from './assembly/serverContext';
 import {subjects} from './assembly/subjects';
 import type {Surroundings} from './context';
@@ -18,9 +19,20 @@ export interface RunningServer {
 const SHUTDOWN_GRACE_MS = 20_000;
 const IDLE_SWEEP_MS = 50;
 
-async function drain(app: FastifyInstance): Promise<void> {
+function trackConnections(app: FastifyInstance): Set<Socket> {
+    const open = new Set<Socket>();
+    app.server.on('connection', socket => open.add(socket.once('close', () => open.delete(socket))));
+    return open;
+}
+
+async function drain(app: FastifyInstance, connections: Set<Socket>): Promise<void> {
+    function closeIdle(): void {
+        app.server.closeIdleConnections();
+        // Clients open connections ahead of need, and Node does not count one as idle before its first request.
+        connections.forEach(socket => socket.bytesRead === 0 && socket.destroy());
+    }
     // Node closes idle connections once. Those that fall idle later would be kept alive for over a minute.
-    const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+    const sweep = setInterval(closeIdle, IDLE_SWEEP_MS);
     const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await app.close().finally(() => {
         clearInterval(sweep);
@@ -42,8 +54,9 @@ export async function startServer(
     if (settings.METRICS_PORT) {
         addMetrics(app, settings.METRICS_PORT);
     }
+    const connections = trackConnections(app);
     let stopped: Promise<void> | undefined;
-    const stop = (): Promise<void> => (stopped ??= drain(app).finally(() => context.database.close()));
+    const stop = (): Promise<void> => (stopped ??= drain(app, connections).finally(() => context.database.close()));
     try {
         return {url: await app.listen(address), app, context, stop};
     } catch (error) {

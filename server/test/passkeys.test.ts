@@ -1,4 +1,5 @@
-import {expect, test} from 'vitest';
+import {SettingsService} from '@simplewebauthn/server';
+import {expect, test, vi} from 'vitest';
 import {newAuthenticator} from './support/authenticator';
 import {newDiner, Visitor} from './support/cast';
 import {useServer} from './support/useServer';
@@ -33,6 +34,14 @@ test.each(['http://localhost:8080', `android:apk-key-hash:${CERTIFICATE.toString
         expect((await verify(signed)).status).toBe(401);
     },
 );
+
+test('the algorithms offered are the same on a Node that has ML-DSA', async () => {
+    const newerNode = vi.spyOn(SettingsService, 'runtimeSupportsPQC').mockReturnValue(true);
+    const {pubKeyCredParams} = await (await newDiner(server)).ok('POST', '/me/passkeys/options');
+    newerNode.mockRestore();
+
+    expect(pubKeyCredParams.map(({alg}) => alg)).toEqual([-8, -7, -257]);
+});
 
 test('a passkey from another origin is not added', async () => {
     const {diner, added} = await addPasskey('https://elsewhere.example');

@@ -8,6 +8,11 @@ import {keepChallenge, spendChallenge} from './challenges';
 import {Passkeys, type PasskeyRow} from './tables';
 
 const MAX_PASSKEYS = 20;
+/**
+ * EdDSA, ES256 and RS256, by their COSE numbers. Left to itself, the library adds ML-DSA on a newer Node, and a passkey
+ * made with that would not sign in through a server on an older one.
+ */
+const ALGORITHMS = [-8, -7, -257];
 const CREDENTIAL = {type: 'public-key', clientExtensionResults: {}} as const;
 
 export interface RelyingParty {
@@ -44,6 +49,7 @@ export async function beginAdding(db: Writer, party: RelyingParty, user: UserRow
     const {generateRegistrationOptions} = await import('@simplewebauthn/server');
     const options = await generateRegistrationOptions({
         rpName: 'Daily Menu',
+        supportedAlgorithmIDs: ALGORITHMS,
         rpID: party.expectedRPID,
         userID: new TextEncoder().encode(user.id),
         userName: user.email,
@@ -72,6 +78,7 @@ async function verifyNew(
     }
     const {registrationInfo} = await verifyRegistrationResponse({
         ...party,
+        supportedAlgorithmIDs: ALGORITHMS,
         response: {...answer, ...CREDENTIAL},
         expectedChallenge: challenge => spendChallenge(db, challenge, `add-to:${userId}`),
     });

@@ -20,6 +20,7 @@ export default defineConfig({
     build: {
         outDir: '../../dist/app',
         emptyOutDir: true,
+        sourcemap: true,
         // The content security policy allows no data: URL.
         assetsInlineLimit: 0,
         reportCompressedSize: false,

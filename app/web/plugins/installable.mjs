@@ -9,7 +9,7 @@ export function installable() {
         name: 'installable',
         enforce: 'post',
         generateBundle(_options, bundle) {
-            const files = Object.keys(bundle).filter(name => name.startsWith('assets/'));
+            const files = Object.keys(bundle).filter(name => name.startsWith('assets/') && !name.endsWith('.map'));
             const version = hash('sha256', files.join() + bundle['index.html'].source).slice(0, 12);
             const constants = `const VERSION = '${version}';\nconst FILES = ${JSON.stringify(files)};\n`;
             this.emitFile({

@@ -14,10 +14,11 @@ export function worklets(sourceDirectory) {
             const result = await transformAsync(code, {
                 filename,
                 configFile: false,
+                sourceMaps: true,
                 parserOpts: {plugins: ['typescript', 'jsx']},
                 plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
             });
-            return {code: result.code, map: null};
+            return {code: result.code, map: result.map};
         },
     };
 }

@@ -17,7 +17,6 @@ function checkBundle(platform, scratch) {
         '--minify=false',
         // Each further worker would load and warm up Babel again, beside tests that need the cores.
         '--max-workers=1',
-        `--config=${require.resolve('./metro.config')}`,
         '--entry-file=index.js',
         `--bundle-output=${bundle}`,
         `--assets-dest=${scratch}`,

@@ -1,1 +1,0 @@
-module.exports = {...require('../../metro.config'), transformerPath: require.resolve('./sharedTransformer')};

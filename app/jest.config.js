@@ -11,7 +11,6 @@ module.exports = {
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    runtime: '<rootDir>/test/support/jest/Runtime.js',
     transform: {
         [`node_modules/(${WITHOUT_FLOW}).*\\.(js|ts|tsx)$`]: '<rootDir>/test/support/jest/esbuildTransformer.js',
         ...transform,

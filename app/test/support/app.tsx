@@ -3,7 +3,7 @@ import type {Backend, Member} from '../../../server/test/support/cast';
 import {config} from './device/config';
 import {releaseDevice} from './device/device';
 import {keychain} from './device/keychain';
-import {mockNavigation} from './navigationMock';
+import {forgetAppModules} from './jest/modules';
 
 export const VISIBLE_SCREEN_TEST_ID = 'VISIBLE_SCREEN_TEST_ID';
 
@@ -11,6 +11,12 @@ export const VISIBLE_SCREEN_TEST_ID = 'VISIBLE_SCREEN_TEST_ID';
 export async function killApp() {
     await cleanupAsync();
     releaseDevice();
+}
+
+function mockNavigation() {
+    const {ApplicationMock, mockNativeComponents} = require('react-native-navigation/Mock');
+    mockNativeComponents();
+    return ApplicationMock;
 }
 
 interface Start {
@@ -22,7 +28,7 @@ interface Start {
 /** Starts the app through its real index.js, killing it first if it runs. Resolves once start-up is over. */
 export async function startApp(server: Backend, {as: member, platform = 'ios'}: Start = {}) {
     await killApp();
-    jest.resetModules();
+    forgetAppModules();
     config.SERVER_URL = server.url;
     if (member) {
         const {accessToken, refreshToken, user} = member;
@@ -38,7 +44,7 @@ export async function startApp(server: Backend, {as: member, platform = 'ios'}: 
 /** Loads the app with no screen, as Android does for a background fetch. */
 export async function startHeadless() {
     await killApp();
-    jest.resetModules();
+    forgetAppModules();
     mockNavigation();
     require('../../src/navigation/navigator').navigator.start = () => undefined;
     require('../../index');

@@ -3,9 +3,7 @@ import {crashlytics, killApp} from './index';
 
 configure({asyncUtilTimeout: 60_000});
 
-// React takes a stack trace for each element that it makes, until this count says that it has taken enough.
-const internals = require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE;
-Object.defineProperty(internals, 'recentlyCreatedOwnerStacks', {get: () => Infinity, set: () => undefined});
+// React takes a stack trace for each element that it makes, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 
 // The preset's is a mock, which would record each of React's calls.

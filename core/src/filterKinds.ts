@@ -1,8 +1,9 @@
 // The kinds of filter that filters.ts declares. Each says what to store of a menu, and how to test what was stored.
 import type {Menu} from './api/menus';
 import type {Restaurant} from './api/restaurants';
-import {foldedWords} from './folding';
 import {assertFitsMask, maskOf} from './masks';
+import {searchableText} from './wishes/searchableText';
+import {answersWish, readWish} from './wishes/wish';
 
 type Read<Value> = (restaurant: Restaurant, menu: Menu | null) => Value;
 
@@ -128,29 +129,18 @@ export function atMost<const Switch extends string = never>(
     };
 }
 
-/**
- * Marks where each word starts, so that "Riz" is not found in "Chorizo": by a capital, which a search skips to far
- * sooner than to a space, or by a space where the word starts with no Latin letter.
- */
-function markedWords(text: string): string[] {
-    return foldedWords(text).map(word => {
-        const initial = word.charAt(0);
-        return initial >= 'a' && initial <= 'z' ? initial.toUpperCase() + word.slice(1) : ` ${word}`;
-    });
-}
-
 /** The `words` of a record. */
 export function wordsOf(restaurant: Restaurant, menu: Menu | null): string {
-    return markedWords([restaurant, ...(menu?.courses ?? [])].map(({name}) => name).join(' ')).join('');
+    return searchableText(restaurant, menu?.courses ?? []);
 }
 
-/** Passes what has, for each wanted word, a word that begins with it. */
-export const everyWord: Filter<string> = {
+/** Passes what answers a wish in words. */
+export const wishInWords: Filter<string> = {
     columns: [],
     options: [],
     testFor(text) {
-        const wanted = markedWords(text);
-        return wanted.length === 0 ? undefined : ({words}) => wanted.every(word => words.includes(word));
+        const wish = readWish(text);
+        return text.trim() === '' ? undefined : ({words}) => answersWish(words, wish);
     },
     optionsMet: () => () => 0,
 };

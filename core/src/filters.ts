@@ -1,6 +1,6 @@
 import type {Course} from './api/menus';
 import {walkMinutes} from './distance';
-import {anyOf, atMost, everyWord, type Filter} from './filterKinds';
+import {anyOf, atMost, wishInWords, type Filter} from './filterKinds';
 import {assertFitsMask} from './masks';
 import {toCents} from './money';
 import {BUDGET_CHOICES_EUROS} from './searchChoices';
@@ -27,7 +27,7 @@ export const FILTERS = {
         read: restaurant => restaurant.avgLunchMinutes,
         forDistance: walkMinutes,
     }),
-    text: everyWord,
+    text: wishInWords,
 };
 
 export type FilterName = keyof typeof FILTERS;

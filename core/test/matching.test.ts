@@ -8,6 +8,7 @@ import {Matcher, toMatchRecord} from '../src/matching';
 const restaurant: any = {
     name: 'Chez Léon',
     cuisines: ['french', 'world'],
+    services: [],
     atmospheres: ['terrace'],
     avgLunchMinutes: 20,
 };
@@ -37,7 +38,7 @@ test.each([
 
 test.each<[any, string[]]>([
     [{}, []],
-    [{cuisines: [], maxPrice: null, readyWithin: null, text: ' ? '}, []],
+    [{cuisines: [], maxPrice: null, readyWithin: null, text: ' '}, []],
     [{cuisines: ['thai', 'world']}, []],
     [{cuisines: ['thai'], atmospheres: ['quiet']}, ['cuisines', 'atmospheres']],
     [{dishTags: ['vegetarian']}, []],

@@ -29,12 +29,12 @@ function matches({restaurant, menu, walkMinutes}, filters) {
         ) &&
         menu.price <= (filters.maxPrice ?? Infinity) &&
         restaurant.avgLunchMinutes + walkMinutes <= (filters.readyWithin ?? Infinity) &&
-        wordsOf(filters.text ?? '').every(hasWord)
+        (!filters.text || (wordsOf(filters.text).length > 0 && wordsOf(filters.text).every(hasWord)))
     );
 }
 
 function isSet(value) {
-    return typeof value === 'number' || (typeof value === 'string' ? wordsOf(value) : value)?.length > 0;
+    return typeof value === 'number' || value?.length > 0;
 }
 
 /** What each endpoint should say, given one day's visible `{restaurant, menu}` pairs. */

@@ -22,6 +22,13 @@ test('the sample has menus in each city, of its own database, renewed every day'
     }
     expect(readdirSync(server.env.DATA_DIR).filter(name => !name.startsWith('sample.'))).toEqual([]);
 
+    const {items} = await diner.nearby({limit: 100});
+    const courses = items.flatMap(item => item.menu.courses);
+    expect(new Set(courses.flatMap(course => course.diets ?? [])).size).toBe(5);
+    expect(new Set(items.flatMap(item => item.restaurant.services)).size).toBe(3);
+    expect(items.some(({menu}) => menu.mainPrice < menu.formulaPrice && menu.mainPrice && menu.formulaKind)).toBe(true);
+    expect(items.every(({restaurant}) => restaurant.lunchDays.includes(2))).toBe(true);
+
     const {menu} = (await diner.nearby()).items.find(item => item.menu.likeCount > 0);
     expect(menu.date).toBe(TODAY);
     expect(await diner.ok('PUT', `/menus/${menu.id}/like`)).toEqual({likeCount: menu.likeCount + 1});

@@ -9,10 +9,10 @@ import {Restaurants} from '../../restaurants/tables';
 import {insertRestaurants} from '../../restaurants/writing';
 import {insertCountedLikes} from '../../saved/likes';
 import {SAMPLE_CITIES} from './cities';
-import {inventMenu, inventRestaurants, MAX_SAMPLE_LIKES, type SampleRestaurant} from './invent';
+import {inventMenu, MAX_SAMPLE_LIKES} from './inventMenu';
+import {inventRestaurants, type SampleRestaurant} from './inventRestaurants';
 
-/** So that an invitation sent in the evening shows a menu too. */
-const DAYS_AHEAD = 1;
+const DAYS_AHEAD = 7;
 
 /** Adds the restaurants that are missing, and gives them all by their stored id. */
 async function settleRestaurants(db: Writer): Promise<Map<string, SampleRestaurant>> {
@@ -40,7 +40,7 @@ async function addLikes(db: Writer, menus: MenuRow[]): Promise<void> {
     }
 }
 
-/** Fills in the sample's restaurants, and their menus from last week to tomorrow. What is there stays. */
+/** Fills in the sample's restaurants, and their menus from last week to next week. What is there stays. */
 export async function renewSample(db: Writer): Promise<void> {
     const restaurants = await settleRestaurants(db);
     for (let offset = -PAST_MENUS_SHOWN; offset <= DAYS_AHEAD; offset++) {
@@ -50,9 +50,9 @@ export async function renewSample(db: Writer): Promise<void> {
             where: {date, restaurantId: In([...restaurants.keys()])},
         });
         const postedIds = new Set(posted.map(menu => menu.restaurantId));
-        const menus = [...restaurants]
-            .flatMap(([id, restaurant]) => (postedIds.has(id) ? [] : (inventMenu(restaurant, id, date) ?? [])))
-            .map(menu => (offset < 0 ? {...menu, likeCount: 0} : menu));
+        const menus = [...restaurants].flatMap(([id, restaurant]) =>
+            postedIds.has(id) ? [] : (inventMenu(restaurant, id, date, db.today) ?? []),
+        );
         await insertMenus(db, menus);
         await addLikes(db, menus);
     }

@@ -1,14 +1,14 @@
 import {hash} from 'node:crypto';
 
 /** Repeatable draws, so that the sample is the same on every machine. */
-export class Dice {
-    private throws = 0;
+export class SeededRandom {
+    private draws = 0;
 
     constructor(private readonly seed: string) {}
 
     /** From 0, up to but excluding 1. */
     fraction(): number {
-        return hash('sha1', `${this.seed}/${this.throws++}`, 'buffer').readUInt32BE() / 2 ** 32;
+        return hash('sha1', `${this.seed}/${this.draws++}`, 'buffer').readUInt32BE() / 2 ** 32;
     }
 
     between(min: number, max: number): number {

@@ -2,6 +2,7 @@ import {waitFor, within} from '@testing-library/react-native';
 import {suggestedSlot} from '../src/components/bookings/suggestedSlot';
 import {
     goBack,
+    linking,
     network,
     newDiner,
     newManager,
@@ -168,9 +169,72 @@ test('a request unanswered at its slot is not confirmed, and one at a closed res
     await openMyBookings();
 
     await see('Not confirmed');
-    await seeNo(restaurant.name);
+    await see('Restaurant unavailable');
+    await seeNo('Pending');
     expect(visible().getAllByText('Cancel')).toHaveLength(1);
-    await tap('Cancel: Restaurant unavailable, Tomorrow at 12:30');
+    await tap(`Cancel: ${restaurant.name}, Tomorrow at 12:30`);
     await tap('Cancel booking');
     await see('Cancelled');
+});
+
+async function openRequests(manager) {
+    await startApp(server, {as: manager});
+    await openTab('profile');
+    await tap(/^My restaurants/);
+    await tap(/^Booking requests/);
+}
+
+test('a second request on the day of a table can change it, and the manager sees what changes', async () => {
+    const {manager, diner, restaurant, book, booked} = await scene();
+    await manager.ok('PATCH', `/bookings/${(await book(TODAY)).id}`, {status: 'accepted'});
+    await startOnDetail(server, diner, restaurant);
+    await tap('Request booking');
+    await tap('4');
+    await tap('Send request');
+    await see('You already have a table that day');
+    await seeNo('Request another table');
+    await tap('Change that table');
+    await see('Change: 2 → 4 people');
+
+    await openRequests(manager);
+    await see('Change: 2 → 4 people');
+    await tap(/^Decline:/);
+    await see(/The table for 2 stands/);
+    await tap('Decline');
+    await see('Declined');
+    expect((await booked()).map(each => `${each.status} ${each.partySize}`).sort()).toEqual([
+        'accepted 2',
+        'declined 4',
+    ]);
+});
+
+test('once its time has come, a table offers Call in place of Cancel', async () => {
+    const {manager, diner, restaurant, book} = await scene();
+    await manager.ok('PATCH', `/bookings/${(await book(TODAY)).id}`, {status: 'accepted'});
+    await server.setTime('2027-03-09T11:35:00Z');
+    await startApp(server, {as: diner});
+    await openMyBookings();
+    await see(/cannot be cancelled here/);
+    await tap('Call');
+    expect(linking.opened).toEqual([`tel:${restaurant.phone}`]);
+});
+
+test("a manager blocks and unblocks a diner, and a deleted account's row reads Cancelled", async () => {
+    const {manager, diner, book} = await scene();
+    await book(TOMORROW);
+    await openRequests(manager);
+    await tap(/^Decline:/);
+    await tap('Decline and block');
+    await tap('Block');
+    await see('Declined');
+    await expect(book(TODAY)).rejects.toThrow('dinerBlocked');
+
+    await tap('1 blocked diner');
+    await tap('Unblock Bea');
+    await seeNo('1 blocked diner');
+    await book(TODAY);
+    await diner.ok('DELETE', '/me');
+    await openRequests(manager);
+    await see('Cancelled');
+    expect(visible().getAllByText('Deleted account')).toHaveLength(2);
 });

@@ -182,10 +182,14 @@ test('the host sees answers come in, books the headcount, and mends the table wh
     await tap('Remove');
     await see('The table is for 3, and 2 people are in.');
     await tap('Book for 2');
-    await tap('Send a new request');
-    await see('Table for 2');
+    await see('Change: 3 → 2 people');
     await seeNo(/The table is for/);
-    expect(await bookingsOf(host)).toEqual(['cancelled 12:30 3', 'pending 12:30 2']);
+    expect(await bookingsOf(host)).toEqual(['accepted 12:30 3', 'pending 12:30 2']);
+
+    const [change] = (await manager.ok('GET', '/me/booking-requests')).items;
+    await manager.ok('PATCH', `/bookings/${change.id}`, {status: 'declined'});
+    await see('The restaurant declined the change. The table stands as it was.');
+    await see('Accepted');
 });
 
 test('past twelve the host is told to call, and a declined request is said', async () => {
@@ -208,6 +212,45 @@ test('a request of their own for that day leads the host to My bookings', async 
     await see('You already have a pending request');
     await tap('My bookings');
     await see(/Today at 13:00/);
+});
+
+test('a table at another time of that day is changed or kept, as the host says', async () => {
+    const {host, manager, url, restaurant} = await planLunch(server);
+    const table = {restaurantId: restaurant.id, date: TODAY, time: '13:00', partySize: 2};
+    await manager.ok('PATCH', `/bookings/${(await host.ok('POST', '/bookings', table)).id}`, {status: 'accepted'});
+    await openAs(host, url);
+    await tap('Book for 1');
+    await tap('Change that table');
+    await see('Change: 2 → 1 person, 13:00 → 12:30');
+});
+
+test('past its time, a table cannot be cancelled but the restaurant can be called, and a request is not confirmed', async () => {
+    const [accepted, unanswered] = [await planLunch(server), await planLunch(server)];
+    await accepted.book('accepted');
+    await unanswered.book();
+    await server.setTime('2027-03-09T11:35:00Z');
+    await openAs(accepted.host, accepted.url);
+    await tap('Cancel lunch');
+    await see(/cannot be cancelled here/);
+    await seeNo('Cancel lunch and booking');
+    await tap('Call the restaurant');
+    await waitFor(() => expect(linking.opened).toEqual([`tel:${accepted.restaurant.phone}`]));
+
+    await linking.receive(unanswered.url);
+    await see(/^Not confirmed/);
+});
+
+test('renewing the link shares the new one, and can remove the answers', async () => {
+    const {host, url, path, answers} = await planLunch(server);
+    await answers('in', 'Troll', 'Troll 2');
+    await openAs(host, url);
+    await tap('Renew the link');
+    await tap('Renew, remove all answers');
+    await see('1 person is in');
+
+    const [renewed] = (await host.ok('GET', '/me/invitations')).items;
+    expect((await lastShared()).message).toContain(renewed.url);
+    expect((await host.get(path)).status).toBe(404);
 });
 
 test('a restaurant that takes no request offers Call', async () => {

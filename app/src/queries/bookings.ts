@@ -1,5 +1,6 @@
 import type {Booking, BookingInput, DinerBooking} from '@dailymenu/core/api/bookings';
 import type {Page} from '@dailymenu/core/api/fields';
+import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {
     useInfiniteQuery,
     useMutation,
@@ -27,6 +28,15 @@ export function useMyBookings(visible: boolean): UseInfiniteQueryResult<Infinite
         staleTime: 0,
         refetchInterval: POLL_MS,
     });
+}
+
+/** The accepted table that a request for that restaurant and day may be meant to change: at its time, if there is one. */
+export async function tableLike({restaurantId, date, time}: BookingInput): Promise<DinerBooking | undefined> {
+    const {items} = await api('GET /me/bookings', {query: {limit: MAX_PAGE_SIZE}});
+    const tables = items.filter(
+        each => each.status === 'accepted' && each.restaurantId === restaurantId && each.date === date,
+    );
+    return tables.find(table => table.time === time) ?? tables[0];
 }
 
 export async function requestBooking(body: BookingInput): Promise<void> {

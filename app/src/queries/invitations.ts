@@ -1,5 +1,12 @@
+import type {RequestTo} from '@dailymenu/core/api/endpoints';
 import type {Answer, Invitation, InvitationChanges, InvitationInput} from '@dailymenu/core/api/invitations';
-import {useMutation, useQuery, type UseMutationResult, type UseQueryResult} from '@tanstack/react-query';
+import {
+    useMutation,
+    useQuery,
+    type MutationMeta,
+    type UseMutationResult,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 import {api} from '../services/api';
 import {PERSISTED, queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
@@ -48,7 +55,7 @@ async function keep(invitation: Invitation): Promise<Invitation> {
     await queryClient.cancelQueries({queryKey});
     queryClient.setQueryData(queryKey, invitation);
     queryClient.setQueryData<Invitation[]>(COMING, (coming = []) => {
-        const others = coming.filter(({token}) => token !== invitation.token);
+        const others = coming.filter(({id}) => id !== invitation.id);
         const stays = invitation.answer === 'in' && invitation.status !== 'cancelled';
         return (stays ? [...others, invitation] : others).sort((a, b) =>
             (a.date + a.time).localeCompare(b.date + b.time),
@@ -67,8 +74,13 @@ export function changeInvitation(token: string, body: InvitationChanges): Promis
 
 type Write<Input> = UseMutationResult<Invitation, Error, Input>;
 
-function useWrite<Input>(token: string, write: (input: Input) => Promise<Invitation>): Write<Input> {
+function useWrite<Input>(
+    token: string,
+    write: (input: Input) => Promise<Invitation>,
+    meta?: MutationMeta,
+): Write<Input> {
     return useMutation({
+        meta,
         mutationFn: input => write(input).then(keep),
         // In the order of the taps, so that the last one wins.
         scope: {id: token},
@@ -85,8 +97,13 @@ export function useRemoveReply(token: string): Write<string> {
     return useWrite(token, id => api('DELETE /invitations/:token/replies/:id', {params: {token, id}}));
 }
 
-export function useBookHeadcount(token: string): Write<void> {
-    return useWrite(token, () => api('PUT /invitations/:token/booking', {params: {token}, query: {}}));
+export function useBookHeadcount(token: string): Write<RequestTo<'PUT /invitations/:token/booking'>['query']> {
+    // The host is asked about another table, not just told.
+    return useWrite(token, query => api('PUT /invitations/:token/booking', {params: {token}, query}), {silent: true});
+}
+
+export function useRenewLink(token: string): Write<'keep' | 'remove'> {
+    return useWrite(token, replies => api('POST /invitations/:token/link', {params: {token}, body: {replies}}));
 }
 
 export function useCancelLunch(token: string): Write<'keep' | 'cancel'> {

@@ -47,3 +47,19 @@ export function useAnswerRequest(): UseMutationResult<Booking, Error, {id: strin
         onSettled: () => queryClient.invalidateQueries({queryKey: KEY}),
     });
 }
+
+export function useBlockedDiners(visible: boolean): AnswerOf<'GET /me/blocked-diners'>['items'] {
+    const {data} = useQuery({
+        queryKey: [...KEY, 'blocked'],
+        queryFn: ({signal}) => api('GET /me/blocked-diners', {signal}),
+        enabled: visible,
+    });
+    return data?.items ?? [];
+}
+
+export function useSetBlocked(): UseMutationResult<undefined, Error, {id: string; blocked: boolean}> {
+    return useMutation({
+        mutationFn: ({id, blocked}) => api(`${blocked ? 'PUT' : 'DELETE'} /me/blocked-diners/:id`, {params: {id}}),
+        onSettled: () => queryClient.invalidateQueries({queryKey: KEY}),
+    });
+}

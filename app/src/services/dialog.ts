@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-interface Question<Value> {
+export interface Question<Value> {
     title: string;
     message?: string;
     choices: {value: Value; label: string; destructive?: boolean}[];

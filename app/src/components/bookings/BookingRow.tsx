@@ -1,6 +1,5 @@
-import type {Booking} from '@dailymenu/core/api/bookings';
+import type {ListedBooking} from '@dailymenu/core/api/bookings';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {Icon} from '../Icon';
@@ -10,24 +9,30 @@ import {BookingStatusLabel} from './BookingStatusLabel';
 import {useSlotLabels} from './useSlotLabels';
 
 interface Props {
-    booking: Booking;
+    booking: ListedBooking;
     /** The other party: the restaurant, or the diner. */
     title: string;
     subtitle?: string;
+    /** In place of the booking's own status. */
+    status?: ReactNode;
     onPress?: () => void;
     /** Its buttons. */
     children?: ReactNode;
 }
 
-export function BookingRow({booking, title, subtitle, onPress, children}: Props): ReactNode {
-    const {t} = useTranslation();
+export function BookingRow({booking, title, subtitle, status, onPress, children}: Props): ReactNode {
     const styles = useStyles();
     const labels = useSlotLabels();
     const summary = (
         <View style={styles.summary}>
             <View style={styles.texts}>
                 <Text variant="title">{title}</Text>
-                <Text>{`${labels.slot(booking)} · ${t('bookings.people', {count: booking.partySize})}`}</Text>
+                <Text>{labels.table(booking)}</Text>
+                {booking.replaces && (
+                    <Text variant="title" color={booking.status === 'pending' ? 'warning' : 'muted'}>
+                        {labels.change(booking.replaces, booking)}
+                    </Text>
+                )}
                 {[subtitle, booking.note].filter(Boolean).map((line, index) => (
                     <Text key={index} variant="subtitle" color="muted">
                         {line}
@@ -41,7 +46,7 @@ export function BookingRow({booking, title, subtitle, onPress, children}: Props)
         <View testID="booking" style={styles.row}>
             {onPress ? <Touchable onPress={onPress}>{summary}</Touchable> : summary}
             <View style={styles.foot}>
-                <BookingStatusLabel booking={booking} />
+                {status ?? <BookingStatusLabel booking={booking} />}
                 <View style={styles.actions}>{children}</View>
             </View>
         </View>

@@ -1,5 +1,5 @@
 import type {DinerBooking} from '@dailymenu/core/api/bookings';
-import {canBecome} from '@dailymenu/core/bookings';
+import {canBecome, isHeld} from '@dailymenu/core/bookings';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BookingRow} from '../../components/bookings/BookingRow';
@@ -8,27 +8,33 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {StaleBanner} from '../../components/StaleBanner';
+import {StatusLabel} from '../../components/StatusLabel';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useCancelBooking, useMyBookings} from '../../queries/bookings';
 import {useNow} from '../../services/clock';
 import {confirm} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
+import {dial} from '../../services/otherApps';
 
 function MyBooking({booking}: {booking: DinerBooking}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const cancel = useCancelBooking();
-    const cancellable = canBecome(booking, 'cancelled', useNow());
+    const now = useNow();
     const when = useSlotLabels().slot(booking);
-    const {restaurant} = booking;
-    const name = restaurant?.name ?? t('detail.unavailable.title');
+    const {restaurant, restaurantName, replaces} = booking;
+    const cancellable = canBecome(booking, 'cancelled', now);
+    const hasBegun = isHeld(booking, now) && !cancellable;
+    const unavailable = t('detail.unavailable.title');
+    const name = restaurant?.name ?? restaurantName ?? unavailable;
+    const phone = restaurant?.phone;
 
     async function askFirst(): Promise<void> {
         const confirmed = await confirm({
-            title: t('bookings.cancel.title'),
-            message: `${name}\n${when}`,
-            label: t('bookings.cancel.confirm'),
+            title: t(replaces ? 'bookings.change.withdrawTitle' : 'bookings.cancel.title'),
+            message: `${name}\n${replaces ? t('bookings.change.tableStands', {size: replaces.partySize}) : when}`,
+            label: t(replaces ? 'bookings.change.withdraw' : 'bookings.cancel.confirm'),
             cancelLabel: t('bookings.cancel.keep'),
             destructive: true,
         });
@@ -41,6 +47,13 @@ function MyBooking({booking}: {booking: DinerBooking}): ReactNode {
         <BookingRow
             booking={booking}
             title={name}
+            subtitle={hasBegun ? t('bookings.tooLateToCancel') : undefined}
+            // Neither "Accepted" nor "Pending" can be relied on there.
+            status={
+                !restaurant && isHeld(booking, now)
+                    ? name !== unavailable && <StatusLabel tone="error" label={unavailable} />
+                    : undefined
+            }
             onPress={restaurant ? () => navigation.push('Restaurant/Detail', {id: restaurant.id}) : undefined}>
             {cancellable && (
                 <Button
@@ -51,6 +64,9 @@ function MyBooking({booking}: {booking: DinerBooking}): ReactNode {
                     onPress={ifOnline(askFirst)}
                 />
             )}
+            {hasBegun && phone ? (
+                <Button variant="plain" label={t('bookings.call')} onPress={() => dial(phone)} />
+            ) : null}
         </BookingRow>
     );
 }

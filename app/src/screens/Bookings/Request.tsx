@@ -1,10 +1,11 @@
-import {bookingInputSchema} from '@dailymenu/core/api/bookings';
+import {bookingInputSchema, type BookingInput} from '@dailymenu/core/api/bookings';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {PARTY_SIZE, takesBookings} from '@dailymenu/core/bookings';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SlotFields} from '../../components/bookings/SlotFields';
 import {suggestedSlot} from '../../components/bookings/suggestedSlot';
+import {useSlotLabels} from '../../components/bookings/useSlotLabels';
 import {EmptyState} from '../../components/EmptyState';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {FormScreen} from '../../components/forms/FormScreen';
@@ -13,9 +14,10 @@ import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
 import {Text} from '../../components/Text';
 import {useNavigation} from '../../navigation/useNavigation';
-import {requestBooking} from '../../queries/bookings';
+import {requestBooking, tableLike} from '../../queries/bookings';
 import {useRestaurant} from '../../queries/restaurant';
 import {serverNow} from '../../services/clock';
+import {choose} from '../../services/dialog';
 import {showToast} from '../../services/toast';
 import {RestaurantState} from '../Restaurant/RestaurantState';
 
@@ -27,11 +29,35 @@ function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     const navigation = useNavigation();
     const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
     const note = unsentText('booking', restaurant.id);
+    const labels = useSlotLabels();
+
+    /** Undefined if the diner thinks better of it. */
+    async function withTableToChange(input: BookingInput): Promise<BookingInput | undefined> {
+        const table = await tableLike(input);
+        if (!table) {
+            return input;
+        }
+        const another = {value: input, label: t('bookings.change.another')};
+        return choose<BookingInput>({
+            title: t('bookings.change.question'),
+            message: t('bookings.change.detail', {table: labels.table(table)}),
+            choices: [
+                {value: {...input, replacesId: table.id}, label: t('bookings.change.replace')},
+                ...(table.time === input.time ? [] : [another]),
+            ],
+            cancelLabel: t('common.back'),
+        });
+    }
+
     const form = useForm({
         schema: bookingInputSchema,
         initialValues: {restaurantId: restaurant.id, ...slot, partySize: USUAL_PARTY, note: note.read() ?? ''},
         async onSubmit(input) {
-            await requestBooking(input);
+            const request = await withTableToChange(input);
+            if (!request) {
+                return;
+            }
+            await requestBooking(request);
             note.forget();
             showToast(t('bookings.request.sent'));
             navigation.replace('Bookings/Mine');

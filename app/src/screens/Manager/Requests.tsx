@@ -9,18 +9,23 @@ import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useScreenVisible} from '../../navigation/screenContext';
-import {useAnswerRequest, useBookingRequests} from '../../queries/managerRequests';
+import {useAnswerRequest, useBlockedDiners, useBookingRequests, useSetBlocked} from '../../queries/managerRequests';
 import {useNow} from '../../services/clock';
-import {confirm} from '../../services/dialog';
+import {choose, confirm} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
 import {showToast} from '../../services/toast';
+import {BlockedDiners} from './BlockedDiners';
 
 function Request({request}: {request: BookingRequest}): ReactNode {
     const {t} = useTranslation();
     const answer = useAnswerRequest();
     const awaitsAnswer = canBecome(request, 'accepted', useNow());
     const when = useSlotLabels().slot(request);
-    const {id, dinerName: name} = request;
+    const blocking = useSetBlocked();
+    const blockedDiners = useBlockedDiners(useScreenVisible());
+    const {id, userId, status, replaces} = request;
+    const name = userId ? request.dinerName : t('bookings.deletedDiner');
+    const offersBlock = userId && status === 'cancelled' && !blockedDiners.some(diner => diner.id === userId);
     // A recycled row keeps its mutation.
     const sending = answer.isPending && answer.variables.id === id ? answer.variables.status : undefined;
     const named = (label: string): {label: string; 'aria-label': string} => ({
@@ -37,10 +42,29 @@ function Request({request}: {request: BookingRequest}): ReactNode {
         );
     }
 
+    async function block(): Promise<void> {
+        const question = {title: t('bookings.block.question', {name}), message: t('bookings.block.detail')};
+        if (userId && (await confirm({...question, label: t('bookings.block.button'), destructive: true}))) {
+            blocking.mutate(
+                {id: userId, blocked: true},
+                {onSuccess: () => showToast(t('bookings.block.done', {name}))},
+            );
+        }
+    }
+
     async function decline(): Promise<void> {
-        const question = {title: t('manager.requests.declineTitle'), message: `${name}\n${when}`};
-        if (await confirm({...question, label: t('manager.requests.decline'), destructive: true})) {
-            send('declined');
+        const decision = await choose({
+            title: t(replaces ? 'bookings.change.declineTitle' : 'manager.requests.declineTitle'),
+            message: `${name}\n${replaces ? t('bookings.change.tableStands', {size: replaces.partySize}) : when}`,
+            choices: [
+                {value: 'decline', label: t('manager.requests.decline'), destructive: true},
+                {value: 'block', label: t('bookings.block.andDecline'), destructive: true},
+            ],
+        });
+        if (decision === 'block') {
+            await block();
+        } else if (decision) {
+            answer.mutate({id, status: 'declined'});
         }
     }
 
@@ -61,6 +85,9 @@ function Request({request}: {request: BookingRequest}): ReactNode {
                     />
                 </>
             )}
+            {offersBlock ? (
+                <Button variant="plain" {...named(t('bookings.block.button'))} onPress={ifOnline(block)} />
+            ) : null}
         </BookingRow>
     );
 }
@@ -74,6 +101,7 @@ export default function Requests(): ReactNode {
                 query={query}
                 keyExtractor={request => request.id}
                 renderItem={({item}) => <Request request={item} />}
+                ListHeaderComponent={BlockedDiners}
                 // An answered request moves down the list, and the view must not follow it.
                 maintainVisibleContentPosition={{disabled: true}}
                 empty={

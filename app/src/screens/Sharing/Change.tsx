@@ -12,7 +12,7 @@ import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {changeInvitation, useInvitation} from '../../queries/invitations';
 import {serverNow} from '../../services/clock';
-import {choose} from '../../services/dialog';
+import {askAboutTable} from './askAboutTable';
 import {bookingObstacle, isOpen, type OpenLunch} from './lunch';
 import {LunchFields} from './LunchFields';
 
@@ -33,7 +33,7 @@ function ChangeForm({lunch}: {lunch: OpenLunch}): ReactNode {
             return 'keep';
         }
         const canMove = !bookingObstacle({...lunch, ...slot}, serverNow());
-        return choose<InvitationChanges['booking']>({
+        return askAboutTable<InvitationChanges['booking']>(lunch, {
             title: t('sharing.change.question'),
             message: t('sharing.table.summary', {size: booking.partySize, when: labels.slot(booking)}),
             choices: [

@@ -5,9 +5,9 @@ import {Button} from '../../components/Button';
 import {shareInvitation} from '../../components/sharing/messages';
 import {openScreen} from '../../navigation/useNavigation';
 import {useBookHeadcount} from '../../queries/invitations';
-import {ApiError} from '../../services/apiError';
+import {ApiError, messageOf} from '../../services/apiError';
 import {useNow} from '../../services/clock';
-import {confirm} from '../../services/dialog';
+import {choose} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
 import {dial} from '../../services/otherApps';
 import {showToast} from '../../services/toast';
@@ -21,34 +21,43 @@ export function HostBar({lunch}: {lunch: OpenLunch}): ReactNode {
     const {headcount, booking} = lunch;
     const {phone} = lunch.restaurant;
 
-    const givesUpTable = (): Promise<boolean> =>
-        confirm({
-            title: t('sharing.table.replaceQuestion'),
-            message: t('sharing.table.replaceDetail'),
-            label: t('sharing.table.replace'),
-        });
-
-    function leadToOwnRequest(error: Error): void {
-        if (error instanceof ApiError && error.code === 'duplicateBooking') {
-            showToast(error.message, {label: t('bookings.title'), onPress: () => openScreen('Bookings/Mine')});
+    async function explainRefusal(error: Error): Promise<void> {
+        const code = error instanceof ApiError && error.code;
+        if (code === 'otherTable') {
+            const otherTable = await choose({
+                title: t('bookings.change.question'),
+                message: error.message,
+                choices: [
+                    {value: 'change', label: t('sharing.table.otherChange')},
+                    {value: 'keep', label: t('sharing.table.otherKeep')},
+                ],
+            });
+            return otherTable && book(otherTable);
         }
+        const toBookings = {label: t('bookings.title'), onPress: () => openScreen('Bookings/Mine')};
+        showToast(messageOf(error), code === 'duplicateBooking' || code === 'alreadyBooked' ? toBookings : undefined);
     }
 
-    async function book(): Promise<void> {
-        if (booking?.status !== 'accepted' || (await givesUpTable())) {
-            request.mutate(undefined, {
-                onSuccess: () => showToast(t('bookings.request.sent')),
-                onError: leadToOwnRequest,
-            });
-        }
+    function book(otherTable?: 'change' | 'keep'): void {
+        request.mutate(
+            {otherTable},
+            {
+                onSuccess: booked =>
+                    (booked.bookingChange ?? booked.booking)?.id !== booking?.id &&
+                    showToast(t('bookings.request.sent')),
+                onError: explainRefusal,
+            },
+        );
     }
 
     const getTable = obstacle
         ? phone && {label: t('detail.call'), onPress: () => dial(phone)}
         : {
-              label: booking?.timeDiffers ? t('sharing.table.move') : t('sharing.table.book', {size: headcount}),
+              label: (lunch.bookingChange ?? booking)?.timeDiffers
+                  ? t('sharing.table.move')
+                  : t('sharing.table.book', {size: headcount}),
               busy: request.isPending,
-              onPress: ifOnline(book),
+              onPress: ifOnline(() => book()),
           };
     const next = !bookingFits(lunch) && getTable;
     const sharingComesFirst = headcount === 1 && !booking;

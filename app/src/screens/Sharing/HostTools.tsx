@@ -5,10 +5,11 @@ import {Banner} from '../../components/Banner';
 import {Row} from '../../components/Row';
 import {shareInvitation, useUntoldMoves} from '../../components/sharing/messages';
 import {useNavigation} from '../../navigation/useNavigation';
-import {useCancelLunch} from '../../queries/invitations';
+import {useCancelLunch, useRenewLink} from '../../queries/invitations';
 import {useToday} from '../../services/clock';
 import {choose} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
+import {askAboutTable} from './askAboutTable';
 
 /** Guests with an account are notified of a change. The others hear of it from the host alone. */
 export function HostNotices({lunch}: {lunch: Invitation}): ReactNode {
@@ -29,13 +30,15 @@ export function HostNotices({lunch}: {lunch: Invitation}): ReactNode {
     );
 }
 
-export function HostRows({lunch: {token, status, isHost, booking}}: {lunch: Invitation}): ReactNode {
+export function HostRows({lunch}: {lunch: Invitation}): ReactNode {
+    const {token, status, isHost, booking} = lunch;
     const {t} = useTranslation();
     const navigation = useNavigation();
     const cancellation = useCancelLunch(token);
+    const renewal = useRenewLink(token);
 
     async function cancel(): Promise<void> {
-        const decision = await choose<'keep' | 'cancel'>({
+        const decision = await askAboutTable<'keep' | 'cancel'>(lunch, {
             title: t('sharing.cancel.question'),
             message: booking ? t('sharing.cancel.tableToo', {size: booking.partySize}) : t('sharing.cancel.detail'),
             choices: booking
@@ -51,6 +54,25 @@ export function HostRows({lunch: {token, status, isHost, booking}}: {lunch: Invi
         }
     }
 
+    async function renew(): Promise<void> {
+        const replies = await choose({
+            title: t('sharing.renew.question'),
+            message: t('sharing.renew.detail'),
+            choices: [
+                {value: 'keep', label: t('sharing.renew.keep')},
+                {value: 'remove', label: t('sharing.renew.remove'), destructive: true},
+            ],
+        });
+        if (replies) {
+            renewal.mutate(replies, {
+                onSuccess(renewed) {
+                    navigation.replace('Sharing/Invitation', {token: renewed.token});
+                    void shareInvitation(renewed);
+                },
+            });
+        }
+    }
+
     if (!isHost || (status !== 'open' && status !== 'hidden')) {
         return null;
     }
@@ -62,6 +84,9 @@ export function HostRows({lunch: {token, status, isHost, booking}}: {lunch: Invi
                     title={t('sharing.change.title')}
                     onPress={ifOnline(() => navigation.push('Sharing/Change', {token}))}
                 />
+            )}
+            {status === 'open' && (
+                <Row icon="link" title={t('sharing.renew.title')} chevron={false} onPress={ifOnline(renew)} />
             )}
             <Row icon="calendar-xmark" destructive title={t('sharing.cancel.title')} onPress={ifOnline(cancel)} />
         </>

@@ -11,10 +11,11 @@ import {useNow} from '../../services/clock';
 import {bookingFits, bookingObstacle, isOpen, type OpenLunch} from './lunch';
 
 /** What stands between the lunch and a table that fits it. */
-function Troubles({lunch}: {lunch: OpenLunch}): ReactNode {
+function TableNotices({lunch}: {lunch: OpenLunch}): ReactNode {
     const {t} = useTranslation();
     const obstacle = bookingObstacle(lunch, useNow());
-    const {booking, bookingDeclined, headcount, isHost, restaurant} = lunch;
+    const {bookingDeclined, bookingNotConfirmed, headcount, isHost, restaurant} = lunch;
+    const booking = lunch.bookingChange ?? lunch.booking;
     const mismatch = [
         booking?.sizeDiffers && t('sharing.table.sizeDiffers', {size: booking.partySize, count: headcount}),
         booking?.timeDiffers && t('sharing.table.timeDiffers'),
@@ -26,7 +27,10 @@ function Troubles({lunch}: {lunch: OpenLunch}): ReactNode {
     return (
         <>
             {mismatch.length > 0 && <Banner tone="warning" message={mismatch.join(' ')} />}
-            {bookingDeclined && <Banner tone="error" message={t('sharing.table.declined')} />}
+            {bookingDeclined && (
+                <Banner tone="error" message={t(booking ? 'sharing.table.changeDeclined' : 'sharing.table.declined')} />
+            )}
+            {bookingNotConfirmed && <Banner tone="warning" message={t('sharing.table.notConfirmed')} />}
             {isHost && advice && !bookingFits(lunch) && (
                 <Banner tone="info" message={advice.filter(Boolean).join(' ')} />
             )}
@@ -39,19 +43,29 @@ export function Table({lunch}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const labels = useSlotLabels();
-    const {booking, isHost} = lunch;
+    const {booking, bookingChange, isHost} = lunch;
+    const isShown = lunch.status !== 'past' && (isHost || isOpen(lunch));
+    const open = isHost ? () => navigation.push('Bookings/Mine') : undefined;
     return (
         <>
-            {booking && lunch.status !== 'past' && (isHost || isOpen(lunch)) && (
+            {isShown && booking && (
                 <Row
                     icon="chair"
                     title={t('sharing.table.for', {size: booking.partySize})}
                     subtitle={labels.slot(booking)}
-                    aside={<BookingStatusLabel booking={booking} />}
-                    onPress={isHost ? () => navigation.push('Bookings/Mine') : undefined}
+                    aside={lunch.restaurant && <BookingStatusLabel booking={booking} />}
+                    onPress={open}
                 />
             )}
-            {isOpen(lunch) && <Troubles lunch={lunch} />}
+            {isShown && booking && bookingChange && (
+                <Row
+                    icon="arrows-rotate"
+                    title={labels.change(booking, bookingChange)}
+                    aside={lunch.restaurant && <BookingStatusLabel booking={bookingChange} />}
+                    onPress={open}
+                />
+            )}
+            {isOpen(lunch) && <TableNotices lunch={lunch} />}
         </>
     );
 }

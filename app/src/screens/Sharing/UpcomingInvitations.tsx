@@ -27,7 +27,7 @@ function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
     const facts = [
         isHost ? t('sharing.yours') : t('sharing.from', {hostName}),
         t('sharing.guests.in', {count: headcount}),
-        booking && fits && t(`sharing.table.${booking.status}`, {size: booking.partySize}),
+        booking && fits && restaurant && t(`sharing.table.${booking.status}`, {size: booking.partySize}),
     ];
     return (
         <Touchable onPress={() => navigation.push('Sharing/Invitation', {token})} style={styles.row}>

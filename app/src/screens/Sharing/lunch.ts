@@ -8,8 +8,10 @@ export function isOpen(invitation: Invitation): invitation is OpenLunch {
     return invitation.status === 'open' && invitation.restaurant !== null;
 }
 
-export function bookingFits({booking}: Invitation): boolean {
-    return booking !== null && !booking.sizeDiffers && !booking.timeDiffers;
+/** A change that awaits its answer counts: the host has nothing more to do. */
+export function bookingFits({booking, bookingChange}: Invitation): boolean {
+    const latest = bookingChange ?? booking;
+    return latest !== null && !latest.sizeDiffers && !latest.timeDiffers;
 }
 
 /** Why the table cannot be requested from the app, if so. */

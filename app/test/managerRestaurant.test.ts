@@ -157,12 +157,7 @@ test('a twin is pointed out, and the manager can go ahead', async () => {
 test('a creation whose answer was lost is not made twice', async () => {
     const {manager, centre} = await startCreating();
     await describeRestaurant('Le Garet', centre);
-    network.intercept = async request => {
-        if (request === 'POST /restaurants') {
-            await manager.createRestaurant({name: 'Le Garet', ...centre});
-            unreachable();
-        }
-    };
+    network.loseAnswerTo = 'POST /restaurants';
     await tap('Create restaurant');
     await tap('Try again');
     await tap('Update that one');

@@ -29,7 +29,7 @@ test('the entities and the migrations agree on every table, column, type and key
         );
     });
     const migrated = (await server.database.read(db => db.rows<any>(COLUMNS)))
-        .filter(({owner}) => !['changes', 'migrations'].includes(owner))
+        .filter(({owner}) => !['changes', 'migrations', 'receipts'].includes(owner))
         .map(({owner, name, type, key}) => `${owner}.${name} ${type} ${key}`);
 
     expect(migrated.sort()).toEqual(declared.sort());

@@ -2,6 +2,7 @@ import type {SignedIn} from '@dailymenu/core/api/accounts';
 import type {AnswerOf, EndpointName, RequestTo} from '@dailymenu/core/api/endpoints';
 import {ApiError} from './apiError';
 import {send, type Call, type CallOptions} from './http';
+import {withIdempotencyKey} from './idempotency';
 import {currentSession, endSession, loadSession, saveSession, vault} from './session';
 
 type Arguments<Name extends EndpointName> = keyof RequestTo<Name> extends never
@@ -68,7 +69,7 @@ export async function api<Name extends EndpointName>(
 ): Promise<AnswerOf<Name>> {
     // Under /auth/, a 401 means a wrong code or passkey, not an expired token.
     const sender = endpoint.includes(' /auth/') ? send : sendSignedIn;
-    const answer = await sender(endpoint, (call ?? {}) as Call);
+    const answer = await withIdempotencyKey(endpoint, (call ?? {}) as Call, keyed => sender(endpoint, keyed));
     watchers.forEach(watcher => watcher(endpoint));
     return answer as AnswerOf<Name>;
 }

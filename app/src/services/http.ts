@@ -19,6 +19,7 @@ export interface Call extends CallOptions {
     params?: Record<string, string | number>;
     query?: object;
     body?: unknown;
+    idempotencyKey?: string;
 }
 
 function urlOf(path: string, {params = {}, query = {}}: Call): string {
@@ -54,6 +55,7 @@ export async function send(endpoint: string, call: Call, accessToken?: string): 
     const headers = {
         'Accept-Language': translator.language,
         ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+        ...(call.idempotencyKey && {'Idempotency-Key': call.idempotencyKey}),
         ...(call.body !== undefined && {'Content-Type': 'application/json'}),
     };
     const request = new XMLHttpRequest();

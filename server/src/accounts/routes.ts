@@ -16,27 +16,32 @@ export function accountRoutes(app: FastifyInstance, context: Context): void {
     const {database, settings} = context;
     const sendCode = codeSender(context);
 
-    route(app, 'POST /auth/otp/request', async request => {
+    route(app, 'POST /auth/otp/request', request => {
         const applicant = {email: request.body.email, client: clientOf(request)};
-        const {id, code} = await database.write(async db => {
-            if (settings.RATE_LIMITS === 'on') {
-                await assertMayRequestCode(db, applicant);
+        async function mail({id, code}: {id: string; code: string}): Promise<void> {
+            try {
+                await sendCode(applicant.email, code, languageOf(request));
+            } catch (error) {
+                request.log.error({err: error}, 'the mail server did not take a sign-in code');
+                await database.write(db => discardCode(db, id));
+                throw new Refusal(503, 'refusals.mailUnavailable');
             }
-            return issueCode(db, applicant);
-        });
-        try {
-            await sendCode(applicant.email, code, languageOf(request));
-        } catch (error) {
-            request.log.error({err: error}, 'the mail server did not take a sign-in code');
-            await database.write(db => discardCode(db, id));
-            throw new Refusal(503, 'refusals.mailUnavailable');
         }
+        return request.write(
+            async db => {
+                if (settings.RATE_LIMITS === 'on') {
+                    await assertMayRequestCode(db, applicant);
+                }
+                return issueCode(db, applicant);
+            },
+            {afterwards: mail},
+        );
     });
 
     route(app, 'POST /auth/otp/verify', async request => {
         const {email, code} = request.body;
         // A wrong code must not throw inside the transaction, which would take back the try that it cost.
-        const signedIn = await database.write(async db => {
+        const signedIn = await request.write(async db => {
             const accepted =
                 (settings.mode === 'stand-in' && code === STAND_IN_CODE) ||
                 (await redeemCode(db, {email, client: clientOf(request)}, code));
@@ -48,14 +53,14 @@ export function accountRoutes(app: FastifyInstance, context: Context): void {
         return signedIn;
     });
 
-    route(app, 'POST /auth/refresh', ({body}) =>
-        database.write(db => refreshSession(db, body.refreshToken, body.userId)),
+    route(app, 'POST /auth/refresh', ({body, write}) =>
+        write(db => refreshSession(db, body.refreshToken, body.userId)),
     );
-    route(app, 'POST /auth/sign-out', ({body}) => database.write(db => endSession(db, body.refreshToken)));
+    route(app, 'POST /auth/sign-out', ({body, write}) => write(db => endSession(db, body.refreshToken)));
 
     route(app, 'GET /me', ({caller}) => database.read(db => presentCaller(db, caller)));
-    route(app, 'PATCH /me', ({caller, body}) =>
-        database.write(async db => {
+    route(app, 'PATCH /me', ({caller, body, write}) =>
+        write(async db => {
             await changeUser(db, caller, body);
             return presentCaller(db, caller);
         }),

@@ -20,17 +20,17 @@ export function discoveryRoutes(
         const day = await searchIndex.today();
         return discover(day, historiesOn(day.date), caller.userId, query);
     });
-    route(app, 'POST /views', ({caller, body}) =>
-        database.write(async db => recordView(db, await userOf(db, caller), body.restaurantId)),
+    route(app, 'POST /views', ({caller, body, write}) =>
+        write(async db => recordView(db, await userOf(db, caller), body.restaurantId)),
     );
-    route(app, 'PUT /dismissals/:restaurantId', ({caller, params}) =>
-        database.write(async db => dismiss(db, await userOf(db, caller), params.restaurantId)),
+    route(app, 'PUT /dismissals/:restaurantId', ({caller, params, write}) =>
+        write(async db => dismiss(db, await userOf(db, caller), params.restaurantId)),
     );
-    route(app, 'DELETE /dismissals/:restaurantId', ({caller, params}) =>
-        database.write(db => undoDismissal(db, caller.userId, params.restaurantId)),
+    route(app, 'DELETE /dismissals/:restaurantId', ({caller, params, write}) =>
+        write(db => undoDismissal(db, caller.userId, params.restaurantId)),
     );
     route(app, 'GET /me/discovery-history/today', async ({caller}) => ({
         items: await historiesOn((await searchIndex.today()).date).ruledOutToday(caller.userId),
     }));
-    route(app, 'DELETE /me/discovery-history', ({caller}) => database.write(db => clearHistory(db, caller.userId)));
+    route(app, 'DELETE /me/discovery-history', ({caller, write}) => write(db => clearHistory(db, caller.userId)));
 }

@@ -11,6 +11,7 @@ import type {TokenChecker} from './caller';
 import {addCompression} from './compression';
 import {answerError} from './errors';
 import {addGuards} from './guards';
+import {addIdempotentWrites} from './idempotency';
 import {discreetLogger} from './logging';
 import {acceptJsonOrNothing, ODD_REQUEST_OPTIONS} from './oddRequests';
 import {proceedTogether} from './together';
@@ -20,7 +21,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 /** A server with all that stands before and after a route, and no route yet. */
 export async function buildApp(context: Context, tokens: TokenChecker): Promise<FastifyInstance> {
-    const {settings, clock, print} = context;
+    const {settings, clock, print, database} = context;
     const app = Fastify({
         ...ODD_REQUEST_OPTIONS,
         logger: discreetLogger(print),
@@ -63,5 +64,6 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
         },
     });
     await addGuards(app, settings, tokens);
+    addIdempotentWrites(app, database);
     return app;
 }

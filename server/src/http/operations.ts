@@ -1,7 +1,8 @@
 import type {FastifyInstance} from 'fastify';
-import {HOUR_MS} from '../clock';
+import {HOUR_MS, MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {pruneChanges} from '../database/changeFeed';
+import {pruneReceipts} from '../database/receipts';
 import {repeat} from './repeat';
 
 const CHANGE_POLL_MS = 200;
@@ -15,4 +16,5 @@ export function operationRoutes(app: FastifyInstance, {database}: Context): void
 
     repeat(app, 'follow changes', CHANGE_POLL_MS, () => database.changes.catchUp());
     repeat(app, 'prune changes', HOUR_MS, () => database.write(pruneChanges));
+    repeat(app, 'prune receipts', MINUTE_MS, () => database.write(pruneReceipts));
 }

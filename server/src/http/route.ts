@@ -4,6 +4,7 @@ import {errorSchema} from '@dailymenu/core/api/fields';
 import type {FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions} from 'fastify';
 import {z} from 'zod';
 import type {Caller} from './caller';
+import {writeHeaders} from './idempotency';
 
 export type RequestOf<Name extends EndpointName> = Omit<FastifyRequest, 'params' | 'query' | 'body' | 'caller'> &
     InputOf<Name> & {caller: IsPublic<Name> extends true ? null : Caller};
@@ -28,6 +29,7 @@ export function route<Name extends EndpointName>(
         schema: {
             summary,
             ...(isPublic && {security: []}),
+            ...(method !== 'GET' && {headers: writeHeaders}),
             ...(params && {params}),
             ...(query && {querystring: query}),
             ...(body && {body}),

@@ -49,16 +49,6 @@ export async function hostedLunch(db: Reader, caller: Caller, token: string): Pr
     return lunch;
 }
 
-/** The host's same invitation, if nothing has happened to it yet: the answer that gave its link may have been lost. */
-async function untouchedTwin(db: Reader, same: FindOptionsWhere<InvitationRow>): Promise<InvitationRow | null> {
-    for (const twin of await db.findBy(Invitations, {...same, revision: 0, bookingId: IsNull()})) {
-        if (!(await db.existsBy(Replies, {invitationId: twin.id}))) {
-            return twin;
-        }
-    }
-    return null;
-}
-
 /** Gives the invitation's token. */
 export async function createInvitation(
     db: Writer,
@@ -70,10 +60,6 @@ export async function createInvitation(
     await visibleRestaurant(db, ANYONE, restaurantId);
     assertPlannable(db, {date, time});
     const planned = {restaurantId, hostId: host.id, date, time, note: note ?? ''};
-    const twin = await untouchedTwin(db, planned);
-    if (twin) {
-        return twin.token;
-    }
     if ((await db.countBy(Invitations, hostedFromToday(db, host.id))) >= MAX_COMING) {
         throw new Refusal(409, 'invitationMessages.tooManyInvitations', {values: {max: MAX_COMING}});
     }

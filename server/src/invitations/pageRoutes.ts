@@ -135,7 +135,7 @@ export async function linkPageRoutes(
         }
         const {name, answer, same, key} = replyFormSchema.parse(request.body);
         const guestKey = guestKeyOf(request) ?? key ?? newToken();
-        const namesake = await database.write(db =>
+        const namesake = await request.write(db =>
             replyAsGuest(db, token, guestKey, {name, answer, isSamePerson: Boolean(same)}),
         );
         rememberGuest(reply, guestKey, publicUrlFor(request, settings));

@@ -32,7 +32,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         request: SignedIn & {params: {token: string}},
         work: (db: Writer, token: string) => Promise<void>,
     ): Promise<Invitation> =>
-        database.write(async db => {
+        request.write(async db => {
             await work(db, request.params.token);
             return present(request, await readLunch(db, request.params.token, guestKeyOf(request)));
         });
@@ -41,10 +41,13 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         app,
         'POST /invitations',
         request =>
-            database.write(async db => {
-                const token = await createInvitation(db, request.caller, request.body, languageOf(request));
-                return present(request, await readLunch(db, token));
-            }),
+            request.write(
+                async db => {
+                    const token = await createInvitation(db, request.caller, request.body, languageOf(request));
+                    return present(request, await readLunch(db, token));
+                },
+                {alsoWithoutKey: true},
+            ),
         SPARINGLY,
     );
     route(app, 'GET /invitations/:token', request =>
@@ -59,8 +62,8 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
             ),
         SPARINGLY,
     );
-    route(app, 'DELETE /invitations/:token', ({caller, params, query}) =>
-        database.write(db => cancelInvitation(db, caller, params.token, query.booking)),
+    route(app, 'DELETE /invitations/:token', ({caller, params, query, write}) =>
+        write(db => cancelInvitation(db, caller, params.token, query.booking)),
     );
     route(
         app,
@@ -93,7 +96,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         app,
         'POST /invitations/:token/link',
         request =>
-            database.write(async db => {
+            request.write(async db => {
                 const lunch = await hostedLunch(db, request.caller, request.params.token);
                 return present(request, await readLunch(db, await renewLink(db, lunch, request.body.replies)));
             }),
@@ -104,7 +107,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         return {items: lunches.map(lunch => present(request, lunch))};
     });
     route(app, 'POST /me/invitations/adopt', async request => ({
-        adopted: await database.write(db => adoptReplies(db, request.caller.userId, guestKeyOf(request))),
+        adopted: await request.write(db => adoptReplies(db, request.caller.userId, guestKeyOf(request))),
     }));
 
     repeat(app, 'erase expired invitations', 10 * MINUTE_MS, () => database.write(eraseExpiredInvitations));

@@ -13,8 +13,8 @@ export function menuRoutes(app: FastifyInstance, {database}: Context): void {
     route(app, 'GET /me/restaurants', ({caller, query}) =>
         database.read(async db => listOwned(db, await userOf(db, caller), query)),
     );
-    route(app, 'POST /menus/:id/withdraw', async ({caller, params}) =>
-        presentMenu(await database.write(db => withdrawMenu(db, caller, params.id))),
+    route(app, 'POST /menus/:id/withdraw', async ({caller, params, write}) =>
+        presentMenu(await write(db => withdrawMenu(db, caller, params.id))),
     );
     route(app, 'GET /restaurants/:id/menus/:date', ({caller, params}) =>
         database.read(async db => readForEditing(db, (await ownedRestaurant(db, caller, params.id)).id, params.date)),

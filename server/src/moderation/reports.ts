@@ -22,13 +22,10 @@ export async function fileReport(db: Writer, reporter: Viewer, input: ReportInpu
         input.targetType === 'menu'
             ? (await visibleMenu(db, reporter, input.targetId)).restaurant
             : await visibleRestaurant(db, reporter, input.targetId);
-    const filed = {...input, reporterId: reporter.id, status: 'open'} as const;
-    const repeated = await db.findOneBy(Reports, filed);
-    if (repeated) {
-        return repeated;
-    }
     const report: ReportRow = {
-        ...filed,
+        ...input,
+        reporterId: reporter.id,
+        status: 'open',
         id: randomUUID(),
         restaurantId: restaurant.id,
         createdAt: db.now.toISOString(),

@@ -9,7 +9,8 @@ export function moderationRoutes(app: FastifyInstance, {database}: Context): voi
     route(
         app,
         'POST /reports',
-        ({caller, body}) => database.write(async db => fileReport(db, await userOf(db, caller), body)),
+        ({caller, body, write}) =>
+            write(async db => fileReport(db, await userOf(db, caller), body), {alsoWithoutKey: true}),
         {
             config: {rateLimit: {max: 30, timeWindow: HOUR_MS}},
         },
@@ -20,8 +21,8 @@ export function moderationRoutes(app: FastifyInstance, {database}: Context): voi
             return listReports(db, query);
         }),
     );
-    route(app, 'PATCH /reports/:id', ({caller, params, body}) =>
-        database.write(async db => {
+    route(app, 'PATCH /reports/:id', ({caller, params, body, write}) =>
+        write(async db => {
             await userOf(db, caller, 'moderator');
             return settleReport(db, params.id, body.action);
         }),

@@ -63,7 +63,7 @@ export function notificationRoutes(app: FastifyInstance, context: Context): void
     });
     route(app, 'PUT /me/push-endpoint', request => {
         const device = {id: request.caller.sessionId, language: languageOf(request)};
-        return database.write(db => setEndpoint(db, device, request.body, settings));
+        return request.write(db => setEndpoint(db, device, request.body, settings));
     });
     route(app, 'GET /push-key', async () => ({publicKey: (await vapidKeys(database)).publicKey}));
 }

@@ -27,30 +27,30 @@ export function passkeyRoutes(app: FastifyInstance, {database, settings}: Contex
     route(
         app,
         'POST /auth/passkey/options',
-        request => database.write(db => beginSignIn(db, partyFor(request))),
+        request => request.write(db => beginSignIn(db, partyFor(request))),
         LIMITED,
     );
     route(
         app,
         'POST /auth/passkey/verify',
         request =>
-            database.write(async db =>
+            request.write(async db =>
                 startSession(db, await finishSignIn(db, partyFor(request), request.body), languageOf(request)),
             ),
         LIMITED,
     );
 
     route(app, 'POST /me/passkeys/options', request =>
-        database.write(async db => beginAdding(db, partyFor(request), await userOf(db, request.caller))),
+        request.write(async db => beginAdding(db, partyFor(request), await userOf(db, request.caller))),
     );
     route(app, 'POST /me/passkeys', request =>
-        database.write(db => finishAdding(db, partyFor(request), request.caller.userId, request.body)),
+        request.write(db => finishAdding(db, partyFor(request), request.caller.userId, request.body)),
     );
     route(app, 'GET /me/passkeys', async ({caller}) => ({
         items: await database.read(db => listPasskeys(db, caller.userId)),
     }));
-    route(app, 'DELETE /me/passkeys/:id', ({caller, params}) =>
-        database.write(db => removePasskey(db, caller.userId, params.id)),
+    route(app, 'DELETE /me/passkeys/:id', ({caller, params, write}) =>
+        write(db => removePasskey(db, caller.userId, params.id)),
     );
 
     repeat(app, 'prune passkey challenges', HOUR_MS, () => database.write(pruneChallenges));

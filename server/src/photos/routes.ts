@@ -64,17 +64,17 @@ export async function photoRoutes(app: FastifyInstance, {database}: Context): Pr
             const id = photoIdOf(params.id, upload);
             const sizes = await oneAtATime(encodePhoto, upload);
             return presentRestaurant(
-                await database.write(async db => addPhoto(db, await ownedRestaurant(db, caller, params.id), id, sizes)),
+                await request.write(async db => addPhoto(db, await ownedRestaurant(db, caller, params.id), id, sizes), {
+                    upload: id,
+                }),
             );
         },
         {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}},
     );
 
-    route(app, 'DELETE /restaurants/:id/photos/:name', async ({caller, params}) =>
+    route(app, 'DELETE /restaurants/:id/photos/:name', async ({caller, params, write}) =>
         presentRestaurant(
-            await database.write(async db =>
-                removePhoto(db, await ownedRestaurant(db, caller, params.id), params.name),
-            ),
+            await write(async db => removePhoto(db, await ownedRestaurant(db, caller, params.id), params.name)),
         ),
     );
 

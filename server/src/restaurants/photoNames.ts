@@ -3,7 +3,7 @@ import {createHmac} from 'node:crypto';
 import {digest} from '../tokens';
 import type {RestaurantRow} from './tables';
 
-/** The same for the same file, so that sending it again after a lost answer adds nothing. The file is not kept. */
+/** The same for the same file, so that a restaurant never shows a picture twice. The file is not kept. */
 export function photoIdOf(restaurantId: string, upload: Buffer): string {
     return createHmac('sha256', restaurantId).update(upload).digest('base64url');
 }

@@ -10,8 +10,8 @@ import {presentRestaurant} from './present';
 import {findTwins} from './twins';
 
 export function restaurantRoutes(app: FastifyInstance, {database, geocoder}: Context & {geocoder: Geocoder}): void {
-    route(app, 'POST /restaurants', async ({caller, body}) =>
-        presentRestaurant(await database.write(db => createRestaurant(db, geocoder, caller, body))),
+    route(app, 'POST /restaurants', async ({caller, body, write}) =>
+        presentRestaurant(await write(db => createRestaurant(db, geocoder, caller, body), {alsoWithoutKey: true})),
     );
     route(app, 'GET /geocode/restaurants', async ({query}) => ({
         items: await database.read(db => findByName(db, query.q, positionIn(query))),

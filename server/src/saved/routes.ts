@@ -6,11 +6,11 @@ import {addFavourite, favouriteIds, listFavourites, removeFavourite} from './fav
 import {likedMenuIds, listLiked, setLiked} from './likes';
 
 export function savedRoutes(app: FastifyInstance, {database}: Context): void {
-    route(app, 'PUT /favourites/:restaurantId', ({caller, params}) =>
-        database.write(async db => addFavourite(db, await userOf(db, caller), params.restaurantId)),
+    route(app, 'PUT /favourites/:restaurantId', ({caller, params, write}) =>
+        write(async db => addFavourite(db, await userOf(db, caller), params.restaurantId)),
     );
-    route(app, 'DELETE /favourites/:restaurantId', ({caller, params}) =>
-        database.write(db => removeFavourite(db, caller.userId, params.restaurantId)),
+    route(app, 'DELETE /favourites/:restaurantId', ({caller, params, write}) =>
+        write(db => removeFavourite(db, caller.userId, params.restaurantId)),
     );
     route(app, 'GET /me/favourites', ({caller, query}) =>
         database.read(db => listFavourites(db, caller.userId, query)),
@@ -20,10 +20,8 @@ export function savedRoutes(app: FastifyInstance, {database}: Context): void {
     }));
 
     for (const method of ['PUT', 'DELETE'] as const) {
-        route(app, `${method} /menus/:id/like`, async ({caller, params}) => ({
-            likeCount: await database.write(async db =>
-                setLiked(db, await userOf(db, caller), params.id, method === 'PUT'),
-            ),
+        route(app, `${method} /menus/:id/like`, async ({caller, params, write}) => ({
+            likeCount: await write(async db => setLiked(db, await userOf(db, caller), params.id, method === 'PUT')),
         }));
     }
     route(app, 'GET /me/likes', ({caller, query}) => database.read(db => listLiked(db, caller.userId, query)));

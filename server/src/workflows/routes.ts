@@ -3,6 +3,7 @@ import {userOf} from '../accounts/users';
 import {requestBooking} from '../bookings/requesting';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
+import {endingSignIn} from '../http/idempotency';
 import {route} from '../http/route';
 import {takeOverBookings} from '../invitations/booking';
 import {presentMenu} from '../menus/present';
@@ -17,8 +18,8 @@ export function workflowRoutes(
     app: FastifyInstance,
     {database, geocoder, settings}: Context & {geocoder: Geocoder},
 ): void {
-    route(app, 'PATCH /restaurants/:id', ({caller, params, body: {closed, ...changes}}) =>
-        database.write(async db => {
+    route(app, 'PATCH /restaurants/:id', ({caller, params, body: {closed, ...changes}, write}) =>
+        write(async db => {
             const edited = await editRestaurant(db, geocoder, caller, params.id, changes);
             if (closed !== undefined) {
                 await changeAvailability(db, [edited.id], {closed});
@@ -29,8 +30,8 @@ export function workflowRoutes(
     route(
         app,
         'POST /bookings',
-        ({caller, body}) =>
-            database.write(async db => {
+        ({caller, body, write}) =>
+            write(async db => {
                 const booking = await requestBooking(db, caller, body, settings);
                 await takeOverBookings(db, caller.userId);
                 return booking;
@@ -38,8 +39,13 @@ export function workflowRoutes(
         // Each request notifies the manager.
         {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}},
     );
-    route(app, 'PUT /menus/:date', async ({caller, params, body}) =>
-        presentMenu(await database.write(db => postMenu(db, caller, params.date, body))),
+    route(app, 'PUT /menus/:date', async ({caller, params, body, write}) =>
+        presentMenu(await write(db => postMenu(db, caller, params.date, body))),
     );
-    route(app, 'DELETE /me', ({caller}) => database.write(async db => deleteAccount(db, await userOf(db, caller))));
+    route(
+        app,
+        'DELETE /me',
+        ({caller, write}) => write(async db => deleteAccount(db, await userOf(db, caller))),
+        endingSignIn(database),
+    );
 }

@@ -25,6 +25,8 @@ export interface Backend {
 export class Visitor {
     headers: Record<string, string> = {};
     backend: Backend;
+    /** As the app does, unless `headers` holds one. */
+    sendsNewKeys = true;
 
     constructor(backend: Backend) {
         this.backend = backend;
@@ -35,7 +37,11 @@ export class Visitor {
         const response = await realFetch(this.backend.url + path, {
             method,
             redirect: 'manual',
-            headers: {...(isJson && {'content-type': 'application/json'}), ...this.headers},
+            headers: {
+                ...(isJson && {'content-type': 'application/json'}),
+                ...(method !== 'GET' && this.sendsNewKeys && {'idempotency-key': crypto.randomUUID()}),
+                ...this.headers,
+            },
             body: isJson ? JSON.stringify(body) : (body as any),
         });
         const text = await response.text();

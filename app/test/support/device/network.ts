@@ -27,6 +27,8 @@ export const network = controls(() => ({
     requests: [] as string[],
     /** Runs before each request: throw to lose it, wait to delay it, or return a Response to answer it. */
     intercept: (_request: string, _url: URL): unknown => undefined,
+    /** The next such request reaches the server, and its answer never comes back. */
+    loseAnswerTo: '',
 }));
 
 /** For `network.intercept`: the server cannot be reached, though the phone has a connection. */
@@ -38,7 +40,12 @@ async function carry(url: URL, init: RequestInit, signal: AbortSignal) {
     const request = `${init.method ?? 'GET'} ${url.pathname}`;
     network.requests.push(request);
     const intercepted = network.isConnected === false ? unreachable() : await network.intercept(request, url);
-    return intercepted instanceof Response ? intercepted : realFetch(url, {...init, signal});
+    const response = intercepted instanceof Response ? intercepted : await realFetch(url, {...init, signal});
+    if (network.loseAnswerTo === request) {
+        network.loseAnswerTo = '';
+        unreachable();
+    }
+    return response;
 }
 
 /** What React Native's has, as far as the app uses it. It needs no JavaScript timer, even for its time-out. */

@@ -10,6 +10,7 @@ import Photos from './009-Photos';
 import Passkeys from './010-Passkeys';
 import LunchDetails from './011-LunchDetails';
 import Tables from './012-Tables';
+import Receipts from './013-Receipts';
 
 export const migrations = [
     Accounts,
@@ -24,4 +25,5 @@ export const migrations = [
     Passkeys,
     LunchDetails,
     Tables,
+    Receipts,
 ];

@@ -25,7 +25,6 @@ export function useSaveRestaurant(current?: Restaurant): Save {
 
     function askAbout({name, address, ownerId}: Restaurant): Promise<'update' | 'goAhead' | undefined> {
         const isOwn = ownerId === user.id;
-        // The manager's own twin is often the same creation, whose answer was lost.
         const choices = isOwn && !current ? (['update', 'goAhead'] as const) : (['goAhead'] as const);
         return choose({
             title: t('manager.twin.title', {name}),

@@ -7,6 +7,8 @@ export const UPCOMING_MENU_DAYS = 14;
 export const MAX_PAGE_SIZE = 100;
 export const PAST_MENUS_SHOWN = 7;
 export const PHOTO_LIMITS = {count: 6, bytes: 10 * 1024 * 1024, pixels: 50_000_000} as const;
+/** What one account may add in a day. */
+export const DAILY_QUOTAS = {restaurants: 20, photos: 60, claims: 10} as const;
 
 export const MAX_LENGTH = {
     email: 254,

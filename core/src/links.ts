@@ -30,6 +30,11 @@ export function browserAppPath(link: Link): string {
     return BROWSER_APP + linkPath(link);
 }
 
+/** The app's screen where a restaurant is claimed. Once it is the user's, that screen leads on to its editor. */
+export function claimPath(restaurantId: string): string {
+    return `/claim/${restaurantId}`;
+}
+
 /** Outside the prefixes that the phone apps claim, so that they can hand it to the browser. */
 export function calendarPath(token: string): string {
     return `/calendar/${token}/lunch.ics`;

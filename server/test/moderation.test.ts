@@ -1,5 +1,6 @@
-import {beforeAll, expect, test} from 'vitest';
-import {newDiner, newManager, signIn} from './support/cast';
+import {beforeAll, describe, expect, test} from 'vitest';
+import {Restaurants} from '../src/restaurants/tables';
+import {newDiner, newManager, signIn, TOMORROW} from './support/cast';
 import {dailymenu} from './support/commands';
 import {useServer} from './support/useServer';
 
@@ -64,5 +65,85 @@ test("transfer makes a manager of the new owner, and counts the former owner's l
     expect(await dailymenu(['transfer', 'nope', 'next@example.com'], server.env)).toMatchObject({
         code: 1,
         stderr: 'dailymenu: There is no restaurant with the id nope\n',
+    });
+});
+
+test('the moderator reads what was reported as it was then, and is told that it has changed', async () => {
+    const {restaurant, menu} = await manager.openWithMenu();
+    const filed = [await report(diner, 'menu', menu), await report(diner, 'restaurant', restaurant)];
+    const queued = async () => (await queue()).filter(item => filed.some(({id}) => id === item.id));
+    await diner.ok('PUT', `/menus/${menu.id}/like`);
+    expect(await queued()).toMatchObject([{changed: false}, {changed: false}]);
+
+    await manager.publish(restaurant, {courses: [{type: 'main', name: 'Tout va bien'}], price: 9});
+    await manager.ok('PATCH', `/restaurants/${restaurant.id}`, {name: 'Bien sage'});
+
+    expect(await queued()).toMatchObject([
+        {changed: true, target: {menu: {courses: menu.courses, price: menu.price}}},
+        {changed: true, target: {restaurant: {name: restaurant.name}}},
+    ]);
+});
+
+describe('Suspend', () => {
+    const statusesOf = restaurants =>
+        Promise.all(restaurants.map(async ({id}) => (await diner.get(`/restaurants/${id}`)).status));
+
+    test('hides all that an account owns and ends its sign-ins; undoing it leaves what was hidden for itself', async () => {
+        const [spammer, booker] = [await newManager(server, 'Sam'), await newDiner(server)];
+        const [{restaurant, menu}, other, hiddenBefore, hiddenSince] = [
+            await spammer.openWithMenu(),
+            ...(await Promise.all([1, 2, 3].map(() => spammer.createRestaurant()))),
+        ];
+        const bystander = await manager.createRestaurant();
+        const all = [restaurant, other, hiddenBefore, hiddenSince, bystander];
+        await booker.ok('POST', '/bookings', {restaurantId: other.id, date: TOMORROW, time: '12:30', partySize: 2});
+        await spammer.ok('POST', `/restaurants/${bystander.id}/claim`, {message: 'À moi'});
+        await settle(await report(diner, 'restaurant', hiddenBefore), 'hide');
+        const [filed, second] = [await report(diner, 'menu', menu), await report(diner, 'restaurant', hiddenSince)];
+        const queuedAs = async status => (await queue(status)).find(({id}) => id === second.id);
+        expect((await queuedAs('open')).manager).toEqual({displayName: 'Sam', restaurantCount: 4, suspended: false});
+
+        await settle(filed, 'suspend');
+        await settle(filed, 'suspend');
+
+        expect(await statusesOf(all)).toEqual([404, 404, 404, 404, 200]);
+        expect((await diner.nearby({limit: 100})).items.map(item => item.restaurant.id)).not.toContain(restaurant.id);
+        expect((await spammer.get('/me/like-ids')).status).toBe(401);
+        await expect(signIn(server, spammer.user.authSubject)).rejects.toThrow(/403.*accountSuspended/);
+        expect((await booker.ok('GET', '/me/notifications')).items).toHaveLength(1);
+        expect((await moderator.ok('GET', '/claims')).items).toEqual([]);
+        expect((await queuedAs('resolved')).manager.suspended).toBe(true);
+
+        await settle(second, 'hide');
+        await settle(filed, 'unsuspend');
+
+        expect(await statusesOf(all)).toEqual([200, 200, 404, 404, 200]);
+        expect((await (await signIn(server, spammer.user.authSubject)).ok('GET', '/me/restaurants')).total).toBe(4);
+    });
+
+    test('falls on the manager of the time, not on the one who has claimed the restaurant since', async () => {
+        const [impostor, owner] = [await newManager(server), await newDiner(server)];
+        const restaurant = await impostor.createRestaurant();
+        const filed = await report(diner, 'restaurant', restaurant);
+        const {id} = await owner.ok('POST', `/restaurants/${restaurant.id}/claim`, {message: 'À moi'});
+        await moderator.ok('PATCH', `/claims/${id}`, {action: 'approve'});
+
+        await settle(filed, 'suspend');
+
+        expect([(await impostor.get('/me')).status, (await owner.get('/me')).status]).toEqual([401, 200]);
+        expect(await statusesOf([restaurant])).toEqual([200]);
+    });
+
+    test("reaches neither an import's account through an unclaimed restaurant, nor a moderator", async () => {
+        const colleague = await newManager(server);
+        await server.makeModerator(colleague.user.authSubject);
+        const [imported, colleagues] = [await manager.createRestaurant(), await colleague.createRestaurant()];
+        await server.database.write(db => db.update(Restaurants, {id: imported.id}, {claimed: false}));
+
+        for (const restaurant of [imported, colleagues]) {
+            const {id} = await report(diner, 'restaurant', restaurant);
+            expect((await moderator.patch(`/reports/${id}`, {action: 'suspend'})).body.code).toBe('nobodyToSuspend');
+            expect((await queue()).find(item => item.id === id).manager).toBeNull();
+        }
     });
 });

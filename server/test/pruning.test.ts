@@ -3,7 +3,15 @@ import {newPeople, SCENE_SETTINGS, useEverything} from './support/scene';
 import {newStorage} from './support/storage';
 import {startTestServer} from './support/testServer';
 
-const FOR_DAYS = ['sign_in_codes', 'passkey_challenges', 'changes', 'notices', 'notifications', 'replies'];
+const FOR_DAYS = [
+    'sign_in_codes',
+    'quota_uses',
+    'passkey_challenges',
+    'changes',
+    'notices',
+    'notifications',
+    'replies',
+];
 const FOR_A_YEAR = ['sessions', 'token_pairs'];
 const FOR_GOOD = ['users', 'restaurants', 'menus', 'bookings', 'passkeys'];
 

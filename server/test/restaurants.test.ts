@@ -1,4 +1,5 @@
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
+import {Restaurants} from '../src/restaurants/tables';
 import {CENTRE, newDiner, newManager, northOf, restaurantInput} from './support/cast';
 import {useServer} from './support/useServer';
 
@@ -111,4 +112,52 @@ test('paging gets past a long name in any script', async () => {
     const {nextCursor} = await manager.ok('GET', '/me/restaurants?limit=1');
 
     expect((await manager.ok('GET', `/me/restaurants?cursor=${nextCursor}`)).items).toHaveLength(1);
+});
+
+describe("somebody else's twin", () => {
+    const at = (name, metres = 0) => ({name, ...northOf(CENTRE, 2000 + metres)});
+    const create = (manager, place) => manager.post('/restaurants', restaurantInput(place));
+    const TWIN = {status: 409, body: {code: 'twin', message: expect.stringContaining('claim')}};
+
+    test.each([
+        ['Le Petit Zinc', 'PETIT ZINC'],
+        ['Écaille', 'L’écaille'],
+        ['Au Bon Coin', 'Le bon coin'],
+    ])('is refused: %s, then %s', async (name, copy) => {
+        const [owner, other] = [await newManager(server), await newManager(server)];
+        const {id} = (await create(owner, at(name))).body;
+
+        expect(await create(other, {...at(copy, 100), phone: '04 65 71 00 00'})).toMatchObject(TWIN);
+
+        expect((await other.ok('GET', `/restaurants/twins?${new URLSearchParams(at(copy))}`)).items).toMatchObject([
+            {id},
+        ]);
+        expect([(await create(other, at(copy, 101))).status, (await create(owner, at(copy, -1))).status]).toEqual([
+            200, 200,
+        ]);
+    });
+
+    test('cannot be made by renaming, moving or reopening', async () => {
+        const [owner, other] = [await newManager(server), await newManager(server)];
+        const edit = ({body: {id}}, changes) => other.patch(`/restaurants/${id}`, changes);
+        const [beside, far, asleep] = [
+            await create(other, at('Voisin')),
+            await create(other, at('Lumière', 500)),
+            await create(other, at('Lumière')),
+        ];
+        await edit(asleep, {closed: true});
+        expect((await create(owner, at('La Lumière'))).status).toBe(200);
+
+        expect(await edit(beside, {name: 'Lumiere'})).toMatchObject(TWIN);
+        expect(await edit(far, at('Lumière'))).toMatchObject(TWIN);
+        expect(await edit(asleep, {closed: false})).toMatchObject(TWIN);
+    });
+
+    test('that already stands can still be edited', async () => {
+        const [owner, other] = [await newManager(server), await newManager(server)];
+        const [{body: first}] = [await create(owner, at('Ancien')), await create(owner, at('Ancien'))];
+        await server.database.write(db => db.update(Restaurants, {id: first.id}, {ownerId: other.user.id}));
+
+        expect((await other.patch(`/restaurants/${first.id}`, restaurantInput(at('L’Ancien', 5)))).status).toBe(200);
+    });
 });

@@ -30,6 +30,11 @@ const screens = {
 
     'Match/Deck': defineScreen({path: '/match', tab: 'match', title: 'common.tabs.match'}),
 
+    'Moderation/Claim': defineScreen<{id: string}>({
+        path: '/claim/:id',
+        tab: 'profile',
+        title: 'moderation.claim.action',
+    }),
     'Moderation/Queue': defineScreen({path: '/moderation', tab: 'profile', title: 'moderation.title'}),
 
     'MyMenus/Home': defineScreen({path: '/my-menus', tab: 'myMenus', title: 'common.tabs.myMenus'}),

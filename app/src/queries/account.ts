@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {api} from '../services/api';
 import {ApiError} from '../services/apiError';
 import {queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
 import {currentSession, endSession, saveSession, saveUser} from '../services/session';
 import {reportSignOut} from '../services/signOuts';
 import {deviceStore, wipeAccountStores} from '../services/stores';
@@ -80,7 +81,7 @@ export async function deleteAccount(id: string): Promise<void> {
 /** Picks up changes made elsewhere, such as a new role, at start and on return to the foreground. */
 export function keepUserFresh(): () => void {
     return new QueryObserver(queryClient, {
-        queryKey: ['me'],
+        queryKey: KEYS.me,
         async queryFn({signal}) {
             const before = currentSession()?.user;
             const user = await api('GET /me', {signal});

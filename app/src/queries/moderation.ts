@@ -1,44 +1,106 @@
 import type {Page} from '@dailymenu/core/api/fields';
-import type {ModerationAction, QueuedReport, Report, ReportInput} from '@dailymenu/core/api/moderation';
+import type {
+    Claim,
+    ClaimAction,
+    ModerationAction,
+    QueuedClaim,
+    QueuedReport,
+    Report,
+    ReportInput,
+} from '@dailymenu/core/api/moderation';
 import {
     useInfiniteQuery,
     useMutation,
+    useQuery,
     type InfiniteData,
     type UseInfiniteQueryResult,
     type UseMutationResult,
+    type UseQueryResult,
 } from '@tanstack/react-query';
 import {api} from '../services/api';
 import {queryClient} from '../services/queryClient';
+import {KEYS} from '../services/queryKeys';
 import {PAGED} from './paging';
 
-interface Verdict {
+export type QueueItem = QueuedClaim | QueuedReport;
+export type QueueAction = ClaimAction | ModerationAction;
+
+export interface Verdict {
     id: string;
-    action: ModerationAction;
-    /** What the report is about, in words. */
+    action: QueueAction;
+    /** What it is about, in words. */
     name: string;
 }
+
+const QUEUE_KEY = ['moderationQueue'];
+/** Marks a cursor of the claims, which come before the reports. */
+const IN_CLAIMS = 'claims:';
 
 export function fileReport(body: ReportInput): Promise<Report> {
     return api('POST /reports', {body});
 }
 
-export function useReports(status: Report['status']): UseInfiniteQueryResult<InfiniteData<Page<QueuedReport>>> {
+async function fetchQueue(
+    status: Report['status'],
+    cursor: string | undefined,
+    signal: AbortSignal,
+): Promise<Page<QueueItem>> {
+    if (status === 'resolved' || (cursor && !cursor.startsWith(IN_CLAIMS))) {
+        return api('GET /reports', {query: {status, cursor}, signal});
+    }
+    const claims = await api('GET /claims', {query: {cursor: cursor?.slice(IN_CLAIMS.length)}, signal});
+    if (claims.nextCursor) {
+        return {items: claims.items, nextCursor: IN_CLAIMS + claims.nextCursor};
+    }
+    const {items, nextCursor} = await api('GET /reports', {query: {status}, signal});
+    return {items: [...claims.items, ...items], nextCursor};
+}
+
+export function useQueue(status: Report['status']): UseInfiniteQueryResult<InfiniteData<Page<QueueItem>>> {
     return useInfiniteQuery({
-        queryKey: ['reports', status],
-        queryFn: ({pageParam: cursor, signal}) => api('GET /reports', {query: {status, cursor}, signal}),
+        queryKey: [...QUEUE_KEY, status],
+        queryFn: ({pageParam: cursor, signal}) => fetchQueue(status, cursor, signal),
         ...PAGED,
         staleTime: 0,
     });
 }
 
-export function useSettleReport(onDone: (verdict: Verdict) => void): UseMutationResult<Report, Error, Verdict> {
+export function useVerdict(onDone: (verdict: Verdict) => void): UseMutationResult<unknown, Error, Verdict> {
     return useMutation({
-        mutationFn: ({id, action}) => api('PATCH /reports/:id', {params: {id}, body: {action}}),
-        async onSuccess(_report, verdict) {
+        mutationFn: ({id, action}): Promise<unknown> =>
+            action === 'approve' || action === 'decline'
+                ? api('PATCH /claims/:id', {params: {id}, body: {action}})
+                : api('PATCH /reports/:id', {params: {id}, body: {action}}),
+        // After a refusal too: another moderator may have been first.
+        async onSettled(_answer, error, verdict) {
             // Any list may hold what was hidden.
             void queryClient.invalidateQueries({refetchType: 'none'});
-            await queryClient.refetchQueries({queryKey: ['reports'], type: 'active'});
-            onDone(verdict);
+            const refetched = queryClient.refetchQueries({queryKey: QUEUE_KEY, type: 'active'});
+            if (!error) {
+                await refetched;
+                onDone(verdict);
+            }
         },
     });
+}
+
+const claimKey = (id: string): string[] => [...KEYS.manager, 'claim', id];
+
+/** The user's latest claim to a restaurant. */
+export function useClaim(id: string): UseQueryResult<Claim | null> {
+    return useQuery({
+        queryKey: claimKey(id),
+        async queryFn({signal}) {
+            const {claim} = await api('GET /restaurants/:id/claim', {params: {id}, signal});
+            if (claim?.status === 'approved') {
+                await queryClient.invalidateQueries({queryKey: KEYS.me});
+            }
+            return claim;
+        },
+        staleTime: 0,
+    });
+}
+
+export async function fileClaim(id: string, message: string): Promise<void> {
+    queryClient.setQueryData(claimKey(id), await api('POST /restaurants/:id/claim', {params: {id}, body: {message}}));
 }

@@ -12,6 +12,7 @@ export const screenLoaders: ScreenLoaders = {
     'Manager/Restaurant': () => import('./Manager/Restaurant/Edit'),
     'Manager/Menu': () => import('./Manager/Menu/Editor'),
     'Match/Deck': () => import('./Match/Deck'),
+    'Moderation/Claim': () => import('./Moderation/Claim'),
     'Moderation/Queue': () => import('./Moderation/Queue'),
     'MyMenus/Home': () => import('./MyMenus/Home'),
     'MyMenus/Favourites': () => import('./MyMenus/Favourites'),

@@ -8,4 +8,5 @@ export const KEYS = {
     bookings: ['bookings'],
     invitations: ['invitations'],
     manager: ['manager'],
+    me: ['me'],
 };

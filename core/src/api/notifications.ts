@@ -7,11 +7,12 @@ const MAX_WAIT_SECONDS = 60;
 /** As fetched, and as the JSON of a Web Push message. */
 const notificationSchema = z.object({
     id: z.string().describe('The same whether pushed or fetched; it grows from one notification to the next'),
-    kind: z.enum(['menu', 'booking', 'invitation']),
+    kind: z.enum(['menu', 'booking', 'invitation', 'claim']),
     restaurantId: z.string(),
     title: z.string(),
     body: z.string(),
-    link: z.string().describe('What a tap opens: /r/ID, /i/TOKEN, /bookings or /manager/bookings'),
+    link: z.string().describe('What a tap opens: a path such as /r/ID, /r/ID?date=DATE, /i/TOKEN or /bookings'),
+    tag: z.string().optional().describe('It replaces, in silence, a notification on show that has the same tag'),
 });
 export type Notification = z.infer<typeof notificationSchema>;
 

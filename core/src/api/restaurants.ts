@@ -127,7 +127,7 @@ export const restaurantEndpoints = {
         response: restaurantDetailSchema,
     },
     'GET /restaurants/twins': {
-        summary: 'Restaurants of the same name within 100 m',
+        summary: 'Restaurants of the same name within 100 m, whatever its case, accents and leading article',
         query: z.object({name: restaurantFields.shape.name, lat: queryNumber(latField), lon: queryNumber(lonField)}),
         response: listOf(restaurantSchema),
     },

@@ -1,9 +1,11 @@
 import type {SignedIn} from '@dailymenu/core/api/accounts';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {randomUUID} from 'node:crypto';
-import {LessThan} from 'typeorm';
+import {In, LessThan} from 'typeorm';
 import {DAY_MS, timestampBefore} from '../clock';
 import type {Reader, Writer} from '../database/access';
+import {inBatches} from '../database/batches';
+import {readById} from '../database/byId';
 import {Refusal} from '../refusal';
 import {digest, newToken} from '../tokens';
 import {Sessions, TokenPairs, Users, type SessionRow} from './tables';
@@ -12,6 +14,8 @@ import {presentCaller} from './users';
 const IDLE_LIFE_MS = 365 * DAY_MS;
 /** Of one refresh token: far more than lost answers and racing tabs need. */
 const MAX_SUCCESSORS = 50;
+/** Of one account. Each gets its own copy of every notification. */
+const MAX_SIGN_INS = 20;
 
 async function issueTokens(db: Writer, session: SessionRow, parentHash: string | null): Promise<SignedIn> {
     const [accessToken, refreshToken] = [newToken(), newToken()];
@@ -30,7 +34,20 @@ async function findSession(db: Reader, refreshHash: string): Promise<SessionRow 
     return pair && db.findOneBy(Sessions, {id: pair.sessionId});
 }
 
+/** Ends a user's sign-ins, but for so many of those that were used last. */
+export async function endSessions(db: Writer, userId: string, kept = 0): Promise<void> {
+    const sessions = await db.find(Sessions, {select: {id: true}, where: {userId}, order: {refreshedAt: 'DESC'}});
+    for (const batch of inBatches(sessions.slice(kept))) {
+        await db.delete(Sessions, {id: In(batch.map(({id}) => id))});
+        db.changed('sign-ins', userId);
+    }
+}
+
 export async function startSession(db: Writer, userId: string, language: Language): Promise<SignedIn> {
+    if ((await readById(db, Users, userId))?.suspendedAt) {
+        throw new Refusal(403, 'refusals.accountSuspended');
+    }
+    await endSessions(db, userId, MAX_SIGN_INS - 1);
     const createdAt = db.now.toISOString();
     const session: SessionRow = {
         id: randomUUID(),

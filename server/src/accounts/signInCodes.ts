@@ -1,16 +1,20 @@
 import {MAX_CODE_TRIES} from '@dailymenu/core/api/accounts';
 import {randomInt, randomUUID} from 'node:crypto';
-import {LessThanOrEqual, MoreThan} from 'typeorm';
+import {LessThan, LessThanOrEqual, MoreThan, Not} from 'typeorm';
 import {MINUTE_MS, timestampBefore} from '../clock';
 import type {Reader, Writer} from '../database/access';
 import {Refusal} from '../refusal';
+import type {Settings} from '../settings';
 import {digest} from '../tokens';
-import {SignInCodes} from './tables';
+import {mailboxOf} from './mailbox';
+import {SignInCodes, Users, type SignInCodeRow} from './tables';
 
 export const CODE_LIFE_MINUTES = 10;
 
 /** Unused codes alive at once. They are counted in the database, so the limits hold across servers. */
-const MAX_LIVE = {addressAndClient: 5, address: 10, client: 200};
+const MAX_LIVE = {addressAndClient: 5, address: 10, client: 200, mailbox: 10};
+/** Once its mailbox is at the limit, an address is sent a code this often at most. */
+const MAIL_PAUSE_MS = (CODE_LIFE_MINUTES / 2) * MINUTE_MS;
 
 export interface Applicant {
     email: string;
@@ -22,7 +26,7 @@ function expiryLine(db: Reader): string {
 }
 
 /** A client's first request for an address passes whatever others have asked, so they cannot lock it out. */
-export async function assertMayRequestCode(db: Reader, {email, client}: Applicant): Promise<void> {
+async function assertMayRequestCode(db: Reader, {email, client}: Applicant): Promise<void> {
     const createdAt = MoreThan(expiryLine(db));
     const own = await db.countBy(SignInCodes, {email, client: digest(client), createdAt});
     if (
@@ -36,7 +40,37 @@ export async function assertMayRequestCode(db: Reader, {email, client}: Applican
     }
 }
 
-export async function issueCode(db: Writer, {email, client}: Applicant): Promise<{id: string; code: string}> {
+function latestMailed(db: Reader, email: string): Promise<SignInCodeRow | null> {
+    return db.findOne(SignInCodes, {
+        where: {email, mailbox: mailboxOf(email), createdAt: MoreThan(timestampBefore(db.now, MAIL_PAUSE_MS))},
+        order: {createdAt: 'DESC'},
+    });
+}
+
+/** Aliases are endless, so past the limit only the mailbox's own address, and those with an account, still get mail. */
+async function mayMail(db: Reader, email: string): Promise<boolean> {
+    const mailbox = mailboxOf(email);
+    if ((await db.countBy(SignInCodes, {mailbox, createdAt: MoreThan(expiryLine(db))})) < MAX_LIVE.mailbox) {
+        return true;
+    }
+    return !(await latestMailed(db, email)) && (email === mailbox || (await db.existsBy(Users, {email})));
+}
+
+/**
+ * Gives the code to mail, or null when the mailbox has had its share. The applicant then gets tries of their own at the
+ * latest code in it, so that whoever floods a mailbox does not lock its owner out.
+ */
+export async function issueCode(
+    db: Writer,
+    {RATE_LIMITS}: Settings,
+    applicant: Applicant,
+): Promise<{id: string; code: string} | null> {
+    const {email, client} = applicant;
+    if (RATE_LIMITS === 'on') {
+        await assertMayRequestCode(db, applicant);
+    }
+    const isMailed = RATE_LIMITS === 'off' || (await mayMail(db, email));
+    const original = isMailed ? null : await latestMailed(db, email);
     const id = randomUUID();
     // From 1: all zeros belongs to the stand-in.
     const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
@@ -44,12 +78,14 @@ export async function issueCode(db: Writer, {email, client}: Applicant): Promise
         id,
         email,
         client: digest(client),
-        codeHash: digest(id + code),
+        mailbox: isMailed ? mailboxOf(email) : null,
+        copyOf: original?.id ?? null,
+        codeHash: original?.codeHash ?? digest(id + code),
         ownTries: 0,
         otherTries: 0,
-        createdAt: db.now.toISOString(),
+        createdAt: original?.createdAt ?? db.now.toISOString(),
     });
-    return {id, code};
+    return isMailed ? {id, code} : null;
 }
 
 export async function discardCode(db: Writer, id: string): Promise<void> {
@@ -61,17 +97,16 @@ export async function discardCode(db: Writer, id: string): Promise<void> {
  * before the mail arrives, and a stranger's guesses must not use up the tries of the one who asked.
  */
 export async function redeemCode(db: Writer, {email, client}: Applicant, code: string): Promise<boolean> {
-    for (const live of await db.findBy(SignInCodes, {email, createdAt: MoreThan(expiryLine(db))})) {
-        const tries = live.client === digest(client) ? 'ownTries' : 'otherTries';
-        if (live.ownTries >= MAX_CODE_TRIES || live[tries] >= MAX_CODE_TRIES) {
-            continue;
-        }
-        if (live.codeHash === digest(live.id + code)) {
-            await db.delete(SignInCodes, {email});
-            return true;
-        }
-        await db.increment(SignInCodes, {id: live.id}, tries, 1);
+    const live = {email, createdAt: MoreThan(expiryLine(db)), ownTries: LessThan(MAX_CODE_TRIES)};
+    const own = {...live, client: digest(client)};
+    const others = {...live, client: Not(digest(client)), otherTries: LessThan(MAX_CODE_TRIES)};
+    const open = await db.findBy(SignInCodes, [own, others]);
+    if (open.some(({id, copyOf, codeHash}) => codeHash === digest((copyOf ?? id) + code))) {
+        await db.delete(SignInCodes, {email});
+        return true;
     }
+    await db.increment(SignInCodes, own, 'ownTries', 1);
+    await db.increment(SignInCodes, others, 'otherTries', 1);
     return false;
 }
 

@@ -9,6 +9,8 @@ export interface UserRow {
     notifyEnabled: boolean;
     quietStart: string | null;
     quietEnd: string | null;
+    /** By a moderator. The account cannot sign in meanwhile. */
+    suspendedAt: string | null;
     createdAt: string;
 }
 
@@ -20,14 +22,19 @@ export const Users = table<UserRow>('users', {
     notifyEnabled: column.boolean,
     quietStart: column.text,
     quietEnd: column.text,
+    suspendedAt: column.text,
     createdAt: column.text,
 });
 
-interface SignInCodeRow {
+export interface SignInCodeRow {
     id: string;
     email: string;
     /** A digest of the network address that asked. */
     client: string;
+    /** The mailbox that was sent this code, or null if no mail went out for this request. */
+    mailbox: string | null;
+    /** The id of the mailed code that this one repeats, with tries of its own. */
+    copyOf: string | null;
     codeHash: string;
     ownTries: number;
     otherTries: number;
@@ -38,6 +45,8 @@ export const SignInCodes = table<SignInCodeRow>('sign_in_codes', {
     id: column.key,
     email: column.text,
     client: column.text,
+    mailbox: column.text,
+    copyOf: column.text,
     codeHash: column.text,
     ownTries: column.integer,
     otherTries: column.integer,
@@ -82,4 +91,19 @@ export const TokenPairs = table<TokenPairRow>('token_pairs', {
     createdAt: column.text,
 });
 
-export const accountTables = [Users, SignInCodes, Sessions, TokenPairs];
+interface QuotaUseRow {
+    date: string;
+    /** A digest of the account's mailbox, so that neither an alias nor deleting the account starts the count again. */
+    holder: string;
+    quota: string;
+    used: number;
+}
+
+export const QuotaUses = table<QuotaUseRow>('quota_uses', {
+    date: column.key,
+    holder: column.key,
+    quota: column.key,
+    used: column.integer,
+});
+
+export const accountTables = [Users, SignInCodes, Sessions, TokenPairs, QuotaUses];

@@ -20,6 +20,7 @@ export async function findOrCreateUser(db: Writer, email: string): Promise<UserR
         notifyEnabled: true,
         quietStart: null,
         quietEnd: null,
+        suspendedAt: null,
         createdAt: db.now.toISOString(),
     };
     await db.insert(Users, user);
@@ -29,7 +30,7 @@ export async function findOrCreateUser(db: Writer, email: string): Promise<UserR
 /** The caller's account as it stands in the database, and no less than `role` if one is named. */
 export async function userOf(db: Reader, caller: Caller, role?: Exclude<Role, 'diner'>): Promise<UserRow> {
     const user = await readById(db, Users, caller.userId);
-    if (!user) {
+    if (!user || user.suspendedAt) {
         throw new Refusal(401, 'refusals.signInNeeded');
     }
     if (role && !user.roles.includes(role)) {
@@ -47,13 +48,19 @@ export async function changeUser(db: Writer, caller: Caller, {roles: chosen, ...
     if (chosen?.includes('moderator') && !user.roles.includes('moderator')) {
         throw new Refusal(422, 'refusals.moderatorByOperator', {field: 'roles'});
     }
+    // The first sign-in's question cannot take away the role that an import or a transfer gave beforehand.
+    const wanted = user.displayName === '' ? [...user.roles, ...(chosen ?? [])] : (chosen ?? user.roles);
     // Everyone is a diner, and a moderator stays one.
     const holds: Record<Role, boolean> = {
         diner: true,
-        manager: (chosen ?? user.roles).includes('manager'),
+        manager: wanted.includes('manager'),
         moderator: user.roles.includes('moderator'),
     };
     await db.update(Users, {id: user.id}, {...changes, roles: ROLES.filter(role => holds[role])});
+}
+
+export async function setSuspended(db: Writer, id: string, isSuspended: boolean): Promise<void> {
+    await db.update(Users, {id}, {suspendedAt: isSuspended ? db.now.toISOString() : null});
 }
 
 /** The database's cascades take all that is theirs with the row. */

@@ -3,9 +3,10 @@ import {userOf} from '../accounts/users';
 import {HOUR_MS} from '../clock';
 import type {Context} from '../context';
 import {route} from '../http/route';
-import {fileReport, listReports, settleReport} from './reports';
+import {fileClaim, latestClaim, listClaims} from './claims';
+import {fileReport, listReports} from './reports';
 
-export function moderationRoutes(app: FastifyInstance, {database}: Context): void {
+export function moderationRoutes(app: FastifyInstance, {database, settings}: Context): void {
     route(
         app,
         'POST /reports',
@@ -21,10 +22,16 @@ export function moderationRoutes(app: FastifyInstance, {database}: Context): voi
             return listReports(db, query);
         }),
     );
-    route(app, 'PATCH /reports/:id', ({caller, params, body, write}) =>
-        write(async db => {
+    route(app, 'POST /restaurants/:id/claim', ({caller, params, body, write}) =>
+        write(async db => fileClaim(db, settings, await userOf(db, caller), {restaurantId: params.id, ...body})),
+    );
+    route(app, 'GET /restaurants/:id/claim', async ({caller, params}) => ({
+        claim: await database.read(db => latestClaim(db, caller.userId, params.id)),
+    }));
+    route(app, 'GET /claims', ({caller, query}) =>
+        database.read(async db => {
             await userOf(db, caller, 'moderator');
-            return settleReport(db, params.id, body.action);
+            return listClaims(db, query);
         }),
     );
 }

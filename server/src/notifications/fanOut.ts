@@ -1,4 +1,4 @@
-import {IsNull, Not} from 'typeorm';
+import {IsNull, LessThanOrEqual, Not} from 'typeorm';
 import type {Reader, Writer} from '../database/access';
 import type {Database} from '../database/database';
 import {address} from './outbox';
@@ -6,8 +6,12 @@ import {Notices, type NoticeRow} from './tables';
 
 const FAVOURITERS_AT_ONCE = 200;
 
+/** Today's menus go first. */
 function nextToFanOut(db: Reader): Promise<NoticeRow | null> {
-    return db.findOne(Notices, {where: {fanOutAfter: Not(IsNull())}, order: {createdAt: 'ASC'}});
+    return db.findOne(Notices, {
+        where: {fanOutAfter: Not(IsNull()), createdAt: LessThanOrEqual(db.now.toISOString())},
+        order: {date: 'ASC', createdAt: 'ASC'},
+    });
 }
 
 async function tellNextFavouriters(db: Writer): Promise<void> {

@@ -1,10 +1,11 @@
-import {parisInstant, parisTime} from '@dailymenu/core/parisTime';
+import {addDays, parisInstant, parisTime} from '@dailymenu/core/parisTime';
 import {isQuietAt} from '@dailymenu/core/quietHours';
 import {ANYONE, maySee} from '@dailymenu/core/visibility';
 import type {ParseKeys} from 'i18next';
 import {randomUUID} from 'node:crypto';
 import {MoreThan} from 'typeorm';
 import type {UserRow} from '../accounts/tables';
+import {DAY_MS, timestampBefore} from '../clock';
 import type {Writer} from '../database/access';
 import {inBatches} from '../database/batches';
 import {bulkInsert} from '../database/bulkInsert';
@@ -35,8 +36,14 @@ export interface Message {
 type Preferences = Pick<UserRow, 'notifyEnabled' | 'quietStart' | 'quietEnd'>;
 type Device = Preferences & {id: string; pushEndpoint: string | null; createdAt: string};
 
-/** Pushes go out longest due first, and one about a booking or an invitation must not wait for thousands of others. */
-const AHEAD_OF_MENUS = new Date(0).toISOString();
+/** A menu further ahead than this is announced on its own morning. */
+const ANNOUNCED_DAYS_AHEAD = 7;
+const MORNING = '09:00';
+
+/** Pushes go out longest due first, so these times rank them: news of one's own, today's menus, then later days'. */
+function pushTime(db: Writer, {kind, date}: NoticeRow): string {
+    return kind === 'menu' ? timestampBefore(db.now, date === db.today ? DAY_MS : 0) : new Date(0).toISOString();
+}
 
 export function wantsNotifying(user: Preferences, timeInParis: string): boolean {
     return user.notifyEnabled && !isQuietAt(user, timeInParis);
@@ -68,7 +75,7 @@ function newNotice(db: Writer, message: Message): NoticeRow {
 /** Gives a notice to each device of those users that was signed in, and willing, when it was written. */
 export async function address(db: Writer, notice: NoticeRow, userIds: string[]): Promise<void> {
     const time = parisTime(new Date(notice.createdAt));
-    const pushAt = notice.kind === 'menu' ? db.now.toISOString() : AHEAD_OF_MENUS;
+    const pushAt = pushTime(db, notice);
     for (const batch of inBatches(userIds)) {
         const devices = await db.rows<Device>(
             `SELECT s.id, s."pushEndpoint", s."createdAt", u."notifyEnabled", u."quietStart", u."quietEnd"
@@ -125,8 +132,11 @@ function menuNotice(db: Writer, restaurant: RestaurantRow, {id, date}: MenuRow):
 
 /** One row, however many favouriters there are: they are told afterwards. */
 export async function announceMenu(db: Writer, restaurant: RestaurantRow, menu: MenuRow): Promise<void> {
-    if (maySee(ANYONE, restaurant, menu) && (await db.existsBy(Favourites, {restaurantId: restaurant.id}))) {
-        await db.insert(Notices, {...menuNotice(db, restaurant, menu), fanOutAfter: ''});
+    const notice = {...menuNotice(db, restaurant, menu), fanOutAfter: ''};
+    if (menu.date > addDays(db.today, ANNOUNCED_DAYS_AHEAD)) {
+        await db.insert(Notices, {...notice, createdAt: parisInstant(menu.date, MORNING).toISOString()});
+    } else if (maySee(ANYONE, restaurant, menu) && (await db.existsBy(Favourites, {restaurantId: restaurant.id}))) {
+        await db.insert(Notices, notice);
     }
 }
 

@@ -93,7 +93,9 @@ export async function prepareDeliveries(db: Reader, rows: NotificationRow[], ask
         const isNamed = mayBeNamed(restaurant) || user.id === restaurant.ownerId;
         const title = isNamed ? restaurant.name : textsIn[language]('notificationMessages.untitled');
         const notification = {id: row.id, kind, restaurantId, title, body: shorten(body), link};
-        return [{row, session, expiresAt, notification}];
+        const isLater = menu && menu.date > db.today;
+        const forLater = isLater && {link: `${link}?date=${menu.date}`, tag: `later:${restaurantId}`};
+        return [{row, session, expiresAt, notification: {...notification, ...forLater}}];
     });
     const passed = new Set(deliveries.map(delivery => delivery.row));
     return {deliveries, withheldIds: rows.filter(row => !passed.has(row)).map(row => row.id)};

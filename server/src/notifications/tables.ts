@@ -20,6 +20,7 @@ export interface NoticeRow {
     date: string;
     /** While favouriters remain to be told, the id of the last one who was. */
     fanOutAfter: string | null;
+    /** Nobody is told before then. For a menu far ahead, it is the morning of that day. */
     createdAt: string;
     expiresAt: string;
 }

@@ -8,19 +8,21 @@ import type {RestaurantRow} from '../restaurants/tables';
 import {updateRestaurant} from '../restaurants/writing';
 import {Photos, type PhotoSizes} from './tables';
 
-/** A photo that the restaurant has already is left as it is. */
+/** False for a photo that the restaurant has already. Refuses one that it has no room for. */
+export function isNewPhoto({photoIds}: RestaurantRow, id: string): boolean {
+    const isNew = !photoIds.includes(id);
+    if (isNew && photoIds.length >= PHOTO_LIMITS.count) {
+        throw new Refusal(422, 'photoMessages.tooManyPhotos', {field: 'photo', values: {count: PHOTO_LIMITS.count}});
+    }
+    return isNew;
+}
+
 export async function addPhoto(
     db: Writer,
     restaurant: RestaurantRow,
     id: string,
     sizes: PhotoSizes,
 ): Promise<RestaurantRow> {
-    if (restaurant.photoIds.includes(id)) {
-        return restaurant;
-    }
-    if (restaurant.photoIds.length >= PHOTO_LIMITS.count) {
-        throw new Refusal(422, 'photoMessages.tooManyPhotos', {field: 'photo', values: {count: PHOTO_LIMITS.count}});
-    }
     await db.insert(Photos, {publicName: publicNameOf(id), restaurantId: restaurant.id, ...sizes});
     return updateRestaurant(db, restaurant, {photoIds: [...restaurant.photoIds, id], claimed: true});
 }

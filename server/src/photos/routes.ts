@@ -2,19 +2,21 @@ import {idField} from '@dailymenu/core/api/fields';
 import {PHOTO_LIMITS} from '@dailymenu/core/limits';
 import multipart from '@fastify/multipart';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import pLimit from 'p-limit';
+import {finished} from 'node:stream/promises';
 import {z} from 'zod';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import {Refusal} from '../refusal';
 import {ownedRestaurant} from '../restaurants/lookUp';
-import {photoIdOf} from '../restaurants/photoNames';
 import {presentRestaurant} from '../restaurants/present';
-import {encodePhoto} from './encode';
-import {addPhoto, readPhoto, removePhoto} from './photos';
+import {readPhoto, removePhoto} from './photos';
+import {limitEachAccount, takeTurns} from './turns';
+import {storeUpload} from './uploading';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+/** Of one account. More than one, so that a connection that has gone silent does not hold up the next try. */
+const UPLOADS_IN_MEMORY = 3;
 
 const photoRequest = {
     summary: 'A photo, as JPEG',
@@ -39,6 +41,8 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
 function receiveUpload(request: FastifyRequest): Promise<Buffer> {
     return new Promise((resolve, reject) => {
         readUpload(request).then(resolve, reject);
+        // The client may have left while it waited, which the parser would never hear of.
+        finished(request.raw).catch(() => reject(new Refusal(422, 'refusals.unreadable')));
         let received = 0;
         request.raw.on('data', (chunk: Buffer) => {
             received += chunk.length;
@@ -49,10 +53,12 @@ function receiveUpload(request: FastifyRequest): Promise<Buffer> {
     });
 }
 
-export async function photoRoutes(app: FastifyInstance, {database}: Context): Promise<void> {
+export async function photoRoutes(app: FastifyInstance, context: Context): Promise<void> {
+    const {database} = context;
     await app.register(multipart, {limits: {fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 5, fieldSize: 1000}});
     // A large photo takes 200 MB while it is decoded.
-    const oneAtATime = pLimit(1);
+    const inTurn = takeTurns();
+    const inMemory = limitEachAccount(UPLOADS_IN_MEMORY);
 
     route(
         app,
@@ -60,14 +66,10 @@ export async function photoRoutes(app: FastifyInstance, {database}: Context): Pr
         async request => {
             const {caller, params} = request;
             await database.read(db => ownedRestaurant(db, caller, params.id));
-            const upload = await receiveUpload(request);
-            const id = photoIdOf(params.id, upload);
-            const sizes = await oneAtATime(encodePhoto, upload);
-            return presentRestaurant(
-                await request.write(async db => addPhoto(db, await ownedRestaurant(db, caller, params.id), id, sizes), {
-                    upload: id,
-                }),
-            );
+            return inMemory(caller.userId, async () => {
+                const upload = await receiveUpload(request);
+                return presentRestaurant(await inTurn(caller.userId, () => storeUpload(context, request, upload)));
+            });
         },
         {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}},
     );

@@ -4,16 +4,17 @@ import {
     type RestaurantChanges,
     type RestaurantInput,
 } from '@dailymenu/core/api/restaurants';
-import type {Position} from '@dailymenu/core/distance';
+import {positionIn, type Position} from '@dailymenu/core/distance';
 import {fold} from '@dailymenu/core/folding';
 import {randomUUID} from 'node:crypto';
-import {userOf} from '../accounts/users';
+import type {UserRow} from '../accounts/tables';
 import type {Reader, Writer} from '../database/access';
 import type {Caller} from '../http/caller';
 import type {Geocoder} from '../places/geocoder';
 import {Refusal} from '../refusal';
 import {ownedRestaurant} from './lookUp';
 import {type RestaurantRow} from './tables';
+import {assertNoTwin} from './twins';
 import {insertRestaurants, updateRestaurant} from './writing';
 
 /** A restaurant as its manager creates it; an import or the sample then sets what differs. */
@@ -37,10 +38,6 @@ export function newRestaurant(fields: RestaurantInput & Position, ownerId: strin
     };
 }
 
-function givenPosition({lat, lon}: RestaurantChanges): Position | undefined {
-    return typeof lat === 'number' && typeof lon === 'number' ? {lat, lon} : undefined;
-}
-
 async function locate(db: Reader, geocoder: Geocoder, address: string): Promise<Position> {
     const position = await geocoder.resolve(db, address);
     if (!position) {
@@ -52,12 +49,12 @@ async function locate(db: Reader, geocoder: Geocoder, address: string): Promise<
 export async function createRestaurant(
     db: Writer,
     geocoder: Geocoder,
-    caller: Caller,
+    owner: UserRow,
     input: RestaurantInput,
 ): Promise<RestaurantRow> {
-    const owner = await userOf(db, caller, 'manager');
-    const position = givenPosition(input) ?? (await locate(db, geocoder, input.address));
+    const position = positionIn(input) ?? (await locate(db, geocoder, input.address));
     const restaurant = newRestaurant({...input, ...position}, owner.id, db.now);
+    await assertNoTwin(db, restaurant);
     await insertRestaurants(db, [restaurant]);
     return restaurant;
 }
@@ -80,7 +77,8 @@ export async function editRestaurant(
         throw new Refusal(422, 'validation.lunchHours', {field: 'lunchClose'});
     }
     const hasMoved = edited.address !== restaurant.address;
-    const {lat, lon} = givenPosition(changes) ?? (hasMoved ? await locate(db, geocoder, edited.address) : restaurant);
+    const {lat, lon} = positionIn(changes) ?? (hasMoved ? await locate(db, geocoder, edited.address) : restaurant);
+    await assertNoTwin(db, {...edited, lat, lon}, restaurant);
     return updateRestaurant(db, restaurant, {
         ...changes,
         lat,

@@ -1,6 +1,8 @@
 import {positionIn} from '@dailymenu/core/distance';
 import {ANYONE, maySee} from '@dailymenu/core/visibility';
 import type {FastifyInstance} from 'fastify';
+import {spendQuota} from '../accounts/quotas';
+import {userOf} from '../accounts/users';
 import type {Context} from '../context';
 import {route} from '../http/route';
 import type {Geocoder} from '../places/geocoder';
@@ -9,9 +11,17 @@ import {createRestaurant} from './editing';
 import {presentRestaurant} from './present';
 import {findTwins} from './twins';
 
-export function restaurantRoutes(app: FastifyInstance, {database, geocoder}: Context & {geocoder: Geocoder}): void {
-    route(app, 'POST /restaurants', async ({caller, body, write}) =>
-        presentRestaurant(await write(db => createRestaurant(db, geocoder, caller, body), {alsoWithoutKey: true})),
+export function restaurantRoutes(app: FastifyInstance, context: Context & {geocoder: Geocoder}): void {
+    const {database, geocoder, settings} = context;
+    route(app, 'POST /restaurants', ({caller, body, write}) =>
+        write(
+            async db => {
+                const owner = await userOf(db, caller, 'manager');
+                await spendQuota(db, settings, owner, 'restaurants');
+                return presentRestaurant(await createRestaurant(db, geocoder, owner, body));
+            },
+            {alsoWithoutKey: true},
+        ),
     );
     route(app, 'GET /geocode/restaurants', async ({query}) => ({
         items: await database.read(db => findByName(db, query.q, positionIn(query))),

@@ -1,8 +1,10 @@
 import {distanceM, type Position} from '@dailymenu/core/distance';
 import {fold} from '@dailymenu/core/folding';
-import {Between} from 'typeorm';
+import {isPublic} from '@dailymenu/core/visibility';
+import {Between, In} from 'typeorm';
 import type {Reader} from '../database/access';
 import {inBatches} from '../database/batches';
+import {Refusal} from '../refusal';
 import {Restaurants, type RestaurantRow} from './tables';
 
 const TWIN_WITHIN_M = 100;
@@ -13,21 +15,47 @@ const LONGITUDE_MARGIN = 0.002;
 const CELLS_PER_BAND = 1_000_000;
 const NEIGHBOURS = [-1, 0, 1].flatMap(north => [-1, 0, 1].map(east => north * CELLS_PER_BAND + east));
 
+/** Folded, so "L'" is among them. */
+const ARTICLES = ['le', 'la', 'les', 'l', 'au', 'aux', 'un', 'une', 'the'];
+const LEADING_ARTICLE = new RegExp(`^(${ARTICLES.join('|')}) `);
+
 type Named = Position & {foldedName: string};
 
 const areClose = (one: Position, other: Position): boolean => distanceM(one, other) <= TWIN_WITHIN_M;
+
+const withoutArticle = (foldedName: string): string => foldedName.replace(LEADING_ARTICLE, '');
+
+/** The folded names that a twin of this one may bear. */
+function namesLike(foldedName: string): string[] {
+    const bare = withoutArticle(foldedName);
+    return [bare, ...ARTICLES.map(article => `${article} ${bare}`)];
+}
 
 function cellOf({lat, lon}: Position): number {
     return Math.floor(lat / LATITUDE_MARGIN) * CELLS_PER_BAND + Math.floor(lon / LONGITUDE_MARGIN);
 }
 
-/** Restaurants whose name, ignoring case and accents, already stands within 100 m. */
+/** Restaurants whose name, ignoring case, accents and a leading article, already stands within 100 m. */
 export async function findTwins(db: Reader, place: Position & {name: string}): Promise<RestaurantRow[]> {
     const namesakes = await db.findBy(Restaurants, {
-        foldedName: fold(place.name),
+        foldedName: In(namesLike(fold(place.name))),
         lat: Between(place.lat - LATITUDE_MARGIN, place.lat + LATITUDE_MARGIN),
     });
     return namesakes.filter(other => areClose(place, other));
+}
+
+/**
+ * Refuses to let a restaurant pass for somebody else's. What diners cannot see does not count, or a hidden impostor
+ * would keep the real one out. Nor does a twin that it had `before` the edit.
+ */
+export async function assertNoTwin(db: Reader, restaurant: RestaurantRow, before?: RestaurantRow): Promise<void> {
+    const known = before ? await findTwins(db, before) : [];
+    const twin = (await findTwins(db, restaurant)).find(
+        other => other.ownerId !== restaurant.ownerId && isPublic(other) && !known.some(({id}) => id === other.id),
+    );
+    if (twin) {
+        throw new Refusal(409, 'refusals.twin', {values: {name: twin.name}});
+    }
 }
 
 /** Finds twins in bulk: a look-up costs the same however many restaurants share the name. */

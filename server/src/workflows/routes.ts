@@ -10,9 +10,12 @@ import {presentMenu} from '../menus/present';
 import type {Geocoder} from '../places/geocoder';
 import {editRestaurant} from '../restaurants/editing';
 import {presentRestaurant} from '../restaurants/present';
+import {assertNoTwin} from '../restaurants/twins';
 import {changeAvailability} from './changeAvailability';
+import {decideClaim} from './decideClaim';
 import {deleteAccount} from './deleteAccount';
 import {postMenu} from './postMenu';
+import {settleReport} from './settleReport';
 
 export function workflowRoutes(
     app: FastifyInstance,
@@ -21,6 +24,9 @@ export function workflowRoutes(
     route(app, 'PATCH /restaurants/:id', ({caller, params, body: {closed, ...changes}, write}) =>
         write(async db => {
             const edited = await editRestaurant(db, geocoder, caller, params.id, changes);
+            if (edited.closed && closed === false) {
+                await assertNoTwin(db, edited);
+            }
             if (closed !== undefined) {
                 await changeAvailability(db, [edited.id], {closed});
             }
@@ -47,5 +53,17 @@ export function workflowRoutes(
         'DELETE /me',
         ({caller, write}) => write(async db => deleteAccount(db, await userOf(db, caller))),
         endingSignIn(database),
+    );
+    route(app, 'PATCH /reports/:id', ({caller, params, body, write}) =>
+        write(async db => {
+            await userOf(db, caller, 'moderator');
+            return settleReport(db, params.id, body.action);
+        }),
+    );
+    route(app, 'PATCH /claims/:id', ({caller, params, body, write}) =>
+        write(async db => {
+            await userOf(db, caller, 'moderator');
+            return decideClaim(db, params.id, body.action);
+        }),
     );
 }

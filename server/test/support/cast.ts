@@ -80,6 +80,19 @@ export function restaurantInput(overrides = {}) {
     };
 }
 
+/** On the circle of 500 m around `CENTRE`, over 100 m from one another. */
+const SPOTS = 30;
+let namesakes = 0;
+
+const renamed = overrides => ({...overrides, name: `${restaurantInput(overrides).name} ${++namesakes}`});
+
+function apart(overrides, tries) {
+    const [angle, radius] = [(2 * Math.PI * tries) / SPOTS, northOf(CENTRE, 500).lat - CENTRE.lat];
+    const lat = CENTRE.lat + radius * Math.cos(angle);
+    const lon = CENTRE.lon + (radius * Math.sin(angle)) / Math.cos((lat * Math.PI) / 180);
+    return 'lat' in overrides ? renamed(overrides) : {...overrides, lat, lon};
+}
+
 export function menuInput(restaurant, overrides = {}) {
     return {
         restaurantId: restaurant.id,
@@ -121,8 +134,21 @@ export class Member extends Visitor {
         return super.send(method, path, body);
     }
 
-    createRestaurant(overrides = {}) {
-        return this.ok('POST', '/restaurants', restaurantInput(overrides));
+    /** Tests share a server, so it steps aside from another manager's twin. */
+    async createRestaurant(overrides = {}) {
+        for (let tries = 0; tries < SPOTS; tries++) {
+            const {status, body} = await this.post(
+                '/restaurants',
+                restaurantInput(tries ? apart(overrides, tries) : overrides),
+            );
+            if (status === 200) {
+                return body;
+            }
+            if (body.code !== 'twin') {
+                break;
+            }
+        }
+        return this.ok('POST', '/restaurants', restaurantInput(renamed(overrides)));
     }
 
     publish(restaurant, {date = TODAY, ...overrides}: any = {}) {

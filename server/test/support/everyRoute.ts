@@ -114,8 +114,14 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     'GET /restaurants/:id': [members(200), theRestaurant],
     'GET /restaurants/twins': [members(200), ({restaurant: {name, lat, lon}}) => ({query: {name, lat, lon}})],
     'GET /me/restaurants': [members(200), () => ({query: {...firstPage().query, text: 'écaille'}})],
-    'POST /restaurants': [only(200, 'owner', 'otherManager'), () => ({body: restaurantInput()})],
-    'PATCH /restaurants/:id': [only(200, 'owner'), stage => ({...theRestaurant(stage), body: restaurantInput()})],
+    'POST /restaurants': [
+        only(200, 'owner', 'otherManager'),
+        ({caller}) => ({body: restaurantInput({name: `Chez ${caller.user?.displayName}`})}),
+    ],
+    'PATCH /restaurants/:id': [
+        only(200, 'owner'),
+        stage => ({...theRestaurant(stage), body: restaurantInput({name: 'Chez Alain'})}),
+    ],
     'GET /photos/:name': [everyone(200), ({photo}) => ({params: {name: photo}, query: {size: 'card'}})],
     'POST /restaurants/:id/photos': [only(200, 'owner'), stage => ({...theRestaurant(stage), body: photoForm()})],
     'DELETE /restaurants/:id/photos/:name': [
@@ -191,6 +197,19 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     ],
     'GET /reports': [only(200, 'moderator'), () => ({query: {...firstPage().query, status: 'open'}})],
     'PATCH /reports/:id': [only(200, 'moderator'), ({report}) => ({params: {id: report.id}, body: {action: 'hide'}})],
+    'POST /restaurants/:id/claim': [
+        {...members(200), owner: 409},
+        stage => ({...theRestaurant(stage), body: {message: 'C’est le mien'}}),
+    ],
+    'GET /restaurants/:id/claim': [members(200), theRestaurant],
+    'GET /claims': [only(200, 'moderator'), () => ({query: {...firstPage().query, status: 'pending'}})],
+    'PATCH /claims/:id': [
+        only(200, 'moderator'),
+        async ({diner, restaurant}) => ({
+            params: {id: (await diner.ok('POST', `/restaurants/${restaurant.id}/claim`, {message: 'Le mien'})).id},
+            body: {action: 'decline'},
+        }),
+    ],
 
     // Last, since it ends the cast.
     'DELETE /me': [members(204)],

@@ -58,7 +58,7 @@ export async function addPasskey(member: People['host']) {
 
 /** Leaves a row in every table that the API writes to. */
 export async function useEverything(people: People) {
-    const {stranger, diner, host} = people;
+    const {stranger, diner, host, moderator} = people;
     const scene = await newScene(people);
     await host.ok('PUT', `/menus/${scene.menu.id}/like`);
     await host.ok('POST', '/views', {restaurantId: scene.restaurant.id});
@@ -69,6 +69,10 @@ export async function useEverything(people: People) {
     await diner.ok('PUT', `/invitations/${scene.invitation.token}/reply`, {answer: 'in'});
     await diner.ok('POST', '/bookings', {...scene.lunch, partySize: 1});
     await people.owner.ok('PUT', `/me/blocked-diners/${diner.user.id}`);
+    await diner.ok('POST', `/restaurants/${scene.restaurant.id}/claim`, {message: 'Je suis la gérante'});
+    const {id: targetId} = await (await newManager(stranger.backend, 'Sam')).createRestaurant({name: 'Pourriel'});
+    const {id} = await diner.ok('POST', '/reports', {targetType: 'restaurant', targetId, reason: 'Faux'});
+    await moderator.ok('PATCH', `/reports/${id}`, {action: 'suspend'});
     await stranger.ok('POST', '/auth/passkey/options');
     await stranger.ok('POST', '/auth/otp/request', {email: 'undecided@example.com'});
     return scene;

@@ -15,9 +15,9 @@ export async function fetched(member: Member, query = '') {
 
 /** Waits until nothing is left to fan out, and every push has been answered for good. */
 export function settled({database}: Pick<TestServer, 'database'>) {
-    const waiting = `SELECT id FROM notices WHERE "fanOutAfter" IS NOT NULL
+    const waiting = `SELECT id FROM notices WHERE "fanOutAfter" IS NOT NULL AND "createdAt" <= :now
                      UNION ALL SELECT id FROM notifications WHERE "pushAt" IS NOT NULL`;
-    return until(async () => (await database.read(db => db.rows(waiting))).length === 0);
+    return until(async () => (await database.read(db => db.rows(waiting, {now: db.now.toISOString()}))).length === 0);
 }
 
 /** One push service for the enclosing file, and people whose devices subscribe to it. */

@@ -1,37 +1,55 @@
-import type {QueuedReport, Report} from '@dailymenu/core/api/moderation';
-import {useState, type ReactNode} from 'react';
+import type {Report} from '@dailymenu/core/api/moderation';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, ChipGroup} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {StaleBanner} from '../../components/StaleBanner';
-import {useReports, useSettleReport} from '../../queries/moderation';
+import {useQueue, useVerdict, type QueueAction, type QueueItem} from '../../queries/moderation';
 import {offerUndo, showToast} from '../../services/toast';
 import {GUTTER, makeStyles} from '../../styles/theme';
+import {ClaimRow} from './ClaimRow';
 import {ReportRow} from './ReportRow';
+import type {VerdictProps} from './Verdicts';
 
 const STATUSES = ['open', 'resolved'] as const;
+const UNDOING: Partial<Record<QueueAction, QueueAction>> = {hide: 'unhide', suspend: 'unsuspend'};
 
 export default function Queue(): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const [status, setStatus] = useState<Report['status']>('open');
-    const query = useReports(status);
-    const settle = useSettleReport(({id, action, name}) => {
-        const message = t(`moderation.done.${action}`, {name});
-        if (action === 'hide') {
-            offerUndo(message, () => settle.mutate({id, action: 'unhide', name}));
+    const query = useQueue(status);
+    const verdict = useVerdict(({id, action, name}) => {
+        const [message, undoing] = [t(`moderation.done.${action}`, {name}), UNDOING[action]];
+        if (undoing) {
+            offerUndo(message, () => verdict.mutate({id, action: undoing, name}));
         } else {
             showToast(message);
         }
     });
-    const nameOf = ({
-        target: {
-            restaurant: {name},
-            menu,
-        },
-    }: QueuedReport): string => (menu ? t('moderation.menuOf', {name}) : name);
+
+    function nameOf(item: QueueItem, action: QueueAction): string {
+        if (!('target' in item)) {
+            return item.restaurant.name;
+        }
+        if (action === 'suspend' || action === 'unsuspend') {
+            return item.manager?.displayName || t('moderation.unnamed');
+        }
+        const {name} = item.target.restaurant;
+        return item.target.menu ? t('moderation.menuOf', {name}) : name;
+    }
+
+    function row(item: QueueItem): ReactElement {
+        const {id} = item;
+        const props: VerdictProps = {
+            underWay: verdict.isPending && verdict.variables.id === id && verdict.variables.action,
+            onAction: action => verdict.mutate({id, action, name: nameOf(item, action)}),
+        };
+        return 'target' in item ? <ReportRow report={item} {...props} /> : <ClaimRow claim={item} {...props} />;
+    }
+
     return (
         <>
             <View style={styles.bar}>
@@ -50,14 +68,8 @@ export default function Queue(): ReactNode {
             <PagedList
                 key={status}
                 query={query}
-                keyExtractor={report => report.id}
-                renderItem={({item}) => (
-                    <ReportRow
-                        report={item}
-                        underWay={settle.isPending && settle.variables.id === item.id && settle.variables.action}
-                        onAction={action => settle.mutate({id: item.id, action, name: nameOf(item)})}
-                    />
-                )}
+                keyExtractor={item => item.id}
+                renderItem={({item}) => row(item)}
                 maintainVisibleContentPosition={{disabled: true}}
                 empty={
                     <EmptyState

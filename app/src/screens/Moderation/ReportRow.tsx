@@ -1,47 +1,52 @@
-import type {ModerationAction, QueuedReport} from '@dailymenu/core/api/moderation';
+import type {QueuedReport} from '@dailymenu/core/api/moderation';
 import {parisDate} from '@dailymenu/core/parisTime';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
 import {Row} from '../../components/Row';
 import {SectionHeader} from '../../components/SectionHeader';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../components/useFormat';
 import {useNavigation} from '../../navigation/useNavigation';
+import type {QueueAction} from '../../queries/moderation';
+import {confirm} from '../../services/dialog';
 import {useLanguage} from '../../services/language';
 import {GUTTER} from '../../styles/theme';
 import {FullMenu} from '../Restaurant/FullMenu';
+import {Verdicts, type VerdictProps} from './Verdicts';
 
-interface Props {
-    report: QueuedReport;
-    underWay: ModerationAction | false;
-    onAction: (action: ModerationAction) => void;
-}
-
-export function ReportRow({report, underWay, onAction}: Props): ReactNode {
+export function ReportRow({report, underWay, onAction}: VerdictProps & {report: QueuedReport}): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const language = useLanguage();
     const navigation = useNavigation();
     const {restaurant, menu} = report.target;
+    const {manager} = report;
     const isHidden = (menu ?? restaurant).status === 'hidden';
     const isOpen = report.status === 'open';
     const reportedOn = format.date(parisDate(new Date(report.createdAt)));
+    const labels = [
+        report.changed && <StatusLabel key="changed" label={t('moderation.changed')} tone="warning" />,
+        isHidden && <StatusLabel key="hidden" label={t('detail.labels.hidden')} tone="error" />,
+        !isHidden && !isOpen && restaurant.status !== 'hidden' && (
+            <StatusLabel key="visible" label={t('moderation.visible')} />
+        ),
+        manager?.suspended && <StatusLabel key="suspended" label={t('moderation.suspended')} tone="error" />,
+    ].filter(Boolean);
 
-    function button(action: ModerationAction): ReactNode {
-        const label = t(`moderation.actions.${action}`);
-        return (
-            <Button
-                variant={action === 'hide' ? 'destructive' : 'secondary'}
-                label={label}
-                aria-label={t('moderation.actionOn', {action: label, name: restaurant.name})}
-                busy={underWay === action}
-                onPress={() => onAction(action)}
-            />
-        );
+    async function act(action: QueueAction): Promise<void> {
+        const name = manager?.displayName || t('moderation.unnamed');
+        const question = {
+            title: t('moderation.suspend.title', {name}),
+            message: t('moderation.suspend.message', {count: manager?.restaurantCount}),
+            label: t('moderation.actions.suspend'),
+            destructive: true,
+        };
+        if (action !== 'suspend' || (await confirm(question))) {
+            onAction(action);
+        }
     }
 
     return (
@@ -59,14 +64,17 @@ export function ReportRow({report, underWay, onAction}: Props): ReactNode {
             <View style={styles.body}>
                 <Text style={styles.reason}>{t('moderation.reason', {reason: report.reason})}</Text>
                 {menu && <FullMenu menu={menu} />}
-                <View style={styles.actions}>
-                    <View style={styles.state}>
-                        {isHidden && <StatusLabel label={t('detail.labels.hidden')} tone="error" />}
-                        {!isHidden && !isOpen && <StatusLabel label={t('moderation.visible')} />}
-                    </View>
-                    {isOpen && button('dismiss')}
-                    {button(isHidden ? 'unhide' : 'hide')}
-                </View>
+                {labels.length > 0 && <View style={styles.labels}>{labels}</View>}
+                <Verdicts
+                    name={restaurant.name}
+                    actions={[
+                        isOpen && 'dismiss',
+                        isHidden ? 'unhide' : 'hide',
+                        !!manager && (manager.suspended ? 'unsuspend' : 'suspend'),
+                    ]}
+                    underWay={underWay}
+                    onAction={act}
+                />
             </View>
         </View>
     );
@@ -75,6 +83,5 @@ export function ReportRow({report, underWay, onAction}: Props): ReactNode {
 const styles = StyleSheet.create({
     body: {padding: GUTTER, gap: 12},
     reason: {fontStyle: 'italic'},
-    actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 8},
-    state: {flexGrow: 1},
+    labels: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
 });

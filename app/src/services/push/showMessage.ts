@@ -12,6 +12,7 @@ const CONCERNED: Record<Message['kind'], string[][]> = {
     menu: [KEYS.favourites],
     booking: [KEYS.bookings, KEYS.manager, KEYS.invitations],
     invitation: [KEYS.invitations],
+    claim: [KEYS.manager, KEYS.me],
 };
 
 /** Refreshes what a message concerns, and shows it: as a notification or, failing that, as a toast. */

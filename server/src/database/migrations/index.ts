@@ -11,6 +11,7 @@ import Passkeys from './010-Passkeys';
 import LunchDetails from './011-LunchDetails';
 import Tables from './012-Tables';
 import Receipts from './013-Receipts';
+import FairUse from './014-FairUse';
 
 export const migrations = [
     Accounts,
@@ -26,4 +27,5 @@ export const migrations = [
     LunchDetails,
     Tables,
     Receipts,
+    FairUse,
 ];

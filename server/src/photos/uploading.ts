@@ -1,0 +1,35 @@
+import {assertQuotaLeft, spendQuota} from '../accounts/quotas';
+import {userOf} from '../accounts/users';
+import type {Context} from '../context';
+import type {RequestOf} from '../http/route';
+import {ownedRestaurant} from '../restaurants/lookUp';
+import {photoIdOf} from '../restaurants/photoNames';
+import type {RestaurantRow} from '../restaurants/tables';
+import {encodePhoto} from './encode';
+import {addPhoto, isNewPhoto} from './photos';
+
+/** Adds an upload to a restaurant. What would be refused, or is there already, is not decoded. */
+export async function storeUpload(
+    {database, settings}: Context,
+    {caller, params: {id: restaurantId}, write}: RequestOf<'POST /restaurants/:id/photos'>,
+    upload: Buffer,
+): Promise<RestaurantRow> {
+    const id = photoIdOf(restaurantId, upload);
+    const before = await database.read(db => ownedRestaurant(db, caller, restaurantId));
+    if (!isNewPhoto(before, id)) {
+        return before;
+    }
+    await database.read(async db => assertQuotaLeft(db, settings, await userOf(db, caller), 'photos'));
+    const sizes = await encodePhoto(upload);
+    return write(
+        async db => {
+            const restaurant = await ownedRestaurant(db, caller, restaurantId);
+            if (!isNewPhoto(restaurant, id)) {
+                return restaurant;
+            }
+            await spendQuota(db, settings, await userOf(db, caller), 'photos');
+            return addPhoto(db, restaurant, id, sizes);
+        },
+        {upload: id},
+    );
+}

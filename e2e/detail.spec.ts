@@ -30,7 +30,13 @@ test('Detail opens from a card offline, fills in once online, and leads to My me
     await page.context().setOffline(false);
     await page.reload();
     await expect(page).toHaveURL(`/app/r/${restaurant.id}`);
+    await button(page, 'Open photo 2 of 2').click();
     await expect(screen.getByAltText('Photo 2 of 2')).toHaveJSProperty('naturalWidth', 1);
+    await expectAccessible(page);
+    await button(page, 'Next').click();
+    await expect(screen.getByAltText('Photo 1 of 2')).toBeAttached();
+    await button(page, 'Back').click();
+    await expect(button(page, 'Open photo 1 of 2')).toBeVisible();
     await expectAccessible(page);
 
     await openTab(page, 'My menus');

@@ -79,3 +79,22 @@ withTiles("the operator's tiles are drawn, with their credit as text", async ({o
     await expect(page.getByText('No daily menu posted near you today').last()).toBeVisible();
     await expectAccessible(page);
 });
+
+test('with the API down, the banner leaves the map its size, and so asks for no other pins', async ({open, server}) => {
+    await (await newManager(server)).openWithMenu({}, {price: 19});
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await expect(page.getByTestId('menu-card')).toBeVisible();
+    const asked = new Set<string>();
+    await page.route('**/nearby/pins?*', route => {
+        asked.add(route.request().url());
+        return route.fulfill({status: 503, json: {code: 'unavailable', message: 'Unavailable'}});
+    });
+    await button(page, 'Show the map').click();
+    const size = await page.locator('.leaflet-container').boundingBox();
+
+    await expect(page.getByText('The pins could not be loaded.')).toBeVisible();
+    expect(await page.locator('.leaflet-container').boundingBox()).toEqual(size);
+    await expect(button(page, 'Menu at €19.00')).toBeVisible();
+    await expectAccessible(page);
+    expect(asked.size).toBe(1);
+});

@@ -124,6 +124,49 @@ test('the list keeps its place through Detail, the map and other menus, until th
     await expect(button(page, 'Profile')).toBeFocused();
 });
 
+test('the last card can be scrolled clear of the pill', async ({open, server}) => {
+    const manager = await newManager(server);
+    await Promise.all(
+        Array.from({length: 6}, (_, index) => manager.openWithMenu(at(`Table ${index + 1}`, 300 + index))),
+    );
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await page.clock.install();
+    await page.reload();
+    await cards(page).first().hover();
+    await manager.openWithMenu(at('Newcomer', 100));
+    await page.clock.fastForward('01:30');
+    const pill = (await button(page, '1 new menu').boundingBox())!;
+
+    const like = page.getByRole('checkbox', {name: /^Like: Table 6/});
+    await expect(async () => {
+        await page.mouse.wheel(0, 2000);
+        const {y, height} = (await like.boundingBox({timeout: 500}))!;
+        expect(y + height).toBeLessThanOrEqual(pill.y);
+    }).toPass();
+});
+
+test('a start shows the nearest of the menus posted since, at the top', async ({open, server}) => {
+    const manager = await newManager(server);
+    await Promise.all([1, 2, 3, 4].map(number => manager.openWithMenu(at(`Old ${number}`, 500 + number))));
+    const page = await open('/app/', withCentre(server, await newDiner(server)));
+    await expect(cards(page).first()).toBeVisible();
+    await Promise.all(
+        Array.from({length: 8}, (_, index) => manager.openWithMenu(at(`Table ${index + 1}`, 100 + index))),
+    );
+    // The saved list is laid out before the answer comes.
+    await page.route('**/restaurants/nearby?*', route =>
+        cards(page)
+            .first()
+            .waitFor()
+            .then(() => route.continue()),
+    );
+    await page.reload();
+
+    await expect(cards(page).getByText('Table 1', {exact: true})).toBeInViewport();
+    await expect(page.getByRole('heading', {name: 'New for you'})).toBeInViewport();
+    await expect(button(page, /new menus?$/)).toHaveCount(0);
+});
+
 test('a pull refreshes the list, and losing the connection moves nothing', async ({open, server}) => {
     const manager = await newManager(server);
     await manager.openWithMenu(at('First', 100));

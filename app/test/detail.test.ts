@@ -190,3 +190,10 @@ test('when the server does not answer, the cached card stays, with a retry', asy
     await see('€16.00');
     await seeNo('The server is not answering.');
 });
+
+test('a past menu gives its formula price', async () => {
+    const {diner, restaurant} = await scene({}, {formulaPrice: 12});
+    await server.setTime(WEDNESDAY);
+    await startOnDetail(server, diner, restaurant);
+    await see('Formula €12.00');
+});

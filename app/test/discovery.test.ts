@@ -21,6 +21,7 @@ import {
     visible,
 } from './support';
 import {expectListed, gate, leaveAndReturn, newDistrict, pullToRefresh} from './support/nearby';
+import {expectSuggested, suggested, suggestion} from './support/suggestions';
 
 const server = serverForFile();
 const MINUTE_MS = 60_000;
@@ -31,18 +32,6 @@ afterEach(async () => {
 });
 
 const strip = () => within(visible().getByTestId('new-for-you'));
-const nameOn = card =>
-    within(card)
-        .getByLabelText(/^Not interested/)
-        .props.accessibilityLabel.replace('Not interested: ', '');
-const suggested = () => visible().queryAllByTestId('suggestion').map(nameOn);
-const suggestion = (name: string) =>
-    within(
-        visible()
-            .getAllByTestId('suggestion')
-            .find(card => nameOn(card) === name)!,
-    );
-const expectSuggested = (names: string[]) => waitFor(() => expect(suggested()).toEqual(names));
 const without = (names: string[], ...gone: string[]) => names.filter(name => !gone.includes(name));
 
 async function openAndComeBack(name: string) {
@@ -163,7 +152,7 @@ test('the order holds until a pull to refresh, a long absence or a new day', asy
     await openTab('profile');
     await openTab('nearby');
     await see('2 new menus');
-    expect(suggested()).toEqual(order);
+    await expectSuggested([...order, 'Newcomer']);
 
     await pullToRefresh();
     await expectSuggested(await ranked());

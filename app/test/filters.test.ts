@@ -1,6 +1,6 @@
 import {act, fireEvent} from '@testing-library/react-native';
-import {goBack, see, seeNo, serverForFile, START, startApp, tap, TOMORROW, type, visible} from './support';
-import {cardOf, expectListed, newDistrict} from './support/nearby';
+import {goBack, network, see, seeNo, serverForFile, START, startApp, tap, TOMORROW, type, visible} from './support';
+import {cardOf, expectListed, gate, newDistrict} from './support/nearby';
 
 const server = serverForFile();
 afterEach(() => server.setTime(START));
@@ -173,4 +173,32 @@ test('radius, budget and the vegetarian choice outlast the day; the other wishes
     await seeNo('“couscous”');
     expect(chips()).toEqual(['Vegetarian', 'Up to €20', '5 km']);
     await expectListed('Chez Paul');
+});
+
+test('Filters gives no number until it is known', async () => {
+    const {open, visit} = await newDistrict(server);
+    await open('El Sol', 100, {cuisines: ['mexican']});
+    await open('Chez Paul', 200);
+    await visit();
+    await tap('Filters');
+    await see('Show 2 menus');
+    const answers = gate();
+    network.intercept = () => answers.wait;
+    await tap('Mexican: 1 menu');
+    await seeNo(/^Show \d/);
+    expect(visible().queryAllByLabelText(/: \d+ menus?$/).length).toBe(0);
+    answers.open();
+    await see('Show 1 menu');
+});
+
+test("a wish's small words mark nothing by themselves", async () => {
+    const {open, visit} = await newDistrict(server);
+    const courses = ["Souris d'agneau", 'Daurade', "Dos d'églefin"].map(name => ({type: 'main', name}));
+    await open('Le Duc', 100, {}, {courses});
+    await visit();
+    await tap('Filters');
+    await type('Wish of the day', "Souris d'agneau");
+    await tap(/^Show/);
+    await expectListed('Le Duc');
+    expect(marksOn('Le Duc')).toEqual(['Souris', 'agneau']);
 });

@@ -1,4 +1,4 @@
-import {act, fireEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, waitFor, within} from '@testing-library/react-native';
 import {
     CENTRE,
     config,
@@ -16,6 +16,7 @@ import {
     visible,
 } from './support';
 import {rememberCentre} from './support/centre';
+import {startOnDetail} from './support/detail';
 
 const server = serverForFile();
 const FAR = northOf(CENTRE, 6000);
@@ -129,4 +130,39 @@ test.each([
     await tap(/^19 min walk \+/);
     await see(/12 rue Terme/);
     await waitFor(() => expect(visible().queryAllByTestId('map')).toHaveLength(maps));
+});
+
+test('offline, the saved menus have pins, which lead to their cards', async () => {
+    await start();
+    await see('Chez Seul');
+    network.isConnected = false;
+    await startApp(server);
+    await tap(toggle);
+    await see('No connection. Pins may be missing.');
+    await tap('2 menus from €9.00');
+    await see('Halle Deux');
+    await tap('Menu at €19.00');
+    await see('Chez Seul');
+});
+
+test('a marker keeps one native child, and on Android is made again when its layer changes', async () => {
+    config.GOOGLE_MAPS_API_KEY = 'key';
+    await start({platform: 'android'});
+    await tap(toggle);
+    const marker = () => pins().find(pin => pin.props.accessibilityLabel === 'Menu at €19.00')!;
+    await waitFor(() => expect(marker().props.children.props.collapsable).toBe(false));
+    const before = marker();
+    await tap('Menu at €19.00');
+    expect([marker().props.zIndex, marker() === before]).toEqual([3, false]);
+});
+
+test.each([
+    [4200, []],
+    [50, []],
+    [800, ['10 min · 800 m']],
+])("Detail's map, %i m from the centre, gives the real walk or none", async (metres, labels) => {
+    const restaurant = await (await newManager(server)).createRestaurant(northOf(CENTRE, -metres));
+    await startOnDetail(server, await newDiner(server), restaurant);
+    const texts = within(map()).queryAllByText(/ min · /);
+    expect(texts.map(text => text.props.children.replace(/\s/g, ' '))).toEqual(labels);
 });

@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {
     appState,
     goBack,
@@ -88,4 +89,33 @@ test('a liked menu is listed under its own day, and a coming lunch above the fav
     await see('Bœuf bourguignon');
     await tap(/^Like:/);
     await see('No liked menus yet');
+});
+
+test('among 40 favourites, the one that has posted comes first, however long ago it was starred', async () => {
+    const [manager, diner] = [await newManager(server), await newDiner(server)];
+    const {restaurant} = await manager.openWithMenu();
+    await diner.ok('PUT', `/favourites/${restaurant.id}`);
+    for (let number = 1; number < 40; number++) {
+        await diner.ok('PUT', `/favourites/${(await manager.createRestaurant({name: `Table ${number}`})).id}`);
+    }
+    // Small pages, so that it takes several.
+    network.intercept = (request, url) => request === 'GET /me/favourites' && url.searchParams.set('limit', '15');
+    await startApp(server, {as: diner});
+    await openTab('myMenus');
+    await see('Bœuf bourguignon');
+});
+
+test('a favourite that has closed says so, and can be removed', async () => {
+    const [manager, diner] = [await newManager(server), await newDiner(server)];
+    const {restaurant} = await manager.openWithMenu();
+    await diner.ok('PUT', `/favourites/${restaurant.id}`);
+    await manager.ok('PATCH', `/restaurants/${restaurant.id}`, {closed: true});
+    await startApp(server, {as: diner});
+    await openTab('myMenus');
+    await see('Le Bouchon des Canuts');
+    await see('This restaurant has closed.');
+    await tap('Favourites');
+    await see('This restaurant has closed.');
+    await tap(/^Favourite:/);
+    await waitFor(async () => expect((await diner.ok('GET', '/me/favourite-ids')).items).toEqual([]));
 });

@@ -78,7 +78,7 @@ test('a card says when service is about to end, counting the walk, or has ended'
     expect(cardOf('Far').getByText('Service ends at 14:00')).toBeTruthy();
 });
 
-test('opens on the saved list before any answer, despite a drifting fix, and holds new menus behind a pill', async () => {
+test('opens on the saved list before any answer, despite a drifting fix, then holds new menus behind a pill', async () => {
     const district = await newDistrict(server);
     await district.open('Stays', 300);
     const {menu} = await district.open('Withdrawn', 400);
@@ -86,8 +86,6 @@ test('opens on the saved list before any answer, despite a drifting fix, and hol
     await district.visit(district.diner, {source: 'device', name: null});
     await expectListed('Stays', 'Withdrawn');
 
-    await district.open('Nearer', 100);
-    await district.open('Further', 800);
     await district.manager.ok('POST', `/menus/${menu.id}/withdraw`);
     const answers = gate();
     network.intercept = () => answers.wait;
@@ -97,6 +95,10 @@ test('opens on the saved list before any answer, despite a drifting fix, and hol
     await see(/^2 menus within 2 km · 10:0\d$/);
 
     answers.open();
+    await expectListed('Stays');
+    await district.open('Nearer', 100);
+    await district.open('Further', 800);
+    await leaveAndReturn();
     await see('2 new menus');
     await expectListed('Stays');
     await tap('2 new menus');
@@ -137,7 +139,8 @@ test('pages with no repeat or gap while menus come and go, and saves a bounded p
     await scrollToCard(0);
     await expectListed(...left);
     await seeNo(/new menu/);
-    expect((await storage.dump()).match(/Table \d+/g)).toHaveLength(200);
+    // 200 in the saved list, and the latest cards.
+    expect((await storage.dump()).match(/Table \d+/g)).toHaveLength(200 + left.length);
 });
 
 test('reaching the end during a refresh still brings the next page', async () => {

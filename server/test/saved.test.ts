@@ -24,7 +24,7 @@ test('twenty diners who each like twice at once count twenty', async () => {
     expect((await diners[0].ok('GET', `/restaurants/${restaurant.id}`)).menu.likeCount).toBe(20);
 });
 
-test("favourites come latest first, page by page, with today's menu and without closed restaurants", async () => {
+test("favourites come latest first, page by page, with today's menu, and closed ones by name alone", async () => {
     const [manager, diner] = [await newManager(server), await newDiner(server)];
     const {restaurant: posted} = await manager.openWithMenu({name: 'Posted'});
     const [closed, silent] = [await manager.createRestaurant(), await manager.createRestaurant({name: 'Silent'})];
@@ -39,6 +39,19 @@ test("favourites come latest first, page by page, with today's menu and without 
     expect(first.items).toMatchObject([{restaurant: {name: 'Silent'}, menu: null}]);
     expect(rest.items).toMatchObject([{restaurant: {name: 'Posted'}, menu: {price: 14.5}}]);
     expect(rest.nextCursor).toBeUndefined();
+    expect([first.closed, rest.closed]).toEqual([[], [{id: closed.id, name: closed.name}]]);
     await diner.ok('DELETE', `/favourites/${silent.id}`);
     expect((await diner.ok('GET', '/me/favourite-ids')).items).not.toContain(silent.id);
+});
+
+test('a closed favourite that is also hidden is not named', async () => {
+    const [manager, diner, moderator] = [await newManager(server), await newDiner(server), await newDiner(server)];
+    const {id} = await manager.createRestaurant();
+    await diner.ok('PUT', `/favourites/${id}`);
+    await server.makeModerator(moderator.user.authSubject);
+    const report = await diner.ok('POST', '/reports', {targetType: 'restaurant', targetId: id, reason: 'Fake'});
+    await manager.ok('PATCH', `/restaurants/${id}`, {closed: true});
+    await moderator.ok('PATCH', `/reports/${report.id}`, {action: 'hide'});
+
+    expect(await diner.ok('GET', '/me/favourites')).toMatchObject({items: [], closed: []});
 });

@@ -14,9 +14,11 @@ interface Props extends Omit<TouchableProps, 'children'> {
     /** After the label, such as the cross of a chip that removes itself. */
     endIcon?: IconName;
     count?: number;
+    /** The count is being renewed: it keeps its room, unseen. */
+    counting?: boolean;
 }
 
-export function Chip({label, selected, icon, endIcon, count, role, style, ...props}: Props): ReactNode {
+export function Chip({label, selected, icon, endIcon, count, counting, role, style, ...props}: Props): ReactNode {
     const styles = useStyles();
     const format = useFormat();
     const color = selected ? 'primary' : count === 0 ? 'muted' : 'text';
@@ -34,7 +36,11 @@ export function Chip({label, selected, icon, endIcon, count, role, style, ...pro
                     {label}
                 </Text>
                 {count !== undefined && (
-                    <Text variant="caption" color={selected ? 'primary' : 'muted'} style={styles.count}>
+                    <Text
+                        aria-hidden={counting}
+                        variant="caption"
+                        color={selected ? 'primary' : 'muted'}
+                        style={[styles.count, counting && styles.unseen]}>
                         ({format.number(count)})
                     </Text>
                 )}
@@ -80,5 +86,6 @@ const useStyles = makeStyles(({colors}) => ({
     empty: {backgroundColor: colors.background, borderColor: colors.divider},
     // Wide enough for most counts, so that chips stay in place while theirs change.
     count: {minWidth: 24, textAlign: 'center', fontVariant: ['tabular-nums']},
+    unseen: {opacity: 0},
     label: {flexShrink: 1, fontWeight: '500'},
 }));

@@ -1,7 +1,7 @@
 import type {Page} from '@dailymenu/core/api/fields';
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {notifyManager, type InfiniteData, type UseInfiniteQueryResult} from '@tanstack/react-query';
-import {useMemo, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useMemo, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {messageOf} from '../services/apiError';
 import {isOnline} from '../services/online';
@@ -14,7 +14,7 @@ import {Skeleton} from './Skeleton';
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
     query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
     keyExtractor: (item: Item) => string;
-    empty: ReactElement;
+    empty: ReactNode;
     /** In place of the items of the query's pages. */
     items?: Item[];
     /** After a pull to refresh has succeeded. */
@@ -69,7 +69,7 @@ export function PagedList<Item>({query, empty, items, onRefreshed, ...list}: Pro
             onEndReached={loadMore}
             onEndReachedThreshold={1}
             keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={data ? empty : <QueryState query={query}>{() => empty}</QueryState>}
+            ListEmptyComponent={data ? <>{empty}</> : <QueryState query={query}>{() => empty}</QueryState>}
             ListFooterComponent={footer}
             {...list}
         />

@@ -60,6 +60,7 @@ const screens = {
     'Profile/About': defineScreen({path: '/about', tab: 'profile', title: 'profile.about.title'}),
 
     'Restaurant/Detail': defineScreen<{id: string}>({path: '/r/:id', title: 'detail.title'}),
+    'Restaurant/Photo': defineScreen<{id: string; number: string}>({path: '/photo/:id/:number', title: 'detail.title'}),
     'Restaurant/Report': defineScreen<Omit<ReportInput, 'reason'>>({
         path: '/report/:targetType/:targetId',
         title: 'detail.report.title',

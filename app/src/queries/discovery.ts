@@ -1,119 +1,116 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import type {Search} from '@dailymenu/core/api/nearby';
-import {
-    focusManager,
-    useInfiniteQuery,
-    useQuery,
-    type InfiniteData,
-    type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import {useEffect, useMemo} from 'react';
-import {useScreenVisible} from '../navigation/screenContext';
+import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
+import {matchesSearch} from '@dailymenu/core/matching';
+import {useInfiniteQuery, type InfiniteData, type QueryState, type UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useMemo} from 'react';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
-import {isOnline} from '../services/online';
 import {queryClient} from '../services/queryClient';
-import {distinctItems} from './answers';
-import {
-    FOLLOWS_HISTORY,
-    forgetHistory,
-    HISTORY_KEY,
-    renewHistory,
-    setDismissed,
-    useIsRuledOut,
-} from './discoveryHistory';
+import {KEYS} from '../services/queryKeys';
+import {idOf, inOrder, nextSequence} from './answers';
+import {forgetHistory, setDismissed, useIsRemovedSince} from './discoveryHistory';
+import {useLatestCards} from './latestCards';
 import {PAGED} from './paging';
+import {useRenewal} from './renewal';
 
 export type Suggestion = DiscoveryPage['items'][number];
-export type Standing = Pick<DiscoveryPage, 'total' | 'progress' | 'widerRadiusKm'>;
-type Pages = InfiniteData<DiscoveryPage>;
+export type SuggestionTotals = Pick<DiscoveryPage, 'total' | 'progress' | 'widerRadiusKm'>;
+
+interface OrderedPage extends DiscoveryPage {
+    /** Restaurant ids. One that has left keeps its place, in case it comes back. */
+    order: string[];
+    askedAt: number;
+}
+type Pages = InfiniteData<OrderedPage>;
 
 export interface Suggestions {
     query: UseInfiniteQueryResult<Pages>;
     /** Undefined until there are some, or it is known that there are none. */
     cards: Suggestion[] | undefined;
-    standing: Standing | undefined;
+    totals: SuggestionTotals | undefined;
 }
 
 export const STRIP_LENGTH = 10;
-const PAGES_KEY = ['discovery'];
 const PAGE_SIZE = 2 * STRIP_LENGTH;
-const POLL_WHILE_EMPTY_MS = 60_000;
-const NEW_VISIT_AFTER_MS = 15 * 60_000;
+/** After so long out of view, a diner starts afresh: most menus are posted late in the morning. */
+const ORDER_HELD_MS = 15 * 60_000;
 
-/** Back after a long absence, a diner starts afresh: most menus are posted late in the morning. */
-function renewAtEachVisit(): () => void {
-    let leftAtMs = Infinity;
-    return focusManager.subscribe(focused => {
-        if (focused && isOnline() && Date.now() - leftAtMs >= NEW_VISIT_AFTER_MS) {
-            void queryClient.resetQueries({queryKey: PAGES_KEY});
-        }
-        leftAtMs = focused ? Infinity : Math.min(leftAtMs, Date.now());
-    });
+/** Pages that were asked for before this give up their order when they are renewed. */
+let reorderedAt = 0;
+
+const orderOf = (data: Pages | undefined): string[] => [...new Set(data?.pages.flatMap(page => page.order))];
+
+function heldOrder({data, dataUpdatedAt = 0}: Partial<QueryState<Pages>> = {}): string[] {
+    const isHeld = (data?.pages[0]?.askedAt ?? 0) > reorderedAt && Date.now() - dataUpdatedAt < ORDER_HELD_MS;
+    return isHeld ? orderOf(data) : [];
 }
 
-/** The pages are asked for once, so that nothing reorders. Two small queries follow the history. */
+/** A page of the present ranking, behind the cards in `held`, which are read again wherever they rank now. */
+async function readPage(
+    search: Search,
+    cursor: string | undefined,
+    held: string[],
+    signal: AbortSignal,
+): Promise<OrderedPage> {
+    const askedAt = nextSequence();
+    const page = await api('GET /discover', {query: {...search, limit: PAGE_SIZE, cursor}, signal});
+    const ranked = page.items.map(idOf);
+    const items = [...page.items];
+    const unread = page.nextCursor ? held.filter(id => !ranked.includes(id)) : [];
+    while (unread.length > 0) {
+        const only = unread.splice(0, MAX_PAGE_SIZE);
+        items.push(...(await api('GET /discover', {query: {...search, only}, signal})).items);
+    }
+    return {...page, items, order: [...new Set([...held, ...ranked])], askedAt};
+}
+
+/** A renewal changes what the cards say and which are left, and moves none: newcomers join at the end. */
 export function useSuggestions(search: Search): Suggestions {
     const today = useToday();
-    const standingKey = [...HISTORY_KEY, 'standing', today, search];
     const query = useInfiniteQuery({
-        queryKey: [...PAGES_KEY, today, search],
-        async queryFn({pageParam: cursor, signal}) {
-            const page = await api('GET /discover', {query: {...search, limit: PAGE_SIZE, cursor}, signal});
-            queryClient.setQueryData(standingKey, page);
-            return page;
-        },
+        queryKey: [...KEYS.discovery, today, search],
+        queryFn: ({pageParam: cursor, client, queryKey, signal}) =>
+            readPage(search, cursor, cursor ? [] : heldOrder(client.getQueryState<Pages>(queryKey)), signal),
         ...PAGED,
-        staleTime: Infinity,
+        ...useRenewal(),
     });
-    useEffect(renewAtEachVisit, []);
-    const {data, hasNextPage, isFetching, isError, fetchNextPage, refetch} = query;
-
-    const following = useScreenVisible() && data !== undefined;
-    const isRuledOut = useIsRuledOut(following);
-    const left = useMemo(
-        () => distinctItems(data?.pages).filter(item => !isRuledOut(item.restaurant.id)),
-        [data, isRuledOut],
+    const {data, hasNextPage} = query;
+    const first = data?.pages[0];
+    const isRemoved = useIsRemovedSince(first?.askedAt ?? 0);
+    const left = useMemo(() => {
+        const ids = orderOf(data).filter(id => !isRemoved(id));
+        return (
+            data &&
+            inOrder(
+                ids,
+                data.pages.flatMap(page => page.items),
+            )
+        );
+    }, [data, isRemoved]);
+    const cards = useLatestCards(
+        left,
+        today,
+        useMemo(() => matchesSearch(search), [search]),
     );
-    const noneLeft = data !== undefined && left.length === 0 && !hasNextPage;
-    const {data: standing} = useQuery({
-        queryKey: standingKey,
-        queryFn: ({signal}) => api('GET /discover', {query: {...search, limit: 1}, signal}),
-        enabled: following,
-        refetchInterval: noneLeft && POLL_WHILE_EMPTY_MS,
-        ...FOLLOWS_HISTORY,
-    });
-
-    const idle = !isFetching && !isError;
-    const runsShort = idle && hasNextPage && left.length < STRIP_LENGTH;
-    // With no card on screen, a new order moves nothing.
-    const someArrived = idle && noneLeft && standing?.items.some(item => !isRuledOut(item.restaurant.id));
-    useEffect(() => {
-        if (runsShort || someArrived) {
-            void (runsShort ? fetchNextPage : refetch)({cancelRefetch: false});
-        }
-    }, [runsShort, someArrived, fetchNextPage, refetch]);
-
-    return {query, standing, cards: left.length > 0 || noneLeft ? left : undefined};
+    return {query, totals: first, cards: cards?.length === 0 && hasNextPage ? undefined : cards};
 }
 
-/** For a pull to refresh: asks for a new order. */
-export function refreshSuggestions(): void {
-    void queryClient.invalidateQueries({queryKey: PAGES_KEY});
-    renewHistory();
+export function reorderSuggestions(): void {
+    reorderedAt = nextSequence();
+    void queryClient.invalidateQueries({queryKey: KEYS.discovery});
 }
 
 export async function undoDismissal(restaurantId: string): Promise<void> {
+    const shown = queryClient.getQueriesData<Pages>({queryKey: KEYS.discovery, type: 'active'});
     await setDismissed(restaurantId, false);
-    // Pages that were asked for in the meantime came without it.
-    await queryClient.invalidateQueries({
-        queryKey: PAGES_KEY,
-        predicate: ({state}) =>
-            !distinctItems((state.data as Pages | undefined)?.pages).some(item => item.restaurant.id === restaurantId),
-    });
+    // An order that was made in the meantime has no place for it.
+    if (shown.some(([, data]) => !orderOf(data).includes(restaurantId))) {
+        reorderSuggestions();
+    }
 }
 
 export async function clearHistory(): Promise<void> {
     await forgetHistory();
-    void queryClient.resetQueries({queryKey: PAGES_KEY});
+    void queryClient.resetQueries({queryKey: KEYS.discovery});
 }

@@ -1,43 +1,27 @@
-// What has left "New for you": the server's word for today, and ahead of it what this device has yet to send.
-import type {Page} from '@dailymenu/core/api/fields';
-import {focusManager, onlineManager, useQuery} from '@tanstack/react-query';
+// What this device has opened or dismissed, until the server's suggestions have taken it into account.
+import {focusManager, onlineManager} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
-import {useEffect, useMemo, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import * as v from 'valibot';
 import {create} from 'zustand';
 import {useScreenVisible} from '../navigation/screenContext';
 import {api} from '../services/api';
-import {useClock, useToday} from '../services/clock';
 import {queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
 import {accountStore} from '../services/stores';
-import {unlessGone} from './answers';
+import {nextSequence, unlessGone} from './answers';
 
-/** Starts the key of every query that follows the history, so that a favourite makes them stale too. */
-export const HISTORY_KEY = [...KEYS.favourites, 'discovery'];
-/** Another device may have added to the history while this one was away. */
-export const FOLLOWS_HISTORY = {refetchOnWindowFocus: 'always', refetchOnReconnect: 'always'} as const;
 const RESEND_MS = 30_000;
 
-const ruledOutKey = (today: string): string[] => [...HISTORY_KEY, 'ruledOut', today];
-
 const useUnsentViews = accountStore('unsentViews', v.object({ids: v.array(v.string())}), {ids: []});
-/** The last "Not interested" or Undo on each restaurant, until the server has answered it. */
-const useTaps = create<Record<string, {dismissed: boolean} | undefined>>(() => ({}));
+/** When the server took each opening or dismissal, by `nextSequence`: Infinity while it is under way. */
+const useRemovals = create<Record<string, {savedAt: number} | undefined>>(() => ({}));
 
 /** One write at a time, so that an Undo never overtakes its dismissal, nor an opening the clearing after it. */
 const writes = new Mutex();
 
-export function renewHistory(): void {
-    void queryClient.invalidateQueries({queryKey: HISTORY_KEY});
-}
-
-/** Applies a write that the server has taken, so that no card comes back while it is asked again. */
-function confirm(change: (ids: string[]) => string[]): void {
-    const queryKey = ruledOutKey(useClock.getState().today);
-    void queryClient.cancelQueries({queryKey});
-    queryClient.setQueryData<Page<string>>(queryKey, page => ({items: change(page?.items ?? [])}));
-    renewHistory();
+function renewSuggestions(): void {
+    void queryClient.invalidateQueries({queryKey: KEYS.discovery});
 }
 
 async function sendOldestView(): Promise<void> {
@@ -47,7 +31,8 @@ async function sendOldestView(): Promise<void> {
     }
     // A restaurant that is gone would block the queue for ever.
     await unlessGone(api('POST /views', {body: {restaurantId}}));
-    confirm(ids => [...ids, restaurantId]);
+    useRemovals.setState({[restaurantId]: {savedAt: nextSequence()}});
+    renewSuggestions();
     useUnsentViews.setState(({ids}) => ({ids: ids.filter(id => id !== restaurantId)}));
     sendViews();
 }
@@ -83,38 +68,35 @@ export function useRecordView(restaurantId: string): void {
 
 /** "Not interested", or its Undo. It shows at once, and is taken back if the server does not get it. */
 export async function setDismissed(restaurantId: string, dismissed: boolean): Promise<void> {
-    const tap = {dismissed};
-    useTaps.setState({[restaurantId]: tap});
+    const removal = dismissed ? {savedAt: Infinity} : undefined;
+    useRemovals.setState({[restaurantId]: removal});
     const endpoint = dismissed ? 'PUT /dismissals/:restaurantId' : 'DELETE /dismissals/:restaurantId';
+    let savedAt = 0;
     try {
         await writes.runExclusive(() => api(endpoint, {params: {restaurantId}}));
-        confirm(ids => (dismissed ? [...ids, restaurantId] : ids.filter(id => id !== restaurantId)));
+        savedAt = nextSequence();
     } finally {
-        if (useTaps.getState()[restaurantId] === tap) {
-            useTaps.setState({[restaurantId]: undefined});
+        if (removal && useRemovals.getState()[restaurantId] === removal) {
+            useRemovals.setState({[restaurantId]: {savedAt}});
         }
+        renewSuggestions();
     }
 }
 
-export function useIsRuledOut(enabled: boolean): (restaurantId: string) => boolean {
+/** Tells the restaurants that have left since the suggestions that were asked for at `askedAt`. */
+export function useIsRemovedSince(askedAt: number): (restaurantId: string) => boolean {
     const {ids: unsent} = useUnsentViews();
-    const taps = useTaps();
-    const {data} = useQuery({
-        queryKey: ruledOutKey(useToday()),
-        queryFn: ({signal}) => api('GET /me/discovery-history/today', {signal}),
-        enabled,
-        ...FOLLOWS_HISTORY,
-    });
-    return useMemo(() => {
-        const confirmed = new Set(data?.items);
-        return id => unsent.includes(id) || (taps[id]?.dismissed ?? confirmed.has(id));
-    }, [unsent, taps, data]);
+    const removals = useRemovals();
+    return useCallback(
+        id => unsent.includes(id) || (removals[id]?.savedAt ?? 0) > askedAt,
+        [unsent, removals, askedAt],
+    );
 }
 
 export function forgetHistory(): Promise<unknown> {
     return writes.runExclusive(async () => {
         await api('DELETE /me/discovery-history');
         useUnsentViews.setState({ids: []});
-        confirm(() => []);
+        useRemovals.setState({}, true);
     });
 }

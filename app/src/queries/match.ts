@@ -1,22 +1,52 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Search} from '@dailymenu/core/api/nearby';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useRef} from 'react';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
+import {KEYS} from '../services/queryKeys';
+import {idOf, inOrder, nextSequence} from './answers';
+import {useLatestMenus} from './latestCards';
+import {useRenewal} from './renewal';
 
-type Draw = AnswerOf<'GET /restaurants/nearby/match'>;
+type Draw = AnswerOf<'GET /restaurants/nearby/match'> & {
+    id: number;
+    /** The restaurants that were drawn, whether or not they still match. */
+    order: string[];
+};
 
-/** A draw stays until the search or the day changes. `refetch` shuffles, leaving the present cards out if it can. */
-export function useDraw(search: Search, enabled: boolean): UseQueryResult<Draw> {
-    return useQuery({
-        queryKey: ['match', useToday(), search],
-        queryFn({client, queryKey, signal}): Promise<Draw> {
-            const exclude = client.getQueryData<Draw>(queryKey)?.items.map(item => item.restaurant.id) ?? [];
-            return api('GET /restaurants/nearby/match', {query: {...search, exclude}, signal});
+interface DrawQuery extends Pick<UseQueryResult, 'error' | 'fetchStatus' | 'refetch'> {
+    data: Draw | undefined;
+    /** Draws again, leaving the present cards out if it can. */
+    shuffle: () => void;
+    shuffling: boolean;
+}
+
+/** A renewal reads the same cards again. Others are drawn when none is left, or the search or the day changes. */
+export function useDraw(search: Search): DrawQuery {
+    const wantsOthers = useRef(false);
+    const {data, error, fetchStatus, refetch} = useQuery({
+        queryKey: [...KEYS.match, useToday(), search],
+        async queryFn({client, queryKey, signal}): Promise<Draw> {
+            const {id = 0, order = []} = client.getQueryData<Draw>(queryKey) ?? {};
+            if (order.length > 0 && !wantsOthers.current) {
+                const same = await api('GET /restaurants/nearby/match', {query: {...search, only: order}, signal});
+                if (same.items.length > 0) {
+                    return {...same, id, order, items: inOrder(order, same.items)};
+                }
+            }
+            const drawn = await api('GET /restaurants/nearby/match', {query: {...search, exclude: order}, signal});
+            return {...drawn, id: nextSequence(), order: drawn.items.map(idOf)};
         },
-        enabled,
-        // An empty draw has no card to lose, so it looks again at every visit.
-        staleTime: ({state}) => (state.data?.total ? Infinity : 0),
+        ...useRenewal(),
         gcTime: 0,
     });
+    const {mutate, isPending} = useMutation({
+        mutationFn() {
+            wantsOthers.current = true;
+            return refetch({throwOnError: true}).finally(() => (wantsOthers.current = false));
+        },
+    });
+    const latest = useLatestMenus(data, search);
+    return {data: latest, error, fetchStatus, refetch, shuffle: () => mutate(), shuffling: isPending};
 }

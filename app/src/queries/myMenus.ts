@@ -1,42 +1,71 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
+import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useMemo} from 'react';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {PERSISTED, queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
+import {useLatestCards, type Card} from './latestCards';
 import {PAGED} from './paging';
+import {useRenewal} from './renewal';
 
-type List<Name extends 'GET /me/favourites' | 'GET /me/likes'> = UseInfiniteQueryResult<InfiniteData<AnswerOf<Name>>>;
+type FavouritesPage = AnswerOf<'GET /me/favourites'>;
+type LikesPage = AnswerOf<'GET /me/likes'>;
 
-const POLL_MS = 60_000;
-
-/** Asks again each time that it becomes `visible`. Offline, a page may be of an earlier day: check its `date`. */
-export function useFavourites(visible: boolean): List<'GET /me/favourites'> {
-    const today = useToday();
-    // The day is not in the key, so that the restaurants are still there offline tomorrow.
-    useEffect(
-        () => void queryClient.invalidateQueries({queryKey: KEYS.favourites, exact: true}, {cancelRefetch: false}),
-        [today],
-    );
-    return useInfiniteQuery({
-        queryKey: KEYS.favourites,
-        queryFn: ({pageParam: cursor, signal}) => api('GET /me/favourites', {query: {cursor}, signal}),
-        ...PAGED,
-        ...PERSISTED,
-        enabled: visible,
-        staleTime: 0,
-        refetchInterval: POLL_MS,
-    });
+interface Favourites {
+    query: UseInfiniteQueryResult<InfiniteData<FavouritesPage>>;
+    /** Latest first, each with today's menu. */
+    open: Card[] | undefined;
+    closed: FavouritesPage['closed'];
 }
 
-/** Asks again each time that it becomes `visible`. */
-export function useLikedMenus(visible: boolean): List<'GET /me/likes'> {
-    return useInfiniteQuery({
+interface LikedMenus {
+    query: UseInfiniteQueryResult<InfiniteData<LikesPage>>;
+    items: LikesPage['items'] | undefined;
+}
+
+/** All of them, since any may be the one that has posted. */
+export function useFavourites(): Favourites {
+    const today = useToday();
+    // The day is not in the key, so that the restaurants are still there offline tomorrow.
+    useEffect(() => void queryClient.invalidateQueries({queryKey: KEYS.favourites}, {cancelRefetch: false}), [today]);
+    const query = useInfiniteQuery({
+        queryKey: KEYS.favourites,
+        queryFn: ({pageParam: cursor, signal}) =>
+            api('GET /me/favourites', {query: {cursor, limit: MAX_PAGE_SIZE}, signal}),
+        ...PAGED,
+        ...PERSISTED,
+        ...useRenewal(),
+    });
+    const {data, hasNextPage, fetchStatus, isError, fetchNextPage} = query;
+    useEffect(() => {
+        if (hasNextPage && fetchStatus === 'idle' && !isError) {
+            void fetchNextPage({cancelRefetch: false});
+        }
+    }, [data, hasNextPage, fetchStatus, isError, fetchNextPage]);
+
+    const cards = useMemo(
+        () =>
+            data?.pages.flatMap<Card>(({date, items}) =>
+                date === today ? items : items.map(({restaurant}) => ({restaurant})),
+            ),
+        [data, today],
+    );
+    // Pages that the device saved may lack it.
+    const closed = useMemo(() => data?.pages.flatMap(page => page.closed ?? []) ?? [], [data]);
+    return {query, open: useLatestCards(cards, today), closed};
+}
+
+const hasMenu = (card: Card): boolean => Boolean(card.menu);
+
+export function useLikedMenus(): LikedMenus {
+    const query = useInfiniteQuery({
         queryKey: KEYS.likes,
         queryFn: ({pageParam: cursor, signal}) => api('GET /me/likes', {query: {cursor}, signal}),
         ...PAGED,
-        enabled: visible,
-        staleTime: 0,
+        ...useRenewal(),
     });
+    const items = useMemo(() => query.data?.pages.flatMap(page => page.items), [query.data]);
+    return {query, items: useLatestCards(items, useToday(), hasMenu)};
 }

@@ -7,27 +7,23 @@ import {api} from '../services/api';
 import {ApiError} from '../services/apiError';
 import {serverNow, useToday} from '../services/clock';
 import {useOnline} from '../services/online';
-import {queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
 import {distinctItems} from './answers';
-import {PAGED} from './paging';
-import {saveListing, searchSaved, useSavedMenus, type Listing} from './savedMenus';
+import {useLatestMenus} from './latestCards';
+import {useRenewal} from './renewal';
+import {reaches, saveListing, searchSaved, useSavedMenus, type Listing} from './savedMenus';
 
-const LIST_KEY = [...KEYS.nearby, 'list'];
 const PAGE_SIZE = 30;
-const POLL_MS = 60_000;
-/** A poll renews every loaded page, so a long list is polled less often. */
-const POLL_MS_PER_PAGE = 20_000;
-const RECOVERY_MS = 10_000;
 
-type Pages = InfiniteData<NearbyPage & {time: string}>;
+type TimedPage = NearbyPage & {time: string};
+type Pages = InfiniteData<TimedPage>;
 
 export interface NearbyList {
     query: UseInfiniteQueryResult<Pages>;
-    /** The server's answer, or until then what the device has kept. Of an earlier day only if there is trouble. */
+    /** The server's answer, or until then what the device has kept. Of an earlier day only if it cannot be renewed. */
     listing: Listing | undefined;
     /** Why the listing cannot be renewed. */
-    trouble: 'offline' | 'failed' | undefined;
+    staleBecause: 'offline' | 'failed' | undefined;
 }
 
 function listingOf({pages}: Pages): Listing | undefined {
@@ -37,22 +33,40 @@ function listingOf({pages}: Pages): Listing | undefined {
     return first && {date: first.date, time: first.time, items, total};
 }
 
-function usePages(search: Search, firstPageSize: number, polling: boolean): NearbyList['query'] {
+/** A page, lengthened until it goes as far as `shown`: the list would otherwise lose its end to nearer menus. */
+async function readPage(
+    search: Search,
+    cursor: string | undefined,
+    shown: NearbyItem[],
+    signal: AbortSignal,
+): Promise<TimedPage> {
+    const read = (limit: number, after?: string): Promise<NearbyPage> =>
+        api('GET /restaurants/nearby', {query: {...search, limit, cursor: after}, signal});
+    const page = {...(await read(PAGE_SIZE, cursor)), time: parisTime(serverNow())};
+    for (let factor = 1; page.nextCursor; factor *= 2) {
+        const missing = shown.filter(item => !reaches(page, item)).length;
+        if (missing === 0) {
+            break;
+        }
+        const {items, nextCursor} = await read(Math.min(missing * factor, MAX_PAGE_SIZE), page.nextCursor);
+        Object.assign(page, {items: [...page.items, ...items], nextCursor});
+    }
+    return page;
+}
+
+function usePages(search: Search, savedItems: NearbyItem[]): NearbyList['query'] {
     const query = useInfiniteQuery({
-        queryKey: [...LIST_KEY, useToday(), search],
-        async queryFn({pageParam: cursor, signal}) {
-            const limit = cursor ? PAGE_SIZE : firstPageSize;
-            const page = await api('GET /restaurants/nearby', {query: {...search, limit, cursor}, signal});
-            return {...page, time: parisTime(serverNow())};
+        queryKey: [...KEYS.nearby, useToday(), search],
+        queryFn({pageParam: {index, cursor}, client, queryKey, signal}) {
+            const shown = client.getQueryData<Pages>(queryKey)?.pages ?? [{items: savedItems}];
+            const renewsLastPage = index === shown.length - 1;
+            return readPage(search, cursor, renewsLastPage ? distinctItems(shown) : [], signal);
         },
-        ...PAGED,
+        initialPageParam: {index: 0, cursor: undefined as string | undefined},
+        getNextPageParam: ({nextCursor}, pages) => (nextCursor ? {index: pages.length, cursor: nextCursor} : undefined),
+        ...useRenewal(),
         // The saved menus are this list's cache.
         gcTime: 0,
-        refetchOnWindowFocus: 'always',
-        refetchOnReconnect: 'always',
-        refetchInterval: ({state}) =>
-            polling &&
-            (state.error ? RECOVERY_MS : Math.max(POLL_MS, POLL_MS_PER_PAGE * (state.data?.pages.length ?? 0))),
     });
     const {error, refetch} = query;
     useEffect(() => {
@@ -64,39 +78,21 @@ function usePages(search: Search, firstPageSize: number, polling: boolean): Near
     return query;
 }
 
-export function useNearbyList(search: Search, visible: boolean): NearbyList {
+export function useNearbyList(search: Search): NearbyList {
     const today = useToday();
     const online = useOnline();
     // Read once for each search: from then on, it is this list that writes them.
     const saved = useMemo(() => {
         const listing = searchSaved(search, useSavedMenus.getState());
-        return {listing, isToday: listing.date === today};
+        return {listing, todaysItems: listing.date === today ? listing.items : []};
     }, [search, today]);
-    // The first answer covers all that is on screen already, so that the list does not shrink under a thumb.
-    const onScreen = saved.isToday ? saved.listing.items.length : 0;
-    const query = usePages(search, Math.min(Math.max(PAGE_SIZE, onScreen), MAX_PAGE_SIZE), visible);
+    const query = usePages(search, saved.todaysItems.slice(0, MAX_PAGE_SIZE));
 
     const answered = useMemo(() => query.data && listingOf(query.data), [query.data]);
     useEffect(() => answered && saveListing(search, answered), [search, answered]);
 
-    const {isStale, refetch} = query;
-    useEffect(() => {
-        if (visible && isStale) {
-            void refetch({cancelRefetch: false});
-        }
-        // eslint-disable-next-line react-hooks/exhaustive-deps -- on coming back into view alone
-    }, [visible]);
-
     const failed = answered ? query.isRefetchError : query.errorUpdateCount > 0;
-    const trouble = online ? (failed ? 'failed' : undefined) : 'offline';
-    const showsSaved = onScreen > 0 || (trouble && saved.listing.date !== '');
-    return {query, trouble, listing: answered ?? (showsSaved ? saved.listing : undefined)};
-}
-
-/** A restaurant as Nearby last showed it. Its menu may be of an earlier day: check `menu.date`. */
-export function findCachedCard(restaurantId: string): NearbyItem | undefined {
-    const loaded = queryClient
-        .getQueriesData<Pages>({queryKey: LIST_KEY})
-        .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? []);
-    return [...loaded, ...useSavedMenus.getState().items].find(item => item.restaurant.id === restaurantId);
+    const staleBecause = online ? (failed ? 'failed' : undefined) : 'offline';
+    const showsSaved = saved.todaysItems.length > 0 || (staleBecause && saved.listing.date !== '');
+    return {query, staleBecause, listing: useLatestMenus(answered ?? (showsSaved ? saved.listing : undefined), search)};
 }

@@ -12,6 +12,7 @@ import {PERSISTED, queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
 import {useUser} from '../services/session';
 import {offerUndo, showToast} from '../services/toast';
+import {watchAnswers} from './answers';
 import {followLike, useLikeCount} from './likeCounts';
 
 const KINDS = {
@@ -40,7 +41,13 @@ interface Toggle {
 const useTaps = create<Record<string, boolean | undefined>>(() => ({}));
 
 const tapKey = (kind: Kind, id: string): string => `${kind}/${id}`;
-const idsKey = (kind: Kind): string[] => ['savedIds', kind];
+const IDS_KEY = ['savedIds'];
+const idsKey = (kind: Kind): string[] => [...IDS_KEY, kind];
+
+// Hearts and stars are renewed with the cards that carry them: another device may have changed them.
+watchAnswers([KEYS.nearby, KEYS.favourites, KEYS.likes, KEYS.restaurant], () => {
+    void queryClient.invalidateQueries({queryKey: IDS_KEY}, {cancelRefetch: false});
+});
 
 function confirm(kind: Kind, id: string, on: boolean): void {
     const queryKey = idsKey(kind);
@@ -70,7 +77,8 @@ async function saveTaps(kind: Kind, id: string, onFailure?: () => void): Promise
         void queryClient.invalidateQueries({queryKey: idsKey(kind)});
     }
     useTaps.setState({[key]: undefined});
-    void queryClient.invalidateQueries({queryKey: KEYS[kind]});
+    // Both bear on what is suggested, and why.
+    [KEYS[kind], KEYS.discovery].forEach(queryKey => void queryClient.invalidateQueries({queryKey}));
 }
 
 /** Reads the stores, not what was last rendered: an answer may have come in since. */

@@ -1,5 +1,7 @@
 // The menus that the device keeps, so that Nearby opens at once and can be searched offline.
+import type {Menu} from '@dailymenu/core/api/menus';
 import type {NearbyItem, Search} from '@dailymenu/core/api/nearby';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {distanceM, walkMinutes} from '@dailymenu/core/distance';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {byDistanceThenId} from '@dailymenu/core/listOrder';
@@ -15,7 +17,7 @@ const MENUS_KEPT = 200;
 export interface Listing {
     /** The day that the menus are for. */
     date: string;
-    /** When the server answered, as HH:MM in Paris. */
+    /** When the server gave the oldest of the items, as HH:MM in Paris. */
     time: string;
     /** The nearest matches, with no gap, unless the total is unknown. */
     items: NearbyItem[];
@@ -23,13 +25,27 @@ export interface Listing {
     total?: number;
 }
 
-/** The menus of all the searches of one day. The first `listed` of them answered the last search. */
-type SavedMenus = Listing & {lastSearch: string; listed: number};
+/** Those of earlier searches say when they were read. */
+type SavedItem = NearbyItem & {time?: string};
 
-const itemSchema = savedAnswer<NearbyItem>({
-    restaurant: v.object({id: v.string(), lat: v.number(), lon: v.number(), cuisines: v.array(v.string())}),
-    menu: v.object({id: v.string(), courses: v.array(v.object({name: v.string(), dishTags: v.array(v.string())}))}),
+/** The menus of all the searches of one day. The first `listed` of them answered the last search. */
+interface SavedMenus extends Listing {
+    items: SavedItem[];
+    lastSearch: string;
+    listed: number;
+}
+
+export const savedRestaurantSchema = savedAnswer<Restaurant>({
+    id: v.string(),
+    lat: v.number(),
+    lon: v.number(),
+    cuisines: v.array(v.string()),
 });
+export const savedMenuSchema = savedAnswer<Menu>({
+    id: v.string(),
+    courses: v.array(v.object({name: v.string(), dishTags: v.array(v.string())})),
+});
+const itemSchema = savedAnswer<SavedItem>({restaurant: savedRestaurantSchema, menu: savedMenuSchema});
 const savedSchema = v.object({
     date: v.string(),
     time: v.string(),
@@ -53,14 +69,14 @@ export function reaches({items, total}: Listing, match: NearbyItem): boolean {
     return total !== undefined && (!last || items.length >= total || byDistanceThenId(match, last) <= 0);
 }
 
-export function measuredFrom(search: Search, items: NearbyItem[]): NearbyItem[] {
+export function measuredFrom<Item extends NearbyItem>(search: Search, items: Item[]): Item[] {
     return items.map(item => {
         const metres = distanceM(search, item.restaurant);
         return {...item, distanceM: metres, walkMinutes: walkMinutes(metres)};
     });
 }
 
-function matching(search: Search, items: NearbyItem[]): NearbyItem[] {
+function matching(search: Search, items: SavedItem[]): SavedItem[] {
     return measuredFrom(search, items.filter(matchesSearch(search))).sort(byDistanceThenId);
 }
 
@@ -70,18 +86,23 @@ export function saveListing(search: Search, listing: Listing): void {
     const earlier = saved.date === listing.date ? saved.items : [];
     const covered = matching(search, earlier).filter(item => reaches(listing, item));
     const superseded = new Set([...covered, ...listing.items].map(item => item.restaurant.id));
-    const others = earlier.filter(item => !superseded.has(item.restaurant.id));
+    const others = earlier
+        .filter(item => !superseded.has(item.restaurant.id))
+        .map(item => ({time: saved.time, ...item}));
     useSavedMenus.setState({
         ...listing,
         items: [...listing.items, ...others].slice(0, MENUS_KEPT),
         lastSearch: hashKey([search]),
-        // No more than one request can renew.
+        // A start renews them all before it shows anything new.
         listed: Math.min(listing.items.length, MAX_PAGE_SIZE),
     });
 }
 
 export function searchSaved(search: Search, {date, time, items, total, lastSearch, listed}: SavedMenus): Listing {
-    return lastSearch === hashKey([search])
-        ? {date, time, total, items: items.slice(0, listed)}
-        : {date, time, items: matching(search, items)};
+    if (lastSearch === hashKey([search])) {
+        return {date, time, total, items: items.slice(0, listed)};
+    }
+    const matches = matching(search, items);
+    const [oldest = time] = matches.map(item => item.time ?? time).sort();
+    return {date, time: oldest, items: matches};
 }

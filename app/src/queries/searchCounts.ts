@@ -7,7 +7,7 @@ import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {useOnline} from '../services/online';
-import {KEYS} from '../services/queryKeys';
+import {useRenewal} from './renewal';
 import {measuredFrom, useSavedMenus} from './savedMenus';
 
 interface SearchCounts extends Counts, Omit<Alternatives, 'date'> {
@@ -40,16 +40,17 @@ function countSaved(search: Search): SearchCounts {
 /** `current` is false while the counts are still those of the search before. */
 export function useSearchCounts(search: Search | null): {counts: SearchCounts | undefined; current: boolean} {
     const online = useOnline();
-    const {data, isError, isPlaceholderData} = useQuery({
-        queryKey: [...KEYS.nearby, 'counts', useToday(), search],
+    const {data, errorUpdatedAt, dataUpdatedAt, isPlaceholderData} = useQuery({
+        queryKey: ['searchCounts', useToday(), search],
         queryFn: search ? ({signal}) => askServer(search, signal) : skipToken,
         placeholderData: keepPreviousData,
-        staleTime: 0,
+        gcTime: 0,
+        ...useRenewal(),
     });
     if (!search) {
         return {counts: undefined, current: false};
     }
-    return !online || isError
+    return !online || errorUpdatedAt > dataUpdatedAt
         ? {counts: countSaved(search), current: true}
         : {counts: data, current: data !== undefined && !isPlaceholderData};
 }

@@ -26,6 +26,7 @@ export const screenLoaders: ScreenLoaders = {
     'Profile/Passkeys': () => import('./Profile/Passkeys'),
     'Profile/About': () => import('./Profile/About'),
     'Restaurant/Detail': () => import('./Restaurant/Detail'),
+    'Restaurant/Photo': () => import('./Restaurant/Photo'),
     'Restaurant/Report': () => import('./Restaurant/Report'),
     'Sharing/Invite': () => import('./Sharing/Invite'),
     'Sharing/Invitation': () => import('./Sharing/Invitation'),

@@ -35,10 +35,12 @@ export function startClock(): void {
     focusManager.subscribe(tick);
 }
 
-export function noteServerTime(dateHeader: string | null): void {
-    const ms = Date.parse(dateHeader ?? '') - Date.now();
-    if (Math.abs(ms - offset.getState().ms) > TOLERANCE_MS) {
-        offset.setState({ms});
+/** The header was stamped at some point since `sentAtMs`, so only a time outside that span shows the clock wrong. */
+export function noteServerTime(dateHeader: string | null, sentAtMs = Date.now()): void {
+    const stamped = Date.parse(dateHeader ?? '');
+    const {ms} = offset.getState();
+    if (stamped < sentAtMs + ms - TOLERANCE_MS || stamped > Date.now() + ms + TOLERANCE_MS) {
+        offset.setState({ms: stamped - Date.now()});
     }
 }
 

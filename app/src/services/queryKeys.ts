@@ -2,6 +2,8 @@
 export const KEYS = {
     nearby: ['nearby'],
     pins: ['pins'],
+    discovery: ['discovery'],
+    match: ['match'],
     restaurant: ['restaurant'],
     likes: ['likes'],
     favourites: ['favourites'],

@@ -12,7 +12,12 @@ export const savedEndpoints = {
     'GET /me/favourites': {
         summary: "Favourites, latest first, each with today's menu",
         query: pageQuery,
-        response: listOf(restaurantWithMenuSchema).extend({date: z.string()}),
+        response: listOf(restaurantWithMenuSchema).extend({
+            date: z.string(),
+            closed: z
+                .array(restaurantSchema.pick({id: true, name: true}))
+                .describe("This page's favourites that have closed, which are not among its items"),
+        }),
     },
     'GET /me/favourite-ids': {
         summary: 'The ids of all favourite restaurants, to mark them in any list',

@@ -47,8 +47,8 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
     });
     app.addHook('onRequest', proceedTogether());
     const httpDate = oncePer(SECOND_MS, now => now.toUTCString());
-    app.addHook('onRequest', (_request, reply, done) => {
-        // Apps set their idea of today by this header.
+    app.addHook('onSend', (_request, reply, _payload, done) => {
+        // Apps set their clocks by this header, so it is stamped as the answer leaves, however long that has waited.
         reply.header('date', httpDate(clock())).header('x-content-type-options', 'nosniff');
         done();
     });

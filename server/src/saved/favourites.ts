@@ -1,5 +1,5 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
-import {ANYONE, maySee, type Viewer} from '@dailymenu/core/visibility';
+import {ANYONE, mayBeNamed, maySee, type Viewer} from '@dailymenu/core/visibility';
 import type {Reader, Writer} from '../database/access';
 import {readByIds} from '../database/byId';
 import {readPage, type PageRequest} from '../database/paging';
@@ -39,5 +39,8 @@ export async function listFavourites(
         items.map(favourite => favourite.restaurantId),
     );
     const visible = [...restaurants.values()].filter(restaurant => maySee(ANYONE, restaurant));
-    return {date: db.today, items: await withTodaysMenus(db, ANYONE, visible), nextCursor};
+    const closed = [...restaurants.values()]
+        .filter(restaurant => restaurant.closed && mayBeNamed(restaurant))
+        .map(({id, name}) => ({id, name}));
+    return {date: db.today, items: await withTodaysMenus(db, ANYONE, visible), closed, nextCursor};
 }

@@ -1,7 +1,7 @@
 import type {Position} from '@dailymenu/core/distance';
 import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
 import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
-import {StyleSheet, useColorScheme, useWindowDimensions, View} from 'react-native';
+import {Platform, StyleSheet, useColorScheme, useWindowDimensions, View} from 'react-native';
 import MapView, {Circle, Marker, type LatLng, type Region} from 'react-native-maps';
 import {degreesPerPoint, type Area} from '../../services/mapArea';
 import {useColors} from '../../styles/theme';
@@ -77,7 +77,8 @@ export function MapCanvas({label, area, focus, rings, markers, onMoved, onPress}
                 })}
                 {markers.map(({id, view, layer, button, ...position}) => (
                     <Marker
-                        key={id}
+                        // Android reads `zIndex` only when it creates a marker.
+                        key={Platform.OS === 'android' ? `${id} ${layer}` : id}
                         coordinate={toLatLng(position)}
                         anchor={CENTRED}
                         zIndex={layer}
@@ -86,7 +87,8 @@ export function MapCanvas({label, area, focus, rings, markers, onMoved, onPress}
                         accessibilityRole={button && 'button'}
                         accessibilityLabel={button?.label}
                         onPress={button?.onPress}>
-                        {view}
+                        {/* A marker is sized by its first native child, so that one must not be flattened away. */}
+                        <View collapsable={false}>{view}</View>
                     </Marker>
                 ))}
             </MapView>

@@ -9,7 +9,7 @@ import {canShowMap} from './canShowMap';
 import {centreMarker, ringMarker} from './landmarks';
 import {MapCanvas} from './MapCanvas';
 
-const SMALLEST_RING_M = 2 * WALK_METRES_PER_MINUTE;
+const SMALLEST_RADIUS_M = 2 * WALK_METRES_PER_MINUTE;
 /** From further away, showing both ends would hide the restaurant's streets. */
 const FARTHEST_START_M = 2000;
 
@@ -26,13 +26,14 @@ export function MiniMap({position: {lat, lon}, from, style}: Props): ReactNode {
     const styles = useStyles();
     const awayM = from ? distanceM(from, {lat, lon}) : Infinity;
     const start = awayM <= FARTHEST_START_M ? from : null;
-    const radiusM = Math.max(SMALLEST_RING_M, start ? awayM : 0);
+    const radiusM = Math.max(SMALLEST_RADIUS_M, start ? awayM : 0);
     const area = useMemo(() => areaAround({lat, lon}, radiusM * 1.25), [lat, lon, radiusM]);
     if (!canShowMap()) {
         return null;
     }
 
-    const ring = {lat, lon, radiusM};
+    // Its label reads as the diner's walk, so it is drawn only where it passes through their start.
+    const rings = radiusM === awayM ? [{lat, lon, radiusM}] : [];
     const pin = (
         <View style={styles.pin}>
             <Icon name="utensils" size={14} color="onPrimary" />
@@ -40,12 +41,12 @@ export function MiniMap({position: {lat, lon}, from, style}: Props): ReactNode {
     );
     const markers = [
         {id: 'restaurant', lat, lon, layer: 2, view: pin},
-        ringMarker(ring, awayFrom(ring, radiusM, start && start.lat > lat ? 180 : 0)),
+        ...rings.map(ring => ringMarker(ring, awayFrom(ring, radiusM, start && start.lat > lat ? 180 : 0))),
         ...(start ? [centreMarker(start)] : []),
     ];
     return (
         <View style={[styles.frame, style]}>
-            <MapCanvas label={t('map.ofRestaurant')} area={area} rings={[ring]} markers={markers} />
+            <MapCanvas label={t('map.ofRestaurant')} area={area} rings={rings} markers={markers} />
         </View>
     );
 }

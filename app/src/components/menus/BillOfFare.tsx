@@ -1,6 +1,8 @@
 import type {Course, Menu} from '@dailymenu/core/api/menus';
 import type {Filters} from '@dailymenu/core/api/nearby';
 import {COURSE_TYPES, type CourseType, type DishTag} from '@dailymenu/core/vocabulary';
+import {courseAnswersWish} from '@dailymenu/core/wishes/highlighting';
+import {readWish} from '@dailymenu/core/wishes/wish';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +10,7 @@ import {Text} from '../Text';
 import {useFormat} from '../useFormat';
 import {useLargeText} from '../useLargeText';
 import {DishTagIcons} from './DishTagIcons';
-import {answersWish, Highlighted, Mark} from './Highlighted';
+import {Highlighted, Mark} from './Highlighted';
 import {unbroken} from './unbroken';
 
 interface Props {
@@ -54,7 +56,8 @@ export function BillOfFare({menu, filters = {}}: Props): ReactNode {
     // A matching main course says all. Without one, the card names the lesser course that it is listed for.
     const wantedIn = (course: Course): DishTag | undefined =>
         course.type === 'main' || !mainMatches ? tagOf(course) : undefined;
-    const matched = (course: Course): boolean => Boolean(wantedIn(course)) || answersWish(course.name, filters.text);
+    const wish = filters.text ? readWish(filters.text) : [];
+    const matched = (course: Course): boolean => Boolean(wantedIn(course)) || courseAnswersWish(course, wish);
     const coursesOf = (type: CourseType): Course[] =>
         menu.courses.filter(course => course.type === type && (type !== 'drink' || matched(course)));
 

@@ -1,14 +1,8 @@
-import {fold, foldedWords} from '@dailymenu/core/folding';
+import {highlightWish} from '@dailymenu/core/wishes/highlighting';
+import {readWish} from '@dailymenu/core/wishes/wish';
 import type {ReactNode} from 'react';
 import {Text} from 'react-native';
 import {useColors} from '../../styles/theme';
-
-const WORD = /([\p{L}\p{N}\p{M}]+)/u;
-
-/** Whether a word of the text starts with a word of the wish, as in matching. */
-export function answersWish(text: string, wish = ''): boolean {
-    return foldedWords(wish).some(word => ` ${fold(text)}`.includes(` ${word}`));
-}
 
 /** Goes inside a Text. */
 export function Mark({children}: {children: ReactNode}): ReactNode {
@@ -22,7 +16,8 @@ export function Mark({children}: {children: ReactNode}): ReactNode {
 
 /** A text with the words that answer the wish marked. Goes inside a Text. */
 export function Highlighted({text, wish}: {text: string; wish?: string}): ReactNode {
-    return answersWish(text, wish)
-        ? text.split(WORD).map((part, index) => (answersWish(part, wish) ? <Mark key={index}>{part}</Mark> : part))
+    const parts = wish ? highlightWish(text, readWish(wish)) : [];
+    return parts.some(part => part.isAnswer)
+        ? parts.map((part, index) => (part.isAnswer ? <Mark key={index}>{part.text}</Mark> : part.text))
         : text;
 }

@@ -7,7 +7,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {PagedList} from '../../components/PagedList';
 import {QueryState} from '../../components/QueryState';
-import {useSuggestions, type Suggestion} from '../../queries/discovery';
+import {idOf} from '../../queries/answers';
+import {reorderSuggestions, useSuggestions, type Suggestion} from '../../queries/discovery';
 import {useSearch} from '../../queries/search';
 import {LocationPrompt} from '../Location/LocationPrompt';
 import {FilterBar} from '../Nearby/FilterBar';
@@ -15,13 +16,12 @@ import {Progress} from './Progress';
 import {SuggestionRow} from './SuggestionRow';
 import {useEmptyNotice} from './useEmptyNotice';
 
-const keyOf = (item: Suggestion): string => item.restaurant.id;
 const renderRow = ({item}: {item: Suggestion}): ReactElement => <SuggestionRow suggestion={item} />;
 
 function SuggestionList({search}: {search: Search}): ReactNode {
     const {t} = useTranslation();
-    const {query, cards, standing} = useSuggestions(search);
-    const {icon, title, action} = useEmptyNotice(search, standing);
+    const {query, cards, totals} = useSuggestions(search);
+    const {icon, title, action} = useEmptyNotice(search, totals);
     const empty = (
         <EmptyState icon={icon} title={title} message={action ? undefined : t('discovery.empty.later')}>
             {action && <Button variant="secondary" {...action} />}
@@ -35,10 +35,11 @@ function SuggestionList({search}: {search: Search}): ReactNode {
                 testID="suggestions"
                 query={query}
                 items={cards ?? []}
-                keyExtractor={keyOf}
+                keyExtractor={idOf}
+                onRefreshed={reorderSuggestions}
                 renderItem={renderRow}
                 ListHeaderComponent={
-                    standing?.progress.places ? <Progress {...standing.progress} radiusKm={search.radiusKm} /> : null
+                    totals?.progress.places ? <Progress {...totals.progress} radiusKm={search.radiusKm} /> : null
                 }
                 empty={<QueryState query={{...query, data: cards}}>{() => empty}</QueryState>}
             />

@@ -22,7 +22,7 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
     const cards = suggestions.cards?.slice(0, STRIP_LENGTH) ?? [];
     const {arrows, scrolling} = useArrows(width + CARD_GAP, cards.length);
     // A new order starts from its first card.
-    const order = suggestions.query.data?.pages[0]?.items[0]?.restaurant.id;
+    const order = suggestions.query.data?.pages[0]?.order[0];
 
     return (
         <View testID="new-for-you" role="region" aria-label={t('discovery.title')} style={styles.strip}>

@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../components/Text';
-import type {Standing} from '../../queries/discovery';
+import type {SuggestionTotals} from '../../queries/discovery';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {useWishLabels} from '../Nearby/useWishLabels';
 
-export function Progress({places, discovered, radiusKm}: Standing['progress'] & {radiusKm: number}): ReactNode {
+export function Progress({places, discovered, radiusKm}: SuggestionTotals['progress'] & {radiusKm: number}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const sentence = t('discovery.progress', {discovered, places, radius: useWishLabels().radius(radiusKm)});

@@ -16,8 +16,8 @@ const BARS = (['50%', '80%', '65%'] as const).map(width => ({width, height: 14, 
 export function StripNotice({search, suggestions}: {search: Search; suggestions: Suggestions}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
-    const {query, cards, standing} = suggestions;
-    const empty = useEmptyNotice(search, standing);
+    const {query, cards, totals} = suggestions;
+    const empty = useEmptyNotice(search, totals);
 
     function currentNotice(): Notice | undefined {
         if (cards) {

@@ -1,7 +1,7 @@
 import type {Search} from '@dailymenu/core/api/nearby';
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../components/Icon';
-import type {Standing} from '../../queries/discovery';
+import type {SuggestionTotals} from '../../queries/discovery';
 import {setWishes} from '../../queries/search';
 import {useWishLabels} from '../Nearby/useWishLabels';
 
@@ -12,11 +12,11 @@ export interface Notice {
 }
 
 /** Why there is nothing to suggest, and the way out if there is one. */
-export function useEmptyNotice({radiusKm, filters}: Search, standing: Standing | undefined): Notice {
+export function useEmptyNotice({radiusKm, filters}: Search, totals: SuggestionTotals | undefined): Notice {
     const {t} = useTranslation();
     const {radius} = useWishLabels();
-    const {places = 0, discovered = 0} = standing?.progress ?? {};
-    const wider = standing?.widerRadiusKm;
+    const {places = 0, discovered = 0} = totals?.progress ?? {};
+    const wider = totals?.widerRadiusKm;
     const widen = wider
         ? {
               label: t('nearby.waysOut.widen', {radius: radius(wider)}),
@@ -24,7 +24,7 @@ export function useEmptyNotice({radiusKm, filters}: Search, standing: Standing |
           }
         : undefined;
 
-    if (Object.keys(filters).length > 0 && places - discovered > (standing?.total ?? 0)) {
+    if (Object.keys(filters).length > 0 && places - discovered > (totals?.total ?? 0)) {
         const clear = {label: t('discovery.empty.clearFilters'), onPress: () => setWishes({radiusKm, filters: {}})};
         return {icon: 'sliders', title: t('discovery.empty.filtered'), action: widen ?? clear};
     }

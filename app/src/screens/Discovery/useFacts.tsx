@@ -1,15 +1,15 @@
 import type {Course, Menu} from '@dailymenu/core/api/menus';
 import type {Filters} from '@dailymenu/core/api/nearby';
 import {formatAddress} from '@dailymenu/core/texts/address';
+import {courseAnswersWish} from '@dailymenu/core/wishes/highlighting';
+import {readWish} from '@dailymenu/core/wishes/wish';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DishTagIcons} from '../../components/menus/DishTagIcons';
-import {answersWish, Highlighted} from '../../components/menus/Highlighted';
+import {Highlighted} from '../../components/menus/Highlighted';
 import {useFormat} from '../../components/useFormat';
 import type {Suggestion} from '../../queries/discovery';
-import {useSavedMenus} from '../../queries/savedMenus';
 import {useWishes} from '../../queries/search';
-import {useToday} from '../../services/clock';
 import {useLanguage} from '../../services/language';
 
 interface Facts {
@@ -23,25 +23,20 @@ interface Facts {
 
 /** There is room for one course: the one that the filters asked for, and a main course where there is a choice. */
 function headlineOf({courses}: Menu, {dishTags = [], text}: Filters): Course | undefined {
+    const wish = text ? readWish(text) : [];
     const merit = (course: Course): number =>
         4 * Number(course.dishTags.some(tag => dishTags.includes(tag))) +
-        2 * Number(answersWish(course.name, text)) +
+        2 * Number(courseAnswersWish(course, wish)) +
         Number(course.type === 'main');
     return [...courses].sort((one, other) => merit(other) - merit(one))[0];
 }
 
 /** What a suggestion says, in the strip and in the full list alike. */
-export function useFacts({restaurant, menu: suggested, walkMinutes}: Suggestion): Facts {
+export function useFacts({restaurant, menu, walkMinutes}: Suggestion): Facts {
     const {t} = useTranslation();
     const format = useFormat();
     const language = useLanguage();
-    const today = useToday();
     const {filters} = useWishes();
-    // The list is renewed and suggestions are not, so it may know of a menu posted since.
-    const listed = useSavedMenus(({items}) =>
-        items.find(item => item.restaurant.id === restaurant.id && item.menu.date === today),
-    );
-    const menu = suggested ?? listed?.menu;
     const course = menu && headlineOf(menu, filters);
     const noMenu = restaurant.claimed ? t('detail.notPosted') : formatAddress(restaurant.address, language);
     const walk = t('nearby.card.walk', {minutes: walkMinutes});

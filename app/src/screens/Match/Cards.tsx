@@ -23,9 +23,11 @@ interface Props {
 export function Cards({items, total, filters, shuffle}: Props): ReactNode {
     const {t} = useTranslation();
     const {push} = useNavigation();
-    const [index, setIndex] = useState(0);
+    // Ids, not a position: a card may leave the draw at any time.
+    const [skipped, setSkipped] = useState<string[]>([]);
+    const left = items.filter(item => !skipped.includes(item.restaurant.id));
     const top = useRef<{skip: () => void}>(null);
-    const current = items[index];
+    const [current] = left;
     const shuffleButton = {icon: 'shuffle', label: t('match.shuffle'), ...shuffle} as const;
 
     if (!current) {
@@ -37,7 +39,7 @@ export function Cards({items, total, filters, shuffle}: Props): ReactNode {
                     title={t('match.end.title')}
                     message={more > 0 ? t('match.end.more', {count: more}) : t('match.end.all')}>
                     <Button {...shuffleButton} />
-                    <Button variant="plain" label={t('match.end.again')} onPress={() => setIndex(0)} />
+                    <Button variant="plain" label={t('match.end.again')} onPress={() => setSkipped([])} />
                 </EmptyState>
             </ScrollView>
         );
@@ -48,14 +50,14 @@ export function Cards({items, total, filters, shuffle}: Props): ReactNode {
         <GestureHandlerRootView style={styles.table}>
             <View style={styles.head}>
                 <Text role="status" variant="title" style={styles.grow}>
-                    {t('match.position', {position: index + 1, count: items.length})}
+                    {t('match.position', {position: items.length - left.length + 1, count: items.length})}
                 </Text>
                 <Button variant="plain" {...shuffleButton} style={styles.shuffle} />
             </View>
             <View style={styles.pile}>
                 {/* The next card lies ready underneath, and is not drawn again when its turn comes. */}
-                {items
-                    .slice(index, index + 2)
+                {left
+                    .slice(0, 2)
                     .reverse()
                     .map(item => (
                         <SwipeCard
@@ -64,7 +66,7 @@ export function Cards({items, total, filters, shuffle}: Props): ReactNode {
                             name={item.restaurant.name}
                             active={item === current}
                             onRight={open}
-                            onLeft={() => setIndex(index + 1)}>
+                            onLeft={() => setSkipped([...skipped, item.restaurant.id])}>
                             <MatchCard item={item} filters={filters} active={item === current} />
                         </SwipeCard>
                     ))}

@@ -1,17 +1,13 @@
 import type {Search} from '@dailymenu/core/api/nearby';
-import {hashKey} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryState} from '../../components/QueryState';
 import {SampleBanner} from '../../components/SampleBanner';
 import {Screen} from '../../components/Screen';
-import {useScreenVisible} from '../../navigation/screenContext';
 import {useDraw} from '../../queries/match';
 import {useSearch} from '../../queries/search';
-import {messageOf} from '../../services/apiError';
 import {ifOnline} from '../../services/ifOnline';
-import {showToast} from '../../services/toast';
 import {LocationBanner} from '../Location/LocationBanner';
 import {LocationPrompt} from '../Location/LocationPrompt';
 import {FilterBar} from '../Nearby/FilterBar';
@@ -20,29 +16,21 @@ import {Cards} from './Cards';
 
 function Draw({search}: {search: Search}): ReactNode {
     const {t} = useTranslation();
-    const draw = useDraw(search, useScreenVisible());
-
-    async function shuffle(): Promise<void> {
-        const {error} = await draw.refetch();
-        if (error) {
-            showToast(messageOf(error));
-        }
-    }
-
+    const draw = useDraw(search);
     return (
         <QueryState query={draw}>
-            {({items, total}) =>
+            {({id, items, total}) =>
                 items.length === 0 ? (
                     <Screen>
                         <NoMenus search={search} title={t('match.empty')} />
                     </Screen>
                 ) : (
                     <Cards
-                        key={hashKey([search, draw.dataUpdatedAt])}
+                        key={id}
                         items={items}
                         total={total}
                         filters={search.filters}
-                        shuffle={{busy: draw.isFetching, onPress: ifOnline(shuffle)}}
+                        shuffle={{busy: draw.shuffling, onPress: ifOnline(draw.shuffle)}}
                     />
                 )
             }

@@ -6,13 +6,12 @@ import {Row} from '../../components/Row';
 import {SampleBanner} from '../../components/SampleBanner';
 import {SectionHeader} from '../../components/SectionHeader';
 import {StaleBanner} from '../../components/StaleBanner';
-import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useFavourites} from '../../queries/myMenus';
 import {SavedListContext} from '../../queries/saved';
-import {useToday} from '../../services/clock';
 import {whyNoMenu} from '../Restaurant/whyNoMenu';
 import {UpcomingInvitations} from '../Sharing/UpcomingInvitations';
+import {ClosedFavourites} from './ClosedFavourites';
 import {FavouriteRow} from './FavouriteRow';
 import {NothingSaved} from './NothingSaved';
 
@@ -34,33 +33,30 @@ function Header(): ReactNode {
 export default function Home(): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const today = useToday();
-    const query = useFavourites(useScreenVisible());
+    const {query, open: favourites, closed} = useFavourites();
     const open = useCallback((id: string) => navigation.push('Restaurant/Detail', {id}), [navigation]);
-    const pages = query.data?.pages;
-    const isToday = pages?.[0]?.date === today;
     const postedFirst = useMemo(
-        () => pages?.flatMap(({items}) => [...items.filter(({menu}) => menu), ...items.filter(({menu}) => !menu)]),
-        [pages],
+        () => favourites && [...favourites.filter(({menu}) => menu), ...favourites.filter(({menu}) => !menu)],
+        [favourites],
     );
     return (
         <SavedListContext value="favourites">
             <PagedList
                 query={query}
                 items={postedFirst}
-                extraData={isToday}
                 keyExtractor={({restaurant}) => restaurant.id}
-                getItemType={({menu}) => (menu && isToday ? 'card' : 'row')}
+                getItemType={({menu}) => (menu ? 'card' : 'row')}
                 renderItem={({item: {restaurant, menu}}) =>
-                    menu && isToday ? (
+                    menu ? (
                         <MenuCard item={{restaurant, menu}} onOpen={open} />
                     ) : (
-                        <FavouriteRow restaurant={restaurant} subtitle={t(whyNoMenu(restaurant, isToday))} />
+                        <FavouriteRow restaurant={restaurant} subtitle={t(whyNoMenu(restaurant, menu === null))} />
                     )
                 }
                 maintainVisibleContentPosition={{disabled: true}}
                 ListHeaderComponent={Header}
-                empty={<NothingSaved kind="noFavourite" />}
+                ListFooterComponent={<ClosedFavourites restaurants={closed} />}
+                empty={closed.length === 0 && <NothingSaved kind="noFavourite" />}
             />
             <StaleBanner query={query} />
         </SavedListContext>

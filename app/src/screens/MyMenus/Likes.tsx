@@ -5,7 +5,6 @@ import {PagedList} from '../../components/PagedList';
 import {SectionHeader} from '../../components/SectionHeader';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useFormat} from '../../components/useFormat';
-import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useLikedMenus} from '../../queries/myMenus';
 import {SavedListContext} from '../../queries/saved';
@@ -15,12 +14,13 @@ export default function Likes(): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const navigation = useNavigation();
-    const query = useLikedMenus(useScreenVisible());
+    const {query, items} = useLikedMenus();
     const open = useCallback((id: string) => navigation.push('Restaurant/Detail', {id}), [navigation]);
     return (
         <SavedListContext value="likes">
             <PagedList
                 query={query}
+                items={items}
                 keyExtractor={({menu}) => menu.id}
                 renderItem={({item}) => (
                     <>

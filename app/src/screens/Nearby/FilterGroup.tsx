@@ -19,11 +19,13 @@ interface Props {
     title: string;
     options: Option[];
     single?: boolean;
+    /** The counts are still those of the search before. */
+    counting: boolean;
     /** Under the chips. */
     children?: ReactNode;
 }
 
-export function FilterGroup({title, options, single, children}: Props): ReactNode {
+export function FilterGroup({title, options, single, counting, children}: Props): ReactNode {
     const {t} = useTranslation();
     return (
         <>
@@ -35,10 +37,11 @@ export function FilterGroup({title, options, single, children}: Props): ReactNod
                             key={option.label}
                             role={single ? 'radio' : 'checkbox'}
                             aria-label={
-                                option.count === undefined
+                                option.count === undefined || counting
                                     ? option.label
                                     : t('filters.gives', {label: option.label, count: option.count})
                             }
+                            counting={counting}
                             {...option}
                         />
                     ))}

@@ -42,10 +42,11 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
     const around = useSearch();
     const [text] = useDebounce(filters.text, TYPING_PAUSE_MS);
     const search = around && {...around, radiusKm, filters: {...filters, text}};
-    const {counts} = useSearchCounts(search);
+    const {counts, current} = useSearchCounts(search);
+    const counting = !current || text !== filters.text;
     const inMains = useSearchCounts(
         search && filters.dishTags?.length ? {...search, filters: {...search.filters, mainOnly: true}} : null,
-    ).counts;
+    );
 
     function reset(): void {
         setTypedBudget(undefined);
@@ -89,7 +90,7 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
             notice={counts?.partial && <Banner tone="warning" message={t('filters.partial')} />}
             footer={
                 <Button
-                    label={counts ? t('filters.show', {count: counts.total}) : t('filters.apply')}
+                    label={counts && !counting ? t('filters.show', {count: counts.total}) : t('filters.apply')}
                     onPress={apply}
                 />
             }>
@@ -110,6 +111,7 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
                 />
             </View>
             <FilterGroup
+                counting={counting}
                 title={t('filters.dishTags')}
                 options={DISH_TAGS.map(tag => ({
                     ...oneOfMany('dishTags', tag, t(`vocabulary.dishTag.${tag}`)),
@@ -118,19 +120,26 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
             />
             <SwitchRow
                 title={t('filters.mainOnly')}
-                subtitle={inMains ? t('filters.menus', {count: inMains.total}) : t('filters.mainOnlyHint')}
+                subtitle={
+                    inMains.current && inMains.counts && !counting
+                        ? t('filters.menus', {count: inMains.counts.total})
+                        : t('filters.mainOnlyHint')
+                }
                 value={filters.mainOnly ?? false}
                 onChange={mainOnly => change({mainOnly})}
             />
             <FilterGroup
+                counting={counting}
                 title={t('filters.cuisines')}
                 options={CUISINES.map(value => oneOfMany('cuisines', value, t(`vocabulary.cuisine.${value}`)))}
             />
             <FilterGroup
+                counting={counting}
                 title={t('filters.atmospheres')}
                 options={ATMOSPHERES.map(value => oneOfMany('atmospheres', value, t(`vocabulary.atmosphere.${value}`)))}
             />
             <FilterGroup
+                counting={counting}
                 single
                 title={t('filters.maxPrice')}
                 options={limits('maxPrice', BUDGET_CHOICES_EUROS, labels.euros)}>
@@ -143,11 +152,13 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
                 />
             </FilterGroup>
             <FilterGroup
+                counting={counting}
                 single
                 title={t('filters.readyWithin')}
                 options={limits('readyWithin', READY_WITHIN_CHOICES, minutes => t('filters.minutes', {minutes}))}
             />
             <FilterGroup
+                counting={counting}
                 single
                 title={t('filters.radius')}
                 options={RADIUS_CHOICES_KM.map(choice => ({

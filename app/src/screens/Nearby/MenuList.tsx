@@ -7,25 +7,30 @@ import {MenuCard} from '../../components/menus/MenuCard';
 import {PagedList} from '../../components/PagedList';
 import {SampleBanner} from '../../components/SampleBanner';
 import {useNavigation} from '../../navigation/useNavigation';
-import {refreshSuggestions} from '../../queries/discovery';
+import {idOf} from '../../queries/answers';
+import {reorderSuggestions} from '../../queries/discovery';
 import type {NearbyList} from '../../queries/nearby';
 import {useCentre} from '../../services/centre';
 import {useToday} from '../../services/clock';
 import {NewForYouStrip} from '../Discovery/NewForYouStrip';
-import {NewMenusPill} from './NewMenusPill';
+import {NewMenusPill, PILL_ROOM} from './NewMenusPill';
 import {NoMenus} from './NoMenus';
 import {useNewMenus} from './useNewMenus';
-
-const keyOf = (item: NearbyItem): string => item.restaurant.id;
+import {useStayAtTop} from './useStayAtTop';
 
 export function MenuList({search, list: {query, listing}}: {search: Search; list: NearbyList}): ReactNode {
-    const {items, waiting, revealed, reveal} = useNewMenus(hashKey([search, listing?.date]), listing);
+    const {items, waiting, revealed, reveal} = useNewMenus(
+        hashKey([search, listing?.date]),
+        listing,
+        query.dataUpdatedAt,
+    );
     const scroller = useRef<FlashListRef<NearbyItem>>(null);
     const scrollOnceShown = useRef<number>(undefined);
     const centre = useCentre();
     const today = useToday();
     // Another search starts from the top. A diner who has only walked on keeps their place.
     const scrollKey = hashKey([centre?.source === 'manual' && centre, search.radiusKm, search.filters, today]);
+    const {key, onScroll} = useStayAtTop(scrollKey, items?.map(idOf) ?? []);
 
     const {push} = useNavigation();
     const open = useCallback((id: string) => push('Restaurant/Detail', {id}), [push]);
@@ -38,7 +43,7 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
 
     function renewAll(): void {
         reveal();
-        refreshSuggestions();
+        reorderSuggestions();
     }
 
     function showNewMenus(): void {
@@ -59,13 +64,15 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
     return (
         <View style={styles.list}>
             <PagedList
-                key={scrollKey}
+                key={key}
                 ref={scroller}
                 testID="nearby-list"
                 query={query}
                 items={items}
-                keyExtractor={keyOf}
+                keyExtractor={idOf}
                 renderItem={renderCard}
+                onScroll={onScroll}
+                contentContainerStyle={waiting.size > 0 && styles.abovePill}
                 onRefreshed={renewAll}
                 onCommitLayoutEffect={scrollToNewMenus}
                 ListHeaderComponent={
@@ -86,4 +93,4 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
     );
 }
 
-const styles = StyleSheet.create({list: {flex: 1}});
+const styles = StyleSheet.create({list: {flex: 1}, abovePill: {paddingBottom: PILL_ROOM}});

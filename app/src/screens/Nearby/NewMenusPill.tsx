@@ -4,6 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {TARGET} from '../../styles/theme';
 
+const MARGIN = 12;
+/** What a list leaves under its last card, so that the pill can be scrolled clear of it. Large text included. */
+export const PILL_ROOM = TARGET + 3 * MARGIN;
+
 /** Floats at the foot of the list, under the thumb and clear of the first dish. */
 export function NewMenusPill({count, onPress}: {count: number; onPress: () => void}): ReactNode {
     const {t} = useTranslation();
@@ -22,6 +26,6 @@ export function NewMenusPill({count, onPress}: {count: number; onPress: () => vo
 }
 
 const styles = StyleSheet.create({
-    layer: {position: 'absolute', bottom: 12, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none'},
+    layer: {position: 'absolute', bottom: MARGIN, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none'},
     pill: {minHeight: TARGET, borderRadius: TARGET / 2},
 });

@@ -7,7 +7,6 @@ import {Covered} from '../../components/Covered';
 import {IconButton} from '../../components/IconButton';
 import {canShowMap} from '../../components/maps/canShowMap';
 import {SampleBanner} from '../../components/SampleBanner';
-import {useScreenVisible} from '../../navigation/screenContext';
 import {loadScreen} from '../../navigation/loadScreen';
 import type {ScreenName} from '../../navigation/screens';
 import {useNearbyList} from '../../queries/nearby';
@@ -27,7 +26,7 @@ const SETTLING_MS = 1000;
 export function Results({search}: {search: Search}): ReactNode {
     const {t} = useTranslation();
     const [onMap, setOnMap] = useState(false);
-    const list = useNearbyList(search, useScreenVisible());
+    const list = useNearbyList(search);
     const summary = useSummary(search.radiusKm, list.listing);
     const [settled] = useDebounce(list.query.isFetched, SETTLING_MS);
     useEffect(() => {
@@ -51,7 +50,7 @@ export function Results({search}: {search: Search}): ReactNode {
             <LocationBanner />
             {onMap && <SampleBanner />}
             <View style={styles.body}>
-                {onMap && <NearbyMap search={search} />}
+                {onMap && <NearbyMap search={search} listing={list.listing} />}
                 {/* Under the map the list keeps its layout, and so its place. */}
                 <Covered when={onMap}>
                     <MenuList search={search} list={list} />

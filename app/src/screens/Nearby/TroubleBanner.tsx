@@ -6,16 +6,16 @@ import type {NearbyList} from '../../queries/nearby';
 import {useToday} from '../../services/clock';
 
 /** Says why the list is not fresh, when it dates from, and whether menus may be missing. */
-export function TroubleBanner({list: {listing, trouble, query}}: {list: NearbyList}): ReactNode {
+export function TroubleBanner({list: {listing, staleBecause, query}}: {list: NearbyList}): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const today = useToday();
-    if (!listing || !trouble) {
+    if (!listing || !staleBecause) {
         return null;
     }
     const {date, time, items, total} = listing;
     const sentences = [
-        t(`nearby.trouble.${trouble}`),
+        t(`nearby.trouble.${staleBecause}`),
         date === today
             ? t('nearby.trouble.asOf', {time})
             : t('nearby.trouble.otherDay', {date: format.date(date), time}),
@@ -24,9 +24,9 @@ export function TroubleBanner({list: {listing, trouble, query}}: {list: NearbyLi
     return (
         <Banner
             tone="warning"
-            icon={trouble === 'offline' ? 'plane' : undefined}
+            icon={staleBecause === 'offline' ? 'plane' : undefined}
             message={sentences.filter(Boolean).join(' ')}
-            action={trouble === 'failed' ? {label: t('common.retry'), onPress: () => query.refetch()} : undefined}
+            action={staleBecause === 'failed' ? {label: t('common.retry'), onPress: () => query.refetch()} : undefined}
         />
     );
 }

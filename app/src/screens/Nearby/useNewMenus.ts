@@ -7,6 +7,7 @@ type Ids = ReadonlySet<string>;
 interface Seen {
     listId: string;
     listing: Listing | undefined;
+    answeredAtMs: number;
     waiting: Ids;
     revealed: Ids;
 }
@@ -18,6 +19,8 @@ interface NewMenus extends Pick<Seen, 'waiting' | 'revealed'> {
 }
 
 const NONE: Ids = new Set();
+/** A list that is being read is renewed every minute, so one this old was not. */
+const UNREAD_AFTER_MS = 5 * 60_000;
 
 /** The menus that would push others down, and those that were waiting already. */
 function waitingIn(listing: Listing | undefined, {listing: before, waiting}: Seen): Ids {
@@ -30,14 +33,18 @@ function waitingIn(listing: Listing | undefined, {listing: before, waiting}: See
     return held.length < items.length ? new Set(held.map(item => item.menu.id)) : NONE;
 }
 
-/** Holds back the menus that join a list while it is on screen. Those that leave it go at once. */
-export function useNewMenus(listId: string, listing: Listing | undefined): NewMenus {
-    const [seen, setSeen] = useState<Seen>({listId, listing, waiting: NONE, revealed: NONE});
+/**
+ * Holds back the menus that join a list while it is being read. Those that leave it go at once.
+ * `answeredAtMs` is when the server last gave the listing: 0 for one that the device had saved.
+ */
+export function useNewMenus(listId: string, listing: Listing | undefined, answeredAtMs: number): NewMenus {
+    const afresh: Seen = {listId, listing, answeredAtMs, waiting: NONE, revealed: NONE};
+    const [seen, setSeen] = useState(afresh);
     const [revealing, setRevealing] = useState(false);
-    if (seen.listId !== listId) {
-        setSeen({listId, listing, waiting: NONE, revealed: NONE});
-    } else if (seen.listing !== listing) {
-        setSeen({...seen, listing, waiting: waitingIn(listing, seen)});
+    if (seen.listId !== listId || answeredAtMs - seen.answeredAtMs >= UNREAD_AFTER_MS) {
+        setSeen(afresh);
+    } else if (seen.listing !== listing || seen.answeredAtMs !== answeredAtMs) {
+        setSeen({...seen, listing, answeredAtMs, waiting: waitingIn(listing, seen)});
     } else if (revealing) {
         // Last, so that a pull to refresh also reveals what it has just brought.
         setSeen({...seen, waiting: NONE, revealed: seen.waiting});

@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {StaleBanner} from '../../components/StaleBanner';
-import {useScreenVisible, useTopBar} from '../../navigation/screenContext';
+import {useTopBar} from '../../navigation/screenContext';
 import {useRestaurant} from '../../queries/restaurant';
 import {DetailBody} from './DetailBody';
 import {RestaurantState} from './RestaurantState';
 
 export default function Detail({id}: {id: string}): ReactNode {
-    const query = useRestaurant(id, useScreenVisible());
+    const query = useRestaurant(id);
     useTopBar({title: query.data?.restaurant.name});
     return (
         <RestaurantState query={query}>

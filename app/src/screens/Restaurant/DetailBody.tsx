@@ -1,4 +1,5 @@
 import type {ReportInput} from '@dailymenu/core/api/moderation';
+import {isPublic} from '@dailymenu/core/visibility';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
@@ -18,7 +19,6 @@ import {MenuSection} from './MenuSection';
 import {PastMenus} from './PastMenus';
 import {Photos} from './Photos';
 import {Practical} from './Practical';
-import {isPublic} from './visibility';
 
 interface Props extends KnownRestaurant {
     /** The day that `menu` is for; today by default. */

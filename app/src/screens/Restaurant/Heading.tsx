@@ -1,4 +1,5 @@
 import {priceBandSigns} from '@dailymenu/core/money';
+import {isPublic} from '@dailymenu/core/visibility';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,7 +11,6 @@ import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import type {KnownRestaurant} from '../../queries/restaurant';
 import {GUTTER, TARGET} from '../../styles/theme';
-import {isPublic} from './visibility';
 
 /** A longer name would fill a small phone's screen as a headline. */
 const SHORT_NAME = 40;

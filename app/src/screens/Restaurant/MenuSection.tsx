@@ -1,5 +1,6 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {isPublic} from '@dailymenu/core/visibility';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,7 +14,6 @@ import {useFormat} from '../../components/useFormat';
 import {useToday} from '../../services/clock';
 import {GUTTER} from '../../styles/theme';
 import {FullMenu} from './FullMenu';
-import {isPublic} from './visibility';
 import {whyNoMenu} from './whyNoMenu';
 
 interface Props {

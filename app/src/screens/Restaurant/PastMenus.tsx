@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SectionHeader} from '../../components/SectionHeader';
+import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../components/useFormat';
 import {GUTTER, makeStyles} from '../../styles/theme';
@@ -25,9 +26,17 @@ export function PastMenus({menus}: {menus: Menu[]}): ReactNode {
                     <Text variant="caption" color="muted">
                         {format.date(menu.date)}
                     </Text>
+                    {menu.status === 'hidden' && <StatusLabel label={t('detail.labels.hidden')} tone="error" />}
                     <View style={styles.line}>
                         <Text style={styles.mains}>{dishes(menu, true)}</Text>
-                        {menu.price !== null && <Text>{format.price(menu.price)}</Text>}
+                        <View style={styles.prices}>
+                            {menu.price !== null && <Text>{format.price(menu.price)}</Text>}
+                            {menu.formulaPrice !== null && (
+                                <Text variant="caption" color="muted">
+                                    {t('nearby.card.formula', {price: format.price(menu.formulaPrice)})}
+                                </Text>
+                            )}
+                        </View>
                     </View>
                     {dishes(menu, false) !== '' && (
                         <Text variant="subtitle" color="muted">
@@ -49,4 +58,5 @@ const useStyles = makeStyles(({colors}) => ({
     },
     line: {flexDirection: 'row', gap: 12},
     mains: {flex: 1},
+    prices: {alignItems: 'flex-end', maxWidth: '50%'},
 }));

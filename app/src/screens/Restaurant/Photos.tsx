@@ -1,8 +1,10 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Image, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
+import {Touchable} from '../../components/Touchable';
+import {useNavigation} from '../../navigation/useNavigation';
 import {SERVER_URL} from '../../services/serverUrl';
 import {COLUMN_WIDTH} from '../../styles/theme';
 
@@ -12,6 +14,7 @@ const SHARE_OF_WIDTH = 0.86;
 
 export function Photos({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
+    const {push} = useNavigation();
     const window = useWindowDimensions();
     const {photoUrls} = restaurant;
     if (photoUrls.length === 0) {
@@ -21,22 +24,21 @@ export function Photos({restaurant}: {restaurant: Restaurant}): ReactNode {
     // On a small phone the menu must still start on the first screen.
     const height = Math.min(window.height / 4, 240);
     const photos = photoUrls.map((url, index) => (
-        <View key={url} style={photoUrls.length > 1 && {width}}>
+        <Touchable
+            key={url}
+            feedback="dim"
+            aria-label={t('detail.openPhoto', {number: index + 1, total: photoUrls.length})}
+            onPress={() => push('Restaurant/Photo', {id: restaurant.id, number: String(index + 1)})}
+            style={photoUrls.length > 1 && {width}}>
             <CuisineArtwork restaurant={{...restaurant, photoUrls: [url]}} size={height} style={styles.artwork} />
-            <Image
-                accessible
-                aria-label={t('detail.photo', {number: index + 1, total: photoUrls.length})}
-                source={{uri: SERVER_URL + url}}
-                style={StyleSheet.absoluteFill}
-            />
-        </View>
+            <Image source={{uri: SERVER_URL + url}} style={StyleSheet.absoluteFill} />
+        </Touchable>
     ));
     return photos.length === 1 ? (
         photos
     ) : (
         <ScrollView
             horizontal
-            tabIndex={0}
             snapToInterval={width + GAP}
             decelerationRate="fast"
             style={styles.scroller}

@@ -18,7 +18,7 @@ import {LunchHeading} from './LunchHeading';
 import {Table} from './Table';
 
 function OverDetail({lunch, restaurant, notice}: {lunch: Lunch; restaurant: Restaurant; notice: ReactNode}): ReactNode {
-    const {data: today, fetchStatus} = useRestaurant(restaurant.id, useScreenVisible());
+    const {data: today, fetchStatus} = useRestaurant(restaurant.id);
     const open = isOpen(lunch);
     const top = (
         <>

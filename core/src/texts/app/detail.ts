@@ -1,6 +1,10 @@
 export const en = {
     title: 'Restaurant',
     photo: 'Photo {{number}} of {{total}}',
+    openPhoto: 'Open photo {{number}} of {{total}}',
+    previousPhoto: 'Previous',
+    nextPhoto: 'Next',
+    noPhoto: 'This photo has been removed.',
     todaysMenu: "Today's menu",
     menuOf: 'Menu for {{date}}',
     notPosted: 'Menu not posted yet',
@@ -38,6 +42,10 @@ export const en = {
 export const fr: typeof en = {
     title: 'Restaurant',
     photo: 'Photo {{number}} sur {{total}}',
+    openPhoto: 'Ouvrir la photo {{number}} sur {{total}}',
+    previousPhoto: 'Précédente',
+    nextPhoto: 'Suivante',
+    noPhoto: 'Cette photo a été retirée.',
     todaysMenu: 'Menu du jour',
     menuOf: 'Menu du {{date}}',
     notPosted: 'Menu pas encore publié',

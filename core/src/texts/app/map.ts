@@ -13,7 +13,7 @@ export const en = {
     menuGone: 'This menu has just been withdrawn.',
     close: 'Close',
     failed: 'The pins could not be loaded.',
-    offline: 'No connection. Pins may be missing; the list has your saved menus.',
+    offline: 'No connection. Pins may be missing.',
 };
 
 export const fr: typeof en = {
@@ -31,5 +31,5 @@ export const fr: typeof en = {
     menuGone: 'Ce menu vient d’être retiré.',
     close: 'Fermer',
     failed: 'Les repères n’ont pas pu être chargés.',
-    offline: 'Pas de connexion. Des repères peuvent manquer ; vos menus enregistrés sont dans la liste.',
+    offline: 'Pas de connexion. Des repères peuvent manquer.',
 };

@@ -8,6 +8,7 @@ export const en = {
     },
     noLike: {title: 'No liked menus yet', message: 'Tap the heart on a menu to keep it here.'},
     removed: {favourites: 'Removed from your favourites: {{name}}', likes: 'No longer liked: the menu of {{name}}'},
+    closed: 'This restaurant has closed.',
     browse: 'See menus nearby',
 };
 
@@ -21,5 +22,6 @@ export const fr: typeof en = {
     },
     noLike: {title: 'Aucun menu aimé pour l’instant', message: 'Touchez le cœur d’un menu pour le garder ici.'},
     removed: {favourites: 'Retiré de vos favoris : {{name}}', likes: 'Retiré de vos menus aimés : {{name}}'},
+    closed: 'Ce restaurant a fermé.',
     browse: 'Voir les menus à proximité',
 };

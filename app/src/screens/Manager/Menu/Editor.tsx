@@ -1,5 +1,6 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import {bookingDates} from '@dailymenu/core/bookings';
+import {isPublic} from '@dailymenu/core/visibility';
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,7 +17,6 @@ import {useNow, useToday} from '../../../services/clock';
 import {choose, confirm} from '../../../services/dialog';
 import {ifOnline} from '../../../services/ifOnline';
 import {showToast} from '../../../services/toast';
-import {isPublic} from '../../Restaurant/visibility';
 import {DayTiles} from '../DayTiles';
 import {keepDraft, menuDraftKey, readDraft} from '../drafts';
 import {EditorBody} from '../EditorBody';

@@ -9,8 +9,8 @@ import {MapButton} from '../../../components/maps/MapButton';
 import {MapCanvas} from '../../../components/maps/MapCanvas';
 import type {MapMarker} from '../../../components/maps/types';
 import {useFormat} from '../../../components/useFormat';
-import {useScreenVisible} from '../../../navigation/screenContext';
 import {usePins} from '../../../queries/pins';
+import type {Listing} from '../../../queries/savedMenus';
 import {centreOnPlace} from '../../../services/location';
 import {areaAround, scaled, type Area, type Viewport} from '../../../services/mapArea';
 import {TARGET, useColors} from '../../../styles/theme';
@@ -27,13 +27,13 @@ const circleOf = ({lat, lon, radiusKm}: Search): string => [lat, lon, radiusKm].
 const wholeCircle = (search: Search): Area => areaAround(search, radiusInMetres(search.radiusKm) * 1.08);
 
 /** The whole matching set as price pins. Mount it only where `canShowMap()`. */
-export function NearbyMap({search}: {search: Search}): ReactNode {
+export function NearbyMap({search, listing}: {search: Search; listing: Listing | undefined}): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const {primary} = useColors();
     const radiusM = radiusInMetres(search.radiusKm);
     const [viewport, setViewport] = useState<Viewport>();
-    const pins = usePins(search, viewport, useScreenVisible());
+    const pins = usePins(search, viewport, listing);
 
     // The map returns to the whole circle when that changes, except through "Search here".
     const [camera, setCamera] = useState(() => ({circle: circleOf(search), area: wholeCircle(search)}));
@@ -74,12 +74,11 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
         };
     };
 
-    const items = pins.data?.items ?? [];
+    const {items} = pins;
     const rings = ringsAround(search, radiusM);
     const isAway = viewport && distanceM(viewport, search) > radiusM * MOVED;
     return (
         <View style={styles.fill}>
-            <PinsBanner pins={pins} />
             <View style={styles.fill}>
                 <MapCanvas
                     label={t('map.ofMenus')}
@@ -94,36 +93,46 @@ export function NearbyMap({search}: {search: Search}): ReactNode {
                     onMoved={setViewport}
                     onPress={close}
                 />
-                <View style={styles.controls}>
-                    <View style={styles.side}>
-                        {pins.isLoading && (
-                            <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={primary} />
+                {/* Over the map: a banner that resized it would ask for other pins, and so remove itself. */}
+                <View style={styles.overlay}>
+                    <PinsBanner pins={pins} />
+                    <View style={styles.controls}>
+                        <View style={styles.side}>
+                            {pins.isLoading && (
+                                <ActivityIndicator
+                                    accessible
+                                    accessibilityLabel={t('common.loading')}
+                                    color={primary}
+                                />
+                            )}
+                        </View>
+                        {isAway && !chosen && (
+                            <Button
+                                icon="magnifying-glass"
+                                label={t('map.searchHere')}
+                                onPress={() => searchAt(viewport)}
+                                style={styles.pill}
+                            />
                         )}
-                    </View>
-                    {isAway && !chosen && (
-                        <Button
-                            icon="magnifying-glass"
-                            label={t('map.searchHere')}
-                            onPress={() => searchAt(viewport)}
-                            style={styles.pill}
+                        <MapButton
+                            icon="crosshairs"
+                            label={t('map.recentre')}
+                            onPress={() => show(wholeCircle(search))}
                         />
-                    )}
-                    <MapButton icon="crosshairs" label={t('map.recentre')} onPress={() => show(wholeCircle(search))} />
+                    </View>
                 </View>
             </View>
             {chosen && <PinCards restaurantIds={chosen.restaurantIds} search={search} onClose={close} />}
-            {pins.data?.total === 0 && <NoPins search={search} />}
+            {pins.noneMatches && <NoPins search={search} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
+    overlay: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none'},
     controls: {
-        position: 'absolute',
-        top: 8,
-        left: 8,
-        right: 8,
+        margin: 8,
         flexDirection: 'row',
         alignItems: 'flex-start',
         justifyContent: 'space-between',

@@ -1,0 +1,19 @@
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FavouriteButton} from '../../components/menus/SaveButtons';
+import {Row} from '../../components/Row';
+
+/** They lead nowhere, and keep their star until the diner takes it back: a restaurant can reopen. */
+export function ClosedFavourites({restaurants}: {restaurants: Pick<Restaurant, 'id' | 'name'>[]}): ReactNode {
+    const {t} = useTranslation();
+    return restaurants.map(restaurant => (
+        <Row
+            key={restaurant.id}
+            icon="store-slash"
+            title={restaurant.name}
+            subtitle={t('myMenus.closed')}
+            aside={<FavouriteButton restaurant={restaurant} />}
+        />
+    ));
+}

@@ -62,6 +62,7 @@ export async function send(endpoint: string, call: Call, accessToken?: string): 
     request.open(method, urlOf(path, call));
     request.timeout = call.timeoutMs ?? (call.form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    const sentAtMs = Date.now();
     if (!call.signal?.aborted) {
         await transmit(request, call.form ?? JSON.stringify(call.body), call.signal);
     }
@@ -73,7 +74,7 @@ export async function send(endpoint: string, call: Call, accessToken?: string): 
     } catch {
         throw noAnswer(isOnline() ? 'unreachable' : 'offline');
     }
-    noteServerTime(request.getResponseHeader('Date'));
+    noteServerTime(request.getResponseHeader('Date'), sentAtMs);
     if (request.status >= 300) {
         throw new ApiError(request.status, answer as ErrorBody);
     }

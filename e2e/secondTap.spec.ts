@@ -1,3 +1,4 @@
+import {planLunch} from '../server/test/support/lunches';
 import {
     button,
     CENTRE,
@@ -100,4 +101,26 @@ test("a double tap on Menu match's Open stops at Detail, and each tap on Next co
     await expect(page.getByText('3 of 3')).toBeVisible();
     await doubleTap(button(page, 'Open'), () => expect(button(page, 'Request booking')).toBeVisible());
     await expect(page).toHaveURL(/\/app\/r\/[\w-]+$/);
+});
+
+test('on the link page, with no JavaScript, a double tap does not take an answer back', async ({open, server}) => {
+    const {host, url, path} = await planLunch(server);
+    const page = await open(url, {javaScriptEnabled: false});
+    const answers = async () => (await host.ok('GET', path)).replies.map(({answer}) => answer);
+    await page.getByLabel('Your first name').fill('Inès');
+    await button(page, "I'm in").click();
+    await expect(page.getByText("You're in, Inès.")).toBeVisible();
+
+    await doubleTap(button(page, "Can't make it"), async () => {
+        await expect(page.getByText("you can't make it")).toBeVisible();
+        await expect(page.locator('.tap-shield')).toBeHidden();
+    });
+    await page.reload();
+    expect(await answers()).toEqual(['out']);
+
+    // Wherever the finger is, the page that has just loaded takes no tap.
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Animation.setPlaybackRate', {playbackRate: 0});
+    await page.reload();
+    await expect(button(page, "I'm in").click({timeout: 3000})).rejects.toThrow(/tap-shield.*intercepts/);
 });

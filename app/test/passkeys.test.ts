@@ -28,6 +28,8 @@ test('a passkey is added, signs in, and no longer does once removed', async () =
 
     keychain.secret = null;
     await startApp(server);
+    await tap('Use a passkey');
+    await see(/^No passkey was used. If you have none yet/);
     passkey.get = () => Promise.reject({error: 'NoCredentials'});
     await tap('Use a passkey');
     await see(/This device has no passkey/);

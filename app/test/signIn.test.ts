@@ -8,12 +8,13 @@ import {
     newDiner,
     openTab,
     see,
+    seeNo,
+    serverForFile,
     signInOnScreen,
     startApp,
     tap,
     type,
     unreachable,
-    serverForFile,
     visible,
     Visitor,
 } from './support';
@@ -118,4 +119,25 @@ test('the app opens offline, and its bars follow the language', async () => {
     await waitFor(() => expect(visible().getAllByText('Profile')).toHaveLength(2));
     await startApp(server);
     await see('My menus');
+});
+
+test('after five wrong codes it says to ask for a new one, which works', async () => {
+    const [email, advice] = ['paul@example.com', 'Too many wrong tries: this code no longer works. Ask for a new one.'];
+    await startApp(server);
+    await type('E-mail address', email);
+    await tap('Continue');
+    await see('Enter your code');
+    for (let tries = 0; tries < 5; tries++) {
+        await seeNo(advice);
+        await type('6-digit code', ' '.repeat(tries) + '000000');
+        await tap('Sign in');
+        await see('This code is wrong or has expired.');
+    }
+    await see(advice);
+
+    await tap('Send a new code');
+    await seeNo(advice);
+    await type('6-digit code', await server.codeFor(email));
+    await tap('Sign in');
+    await see('Your name');
 });

@@ -1,5 +1,5 @@
 import {useEffect, type ReactNode} from 'react';
-import {AccessibilityInfo, Text as NativeText, type TextProps} from 'react-native';
+import {AccessibilityInfo, Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {LIMITED_SCALE, typography, useColors, type ColorName} from '../styles/theme';
 
 interface Props extends TextProps {
@@ -18,15 +18,20 @@ function Announcement({text}: {text: string}): null {
 
 export function Text({variant = 'body', color = 'text', centred, heading, style, ...props}: Props): ReactNode {
     const colors = useColors();
+    const {flex, flexShrink} = StyleSheet.flatten(style) ?? {};
+    const width = flex || flexShrink ? styles.shrinking : styles.bounded;
     return (
         <>
             {props.role === 'alert' && typeof props.children === 'string' && <Announcement text={props.children} />}
             <NativeText
                 {...(heading && {role: 'heading', 'aria-level': heading})}
                 maxFontSizeMultiplier={variant === 'headline' ? LIMITED_SCALE : undefined}
-                style={[typography[variant], {color: colors[color]}, centred && {textAlign: 'center'}, style]}
+                style={[width, typography[variant], {color: colors[color]}, centred && {textAlign: 'center'}, style]}
                 {...props}
             />
         </>
     );
 }
+
+// In a browser, a word longer than its line would widen the text, and push it or its neighbour off the screen.
+const styles = StyleSheet.create({bounded: {maxWidth: '100%'}, shrinking: {maxWidth: '100%', minWidth: 0}});

@@ -6,24 +6,25 @@ import {ApiError} from '../services/apiError';
 import {queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
 import {currentSession, endSession, saveSession, saveUser} from '../services/session';
-import {reportSignOut} from '../services/signOuts';
-import {deviceStore, wipeAccountStores} from '../services/stores';
+import {deviceStore} from '../services/stores';
 import {showToast} from '../services/toast';
 
 const CODE_LIFE_MS = 10 * 60_000;
+const NO_REQUEST = {email: '', expiresAt: 0, wrongTries: 0};
 
 /** The address that a code went to. It is remembered, since the app may be killed while the user reads their mail. */
-export const useCodeRequest = deviceStore('codeRequest', v.object({email: v.string(), expiresAt: v.number()}), {
-    email: '',
-    expiresAt: 0,
-});
+export const useCodeRequest = deviceStore(
+    'codeRequest',
+    v.object({email: v.string(), expiresAt: v.number(), wrongTries: v.number()}),
+    NO_REQUEST,
+);
 
 export function isAwaitingCode(): boolean {
     return useCodeRequest.getState().expiresAt > Date.now();
 }
 
 function awaitCode(email: string): void {
-    useCodeRequest.setState({email, expiresAt: Date.now() + CODE_LIFE_MS});
+    useCodeRequest.setState({email, expiresAt: Date.now() + CODE_LIFE_MS, wrongTries: 0});
 }
 
 export async function requestCode(email: string): Promise<void> {
@@ -50,11 +51,19 @@ export function abandonCode(): void {
 
 export async function finishSignIn(session: SignedIn): Promise<void> {
     await saveSession(session);
-    useCodeRequest.setState({email: '', expiresAt: 0});
+    useCodeRequest.setState(NO_REQUEST);
 }
 
+/** The device counts the wrong tries: the server does not say whether an address has a live code. */
 export async function signInWithCode(email: string, code: string): Promise<void> {
-    await finishSignIn(await api('POST /auth/otp/verify', {body: {email, code}}));
+    try {
+        await finishSignIn(await api('POST /auth/otp/verify', {body: {email, code}}));
+    } catch (error) {
+        if (error instanceof ApiError && error.code === 'wrongCode') {
+            useCodeRequest.setState(({wrongTries}) => ({wrongTries: wrongTries + 1}));
+        }
+        throw error;
+    }
 }
 
 export async function updateUser(changes: UserChanges): Promise<void> {
@@ -66,16 +75,9 @@ export function useUpdateUser(): UseMutationResult<void, Error, UserChanges> {
     return useMutation({mutationFn: updateUser, scope: {id: 'user'}});
 }
 
-/** Works offline too: the server hears of it later. */
-export async function signOut(): Promise<void> {
-    const refreshToken = currentSession()?.refreshToken;
-    await Promise.all([endSession('chosen'), refreshToken && reportSignOut(refreshToken)]);
-}
-
-export async function deleteAccount(id: string): Promise<void> {
+export async function deleteAccount(): Promise<void> {
     await api('DELETE /me');
-    // Another call may have met the refusal first, and ended the session as an expired one, which keeps its drafts.
-    await Promise.all([endSession('chosen'), wipeAccountStores(id)]);
+    await endSession('deleted');
 }
 
 /** Picks up changes made elsewhere, such as a new role, at start and on return to the foreground. */

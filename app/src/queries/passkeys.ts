@@ -14,7 +14,7 @@ import {useServerConfig} from './serverConfig';
 const queryKey = ['passkeys'];
 const reload = (): Promise<void> => queryClient.invalidateQueries({queryKey});
 
-function explain(setback: Setback): void {
+function explain(setback: Setback | 'unused'): void {
     if (setback !== 'cancelled') {
         showToast(translator.t(`profile.passkeys.problems.${setback}`));
     }
@@ -58,9 +58,11 @@ export function usePasskeySignIn(): UseMutationResult<void, Error, void> {
     return useMutation({
         async mutationFn() {
             const body = await authenticator.get(await api('POST /auth/passkey/options'));
-            return typeof body === 'string'
-                ? explain(body)
-                : finishSignIn(await api('POST /auth/passkey/verify', {body}));
+            if (typeof body === 'string') {
+                // A browser, and iOS, report having no passkey as a cancellation.
+                return explain(body === 'cancelled' ? 'unused' : body);
+            }
+            await finishSignIn(await api('POST /auth/passkey/verify', {body}));
         },
     });
 }

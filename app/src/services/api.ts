@@ -9,9 +9,9 @@ type Arguments<Name extends EndpointName> = keyof RequestTo<Name> extends never
     ? [call?: CallOptions]
     : [call: RequestTo<Name> & CallOptions];
 
-const isRefusal = (error: unknown): boolean => error instanceof ApiError && error.status === 401;
+const isRefusal = (error: unknown): error is ApiError => error instanceof ApiError && error.status === 401;
 
-async function renewTokens({refreshToken}: SignedIn): Promise<void> {
+async function renewTokens({refreshToken, user}: SignedIn): Promise<void> {
     const isCurrent = (): boolean => currentSession()?.refreshToken === refreshToken;
     // Another call or another tab may have renewed them already, or signed out.
     if (isCurrent() && (await vault.read())?.includes(refreshToken) === false) {
@@ -21,13 +21,13 @@ async function renewTokens({refreshToken}: SignedIn): Promise<void> {
         return;
     }
     try {
-        const renewed = (await send('POST /auth/refresh', {body: {refreshToken}})) as SignedIn;
+        const renewed = (await send('POST /auth/refresh', {body: {refreshToken, userId: user.id}})) as SignedIn;
         if (isCurrent()) {
             await saveSession(renewed);
         }
     } catch (error) {
         if (isRefusal(error) && isCurrent()) {
-            await endSession('expired');
+            await endSession(error.code === 'accountDeleted' ? 'deleted' : 'expired');
         }
         throw error;
     }

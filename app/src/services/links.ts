@@ -2,6 +2,7 @@ import {APP_SCHEME, linkPath, parseLink} from '@dailymenu/core/links';
 import * as v from 'valibot';
 import {navigator} from '../navigation/navigator';
 import {routeAt} from '../navigation/paths';
+import {watchCalls} from './api';
 import {reportCrash} from './crashReports';
 import {dismissDialog} from './dialog';
 import {translator} from './language';
@@ -32,7 +33,14 @@ let stage: 'changing' | 'signIn' | 'tabs' = 'changing';
 /** One that is on its way to a screen. It is not saved: a browser tab that starts meanwhile would open it too. */
 let arrived: string | null = null;
 let owesMessage = false;
+/** The last link opened, until the server has accepted the sign-in. If it refuses, the link waits for the next. */
 let justOpened: Pending = NONE;
+
+watchCalls(endpoint => {
+    if (!endpoint.includes(' /auth/')) {
+        justOpened = NONE;
+    }
+});
 
 function pathOf(url: string): string | undefined {
     const link = parseLink(url, [SERVER_URL]);
@@ -85,7 +93,7 @@ function deliver(): void {
 export function setLinkStage(shown: typeof stage): void {
     stage = shown;
     if (stage === 'signIn') {
-        arrived ??= useSession.getState().ending === 'expired' ? waitingPath(justOpened) : null;
+        arrived ??= useSession.getState().ending === 'chosen' ? null : waitingPath(justOpened);
         justOpened = NONE;
     }
     deliver();

@@ -16,7 +16,8 @@ const format = savedFormat(
     0,
 );
 
-export type Ending = 'chosen' | 'expired';
+/** Only a sign-in that `expired` leaves the account's drafts and places on the device. */
+export type Ending = 'chosen' | 'deleted' | 'expired';
 
 /** The tokens and the cached user; once signed out, why. */
 export const useSession = create<{session: SignedIn | null; ending?: Ending}>(() => ({session: null}));
@@ -50,6 +51,12 @@ export async function saveUser(user: User): Promise<void> {
     if (session?.user.id === user.id) {
         await saveSession({...session, user});
     }
+}
+
+/** Whether the last user has left this device for good. */
+export function hasLeft(): boolean {
+    const {ending} = useSession.getState();
+    return ending === 'chosen' || ending === 'deleted';
 }
 
 export async function endSession(ending: Ending): Promise<void> {

@@ -6,6 +6,7 @@ import {ApiError, isTransient} from './apiError';
 import {reportCrash} from './crashReports';
 import {send} from './http';
 import {savedFormat} from './savedFormat';
+import {currentSession, endSession} from './session';
 import {openVault} from './vault';
 
 const RETRY_MS = 60_000;
@@ -46,10 +47,15 @@ function reportAll(): void {
     readTokens().then(tokens => tokens.forEach(report), reportCrash);
 }
 
-/** Resolves once the sign-out is safe on the device, without waiting for the server. */
-export async function reportSignOut(refreshToken: string): Promise<void> {
+async function reportSignOut(refreshToken: string): Promise<void> {
     await editTokens(tokens => [...tokens, refreshToken]);
     void report(refreshToken);
+}
+
+/** Works offline too: it resolves once the sign-out is safe on the device, without waiting for the server. */
+export async function signOut(): Promise<void> {
+    const refreshToken = currentSession()?.refreshToken;
+    await Promise.all([endSession('chosen'), refreshToken && reportSignOut(refreshToken)]);
 }
 
 export function reportEarlierSignOuts(): void {

@@ -2,9 +2,9 @@ import {startClock} from './clock';
 import {watchConnection} from './connection';
 import {reportCrash} from './crashReports';
 import {openQueryCache} from './queryClient';
-import {currentSession, loadSession, useSession, vault} from './session';
-import {reportEarlierSignOuts} from './signOuts';
-import {loadStorage} from './storage';
+import {currentSession, hasLeft, loadSession, useSession, vault} from './session';
+import {reportEarlierSignOuts, signOut} from './signOuts';
+import {loadStorage, storage} from './storage';
 import {openAccountStores, openDeviceStores, wipeAccountStores} from './stores';
 
 let account: (ReturnType<typeof openQueryCache> & {id: string}) | undefined;
@@ -15,7 +15,7 @@ function followAccount(): void {
     if (id === account?.id) {
         return;
     }
-    if (account && useSession.getState().ending === 'chosen') {
+    if (account && hasLeft()) {
         wipeAccountStores(account.id).catch(reportCrash);
     }
     account?.close();
@@ -25,7 +25,12 @@ function followAccount(): void {
 
 async function start(): Promise<void> {
     watchConnection();
-    await Promise.all([loadStorage().catch(reportCrash), loadSession().catch(reportCrash)]);
+    const [stored] = await Promise.all([loadStorage().catch(reportCrash), loadSession().catch(reportCrash)]);
+    // Removing the app empties its storage, but iOS keeps its keychain.
+    if (stored?.wasEmpty && currentSession()) {
+        await signOut();
+    }
+    storage.setItem('installed', 'yes');
     openDeviceStores();
     startClock();
     followAccount();

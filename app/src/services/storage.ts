@@ -5,10 +5,12 @@ import {reportCrash} from './crashReports';
 const saved = new Map<string, string | null>();
 
 /** Key by key, so that one that cannot be read (Android refuses a value over 2 MB) does not take the rest with it. */
-export async function loadStorage(): Promise<void> {
+export async function loadStorage(): Promise<{wasEmpty: boolean}> {
     const load = (key: string): Promise<unknown> =>
         AsyncStorage.getItem(key).then(value => saved.set(key, value), reportCrash);
-    await Promise.all((await AsyncStorage.getAllKeys()).map(load));
+    const keys = await AsyncStorage.getAllKeys();
+    await Promise.all(keys.map(load));
+    return {wasEmpty: keys.length === 0};
 }
 
 export const storage = {

@@ -1,3 +1,4 @@
+import asyncStorage from '@react-native-async-storage/async-storage/jest';
 import {act, cleanupAsync, render, screen} from '@testing-library/react-native';
 import type {Backend, Member} from '../../../server/test/support/cast';
 import {config} from './device/config';
@@ -33,6 +34,7 @@ export async function startApp(server: Backend, {as: member, platform = 'ios'}: 
     if (member) {
         const {accessToken, refreshToken, user} = member;
         keychain.secret = JSON.stringify({accessToken, refreshToken, user});
+        await asyncStorage.setItem('installed', 'yes');
     }
     const ApplicationMock = mockNavigation();
     require('react-native').Platform.OS = platform;

@@ -1,7 +1,7 @@
 import {parseLink} from '@dailymenu/core/links';
 import {navigate} from 'wouter/use-browser-location';
 import {create} from 'zustand';
-import {useSession} from '../../services/session';
+import {currentSession, hasLeft} from '../../services/session';
 import {alreadyShows, homeTabOf} from '../paths';
 import type {Route} from '../screens';
 import {TABS, type Tab} from '../tabs';
@@ -30,7 +30,11 @@ function entryFor(route: Route, isRoot = false): Entry {
 }
 
 const rootOf = (tab: Tab): Entry => entryFor({name: TABS[tab].root, params: {}}, true);
-const currentPlace = (): Place | null => history.state;
+/** The history outlasts a sign-in, so each entry names its account, and is nothing to any other. */
+function currentPlace(): Place | null {
+    const place: (Place & {accountId?: string}) | null = history.state;
+    return place?.accountId === currentSession()?.user.id ? place : null;
+}
 
 function show({tab, stack}: Place): void {
     useShown.setState(({stacks}) => {
@@ -41,8 +45,15 @@ function show({tab, stack}: Place): void {
 }
 
 function go(place: Place, replace = false): void {
-    navigate(urlOf(place.stack.at(-1) ?? rootOf(place.tab)), {state: place, replace});
+    navigate(urlOf(place.stack.at(-1) ?? rootOf(place.tab)), {
+        state: {...place, accountId: currentSession()?.user.id},
+        replace,
+    });
     show(place);
+}
+
+function startAt(tab: Tab): void {
+    go({tab, stack: [rootOf(tab)], pushed: false}, true);
 }
 
 /** The current place, unless the screen that asks is no longer on top. */
@@ -59,6 +70,8 @@ export function followHistory(): void {
         const place = placeOf(undefined);
         if (place) {
             show(place);
+        } else if (!useShown.getState().alone) {
+            startAt('nearby');
         }
         const waiting = afterBack;
         afterBack = undefined;
@@ -72,8 +85,8 @@ function inTurn<Arguments extends unknown[]>(command: (...given: Arguments) => v
 
 export const commands: Omit<Navigator, 'start'> = {
     showAlone(name) {
-        // The address bar says where to go after signing in, unless the user chose to leave that place.
-        if (useSession.getState().ending === 'chosen') {
+        // The address bar says where to go after signing in, unless it is where the last user left off.
+        if (hasLeft()) {
             navigate(urlOf(rootOf('nearby')), {replace: true});
         }
         useShown.setState({alone: entryFor({name, params: {}}, true), stacks: {}});
@@ -86,10 +99,10 @@ export const commands: Omit<Navigator, 'start'> = {
             show(reloaded);
             return;
         }
-        // A shared link in the address bar comes in through `openLink`, as on the phone.
-        const route = parseLink(location.pathname) ? undefined : routeInAddressBar();
+        // Another account's place is not opened. A shared link comes in through `openLink`, as on the phone.
+        const route = history.state || parseLink(location.pathname) ? undefined : routeInAddressBar();
         const tab = route ? homeTabOf(route) : 'nearby';
-        go({tab, stack: [rootOf(tab)], pushed: false}, true);
+        startAt(tab);
         if (route && route.name !== TABS[tab].root) {
             commands.push(route);
         }

@@ -6,12 +6,11 @@ import {deleteAccount} from '../../queries/account';
 import {confirm} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
 import {useUser} from '../../services/session';
-import {showToast} from '../../services/toast';
 
 export function DeleteAccountRow(): ReactNode {
     const {t} = useTranslation();
-    const {id, roles} = useUser();
-    const deletion = useMutation({mutationFn: deleteAccount, onSuccess: () => showToast(t('profile.deletion.done'))});
+    const {roles} = useUser();
+    const deletion = useMutation({mutationFn: deleteAccount});
 
     async function askFirst(): Promise<void> {
         const restaurants = roles.includes('manager') ? ` ${t('profile.deletion.restaurants')}` : '';
@@ -22,7 +21,7 @@ export function DeleteAccountRow(): ReactNode {
             destructive: true,
         });
         if (confirmed) {
-            deletion.mutate(id);
+            deletion.mutate();
         }
     }
 

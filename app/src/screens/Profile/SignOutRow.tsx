@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row} from '../../components/Row';
-import {signOut} from '../../queries/account';
 import {confirm} from '../../services/dialog';
+import {signOut} from '../../services/signOuts';
 
 export function SignOutRow(): ReactNode {
     const {t} = useTranslation();

@@ -1,9 +1,10 @@
-import {codeField} from '@dailymenu/core/api/accounts';
+import {codeField, MAX_CODE_TRIES} from '@dailymenu/core/api/accounts';
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
@@ -19,6 +20,7 @@ const schema = z.object({code: codeField});
 export default function Code(): ReactNode {
     const {t} = useTranslation();
     const [{email}] = useState(useCodeRequest.getState);
+    const isUsedUp = useCodeRequest(request => request.wrongTries >= MAX_CODE_TRIES);
     const source = useCodeSource();
     const form = useForm({
         schema,
@@ -50,9 +52,10 @@ export default function Code(): ReactNode {
                 submits
                 style={styles.code}
             />
+            {isUsedUp && <Banner tone="warning" message={t('signIn.usedUp')} />}
             <View>
                 <Button
-                    variant="plain"
+                    variant={isUsedUp ? 'secondary' : 'plain'}
                     label={t('signIn.resend')}
                     busy={resend.isPending}
                     onPress={() => resend.mutate()}

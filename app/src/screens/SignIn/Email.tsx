@@ -20,7 +20,7 @@ const schema = z.object({email: emailField});
 
 export default function Email(): ReactNode {
     const {t} = useTranslation();
-    const expired = useSession(state => state.ending === 'expired');
+    const ending = useSession(state => state.ending);
     const source = useCodeSource();
     const form = useForm({
         schema,
@@ -32,7 +32,8 @@ export default function Email(): ReactNode {
             <Welcome />
             <SampleBanner />
             <WaitingLinkBanner />
-            {expired && <Banner tone="warning" message={t('signIn.expired')} />}
+            {ending === 'expired' && <Banner tone="warning" message={t('signIn.expired')} />}
+            {ending === 'deleted' && <Banner tone="info" message={t('profile.deletion.done')} />}
             <View style={styles.fields}>
                 <TextField
                     name="email"

@@ -5,8 +5,9 @@ import {Button} from '../../components/Button';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {useForm} from '../../components/forms/useForm';
-import {signOut, updateUser} from '../../queries/account';
+import {updateUser} from '../../queries/account';
 import {useUser} from '../../services/session';
+import {signOut} from '../../services/signOuts';
 import {NameField} from './NameField';
 import {StepHeader} from './StepHeader';
 

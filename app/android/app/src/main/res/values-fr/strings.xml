@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Menu du jour</string>
+    <string name="app_name">Daily Menu</string>
 </resources>

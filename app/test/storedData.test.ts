@@ -38,14 +38,14 @@ async function startFrom(device) {
 
 /** Goes online, to a server that refuses for now, and gives the bodies that the app then sends to `path`. */
 async function sentOnceOnline(path: string) {
-    network.intercept = () => Response.json({code: 'unavailable', message: ''}, {status: 503, headers: {date: START}});
-    const fetched = jest.spyOn(globalThis, 'fetch');
+    const sent: string[] = [];
+    network.intercept = (_request, url, body) => {
+        sent.push(`${url} ${body}`);
+        return Response.json({code: 'unavailable', message: ''}, {status: 503, headers: {date: START}});
+    };
     await network.goOnline();
-    const calls = () => fetched.mock.calls.filter(([url]) => String(url).includes(path));
-    await waitFor(() => expect(calls()).not.toEqual([]));
-    return calls()
-        .map(([url, init]) => `${url} ${init?.body}`)
-        .join();
+    await waitFor(() => expect(sent.join()).toContain(path));
+    return sent.join();
 }
 
 describe('what 0.1.0 stored', () => {

@@ -26,7 +26,7 @@ export const network = controls(() => ({
     /** What the app has sent, as "METHOD /path". */
     requests: [] as string[],
     /** Runs before each request: throw to lose it, wait to delay it, or return a Response to answer it. */
-    intercept: (_request: string, _url: URL): unknown => undefined,
+    intercept: (_request: string, _url: URL, _body?: unknown): unknown => undefined,
     /** The next such request reaches the server, and its answer never comes back. */
     loseAnswerTo: '',
 }));
@@ -39,7 +39,8 @@ export function unreachable(): never {
 async function carry(url: URL, init: RequestInit, signal: AbortSignal) {
     const request = `${init.method ?? 'GET'} ${url.pathname}`;
     network.requests.push(request);
-    const intercepted = network.isConnected === false ? unreachable() : await network.intercept(request, url);
+    const intercepted =
+        network.isConnected === false ? unreachable() : await network.intercept(request, url, init.body);
     const response = intercepted instanceof Response ? intercepted : await realFetch(url, {...init, signal});
     if (network.loseAnswerTo === request) {
         network.loseAnswerTo = '';

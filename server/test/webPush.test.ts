@@ -41,6 +41,7 @@ test('a push is signed with the published key, lives until the end of lunch, and
     expect(bytes).toBeLessThanOrEqual(4096);
     expect(message.body).toContain(name);
     expect(Number(headers.ttl) / 3600).toBeCloseTo(4, 1);
+    expect(headers.urgency).toBe('high');
     const [, signed, signature, publicKey] = /^vapid t=(.+)\.(.+), k=(.+)$/.exec(headers.authorization!)!;
     expect(await fan.ok('GET', '/push-key')).toEqual({publicKey});
     const point = Buffer.from(publicKey, 'base64url');
@@ -87,9 +88,28 @@ test('404 and 410 drop the endpoint; a refusal or a redirect ends the push and k
 
     expect(fans.map(fan => fan.pushed().length)).toEqual([1, 1, 1, 1]);
     expect((await Promise.all(fans.map(endpointOf))).map(Boolean)).toEqual([false, false, true, true]);
+    expect(server.printed.join()).toMatch(/"status":400.*push refused/);
     expect(elsewhere.requests).toEqual([]);
     expect(await fetched(fans[0])).toHaveLength(1);
 });
+
+test.each([401, 403, 413])(
+    'a push refused with %i is logged once, without its endpoint, and can be fetched',
+    async status => {
+        const {restaurant, publish} = await scene();
+        const fans = [await newFan(server, restaurant, {status}), await newFan(server, restaurant, {status})];
+
+        await publish();
+        await settled(server);
+
+        const lines = server.printed.filter(line => line.includes(`"status":${status}`)).map(line => JSON.parse(line));
+        expect(lines).toMatchObject([
+            {msg: 'push refused', service: `http://127.0.0.1:${service.port}`, cause: expect.any(String)},
+        ]);
+        expect(server.printed.join()).not.toContain(new URL(fans[0].device.subscription.endpoint).pathname);
+        expect(await fetched(fans[0])).toHaveLength(1);
+    },
+);
 
 test('a failed push is tried again under the same id, no sooner than asked, while it is still wanted', async () => {
     const {restaurant, publish} = await scene();

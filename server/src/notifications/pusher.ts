@@ -1,3 +1,4 @@
+import type {FastifyBaseLogger} from 'fastify';
 import {setImmediate as letOthersRun, setTimeout as sleep} from 'node:timers/promises';
 import type {Context} from '../context';
 import {vapidKeys} from './endpoints';
@@ -13,8 +14,11 @@ export class Pusher {
     private readonly underWay = new Set<Promise<void>>();
     private readonly answered: SentPush[] = [];
 
-    constructor(private readonly context: Context) {
-        this.client = new WebPushClient(context);
+    constructor(
+        private readonly context: Context,
+        log: FastifyBaseLogger,
+    ) {
+        this.client = new WebPushClient(context, log);
     }
 
     /** Starts one batch, and says whether there was one. */

@@ -20,7 +20,7 @@ function deliverInBackground(app: FastifyInstance, context: Context, closing: Ab
             await letOthersRun();
         }
     };
-    const pusher = new Pusher(context);
+    const pusher = new Pusher(context, app.log);
     // These hooks run last to first: the pusher closes once the jobs have ended.
     app.addHook('onClose', () => pusher.close());
     const jobs = [

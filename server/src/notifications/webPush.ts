@@ -1,3 +1,4 @@
+import type {FastifyBaseLogger} from 'fastify';
 import {LRUCache} from 'lru-cache';
 import {once} from 'node:events';
 import http, {type IncomingMessage, type OutgoingHttpHeaders} from 'node:http';
@@ -13,6 +14,13 @@ import type {Push, PushOutcome} from './pushQueue';
 const TIMEOUT_MS = 10_000;
 const MAX_TTL_MS = 28 * DAY_MS;
 const KEEP_ALIVE = {keepAlive: true, timeout: 5000};
+const NOT_AUTHORIZED = "the service wants a login, or refuses the signature: check this machine's clock and PUBLIC_URL";
+const REFUSAL_CAUSES: Record<number, string> = {
+    400: 'the service finds the request or the subscription malformed',
+    401: NOT_AUTHORIZED,
+    403: NOT_AUTHORIZED,
+    413: 'the service takes less than the 4,096 bytes that Web Push asks of it',
+};
 
 function outcomeOf({statusCode = 0, headers}: IncomingMessage, now: Date): PushOutcome {
     if (statusCode === 404 || statusCode === 410) {
@@ -37,7 +45,13 @@ export class WebPushClient {
     /** A signature costs more than the encryption, and holds for 12 hours for every endpoint of a push service. */
     private readonly authorizations = new LRUCache<string, string>({max: 1000, ttl: HOUR_MS});
 
-    constructor(private readonly context: Pick<Context, 'settings' | 'clock'>) {}
+    /** One cause refuses a whole batch of pushes, and is logged once an hour. */
+    private readonly loggedRefusals = new LRUCache<string, true>({max: 1000, ttl: HOUR_MS});
+
+    constructor(
+        private readonly context: Pick<Context, 'settings' | 'clock'>,
+        private readonly log: FastifyBaseLogger,
+    ) {}
 
     async send(push: Push, keys: VapidKeys): Promise<PushOutcome> {
         try {
@@ -49,9 +63,16 @@ export class WebPushClient {
             const response = await this.post(url, body, {
                 authorization: this.authorize(url.origin, keys),
                 ttl: Math.max(0, Math.floor(Math.min(lifeMs, MAX_TTL_MS) / 1000)),
+                // Otherwise a phone that dozes hears of it minutes later.
+                urgency: 'high',
                 ...(body && {'content-encoding': 'aes128gcm', 'content-type': 'application/octet-stream'}),
             });
-            return outcomeOf(response, this.context.clock());
+            const {statusCode: status = 0} = response;
+            const outcome = outcomeOf(response, this.context.clock());
+            if (outcome.next === 'stop' && status >= 300) {
+                this.logRefusal(url.origin, status);
+            }
+            return outcome;
         } catch {
             return {next: 'retry', waitMs: 0};
         }
@@ -61,6 +82,15 @@ export class WebPushClient {
     close(): void {
         for (const agent of Object.values(this.agents)) {
             agent.destroy();
+        }
+    }
+
+    /** The endpoint's path stays out: whoever knows it can post to the device. */
+    private logRefusal(service: string, status: number): void {
+        const key = `${status} ${service}`;
+        if (!this.loggedRefusals.has(key)) {
+            this.loggedRefusals.set(key, true);
+            this.log.warn({service, status, cause: REFUSAL_CAUSES[status]}, 'push refused');
         }
     }
 

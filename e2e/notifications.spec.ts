@@ -64,6 +64,21 @@ test('acceptance check 5: a favourite publishes, one notification comes, and a c
     await expect.poll(() => shown(worker)).toEqual([]);
 });
 
+test("menus for later days take one another's place, and Profile says that the page must stay open", async ({
+    open,
+    server,
+}) => {
+    const {diner, publish} = await withFavourite(server);
+    const page = await open('/app/profile/notifications', {as: diner, ...ALLOWED});
+    await expect(visible(page).getByText('Only while this page is open')).toBeVisible();
+    await expectAccessible(page);
+    const worker = await workerOf(page);
+    await publish({date: TOMORROW, price: 18});
+    await expect.poll(() => shown(worker)).toEqual([expect.stringContaining('€18.00')]);
+    await publish({date: '2027-03-11', price: 19});
+    await expect.poll(() => shown(worker)).toEqual([expect.stringContaining('€19.00')]);
+});
+
 test('acceptance check 6: nothing comes for a menu published in quiet hours', async ({open, server}) => {
     const {diner, restaurant, publish} = await withFavourite(server);
     const page = await open('/app/profile/notifications', {as: diner});
@@ -105,6 +120,8 @@ test.describe('on a public server', () => {
         await Promise.all([registered(), page.goto('/app/profile')]);
         await button(page, /^Language/).click();
         await Promise.all([registered(), button(page, 'Français').click()]);
+        await button(page, /^Notifications/).click();
+        await expect(visible(page).getByText('Même quand cette page est fermée.')).toBeVisible();
 
         const worker = await workerOf(page);
         await page.goto('/health');

@@ -152,6 +152,24 @@ test('acceptance check 6: nothing comes for a menu published in quiet hours', as
     );
 });
 
+test("a restaurant's menus for later days take one another's place in silence, and each can be tapped", async () => {
+    const {visit, publish} = await withFavourite();
+    await visit();
+    await publish({date: TOMORROW});
+    const first = await shown(1);
+    expect(first.ios).toEqual({sound: 'default'});
+    await notifications.tap(first);
+    await see(ON_DETAIL);
+    await goBack();
+
+    await publish({date: '2027-03-11'});
+    const second = await shown(2);
+    expect(notifications.displayed).toEqual([second]);
+    expect([second.ios, second.android.onlyAlertOnce]).toEqual([{interruptionLevel: 'passive'}, true]);
+    await notifications.tap(second);
+    await see(ON_DETAIL);
+});
+
 test('a closed app is woken with no screen, and the tap that starts it opens one Detail, once', async () => {
     const {visit, publish, diner} = await withFavourite();
     await visit();

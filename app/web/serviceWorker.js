@@ -43,9 +43,9 @@ async function lastShown() {
     return (await caches.match(LAST_SHOWN))?.text() ?? '';
 }
 
-/** With the same tag, a second copy takes the first one's place in silence. */
-async function show({id, title, body, link}) {
-    await registration.showNotification(title, {body, tag: id, data: {link}, icon: `${APP}icon-192.png`});
+/** With the same tag, a notification takes the place of an earlier one in silence. */
+async function show({id, tag = id, title, body, link}) {
+    await registration.showNotification(title, {body, tag, data: {link}, icon: `${APP}icon-192.png`});
     if (id > (await lastShown())) {
         await (await caches.open(SHOWN_CACHE)).put(LAST_SHOWN, new Response(id));
     }

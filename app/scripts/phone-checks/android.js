@@ -70,8 +70,23 @@ function checkManifest() {
     }
 }
 
+/** Kotlin and JavaScript name the tasks, the module and its methods apart, and no compiler compares them. */
+function checkUnifiedPush() {
+    const folder = path.join(MAIN, '../withUnifiedPush/java/app/dailymenu');
+    const [service, module] = ['Service', 'Module'].map(part => read(path.join(folder, `UnifiedPush${part}.kt`)));
+    const script = read(path.join(APP, 'src/services/push/unifiedPush.ts'));
+    const namesIn = (text, pattern) => [...new Set(captures(text, pattern))].sort();
+    assert.deepEqual(namesIn(service, /runTask\("(\w+)"/g), namesIn(script, /registerTask\('(\w+)'/g));
+    assert.deepEqual(namesIn(module, /NAME = "(\w+)"/g), namesIn(script, /NativeModules\.(\w+)/g));
+    assert.deepEqual(namesIn(module, /@ReactMethod\s+fun (\w+)/g), namesIn(script, /connector\??\.(\w+)\(/g));
+    for (const source of captures(gradle('app/build.gradle'), /"(src\/\w+\/java)"/g)) {
+        assertExists(path.join(APP, 'android/app', source, 'app/dailymenu/UnifiedPushPackages.kt'), 'app/build.gradle');
+    }
+}
+
 function checkAndroidProject() {
     checkManifest();
+    checkUnifiedPush();
     checkFirebasePlugins();
     return `${checkGradlePaths()} Gradle paths, ${checkResources()} resource references`;
 }

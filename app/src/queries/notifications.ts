@@ -1,8 +1,9 @@
 import type {EndpointName} from '@dailymenu/core/api/endpoints';
 import {focusManager, QueryObserver, type QueryObserverOptions} from '@tanstack/react-query';
-import {api, watchCalls} from '../services/api';
+import {watchCalls} from '../services/api';
 import {reportCrash} from '../services/crashReports';
 import {translator, useLanguageChoice} from '../services/language';
+import {saveEndpoint, useIsPushed} from '../services/push/endpoint';
 import {gateway} from '../services/push/gateway';
 import {notifier} from '../services/push/notifier';
 import {offerNotifications, readPermission, usePermission} from '../services/push/permission';
@@ -27,12 +28,15 @@ function registration(): QueryObserverOptions<string | null> {
         async queryFn() {
             const token = await gateway.register();
             if (token) {
-                await api('PUT /me/push-endpoint', {body: JSON.parse(token)});
+                await saveEndpoint(token);
+            } else {
+                useIsPushed.setState(false);
             }
             return token;
         },
         enabled: usePermission.getState() !== undefined,
-        staleTime: Infinity,
+        // The user may come back from installing a distributor.
+        staleTime: () => (useIsPushed.getState() ? Infinity : 0),
         gcTime: 0,
     };
 }
@@ -65,6 +69,8 @@ export function followNotifications(): () => void {
     return () => {
         stops.forEach(stop => stop());
         if (!currentSession()) {
+            useIsPushed.setState(undefined);
+            gateway.unregister().catch(reportCrash);
             notifier.clear().catch(reportCrash);
         }
     };

@@ -20,5 +20,6 @@ export * from './device/notifee';
 export * from './device/passkey';
 export * from './device/share';
 export * from './device/storage';
+export * from './device/unifiedPush';
 export * from './server';
 export * from './user';

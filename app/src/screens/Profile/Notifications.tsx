@@ -3,12 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useUpdateUser} from '../../queries/account';
+import {openUrl} from '../../services/otherApps';
+import {useDelivery} from '../../services/push/gateway';
 import {notifier} from '../../services/push/notifier';
 import {askPermission, usePermission} from '../../services/push/permission';
+import {SERVER_URL} from '../../services/serverUrl';
 import {useUser} from '../../services/session';
+
+const DISTRIBUTORS_URL = 'https://unifiedpush.org/users/distributors/';
 
 function PermissionBanner(): ReactNode {
     const {t} = useTranslation();
@@ -28,6 +34,36 @@ function PermissionBanner(): ReactNode {
             message={t(`notifications.permission.${permission}`)}
             action={actions[permission]}
         />
+    );
+}
+
+/** How this device is reached, and how to do better. */
+function DeliveryRows(): ReactNode {
+    const {t} = useTranslation();
+    const [permission, delivery] = [usePermission(), useDelivery()];
+    if (permission !== 'granted' || !delivery) {
+        return null;
+    }
+    const {kind, distributor} = delivery;
+    return (
+        <>
+            <SectionHeader title={t('notifications.thisDevice')} />
+            <Row
+                icon={kind === 'distributor' || kind === 'browser' ? 'bolt' : 'clock'}
+                title={t(`notifications.delivery.${kind}.title`, {distributor})}
+                subtitle={t(`notifications.delivery.${kind}.detail`, {distributor})}
+            />
+            {kind === 'noDistributor' && (
+                <Row
+                    icon="download"
+                    title={t('notifications.findDistributor')}
+                    onPress={() => openUrl(DISTRIBUTORS_URL)}
+                />
+            )}
+            {kind === 'fetchedOnIphone' && (
+                <Row icon="globe" title={t('notifications.openWebApp')} onPress={() => openUrl(`${SERVER_URL}/app/`)} />
+            )}
+        </>
     );
 }
 
@@ -67,6 +103,7 @@ export default function Notifications(): ReactNode {
                     onPress={() => push('Profile/QuietHours')}
                 />
             )}
+            {enabled && <DeliveryRows />}
         </Screen>
     );
 }

@@ -1,8 +1,9 @@
 import {api} from '../api';
+import {useIsPushed} from './endpoint';
 import {pollMessages} from './inbox';
 import {notifier} from './notifier';
 import {usePermission} from './permission';
-import type {PushGateway} from './types';
+import type {Delivery, PushGateway} from './types';
 
 async function subscribe(applicationServerKey: string): Promise<string | null> {
     const {pushManager} = await navigator.serviceWorker.ready;
@@ -24,6 +25,10 @@ export const gateway: PushGateway = {
         const isPublic = (await api('GET /auth/config')).publicUrl.startsWith('https:');
         return isPublic ? subscribe((await api('GET /push-key')).publicKey) : null;
     },
+    async unregister() {
+        const registration = await navigator.serviceWorker?.getRegistration();
+        await (await registration?.pushManager?.getSubscription())?.unsubscribe();
+    },
     // Over HTTP/1.1 a browser keeps six connections to a host, so hidden tabs share one.
     onMessage: callback =>
         pollMessages(callback, {
@@ -32,3 +37,9 @@ export const gateway: PushGateway = {
         }),
     onOpen: notifier.onTap,
 };
+
+/** Undefined until it is known. */
+export function useDelivery(): Delivery | undefined {
+    const isPushed = useIsPushed();
+    return isPushed === undefined ? undefined : {kind: isPushed ? 'browser' : 'browserWithoutPush'};
+}

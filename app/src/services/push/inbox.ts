@@ -14,8 +14,26 @@ const AFTER_FAILURE_MS = 10_000;
 
 type OnMessage = (message: Message) => unknown;
 
-/** The id of the last message handed on. Ids grow, and sort as text. */
-const useInbox = accountStore('inbox', v.object({after: v.optional(v.string())}), {});
+/**
+ * The id of the last message fetched, and those of later ones that were pushed. Ids grow, and sort as text. A push
+ * leaves `after` alone, since the push before it may have been lost.
+ */
+const useInbox = accountStore('inbox', v.object({after: v.optional(v.string()), pushed: v.array(v.string())}), {
+    pushed: [],
+});
+
+function isNew({id}: Message): boolean {
+    const {after = '', pushed} = useInbox.getState();
+    return id > after && !pushed.includes(id);
+}
+
+/** Hands a pushed message on, unless it has come before. */
+export async function receivePushed(message: Message, onMessage: OnMessage): Promise<void> {
+    if (isNew(message)) {
+        useInbox.setState(({pushed}) => ({pushed: [...pushed, message.id]}));
+        await onMessage(message);
+    }
+}
 
 /** Hands on what has come since last time, and tells whether anything had. */
 export async function fetchMessages(onMessage: OnMessage, waitSeconds = 0, signal?: AbortSignal): Promise<boolean> {
@@ -25,8 +43,11 @@ export async function fetchMessages(onMessage: OnMessage, waitSeconds = 0, signa
     for (const message of items) {
         // A background fetch may have raced this one.
         if (currentSession()?.user.id === account && message.id > (useInbox.getState().after ?? '')) {
-            useInbox.setState({after: message.id});
-            await onMessage(message);
+            const wasPushed = !isNew(message);
+            useInbox.setState(({pushed}) => ({after: message.id, pushed: pushed.filter(id => id > message.id)}));
+            if (!wasPushed) {
+                await onMessage(message);
+            }
         }
     }
     return items.length > 0;

@@ -35,35 +35,37 @@ export const notifier: Notifier = {
     permission: async wasAsked => ((await isAllowed()) ? 'granted' : wasAsked ? 'refused' : 'undecided'),
     ask: () => notifee.requestPermission(),
 
-    async show({id, title, body, link}) {
+    async show({id, tag = id, title, body, link}) {
         if (!(await isAllowed())) {
             return false;
         }
         const name = translator.t('notifications.channel');
         await notifee.createChannel({id: CHANNEL, name, importance: AndroidImportance.HIGH});
+        const replaces = (await notifee.getDisplayedNotifications()).some(shown => shown.id === tag);
         await notifee.displayNotification({
-            id,
+            id: tag,
             title: literal(title),
             body: literal(body),
-            data: {link},
+            data: {id, link},
             android: {
                 channelId: CHANNEL,
                 smallIcon: 'ic_notification',
+                onlyAlertOnce: true,
                 pressAction: {id: 'default'},
                 style: {type: AndroidStyle.BIGTEXT, text: literal(body)},
             },
-            ios: {sound: 'default'},
+            ios: replaces ? {interruptionLevel: 'passive'} : {sound: 'default'},
         });
         return true;
     },
 
     onTap(callback) {
-        async function open({id, data}: Notification = {}): Promise<void> {
+        async function open({data: {id, link} = {}}: Notification = {}): Promise<void> {
             await startServices();
             const {ids} = useTapped.getState();
-            if (id && typeof data?.link === 'string' && !ids.includes(id)) {
+            if (typeof id === 'string' && typeof link === 'string' && !ids.includes(id)) {
                 useTapped.setState({ids: [id, ...ids].slice(0, TAPS_KEPT)});
-                await callback(data.link);
+                await callback(link);
             }
         }
         const onEvent = async ({type, detail}: Event): Promise<void> =>

@@ -23,6 +23,5 @@ export const notifier: Notifier = {
     async clear() {
         const registration = await workers?.getRegistration();
         (await registration?.getNotifications())?.forEach(notification => notification.close());
-        await (await registration?.pushManager?.getSubscription())?.unsubscribe();
     },
 };

@@ -24,6 +24,7 @@ const SCRIPT: (() => Promise<Line | undefined>)[] = [
 /** Plays its script at each start, to try notifications and their taps with nobody publishing. */
 export const scriptedGateway: PushGateway = {
     register: async () => null,
+    unregister: async () => undefined,
     onMessage(callback) {
         async function play(step: (typeof SCRIPT)[number]): Promise<void> {
             const line = await step().catch(() => undefined);

@@ -6,11 +6,18 @@ export type Message = Notification;
 export interface PushGateway {
     /** The JSON of a Web Push subscription for the server to post to, or null where the device fetches instead. */
     register(): Promise<string | null>;
+    /** Ends the subscription at sign-out, so that the next account gets its own. */
+    unregister(): Promise<unknown>;
     /** Calls back once for each message, until the function that it returns is called. */
     onMessage(callback: (message: Message) => unknown): () => void;
     /** Calls back with the link of each notification that the user taps. */
     onOpen(callback: (link: string) => unknown): void;
 }
+
+/** How messages reach this device once the app is closed. */
+export type Delivery =
+    | {kind: 'distributor' | 'distributorFailed'; distributor: string}
+    | {kind: 'noDistributor' | 'fetched' | 'fetchedOnIphone' | 'browser' | 'browserWithoutPush'; distributor?: never};
 
 export type Permission = 'granted' | 'undecided' | 'refused' | 'refusedInBrowser' | 'unavailable';
 

@@ -3,6 +3,7 @@ import {asHeadlessTask} from './timers';
 
 const wakes = listeners<string>();
 const headlessWakes = listeners();
+let stopListening: (() => void) | undefined;
 
 export const backgroundFetch = controls(() => ({
     /** An app that still runs is woken by an event, which does not start its timers again. */
@@ -17,7 +18,10 @@ export const backgroundFetch = controls(() => ({
 provide('react-native-background-fetch', {
     default: {
         NETWORK_TYPE_ANY: 1,
-        configure: async (_options, onWake) => void wakes.add(onWake),
+        async configure(_options, onWake) {
+            stopListening?.();
+            stopListening = wakes.add(onWake);
+        },
         scheduleTask: async task => void backgroundFetch.scheduled.push(task),
         registerHeadlessTask: headlessWakes.add,
         finish: taskId => backgroundFetch.finished.push(taskId),

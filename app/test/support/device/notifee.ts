@@ -12,7 +12,9 @@ export const notifications = controls(() => ({
     answer: true,
     questions: 0,
     settingsOpened: false,
+    /** All that the app has shown, and what is left once each has replaced the one with its id. */
     shown: [] as any[],
+    displayed: [] as any[],
     /** The notification whose tap starts the app. */
     initial: null as any,
     tap: notification => foreground.emit(press(notification)),
@@ -35,9 +37,16 @@ provide('@notifee/react-native', {
             return settings();
         },
         openNotificationSettings: async () => void (notifications.settingsOpened = true),
-        cancelDisplayedNotifications: async () => void (notifications.shown = []),
+        cancelDisplayedNotifications: async () => void Object.assign(notifications, {shown: [], displayed: []}),
         getNotificationSettings: settings,
-        displayNotification: async notification => void notifications.shown.push(notification),
+        getDisplayedNotifications: async () => notifications.displayed,
+        async displayNotification(notification) {
+            notifications.shown.push(notification);
+            notifications.displayed = [
+                ...notifications.displayed.filter(({id}) => id !== notification.id),
+                notification,
+            ];
+        },
         getInitialNotification: async () => notifications.initial && press(notifications.initial).detail,
         onForegroundEvent: foreground.add,
         onBackgroundEvent: background.add,

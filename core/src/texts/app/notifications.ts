@@ -1,3 +1,5 @@
+const DELAYED = {en: 'With a delay when the app is closed', fr: 'Avec du retard quand l’application est fermée'};
+
 export const en = {
     title: 'Notifications',
     on: 'On',
@@ -16,6 +18,33 @@ export const en = {
             "This browser blocks notifications. Allow them in the site's settings, next to the address bar.",
         unavailable:
             'Here, notifications only appear inside the app. On an iPhone, add it to the Home Screen from the Share menu to get them outside.',
+    },
+    thisDevice: 'On this device',
+    findDistributor: 'Find a distributor',
+    openWebApp: 'Open the web app',
+    delivery: {
+        distributor: {title: 'At once, through {{distributor}}', detail: 'Even when the app is closed.'},
+        distributorFailed: {
+            title: DELAYED.en,
+            detail: '{{distributor}} gave no address that works. Open it, check its settings, then come back.',
+        },
+        noDistributor: {
+            title: DELAYED.en,
+            detail: 'Notifications can take 15 minutes or more. To get them at once, install a UnifiedPush distributor such as ntfy, a free app that relays them.',
+        },
+        fetched: {
+            title: DELAYED.en,
+            detail: 'Notifications wait until Android next wakes the app: 15 minutes or more.',
+        },
+        fetchedOnIphone: {
+            title: DELAYED.en,
+            detail: 'Notifications can take hours. To get them at once, open the web app in Safari, add it to the Home Screen from the Share menu, and allow notifications there.',
+        },
+        browser: {title: 'At once', detail: 'Even when this page is closed.'},
+        browserWithoutPush: {
+            title: 'Only while this page is open',
+            detail: 'This browser or this server cannot deliver notifications to a closed page. Keep it open in a tab.',
+        },
     },
     quiet: {
         title: 'Quiet hours',
@@ -51,6 +80,33 @@ export const fr: typeof en = {
             'Ce navigateur bloque les notifications. Autorisez-les dans les paramètres du site, près de la barre d’adresse.',
         unavailable:
             'Ici, les notifications ne s’affichent que dans l’application. Sur iPhone, ajoutez-la à l’écran d’accueil depuis le menu Partager pour les recevoir en dehors.',
+    },
+    thisDevice: 'Sur cet appareil',
+    findDistributor: 'Trouver un distributeur',
+    openWebApp: 'Ouvrir l’application web',
+    delivery: {
+        distributor: {title: 'Aussitôt, par {{distributor}}', detail: 'Même quand l’application est fermée.'},
+        distributorFailed: {
+            title: DELAYED.fr,
+            detail: '{{distributor}} n’a pas fourni d’adresse utilisable. Ouvrez-le, vérifiez ses réglages, puis revenez.',
+        },
+        noDistributor: {
+            title: DELAYED.fr,
+            detail: 'Les notifications peuvent mettre 15 minutes ou plus. Pour les recevoir aussitôt, installez un distributeur UnifiedPush comme ntfy, une application gratuite qui les relaie.',
+        },
+        fetched: {
+            title: DELAYED.fr,
+            detail: 'Les notifications attendent qu’Android réveille l’application, soit 15 minutes ou plus.',
+        },
+        fetchedOnIphone: {
+            title: DELAYED.fr,
+            detail: 'Les notifications peuvent mettre des heures. Pour les recevoir aussitôt, ouvrez l’application web dans Safari, ajoutez-la à l’écran d’accueil depuis le menu Partager, puis autorisez-y les notifications.',
+        },
+        browser: {title: 'Aussitôt', detail: 'Même quand cette page est fermée.'},
+        browserWithoutPush: {
+            title: 'Seulement quand cette page est ouverte',
+            detail: 'Ce navigateur ou ce serveur ne peut pas remettre de notification à une page fermée. Gardez-la ouverte dans un onglet.',
+        },
     },
     quiet: {
         title: 'Heures de silence',

@@ -65,6 +65,17 @@
             </intent-filter>
         </activity>
 
+        <!-- The connector's own manifest adds the receiver, the queries and WAKE_LOCK. -->
+        <service
+            android:name=".UnifiedPushService"
+            android:enabled="${hasUnifiedPush}"
+            android:exported="false"
+            tools:ignore="Instantiatable,MissingClass">
+            <intent-filter>
+                <action android:name="org.unifiedpush.android.connector.PUSH_EVENT" />
+            </intent-filter>
+        </service>
+
         <!-- Has Play services install the system photo picker on phones that came without it. -->
         <service
             android:name="com.google.android.gms.metadata.ModuleDependencies"

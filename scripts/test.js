@@ -1,4 +1,4 @@
-// Every check that this machine allows, after a build. `--no-skips` makes a missing Chromium or PostgreSQL a failure.
+// Every check that this machine allows, after a build. `--no-skips` makes a missing program a failure.
 import {spawn, spawnSync} from 'node:child_process';
 import {once} from 'node:events';
 import {existsSync} from 'node:fs';
@@ -31,6 +31,7 @@ const otherChecks = {
 const missingTools = [
     !hasChromium && 'the browser journeys: no chromium on PATH, and no CHROMIUM_PATH',
     !hasPostgres && "the server's tests on PostgreSQL: it is not installed, and there is no TEST_DATABASE_URL",
+    !succeeds('command -v ntfy') && 'the push to a real ntfy server: no ntfy on PATH',
 ].filter(Boolean);
 const missingData = existsSync('../shared/data') ? [] : ['the tests on real data: there is no ../shared/data'];
 

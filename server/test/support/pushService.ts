@@ -10,6 +10,15 @@ export const ALLOW_LOCAL_PUSH = {PUSH_ALLOWED_HOSTS: '127.0.0.1'};
 
 type Answer = 'hang' | {status: number; headers?: Record<string, string>};
 
+/** A device's keys, and what it does with them. */
+export function newSubscriptionKeys() {
+    const privateKey = createECDH('prime256v1');
+    const keys = {p256dh: privateKey.generateKeys('base64url'), auth: randomBytes(16).toString('base64url')};
+    const decrypt = (body: Buffer) =>
+        JSON.parse(ece.decrypt(body, {version: 'aes128gcm', privateKey, authSecret: keys.auth}).toString());
+    return {keys, decrypt};
+}
+
 /** A push service on loopback, which decrypts what it gets as the subscribed browser would. */
 export async function startPushService() {
     const devices = new Map<string, ReturnType<typeof newDevice>>();
@@ -29,14 +38,12 @@ export async function startPushService() {
     const {port} = server.address() as AddressInfo;
 
     function newDevice(path: string, answers: Answer[]) {
-        const privateKey = createECDH('prime256v1');
-        const keys = {p256dh: privateKey.generateKeys('base64url'), auth: randomBytes(16).toString('base64url')};
+        const {keys, decrypt} = newSubscriptionKeys();
         return {
             subscription: {endpoint: `http://127.0.0.1:${port}${path}`, keys},
             answers,
             requests: [] as {headers: IncomingHttpHeaders; bytes: number; message: any}[],
-            decrypt: (body: Buffer) =>
-                JSON.parse(ece.decrypt(body, {version: 'aes128gcm', privateKey, authSecret: keys.auth}).toString()),
+            decrypt,
         };
     }
 

@@ -1,14 +1,17 @@
 // Installs the package as a stranger would, from `npm pack`'s file and from a git URL, and runs the main job.
+// Then does so again on the newest LTS of Node, which micromamba takes from conda-forge.
 import assert from 'node:assert/strict';
 import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdirSync, mkdtempSync, readdirSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {delimiter, join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {pathToFileURL} from 'node:url';
 import {lastCodeIn, newDiner, newManager} from '../server/test/support/cast';
+
+const NEWEST_LTS = 26;
 
 const scratch = mkdtempSync(join(tmpdir(), 'dailymenu-install-'));
 const npm = (cwd: string, ...args: string[]): unknown => execFileSync('npm', args, {cwd, stdio: 'inherit'});
@@ -31,7 +34,7 @@ async function check(name: string, source: string): Promise<void> {
     const folder = join(scratch, name);
     mkdirSync(folder);
     writeFileSync(join(folder, 'package.json'), '{}');
-    npm(folder, 'install', source);
+    npm(folder, 'install', '--engine-strict', source);
     assert.deepEqual(
         readdirSync(join(folder, 'node_modules')).filter(entry => /^@?react/.test(entry)),
         [],
@@ -59,13 +62,26 @@ async function check(name: string, source: string): Promise<void> {
         process.kill(-Number(server.pid));
         await once(server, 'close');
     }
-    console.log(`Installed from ${name}: the main job runs.`);
+    console.log(`${name}, Node ${String(execFileSync('node', ['-v'])).trim()}: the main job runs.`);
+}
+
+function switchToNode(major: number): void {
+    const prefix = join(scratch, 'node');
+    execFileSync('micromamba', ['create', '-y', '-q', '-p', prefix, '-c', 'conda-forge', `nodejs=${major}`], {
+        stdio: 'inherit',
+    });
+    process.env.PATH = `${join(prefix, 'bin')}${delimiter}${process.env.PATH}`;
+    // Where SQLite's binding has to be compiled, it needs this Node's headers.
+    process.env.npm_config_nodedir = prefix;
 }
 
 try {
     npm('.', 'pack', '--pack-destination', scratch);
-    await check('tarball', join(scratch, String(readdirSync(scratch)[0])));
-    await check('git', `git+${pathToFileURL('.').href}`);
+    const tarball = join(scratch, String(readdirSync(scratch)[0]));
+    await check('from-tarball', tarball);
+    await check('from-git', `git+${pathToFileURL('.').href}`);
+    switchToNode(NEWEST_LTS);
+    await check('from-tarball-on-lts', tarball);
 } finally {
     rmSync(scratch, {recursive: true});
 }

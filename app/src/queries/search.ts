@@ -8,9 +8,9 @@ import {useClock, useToday} from '../services/clock';
 import {accountStore} from '../services/stores';
 
 /** What the diner is looking for, wherever they are. */
-export type Wishes = Pick<Search, 'radiusKm' | 'filters'>;
+export type Criteria = Pick<Search, 'radiusKm' | 'filters'>;
 
-export const NO_WISHES: Wishes = {radiusKm: RADIUS_KM.default, filters: {}};
+export const DEFAULT_CRITERIA: Criteria = {radiusKm: RADIUS_KM.default, filters: {}};
 
 const filtersSchema = v.partial(
     v.object({
@@ -25,10 +25,13 @@ const filtersSchema = v.partial(
 );
 const savedSchema = v.object({radiusKm: v.number(), filters: filtersSchema, date: v.string()});
 
-const useSavedWishes = accountStore<Wishes & {date: string}>('wishes', savedSchema, {...NO_WISHES, date: ''});
+const useSavedCriteria = accountStore<Criteria & {date: string}>('wishes', savedSchema, {
+    ...DEFAULT_CRITERIA,
+    date: '',
+});
 
 /** Leaves out what restricts nothing, so that equal searches look alike. */
-function tidy({text, mainOnly, ...groups}: Filters): Filters {
+function withoutEmpty({text, mainOnly, ...groups}: Filters): Filters {
     const all = {...groups, text: text?.trim(), mainOnly: Boolean(mainOnly && groups.dishTags?.length)};
     return Object.fromEntries(
         Object.entries(all).filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value || value === 0)),
@@ -36,26 +39,29 @@ function tidy({text, mainOnly, ...groups}: Filters): Filters {
 }
 
 /** A budget and a diet outlast the day; a craving does not. */
-function lasting({maxPrice, dishTags, mainOnly}: Filters): Filters {
-    return tidy({maxPrice, dishTags: dishTags?.filter(tag => tag === 'vegetarian'), mainOnly});
+function keptOvernight({maxPrice, dishTags, mainOnly}: Filters): Filters {
+    return withoutEmpty({maxPrice, dishTags: dishTags?.filter(tag => tag === 'vegetarian'), mainOnly});
 }
 
-export function useWishes(): Wishes {
-    const {radiusKm, filters, date} = useSavedWishes();
+export function useCriteria(): Criteria {
+    const {radiusKm, filters, date} = useSavedCriteria();
     const today = useToday();
     return useMemo(
-        () => ({radiusKm, filters: date === today ? filters : lasting(filters)}),
+        () => ({radiusKm, filters: date === today ? filters : keptOvernight(filters)}),
         [radiusKm, filters, date, today],
     );
 }
 
-export function setWishes({radiusKm, filters}: Wishes): void {
-    useSavedWishes.setState({radiusKm, filters: tidy(filters), date: useClock.getState().today});
+export function setCriteria({radiusKm, filters}: Criteria): void {
+    useSavedCriteria.setState({radiusKm, filters: withoutEmpty(filters), date: useClock.getState().today});
 }
 
 /** The query that the list, the map, Menu match and discovery share. Null until there is a centre. */
 export function useSearch(): Search | null {
     const {lat, lon} = useCentre() ?? {};
-    const wishes = useWishes();
-    return useMemo(() => (lat === undefined || lon === undefined ? null : {lat, lon, ...wishes}), [lat, lon, wishes]);
+    const criteria = useCriteria();
+    return useMemo(
+        () => (lat === undefined || lon === undefined ? null : {lat, lon, ...criteria}),
+        [lat, lon, criteria],
+    );
 }

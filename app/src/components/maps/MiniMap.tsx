@@ -6,8 +6,8 @@ import {areaAround, awayFrom} from '../../services/mapArea';
 import {makeStyles} from '../../styles/theme';
 import {Icon} from '../Icon';
 import {canShowMap} from './canShowMap';
-import {centreMarker, ringMarker} from './landmarks';
 import {MapCanvas} from './MapCanvas';
+import {centreMarker, ringMarker} from './markers';
 
 const SMALLEST_RADIUS_M = 2 * WALK_METRES_PER_MINUTE;
 /** From further away, showing both ends would hide the restaurant's streets. */

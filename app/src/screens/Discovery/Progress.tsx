@@ -4,12 +4,12 @@ import {View} from 'react-native';
 import {Text} from '../../components/Text';
 import type {SuggestionTotals} from '../../queries/discovery';
 import {GUTTER, makeStyles} from '../../styles/theme';
-import {useWishLabels} from '../Nearby/useWishLabels';
+import {useCriteriaLabels} from '../Nearby/useCriteriaLabels';
 
 export function Progress({places, discovered, radiusKm}: SuggestionTotals['progress'] & {radiusKm: number}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
-    const sentence = t('discovery.progress', {discovered, places, radius: useWishLabels().radius(radiusKm)});
+    const sentence = t('discovery.progress', {discovered, places, radius: useCriteriaLabels().radius(radiusKm)});
     return (
         <View style={styles.header}>
             <Text variant="title">{sentence}</Text>

@@ -9,7 +9,7 @@ import {makeStyles, RADIUS, TARGET} from '../../styles/theme';
 import {DismissButton} from './DismissButton';
 import {ReasonLine} from './ReasonLine';
 import {CARD_PADDING, useStripSize} from './stripSize';
-import {useFacts} from './useFacts';
+import {useSuggestionTexts} from './useSuggestionTexts';
 
 /** The texts are served first, and the picture takes what is left. */
 const TEXTS_WIDTH = 226;
@@ -20,7 +20,7 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
     const {push} = useNavigation();
     const {width, height, largeText, lines} = useStripSize();
     const {restaurant, reason} = suggestion;
-    const {dish, price, walk, place} = useFacts(suggestion);
+    const {dish, price, walk, place} = useSuggestionTexts(suggestion);
     const artworkWidth = Math.min(Math.max(ARTWORK_WIDTH.min, width - TEXTS_WIDTH), ARTWORK_WIDTH.max);
     return (
         <View testID="suggestion" style={{width, height}}>

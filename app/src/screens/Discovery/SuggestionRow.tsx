@@ -8,13 +8,13 @@ import type {Suggestion} from '../../queries/discovery';
 import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
 import {DismissButton} from './DismissButton';
 import {ReasonLine} from './ReasonLine';
-import {useFacts} from './useFacts';
+import {useSuggestionTexts} from './useSuggestionTexts';
 
 export const SuggestionRow = memo(function SuggestionRow({suggestion}: {suggestion: Suggestion}): ReactNode {
     const styles = useStyles();
     const {push} = useNavigation();
     const {restaurant, reason} = suggestion;
-    const {dish, price, place} = useFacts(suggestion);
+    const {dish, price, place} = useSuggestionTexts(suggestion);
     return (
         <View testID="suggestion" style={styles.row}>
             <Touchable style={styles.body} onPress={() => push('Restaurant/Detail', {id: restaurant.id})}>

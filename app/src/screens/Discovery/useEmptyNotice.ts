@@ -2,8 +2,8 @@ import type {Search} from '@dailymenu/core/api/nearby';
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../components/Icon';
 import type {SuggestionTotals} from '../../queries/discovery';
-import {setWishes} from '../../queries/search';
-import {useWishLabels} from '../Nearby/useWishLabels';
+import {setCriteria} from '../../queries/search';
+import {useCriteriaLabels} from '../Nearby/useCriteriaLabels';
 
 export interface Notice {
     icon: IconName;
@@ -14,18 +14,18 @@ export interface Notice {
 /** Why there is nothing to suggest, and the way out if there is one. */
 export function useEmptyNotice({radiusKm, filters}: Search, totals: SuggestionTotals | undefined): Notice {
     const {t} = useTranslation();
-    const {radius} = useWishLabels();
+    const {radius} = useCriteriaLabels();
     const {places = 0, discovered = 0} = totals?.progress ?? {};
     const wider = totals?.widerRadiusKm;
     const widen = wider
         ? {
-              label: t('nearby.waysOut.widen', {radius: radius(wider)}),
-              onPress: () => setWishes({radiusKm: wider, filters}),
+              label: t('nearby.widerSearch.widen', {radius: radius(wider)}),
+              onPress: () => setCriteria({radiusKm: wider, filters}),
           }
         : undefined;
 
     if (Object.keys(filters).length > 0 && places - discovered > (totals?.total ?? 0)) {
-        const clear = {label: t('discovery.empty.clearFilters'), onPress: () => setWishes({radiusKm, filters: {}})};
+        const clear = {label: t('discovery.empty.clearFilters'), onPress: () => setCriteria({radiusKm, filters: {}})};
         return {icon: 'sliders', title: t('discovery.empty.filtered'), action: widen ?? clear};
     }
     return places > 0

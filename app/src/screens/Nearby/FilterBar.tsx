@@ -6,12 +6,12 @@ import {Chip} from '../../components/Chip';
 import type {IconName} from '../../components/Icon';
 import {DISH_TAG_ICONS} from '../../components/menus/DishTagIcons';
 import {useNavigation} from '../../navigation/useNavigation';
-import {NO_WISHES, setWishes, useWishes, type Wishes} from '../../queries/search';
+import {DEFAULT_CRITERIA, setCriteria, useCriteria, type Criteria} from '../../queries/search';
 import {HAS_MOUSE} from '../../services/hasMouse';
 import {GUTTER, makeStyles} from '../../styles/theme';
-import {useWishLabels} from './useWishLabels';
+import {useCriteriaLabels} from './useCriteriaLabels';
 
-const COMMON_WISHES: {icon?: IconName; add: (filters: Filters) => Filters}[] = [
+const COMMON_FILTERS: {icon?: IconName; add: (filters: Filters) => Filters}[] = [
     {icon: DISH_TAG_ICONS.vegetarian, add: ({dishTags = []}) => ({dishTags: [...dishTags, 'vegetarian']})},
     {add: ({maxPrice}) => ({maxPrice: maxPrice ?? 15})},
     {icon: 'clock', add: ({readyWithin}) => ({readyWithin: readyWithin ?? 45})},
@@ -20,27 +20,29 @@ const COMMON_WISHES: {icon?: IconName; add: (filters: Filters) => Filters}[] = [
     {icon: DISH_TAG_ICONS.meat, add: ({dishTags = []}) => ({dishTags: [...dishTags, 'meat']})},
 ];
 
-/** The way to Filters, the wishes that are set, each removable, and then the common ones that are not. */
+/** The way to Filters, the criteria that are set, each removable, and then the common ones that are not. */
 export function FilterBar(): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const {push} = useNavigation();
-    const labels = useWishLabels();
-    const wishes = useWishes();
-    const {radiusKm, filters} = wishes;
+    const labels = useCriteriaLabels();
+    const criteria = useCriteria();
+    const {radiusKm, filters} = criteria;
 
-    const set: {label: string; next: Wishes}[] = [
+    const set: {label: string; next: Criteria}[] = [
         ...labels.setIn(filters).map(({label, without}) => ({label, next: {radiusKm, filters: without}})),
-        ...(radiusKm === NO_WISHES.radiusKm ? [] : [{label: labels.radius(radiusKm), next: {...NO_WISHES, filters}}]),
+        ...(radiusKm === DEFAULT_CRITERIA.radiusKm
+            ? []
+            : [{label: labels.radius(radiusKm), next: {...DEFAULT_CRITERIA, filters}}]),
     ];
-    const offered = COMMON_WISHES.flatMap(({icon, add}) => {
+    const offered = COMMON_FILTERS.flatMap(({icon, add}) => {
         const next = {radiusKm, filters: {...filters, ...add(filters)}};
         const added = labels.setIn(next.filters).find(({label}) => !set.some(other => other.label === label));
         return added ? [{label: added.label, icon, next}] : [];
     });
 
     const bar = useRef<ScrollView>(null);
-    useEffect(() => bar.current?.scrollTo({x: 0}), [wishes]);
+    useEffect(() => bar.current?.scrollTo({x: 0}), [criteria]);
 
     return (
         <ScrollView
@@ -66,12 +68,12 @@ export function FilterBar(): ReactNode {
                         label={label}
                         endIcon="xmark"
                         aria-label={t('filters.remove', {label})}
-                        onPress={() => setWishes(next)}
+                        onPress={() => setCriteria(next)}
                         style={styles.chip}
                     />
                 )),
                 ...offered.map(({label, icon, next}) => (
-                    <Chip key={label} label={label} icon={icon} onPress={() => setWishes(next)} style={styles.chip} />
+                    <Chip key={label} label={label} icon={icon} onPress={() => setCriteria(next)} style={styles.chip} />
                 )),
             ]}
         </ScrollView>

@@ -15,20 +15,20 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useTopBar} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
-import {NO_WISHES, setWishes, useSearch, useWishes} from '../../queries/search';
+import {DEFAULT_CRITERIA, setCriteria, useCriteria, useSearch} from '../../queries/search';
 import {useSearchCounts} from '../../queries/searchCounts';
 import {GUTTER} from '../../styles/theme';
 import {BudgetField} from './BudgetField';
 import {FilterGroup, type Option} from './FilterGroup';
-import {useWishLabels} from './useWishLabels';
+import {useCriteriaLabels} from './useCriteriaLabels';
 
 const TYPING_PAUSE_MS = 250;
 
 export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
     const {t} = useTranslation();
     const {back} = useNavigation();
-    const labels = useWishLabels();
-    const [draft, setDraft] = useState(useWishes());
+    const labels = useCriteriaLabels();
+    const [draft, setDraft] = useState(useCriteria());
     const {radiusKm, filters} = draft;
     const [typedBudget, setTypedBudget] = useState<string>();
 
@@ -50,13 +50,13 @@ export default function Filters({focus}: {focus?: 'wish'}): ReactNode {
 
     function reset(): void {
         setTypedBudget(undefined);
-        setDraft(NO_WISHES);
-        setWishes(NO_WISHES);
+        setDraft(DEFAULT_CRITERIA);
+        setCriteria(DEFAULT_CRITERIA);
     }
     useTopBar({buttons: [{label: t('filters.reset'), onPress: reset}]});
 
     function apply(): void {
-        setWishes(draft);
+        setCriteria(draft);
         back();
     }
 

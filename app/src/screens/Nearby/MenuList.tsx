@@ -59,7 +59,7 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
         }
     }
 
-    // In an empty list, the ways out come first.
+    // In an empty list, the wider searches come first.
     const strip = <NewForYouStrip search={search} />;
     return (
         <View style={styles.list}>

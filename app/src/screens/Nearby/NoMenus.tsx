@@ -5,10 +5,10 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Skeleton} from '../../components/Skeleton';
 import {useNavigation} from '../../navigation/useNavigation';
-import {setWishes} from '../../queries/search';
+import {setCriteria} from '../../queries/search';
 import {useServerConfig} from '../../queries/serverConfig';
 import {centreOnPlace} from '../../services/location';
-import {useWaysOut} from './useWaysOut';
+import {useWiderSearches} from './useWiderSearches';
 
 interface Props {
     search: Search;
@@ -17,27 +17,27 @@ interface Props {
     title?: string;
 }
 
-/** An empty list, and the ways out of it. */
+/** An empty list, and the wider searches that have menus. */
 export function NoMenus({search, savedOnly, title}: Props): ReactNode {
     const {t} = useTranslation();
     const {push} = useNavigation();
-    const ways = useWaysOut(search);
+    const widerSearches = useWiderSearches(search);
     const sampleCities = useServerConfig()?.sampleCities ?? [];
-    const cities = ways?.length === 0 && !savedOnly ? sampleCities : [];
-    const hint = cities.length > 0 ? 'sample' : ways?.length ? 'waysOut' : 'later';
+    const cities = widerSearches?.length === 0 && !savedOnly ? sampleCities : [];
+    const hint = cities.length > 0 ? 'sample' : widerSearches?.length ? 'widerSearch' : 'later';
 
     return (
         <EmptyState
             icon="utensils"
             title={title ?? t(savedOnly ? 'nearby.empty.noneSaved' : 'nearby.empty.title')}
-            message={ways && t(savedOnly ? 'common.loadsOnceOnline' : `nearby.empty.${hint}`)}>
-            {!ways && <Skeleton rows={1} />}
-            {ways?.map(({label, count, wishes}) => (
+            message={widerSearches && t(savedOnly ? 'common.loadsOnceOnline' : `nearby.empty.${hint}`)}>
+            {!widerSearches && <Skeleton rows={1} />}
+            {widerSearches?.map(({label, count, criteria}) => (
                 <Button
                     key={label}
                     variant="secondary"
                     label={t('filters.gives', {label, count})}
-                    onPress={() => setWishes(wishes)}
+                    onPress={() => setCriteria(criteria)}
                 />
             ))}
             {cities.map(city => (
@@ -45,7 +45,7 @@ export function NoMenus({search, savedOnly, title}: Props): ReactNode {
                     key={city.name}
                     variant="secondary"
                     icon="location-dot"
-                    label={t('nearby.waysOut.city', {name: city.name})}
+                    label={t('nearby.widerSearch.city', {name: city.name})}
                     onPress={() => centreOnPlace(city)}
                 />
             ))}

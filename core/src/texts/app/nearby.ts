@@ -20,11 +20,11 @@ export const en = {
     empty: {
         title: 'No daily menu posted near you today',
         noneSaved: 'No saved menu matches',
-        waysOut: 'Try one of these changes to your search.',
+        widerSearch: 'Try one of these changes to your search.',
         later: 'Menus appear here as soon as they are posted.',
         sample: 'The sample has restaurants in these cities.',
     },
-    waysOut: {
+    widerSearch: {
         widen: 'Widen to {{radius}}',
         widenNoFilter: 'Widen to {{radius}}, without filters',
         without: 'Without {{names}}',
@@ -78,11 +78,11 @@ export const fr: typeof en = {
     empty: {
         title: 'Aucun menu du jour publié près de vous aujourd’hui',
         noneSaved: 'Aucun menu enregistré ne correspond',
-        waysOut: 'Essayez l’une de ces variantes de votre recherche.',
+        widerSearch: 'Essayez l’une de ces variantes de votre recherche.',
         later: 'Les menus s’affichent ici dès leur publication.',
         sample: 'La démonstration propose des restaurants dans ces villes.',
     },
-    waysOut: {
+    widerSearch: {
         widen: 'Élargir à {{radius}}',
         widenNoFilter: 'Élargir à {{radius}}, sans filtre',
         without: 'Sans le filtre {{names}}',

@@ -1,5 +1,5 @@
 import {RADIANS, type Position} from '@dailymenu/core/distance';
-import {ringMarker} from '../../../components/maps/landmarks';
+import {ringMarker} from '../../../components/maps/markers';
 import type {MapMarker, Ring} from '../../../components/maps/types';
 import {awayFrom, contains, degreesPerPoint, type Viewport} from '../../../services/mapArea';
 

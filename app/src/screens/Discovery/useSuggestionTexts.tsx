@@ -9,10 +9,10 @@ import {DishTagIcons} from '../../components/menus/DishTagIcons';
 import {Highlighted} from '../../components/menus/Highlighted';
 import {useFormat} from '../../components/useFormat';
 import type {Suggestion} from '../../queries/discovery';
-import {useWishes} from '../../queries/search';
+import {useCriteria} from '../../queries/search';
 import {useLanguage} from '../../services/language';
 
-interface Facts {
+interface SuggestionTexts {
     /** Goes inside a Text. Without a menu, what stands in for it. */
     dish: ReactNode;
     price: string | undefined;
@@ -32,11 +32,11 @@ function headlineOf({courses}: Menu, {dishTags = [], text}: Filters): Course | u
 }
 
 /** What a suggestion says, in the strip and in the full list alike. */
-export function useFacts({restaurant, menu, walkMinutes}: Suggestion): Facts {
+export function useSuggestionTexts({restaurant, menu, walkMinutes}: Suggestion): SuggestionTexts {
     const {t} = useTranslation();
     const format = useFormat();
     const language = useLanguage();
-    const {filters} = useWishes();
+    const {filters} = useCriteria();
     const course = menu && headlineOf(menu, filters);
     const noMenu = restaurant.claimed ? t('detail.notPosted') : formatAddress(restaurant.address, language);
     const walk = t('nearby.card.walk', {minutes: walkMinutes});

@@ -1,13 +1,13 @@
 import type {Search} from '@dailymenu/core/api/nearby';
 import {useTranslation} from 'react-i18next';
-import type {Wishes} from '../../queries/search';
+import type {Criteria} from '../../queries/search';
 import {useSearchCounts} from '../../queries/searchCounts';
-import {useWishLabels, type Group} from './useWishLabels';
+import {useCriteriaLabels, type Group} from './useCriteriaLabels';
 
-interface WayOut {
+interface WiderSearch {
     label: string;
     count: number;
-    wishes: Wishes;
+    criteria: Criteria;
 }
 
 /** The smallest choice above the present one that has menus. */
@@ -20,9 +20,9 @@ function nextUp(counts: Record<string, number>, present: number): {choice: numbe
 }
 
 /** The smallest changes that give an empty search some menus. Undefined while they are being counted. */
-export function useWaysOut(search: Search): WayOut[] | undefined {
+export function useWiderSearches(search: Search): WiderSearch[] | undefined {
     const {t} = useTranslation();
-    const labels = useWishLabels();
+    const labels = useCriteriaLabels();
     const {radiusKm, filters} = search;
     const filtered = useSearchCounts(search);
     const unfiltered = useSearchCounts({...search, filters: {}});
@@ -33,36 +33,42 @@ export function useWaysOut(search: Search): WayOut[] | undefined {
     const namesIn = (group: Group): string =>
         set.flatMap(filter => (filter.group === group ? filter.label : [])).join(', ');
     const limitless: Partial<Record<Group, string>> = {
-        maxPrice: t('nearby.waysOut.anyPrice'),
-        readyWithin: t('nearby.waysOut.anyTime'),
+        maxPrice: t('nearby.widerSearch.anyPrice'),
+        readyWithin: t('nearby.widerSearch.anyTime'),
     };
 
     const oneChange = [
         ...nextUp(filtered.counts.radiusKm, radiusKm).map(({choice, count}) => ({
-            label: t('nearby.waysOut.widen', {radius: labels.radius(choice)}),
+            label: t('nearby.widerSearch.widen', {radius: labels.radius(choice)}),
             count,
-            wishes: {radiusKm: choice, filters},
+            criteria: {radiusKm: choice, filters},
         })),
         ...nextUp(filtered.counts.maxPrice, filters.maxPrice ?? Infinity).map(({choice, count}) => ({
             label: t('filters.upTo', {price: labels.euros(choice)}),
             count,
-            wishes: {radiusKm, filters: {...filters, maxPrice: choice}},
+            criteria: {radiusKm, filters: {...filters, maxPrice: choice}},
         })),
         ...(Object.entries(filtered.counts.without) as [Group, number][]).map(([group, count]) => ({
-            label: limitless[group] ?? t('nearby.waysOut.without', {names: namesIn(group)}),
+            label: limitless[group] ?? t('nearby.widerSearch.without', {names: namesIn(group)}),
             count,
-            wishes: {radiusKm, filters: {...filters, [group]: undefined}},
+            criteria: {radiusKm, filters: {...filters, [group]: undefined}},
         })),
     ];
     if (oneChange.length > 0) {
         return oneChange;
     }
     if (unfiltered.counts.total > 0) {
-        return [{label: t('nearby.waysOut.noFilter'), count: unfiltered.counts.total, wishes: {radiusKm, filters: {}}}];
+        return [
+            {
+                label: t('nearby.widerSearch.noFilter'),
+                count: unfiltered.counts.total,
+                criteria: {radiusKm, filters: {}},
+            },
+        ];
     }
     return nextUp(unfiltered.counts.radiusKm, radiusKm).map(({choice, count}) => ({
-        label: t('nearby.waysOut.widenNoFilter', {radius: labels.radius(choice)}),
+        label: t('nearby.widerSearch.widenNoFilter', {radius: labels.radius(choice)}),
         count,
-        wishes: {radiusKm: choice, filters: {}},
+        criteria: {radiusKm: choice, filters: {}},
     }));
 }

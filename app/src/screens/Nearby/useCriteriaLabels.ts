@@ -12,14 +12,14 @@ interface SetFilter {
     without: Filters;
 }
 
-interface WishLabels {
+interface CriteriaLabels {
     euros(amount: number): string;
     radius(km: number): string;
     setIn(filters: Filters): SetFilter[];
 }
 
-/** Names the wishes alike on chips, in Filters and on the ways out of an empty list. */
-export function useWishLabels(): WishLabels {
+/** Names the criteria alike on chips, in Filters and on the wider searches that an empty list offers. */
+export function useCriteriaLabels(): CriteriaLabels {
     const {t} = useTranslation();
     const format = useFormat();
     const euros = (amount: number): string =>

@@ -1,8 +1,9 @@
-// The kinds of filter that filters.ts declares. Each says what to store of a menu, and how to test what was stored.
+// The kinds of filter that filters.ts declares. Each says what to store of a menu, and how to test and count what was
+// stored. They work on many records at a call, so that a search is a few tight loops.
 import type {Menu} from './api/menus';
 import type {Restaurant} from './api/restaurants';
-import {assertFitsMask, maskOf} from './masks';
-import {searchableText} from './wishes/searchableText';
+import {walkMinutes} from './distance';
+import {assertFitsMask, MaskCounter, maskOf} from './masks';
 import {answersWish, readWish} from './wishes/wish';
 
 type Read<Value> = (restaurant: Restaurant, menu: Menu | null) => Value;
@@ -10,19 +11,32 @@ type Read<Value> = (restaurant: Restaurant, menu: Menu | null) => Value;
 /** Reduces a restaurant and its menu to one 32-bit integer. */
 export type Column = Read<number>;
 
-/** A restaurant and its menu, reduced to what the filters test. */
-export interface MatchRecord {
-    /** The value of the column at that position in `COLUMNS`. */
-    valueAt(position: number): number;
-    readonly words: string;
+/** Some restaurants, each with its menu or none, reduced to what the filters test. */
+export interface Records {
+    readonly length: number;
+    /** From the centre of the search, by index. */
+    readonly distancesM: readonly number[];
+    /** A table with a value for each of `COLUMNS` in each row. */
+    readonly values: Int32Array;
+    /** Where each record's row starts in `values`, by index. */
+    readonly starts: readonly number[];
+    searchableTextAt(index: number): string;
 }
-
-export type OfRecord<Result> = (record: MatchRecord, distanceM: number) => Result;
 
 /** What one search tells a filter. */
 export interface FilterSetting {
     positionOf: (column: Column) => number;
     isSwitchedOn: boolean;
+}
+
+/** Adds `bit` to `failing` at the index of each record that fails. */
+export type Test = (records: Records, failing: number[], bit: number) => void;
+
+/** Counts, for each option, the records that would pass under that option alone. */
+export interface OptionCounter {
+    /** Takes the records at these indexes. */
+    add(records: Records, indexes: number[]): void;
+    counts(): number[];
 }
 
 export interface Filter<Wanted, Switch extends string = never> {
@@ -32,13 +46,8 @@ export interface Filter<Wanted, Switch extends string = never> {
     /** The values that are offered, each with its count. */
     options: readonly (string | number)[];
     /** Nothing, when `wanted` restricts nothing. */
-    testFor(wanted: Wanted, setting: FilterSetting): OfRecord<boolean> | undefined;
-    /** The options under each of which, alone, a record would pass, as a mask. */
-    optionsMet(setting: FilterSetting): OfRecord<number>;
-}
-
-export interface SetFilter<Value extends string, Switch extends string = never> extends Filter<Value[], Switch> {
-    options: readonly Value[];
+    testFor(wanted: Wanted, setting: FilterSetting): Test | undefined;
+    newCounter(setting: FilterSetting): OptionCounter;
 }
 
 interface Source<Value, Switch> {
@@ -66,24 +75,42 @@ function store<Value, Switch>(
     };
 }
 
+function valueAt(values: Int32Array, starts: readonly number[], index: number, position: number): number {
+    return values[(starts[index] as number) + position] as number;
+}
+
+function setCounter(options: readonly string[], position: number): OptionCounter {
+    const counter = new MaskCounter(options);
+    return {
+        add({values, starts}, indexes) {
+            indexes.forEach(index => counter.add(valueAt(values, starts, index, position)));
+        },
+        counts: () => counter.counts(),
+    };
+}
+
 /** Passes what has any of the wanted values. */
 export function anyOf<Value extends string, const Switch extends string = never>(
     options: readonly Value[],
     source: Source<Value[], Switch>,
-): SetFilter<Value, Switch> {
+): Filter<Value[], Switch> {
     assertFitsMask(options);
     const {positionFor, ...stored} = store(source, values => maskOf(options, values));
     return {
         ...stored,
         options,
         testFor(wanted, setting) {
+            if (wanted.length === 0) {
+                return undefined;
+            }
             const [position, mask] = [positionFor(setting), maskOf(options, wanted)];
-            return mask === 0 ? undefined : record => (record.valueAt(position) & mask) !== 0;
+            return ({length, values, starts}, failing, bit) => {
+                for (let index = 0; index < length; index++) {
+                    (failing[index] as number) |= bit * +((valueAt(values, starts, index, position) & mask) === 0);
+                }
+            };
         },
-        optionsMet(setting) {
-            const position = positionFor(setting);
-            return record => record.valueAt(position);
-        },
+        newCounter: setting => setCounter(options, positionFor(setting)),
     };
 }
 
@@ -93,22 +120,19 @@ const UNKNOWN_AMOUNT = 1e9;
 interface Amount<Switch> extends Source<number | null | undefined, Switch> {
     /** Turns an amount or a limit into a whole number. */
     toWhole?: (amount: number) => number;
-    /** What the way there adds to the amount. */
-    forDistance?: (distanceM: number) => number;
+    /** Whether the minutes of the walk there are added to the amount. */
+    plusWalk?: boolean;
 }
 
 /** Passes what has an amount of the wanted limit or less. An unknown amount passes no limit. */
 export function atMost<const Switch extends string = never>(
     options: readonly number[],
-    {toWhole = Math.round, forDistance, ...source}: Amount<Switch>,
+    {toWhole = Math.round, plusWalk = false, ...source}: Amount<Switch>,
 ): Filter<number | null, Switch> {
-    assertFitsMask(options);
     const limits = options.map(option => toWhole(option));
     const {positionFor, ...stored} = store(source, amount =>
         typeof amount === 'number' ? toWhole(amount) : UNKNOWN_AMOUNT,
     );
-    const amountOf = (record: MatchRecord, position: number, distanceM: number): number =>
-        record.valueAt(position) + (forDistance ? forDistance(distanceM) : 0);
     return {
         ...stored,
         options,
@@ -117,21 +141,38 @@ export function atMost<const Switch extends string = never>(
                 return undefined;
             }
             const [position, limit] = [positionFor(setting), toWhole(wanted)];
-            return (record, distanceM) => amountOf(record, position, distanceM) <= limit;
+            return (records, failing, bit) => {
+                for (let index = 0; index < records.length; index++) {
+                    (failing[index] as number) |= bit * +(amountAt(records, index, position, plusWalk) > limit);
+                }
+            };
         },
-        optionsMet(setting) {
+        newCounter(setting) {
             const position = positionFor(setting);
-            return (record, distanceM) => {
-                const amount = amountOf(record, position, distanceM);
-                return limits.reduce((mask, limit, index) => mask | (Number(amount <= limit) << index), 0);
+            const counts = limits.map(() => 0);
+            return {
+                add(records, indexes) {
+                    countWithinLimits(
+                        counts,
+                        limits,
+                        indexes.map(index => amountAt(records, index, position, plusWalk)),
+                    );
+                },
+                counts: () => counts,
             };
         },
     };
 }
 
-/** The `words` of a record. */
-export function wordsOf(restaurant: Restaurant, menu: Menu | null): string {
-    return searchableText(restaurant, menu?.courses ?? []);
+function amountAt({values, starts, distancesM}: Records, index: number, position: number, plusWalk: boolean): number {
+    return valueAt(values, starts, index, position) + (plusWalk ? walkMinutes(distancesM[index] as number) : 0);
+}
+
+/** Adds to each limit's count the amounts that stay within it. */
+export function countWithinLimits(counts: number[], limits: number[], amounts: number[]): void {
+    limits.forEach((limit, position) => {
+        (counts[position] as number) += amounts.reduce((count, amount) => count + +(amount <= limit), 0);
+    });
 }
 
 /** Passes what answers a wish in words. */
@@ -139,8 +180,15 @@ export const wishInWords: Filter<string> = {
     columns: [],
     options: [],
     testFor(text) {
+        if (text.trim() === '') {
+            return undefined;
+        }
         const wish = readWish(text);
-        return text.trim() === '' ? undefined : ({words}) => answersWish(words, wish);
+        return (records, failing, bit) => {
+            for (let index = 0; index < records.length; index++) {
+                (failing[index] as number) |= bit * +!answersWish(records.searchableTextAt(index), wish);
+            }
+        };
     },
-    optionsMet: () => () => 0,
+    newCounter: () => ({add: () => undefined, counts: () => []}),
 };

@@ -1,5 +1,4 @@
 import type {Course} from './api/menus';
-import {walkMinutes} from './distance';
 import {anyOf, atMost, wishInWords, type Filter} from './filterKinds';
 import {assertFitsMask} from './masks';
 import {toCents} from './money';
@@ -25,7 +24,7 @@ export const FILTERS = {
     maxPrice: atMost(BUDGET_CHOICES_EUROS, {read: (_, menu) => menu?.price, toWhole: toCents}),
     readyWithin: atMost(READY_WITHIN_CHOICES, {
         read: restaurant => restaurant.avgLunchMinutes,
-        forDistance: walkMinutes,
+        plusWalk: true,
     }),
     text: wishInWords,
 };

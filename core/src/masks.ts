@@ -22,3 +22,36 @@ export function firstPosition(mask: number): number {
 export function withoutFirst(mask: number): number {
     return mask & (mask - 1);
 }
+
+const GROUP_BITS = 5;
+const GROUP_PATTERNS = 1 << GROUP_BITS;
+
+/**
+ * Counts, for each value of a vocabulary, the masks that hold it. It counts the patterns of a few bits at a time, and
+ * splits them at the end: a loop over each mask's own bits would take several times as long.
+ */
+export class MaskCounter {
+    private readonly patterns: Int32Array;
+
+    constructor(private readonly vocabulary: readonly unknown[]) {
+        this.patterns = new Int32Array(Math.ceil(vocabulary.length / GROUP_BITS) * GROUP_PATTERNS);
+    }
+
+    add(mask: number): void {
+        const {patterns} = this;
+        for (let start = 0, rest = mask; start < patterns.length; start += GROUP_PATTERNS, rest >>= GROUP_BITS) {
+            (patterns[start + (rest & (GROUP_PATTERNS - 1))] as number)++;
+        }
+    }
+
+    /** In the vocabulary's order. */
+    counts(): number[] {
+        const counts = new Array<number>(this.vocabulary.length).fill(0);
+        this.patterns.forEach((times, at) => {
+            for (let rest = times > 0 ? at % GROUP_PATTERNS : 0; rest !== 0; rest = withoutFirst(rest)) {
+                (counts[Math.floor(at / GROUP_PATTERNS) * GROUP_BITS + firstPosition(rest)] as number) += times;
+            }
+        });
+        return counts;
+    }
+}

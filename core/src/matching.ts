@@ -1,18 +1,12 @@
 import type {Menu} from './api/menus';
-import type {Restaurant, RestaurantWithMenu} from './api/restaurants';
-import {distanceM, radiusInMetres, type Circle} from './distance';
-import {wordsOf, type Column, type FilterSetting, type MatchRecord, type OfRecord} from './filterKinds';
+import type {Restaurant} from './api/restaurants';
+import type {Column, FilterSetting, Records, Test} from './filterKinds';
 import {COLUMNS, FILTER_NAMES, filterNamed, type FilterName, type Filters} from './filters';
 import {maskOf} from './masks';
 
 /** One for each of `COLUMNS`. */
 export function columnValues(restaurant: Restaurant, menu: Menu | null): number[] {
     return COLUMNS.map(column => column(restaurant, menu));
-}
-
-export function toMatchRecord(restaurant: Restaurant, menu: Menu | null): MatchRecord {
-    const values = columnValues(restaurant, menu);
-    return {valueAt: position => values[position] as number, words: wordsOf(restaurant, menu)};
 }
 
 function positionOf(column: Column): number {
@@ -24,40 +18,47 @@ export function settingOf(name: FilterName, filters: Filters): FilterSetting {
     return {positionOf, isSwitchedOn: switchName !== undefined && filters[switchName] === true};
 }
 
+/** The indexes of the records that fail no filter, or none but the `excused` ones. */
+export function passingIndexes(failing: number[], excused = 0): number[] {
+    const indexes = new Array<number>(failing.length);
+    let count = 0;
+    for (let index = 0; index < failing.length; index++) {
+        indexes[count] = index;
+        count += +(((failing[index] as number) & ~excused) === 0);
+    }
+    indexes.length = count;
+    return indexes;
+}
+
 /** The one matching function: for the list, its counts, the map, Menu match, discovery and the offline list. */
 export class Matcher {
-    /** The filters that restrict something. */
-    readonly tests: {name: FilterName; bit: number; passes: OfRecord<boolean>}[] = [];
+    /** The filters that restrict something, as a mask of `FILTER_NAMES`. */
+    readonly filtersSet: number = 0;
+    private readonly tests: {bit: number; test: Test}[] = [];
 
     constructor(filters: Filters) {
         for (const name of FILTER_NAMES) {
             const wanted = filters[name];
-            const passes = wanted !== undefined && filterNamed(name).testFor(wanted, settingOf(name, filters));
-            if (passes) {
-                this.tests.push({name, bit: maskOf(FILTER_NAMES, [name]), passes});
+            const test = wanted !== undefined && filterNamed(name).testFor(wanted, settingOf(name, filters));
+            if (test) {
+                const bit = maskOf(FILTER_NAMES, [name]);
+                this.tests.push({bit, test});
+                this.filtersSet |= bit;
             }
         }
     }
 
-    /** The filters that a record fails, as a mask of `FILTER_NAMES`. */
-    failing(record: MatchRecord, distanceM: number): number {
-        let failing = 0;
-        for (const {bit, passes} of this.tests) {
-            failing |= bit * Number(!passes(record, distanceM));
+    /** For each record, the filters that it fails, as a mask of `FILTER_NAMES`. */
+    failing(records: Records): number[] {
+        const failing = new Array<number>(records.length).fill(0);
+        for (const {bit, test} of this.tests) {
+            test(records, failing, bit);
         }
         return failing;
     }
 
-    matches(record: MatchRecord, distanceM: number): boolean {
-        return this.failing(record, distanceM) === 0;
+    /** The indexes of the records that match. */
+    matches(records: Records): number[] {
+        return passingIndexes(this.failing(records));
     }
-}
-
-/** Tells which cards lie within a search's radius and pass its filters. */
-export function matchesSearch(search: Circle & {filters: Filters}): (card: RestaurantWithMenu) => boolean {
-    const matcher = new Matcher(search.filters);
-    return ({restaurant, menu}) => {
-        const metres = distanceM(search, restaurant);
-        return metres <= radiusInMetres(search.radiusKm) && matcher.matches(toMatchRecord(restaurant, menu), metres);
-    };
 }

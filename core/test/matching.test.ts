@@ -1,9 +1,9 @@
 import {expect, test} from 'vitest';
-import {AlternativesCounter, ListCounter} from '../src/counting';
+import {countCards, toRecords} from '../src/cardSearch';
 import {anyOf} from '../src/filterKinds';
 import {FILTER_NAMES} from '../src/filters';
 import {fold} from '../src/folding';
-import {Matcher, toMatchRecord} from '../src/matching';
+import {Matcher} from '../src/matching';
 
 const restaurant: any = {
     name: 'Chez Léon',
@@ -19,10 +19,14 @@ const menu: any = {
         {type: 'dessert', name: 'Crème brûlée', dishTags: ['vegetarian']},
     ],
 };
-const record = toMatchRecord(restaurant, menu);
+const CENTRE = {lat: 0, lon: 0, radiusKm: 2};
+const cardAt = (metres, someMenu = menu) => ({
+    restaurant: {...restaurant, lat: metres / 111_195, lon: 0},
+    menu: someMenu,
+});
 
-function failedBy(someRecord, distanceM, filters) {
-    const failing = new Matcher(filters).failing(someRecord, distanceM);
+function failedBy(card, filters) {
+    const [failing] = new Matcher(filters).failing(toRecords([card], CENTRE));
     return FILTER_NAMES.filter((_, position) => failing & (1 << position));
 }
 
@@ -51,29 +55,35 @@ test.each<[any, string[]]>([
     [{text: 'riz'}, ['text']],
     [{text: 'boeuf carottes'}, ['text']],
 ])('at 800 m, %j fails %j', (filters, failing) => {
-    expect(failedBy(record, 800, filters)).toEqual(failing);
+    expect(failedBy(cardAt(800), filters)).toEqual(failing);
 });
 
 test('without a menu, a restaurant can meet every filter but a dish or a price', () => {
-    const failing = filters => failedBy(toMatchRecord(restaurant, null), 0, filters);
+    const failing = filters => failedBy(cardAt(0, null), filters);
 
     expect(failing({cuisines: ['french'], atmospheres: ['terrace'], readyWithin: 30})).toEqual([]);
     expect(failing({dishTags: ['meat'], maxPrice: 500})).toEqual(['dishTags', 'maxPrice']);
 });
 
 test('a menu that fails one filter counts in that filter alone', () => {
-    const counter = new ListCounter({cuisines: ['thai']});
+    const {total, cuisines, atmospheres, dishTags, readyWithin} = countCards([cardAt(800)], {
+        ...CENTRE,
+        filters: {cuisines: ['thai']},
+    });
 
-    expect([counter.add(record, 800), counter.total]).toEqual([false, 0]);
-    expect(counter.counts()).toEqual({cuisines: {french: 1, world: 1}, atmospheres: {}, dishTags: {}, readyWithin: {}});
+    expect([total, cuisines]).toEqual([0, {french: 1, world: 1}]);
+    expect([atmospheres, dishTags, readyWithin]).toEqual([{}, {}, {}]);
 });
 
 test('the ways out of an empty list are a wider radius, a larger budget or one filter less', () => {
-    const counter = new AlternativesCounter({maxPrice: 15, atmospheres: ['terrace']}, 2);
-    counter.add(record, 2000);
-    counter.add(toMatchRecord(restaurant, {...menu, price: 15}), 3001);
+    const cards = [cardAt(2000), cardAt(3001, {...menu, price: 15})];
 
-    expect(counter.alternatives()).toEqual({
+    const {radiusKm, maxPrice, without, unfiltered} = countCards(cards, {
+        ...CENTRE,
+        filters: {maxPrice: 15, atmospheres: ['terrace']},
+    });
+
+    expect({radiusKm, maxPrice, without, unfiltered}).toEqual({
         radiusKm: {5: 1, 10: 1},
         maxPrice: {20: 1, 25: 1, 30: 1},
         without: {maxPrice: 1},

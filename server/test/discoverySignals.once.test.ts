@@ -29,7 +29,7 @@ function dayOf(places: Record<string, any>) {
         const count = {total: openings, lastDate: YESTERDAY, beforeLastDate: 0};
         store.set(id, {...toListing(row, [menu]), openings: count});
     }
-    return store.day(TODAY)!;
+    return store.day(TODAY);
 }
 
 /** The strips of 400 diners who all did the same. */

@@ -24,7 +24,7 @@ test('a server that was cut off for days learns of the changes that were pruned 
     const [searchIndex, geocoder] = [new SearchIndex(cutOff, () => now, indexSource), await Geocoder.open(cutOff)];
     const known = async () => [
         (await searchIndex.today()).card(id)?.restaurant.name,
-        (await geocoder.suggest('12 avenue foch nancy')).length > 0,
+        (await geocoder.suggest('12 avenue foch nancy')).some(({kind}) => kind === 'address'),
     ];
     await cutOff.changes.catchUp();
     expect(await known()).toEqual(['Avant', false]);

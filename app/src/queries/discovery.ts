@@ -1,7 +1,7 @@
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import type {Search} from '@dailymenu/core/api/nearby';
+import {matchesSearch} from '@dailymenu/core/cardSearch';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
-import {matchesSearch} from '@dailymenu/core/matching';
 import {useInfiniteQuery, type InfiniteData, type QueryState, type UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api} from '../services/api';

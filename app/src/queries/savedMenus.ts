@@ -2,10 +2,10 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import type {NearbyItem, Search} from '@dailymenu/core/api/nearby';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
+import {matchesSearch} from '@dailymenu/core/cardSearch';
 import {distanceM, walkMinutes} from '@dailymenu/core/distance';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {byDistanceThenId} from '@dailymenu/core/listOrder';
-import {matchesSearch} from '@dailymenu/core/matching';
 import {hashKey} from '@tanstack/react-query';
 import * as v from 'valibot';
 import {savedAnswer} from '../services/savedFormat';

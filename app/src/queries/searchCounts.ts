@@ -1,14 +1,12 @@
 // What a search and its variations would give: from the server or, when it cannot answer, from the saved menus.
 import type {Alternatives, Counts, Search} from '@dailymenu/core/api/nearby';
-import {AlternativesCounter, ListCounter} from '@dailymenu/core/counting';
-import {radiusInMetres} from '@dailymenu/core/distance';
-import {toMatchRecord} from '@dailymenu/core/matching';
+import {countCards} from '@dailymenu/core/cardSearch';
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {useOnline} from '../services/online';
 import {useRenewal} from './renewal';
-import {measuredFrom, useSavedMenus} from './savedMenus';
+import {useSavedMenus} from './savedMenus';
 
 interface SearchCounts extends Counts, Omit<Alternatives, 'date'> {
     total: number;
@@ -25,16 +23,7 @@ async function askServer(search: Search, signal: AbortSignal): Promise<SearchCou
 }
 
 function countSaved(search: Search): SearchCounts {
-    const within = new ListCounter(search.filters);
-    const around = new AlternativesCounter(search.filters, search.radiusKm);
-    for (const {restaurant, menu, distanceM} of measuredFrom(search, useSavedMenus.getState().items)) {
-        const record = toMatchRecord(restaurant, menu);
-        around.add(record, distanceM);
-        if (distanceM <= radiusInMetres(search.radiusKm)) {
-            within.add(record, distanceM);
-        }
-    }
-    return {...within.counts(), ...around.alternatives(), total: within.total, partial: true};
+    return {...countCards(useSavedMenus.getState().items, search), partial: true};
 }
 
 /** `current` is false while the counts are still those of the search before. */

@@ -6,7 +6,7 @@ import {decodeCursor, encodeCursor} from '../database/paging';
 import {Refusal} from '../refusal';
 import {listAnswer} from '../searchIndex/answers';
 import type {Day} from '../searchIndex/day';
-import {candidatesAmong, countSuggestions, placesAround, type SuggestionRequest} from './candidates';
+import {candidatesAmong, countSuggestions, type SuggestionRequest} from './candidates';
 import type {HistoryCache} from './historyCache';
 import {BEST_LIKED_COUNT, suggest, type PageStart} from './suggest';
 
@@ -26,8 +26,10 @@ function readCursor(cursor: string, day: Day): PageStart {
 }
 
 function widerRadiusKm(day: Day, request: SuggestionRequest): number | null {
-    const hasSuggestions = (radiusKm: number): boolean =>
-        countSuggestions(candidatesAmong(placesAround(day, {...request, search: {...request.search, radiusKm}}))) > 0;
+    const hasSuggestions = (radiusKm: number): boolean => {
+        const {matching} = day.restaurantsAround({...request.search, radiusKm});
+        return countSuggestions(candidatesAmong(matching, request), request.history) > 0;
+    };
     return RADIUS_CHOICES_KM.find(choice => choice > request.search.radiusKm && hasSuggestions(choice)) ?? null;
 }
 

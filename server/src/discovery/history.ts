@@ -1,4 +1,6 @@
 import {parisInstant} from '@dailymenu/core/parisTime';
+import {FACT, hashOf} from '../searchIndex/facts';
+import type {Row} from '../searchIndex/row';
 
 /** Something that a diner did about a restaurant. */
 export type Interaction = {
@@ -25,6 +27,8 @@ export interface RuledOut {
 export interface History {
     /** By restaurant id. */
     ruledOut: Map<string, RuledOut>;
+    /** The hashes of those ids, which a row gives without a wait for memory. */
+    ruledOutHashes: Set<number>;
     teachingTaste: Interaction[];
     /** When the latest favourite, like or booking that bears on the order was made. */
     latestMs: number;
@@ -47,7 +51,11 @@ export function toHistory(interactions: Interactions, today: string, asOfMs = In
     }
     const teachingTaste = interactions.teachingTaste.filter(bearsOnOrder);
     const latestMs = teachingTaste.reduce((latest, each) => Math.max(latest, 'atMs' in each ? each.atMs : 0), 0);
-    return {ruledOut, teachingTaste, latestMs};
+    return {ruledOut, ruledOutHashes: new Set([...ruledOut.keys()].map(hashOf)), teachingTaste, latestMs};
+}
+
+export function ruledOutAt(place: Row, {ruledOut, ruledOutHashes}: History): RuledOut | undefined {
+    return ruledOutHashes.has(place.get(FACT.idHash)) ? ruledOut.get(place.restaurant.id) : undefined;
 }
 
 /** The restaurants that may have left the suggestions since a device asked for today's. */

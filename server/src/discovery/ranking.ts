@@ -1,6 +1,8 @@
 import {CUISINES} from '@dailymenu/core/vocabulary';
 import FlatQueue from 'flatqueue';
-import type {Found, IndexedRestaurant} from '../searchIndex/entries';
+import {MINUTE_MS} from '../clock';
+import {FACT} from '../searchIndex/facts';
+import {type Row} from '../searchIndex/row';
 import {likingFor, preferredIn, priceBandMask, type Taste} from './taste';
 
 /** What each signal adds to a score at its strongest. */
@@ -25,7 +27,8 @@ const UNUSUAL_CARD = {every: 5, position: 3};
 
 /** All that the order depends on, besides the restaurants. */
 export interface RankingInputs {
-    today: string;
+    /** A `dayNumber`. */
+    today: number;
     /** A restaurant that opened since then is new. */
     newSinceMs: number;
     taste: Taste;
@@ -36,34 +39,47 @@ export interface RankingInputs {
     seed: number;
 }
 
-export function isNew({imported, createdAtMs}: IndexedRestaurant, {newSinceMs}: RankingInputs): boolean {
-    return !imported && createdAtMs >= newSinceMs;
+export function isNew(place: Row, {newSinceMs}: RankingInputs): boolean {
+    return place.get(FACT.addedAtMinute) * MINUTE_MS >= newSinceMs;
+}
+
+/** How many diners had opened it when today began. */
+function openingsBefore(place: Row, today: number): number {
+    return place.get(place.get(FACT.lastOpeningDay) < today ? FACT.openings : FACT.openingsBeforeThatDay);
 }
 
 /** From 0 to 1, evenly, and always the same for a restaurant and a seed. */
-function luck({idHash}: IndexedRestaurant, seed: number): number {
+function luck(idHash: number, seed: number): number {
     const mixed = Math.imul(idHash ^ seed, 0x9e3779b1);
     return (Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) >>> 0) / 2 ** 32;
 }
 
-function score({restaurant, menu, distanceM}: Found, meanOpenings: number, inputs: RankingInputs): number {
+/** What holds for all the candidates that are ranked together. */
+interface Group {
+    haveMenus: boolean;
+    meanOpenings: number;
+}
+
+function score(place: Row, {haveMenus, meanOpenings}: Group, inputs: RankingInputs): number {
     const {today, taste, radiusM, bestLiked, seed} = inputs;
-    const likesRank = bestLiked.indexOf(restaurant.idHash);
+    const idHash = place.get(FACT.idHash);
+    const likesRank = bestLiked.indexOf(idHash);
     return (
-        WEIGHT.cuisine * likingFor(taste.cuisines, restaurant.cuisines) +
-        WEIGHT.atmosphere * likingFor(taste.atmospheres, restaurant.atmospheres) +
-        WEIGHT.dish * likingFor(taste.dishTags, menu?.mainDishTags ?? 0) +
-        WEIGHT.price * likingFor(taste.priceBands, priceBandMask(restaurant)) +
-        WEIGHT.walk * (1 - distanceM / radiusM) +
+        WEIGHT.cuisine * likingFor(taste.cuisines, place.get(FACT.cuisines)) +
+        WEIGHT.atmosphere * likingFor(taste.atmospheres, place.get(FACT.atmospheres)) +
+        WEIGHT.dish * likingFor(taste.dishTags, haveMenus ? place.get(FACT.mainDishTags) : 0) +
+        WEIGHT.price * likingFor(taste.priceBands, priceBandMask(place)) +
+        WEIGHT.walk * (1 - place.distanceM / radiusM) +
         WEIGHT.likes * (likesRank < 0 ? 0 : 1 / (1 + likesRank)) +
-        WEIGHT.arrival * Number(isNew(restaurant, inputs)) +
-        WEIGHT.littleSeen / (1 + restaurant.openingsBefore(today) / (1 + meanOpenings)) +
-        WEIGHT.luck * luck(restaurant, seed)
+        WEIGHT.arrival * Number(isNew(place, inputs)) +
+        WEIGHT.littleSeen / (1 + openingsBefore(place, today) / (1 + meanOpenings)) +
+        WEIGHT.luck * luck(idHash, seed)
     );
 }
 
 /** The cuisine that a restaurant stands for in this diner's eyes, by position; -1 when it names none. */
-export function leadCuisine({cuisines}: IndexedRestaurant, taste: Taste): number {
+export function leadCuisine(place: Row, taste: Taste): number {
+    const cuisines = place.get(FACT.cuisines);
     return preferredIn(taste.cuisines, cuisines & taste.habits || cuisines);
 }
 
@@ -88,14 +104,14 @@ function bestOf(queues: CuisineQueue[]): CuisineQueue | undefined {
     return best;
 }
 
-function queueByCuisine(candidates: Found[], inputs: RankingInputs): CuisineQueue[] {
+function queueByCuisine(candidates: Row[], haveMenus: boolean, inputs: RankingInputs): CuisineQueue[] {
     const {taste, today} = inputs;
-    const openings = candidates.reduce((sum, {restaurant}) => sum + restaurant.openingsBefore(today), 0);
-    const meanOpenings = openings / candidates.length;
+    const openings = candidates.reduce((sum, place) => sum + openingsBefore(place, today), 0);
+    const group = {haveMenus, meanOpenings: openings / candidates.length};
     // The first is for restaurants that name no cuisine.
     const queues = Array.from({length: 1 + CUISINES.length}, () => new FlatQueue<number>());
     candidates.forEach((candidate, index) => {
-        queues[1 + leadCuisine(candidate.restaurant, taste)]?.push(index, -score(candidate, meanOpenings, inputs));
+        queues[1 + leadCuisine(candidate, taste)]?.push(index, -score(candidate, group, inputs));
     });
     return queues.map((queue, index) => ({
         queue,
@@ -104,9 +120,9 @@ function queueByCuisine(candidates: Found[], inputs: RankingInputs): CuisineQueu
     }));
 }
 
-/** The index of every candidate once, best first, with cuisines mixed. It works out only as many as are taken. */
-export function* rank(candidates: Found[], inputs: RankingInputs): Generator<number> {
-    const queues = queueByCuisine(candidates, inputs);
+/** Every candidate once, best first, with cuisines mixed. It works out only as many as are taken. */
+export function* rank(candidates: Row[], {haveMenus}: Pick<Group, 'haveMenus'>, inputs: RankingInputs): Generator<Row> {
+    const queues = queueByCuisine(candidates, haveMenus, inputs);
     const unusual = queues.filter(({outsideHabits}) => outsideHabits);
     for (let position = 0; position < candidates.length; position++) {
         const isUnusualCard = position % UNUSUAL_CARD.every === UNUSUAL_CARD.position;
@@ -115,6 +131,6 @@ export function* rank(candidates: Found[], inputs: RankingInputs): Generator<num
             each.penalty *= PENALTY_KEPT;
         }
         chosen.penalty += REPEAT_PENALTY;
-        yield chosen.queue.pop() as number;
+        yield candidates[chosen.queue.pop() as number] as Row;
     }
 }

@@ -4,7 +4,7 @@ import {maskOf} from '@dailymenu/core/masks';
 import {DISH_TAGS} from '@dailymenu/core/vocabulary';
 import type {Reader} from '../database/access';
 import {MENU_IS_ON_SHOW} from '../menus/tables';
-import type {OpeningCount} from '../searchIndex/entries';
+import type {OpeningCount} from '../searchIndex/listing';
 import type {Interaction, Interactions} from './history';
 
 /** How many of each kind are read, from the latest back, so that no history can hold a server up. */

@@ -3,15 +3,10 @@ import {radiusInMetres} from '@dailymenu/core/distance';
 import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import {LRUCache} from 'lru-cache';
 import type {Day} from '../searchIndex/day';
-import {Found, hashOf} from '../searchIndex/entries';
-import {
-    candidatesAmong,
-    countSuggestions,
-    placesAround,
-    progressAmong,
-    type Place,
-    type SuggestionRequest,
-} from './candidates';
+import {dayNumber, FACT, hashOf} from '../searchIndex/facts';
+import {type Row} from '../searchIndex/row';
+import {candidatesAmong, countSuggestions, progressAmong, type SuggestionRequest} from './candidates';
+import {ruledOutAt, type History} from './history';
 import {bestLiked, mostLiked} from './likes';
 import {rank, type RankingInputs} from './ranking';
 import {reasonFor} from './reasons';
@@ -31,8 +26,8 @@ export interface PageStart {
 type Wanted = {limit: number; start?: PageStart} | {only: string[]};
 
 interface Suggestions extends Pick<DiscoveryPage, 'total' | 'progress'> {
-    cards: Found[];
-    reasonOf: (card: Found) => Reason;
+    cards: Row[];
+    reasonOf: (card: Row) => Reason;
     next?: PageStart;
 }
 
@@ -43,27 +38,27 @@ const newSinceMs = new LRUCache<string, number>({
 });
 
 /** Those with a menu first. A menu published after `asOfMs` is ranked as if it were not there yet. */
-function* inOrder(candidates: Place[], inputs: RankingInputs, asOfMs: number): Generator<Place> {
-    const hadMenu = ({menu}: Place): boolean => menu !== null && menu.publishedAtMs <= asOfMs;
-    const withMenu = candidates.filter(hadMenu);
-    for (const index of rank(withMenu, inputs)) {
-        yield withMenu[index] as Place;
-    }
-    const others = candidates.filter(place => !hadMenu(place));
-    for (const index of rank(
-        others.map(({restaurant, distanceM}) => new Found(restaurant, null, distanceM)),
+function* inOrder(candidates: Row[], inputs: RankingInputs, asOfMs?: number): Generator<Row> {
+    const hadMenu = ({menu}: Row): boolean => menu !== null && (asOfMs === undefined || menu.publishedAtMs <= asOfMs);
+    yield* rank(candidates.filter(hadMenu), {haveMenus: true}, inputs);
+    yield* rank(
+        candidates.filter(place => !hadMenu(place)),
+        {haveMenus: false},
         inputs,
-    )) {
-        yield others[index] as Place;
-    }
+    );
 }
 
-function takePage(ordered: Iterable<Place>, start: PageStart, limit: number): Pick<Suggestions, 'cards' | 'next'> {
-    const cards: Place[] = [];
+function takePage(
+    ordered: Iterable<Row>,
+    history: History,
+    start: PageStart,
+    limit: number,
+): Pick<Suggestions, 'cards' | 'next'> {
+    const cards: Row[] = [];
     let position = 0;
     for (const place of ordered) {
         // One that was ruled out too lately to leave the ranking keeps its position, unseen.
-        if (position >= start.offset && !place.ruledOut) {
+        if (position >= start.offset && !ruledOutAt(place, history)) {
             if (cards.length === limit) {
                 return {cards, next: {...start, offset: position}};
             }
@@ -74,37 +69,41 @@ function takePage(ordered: Iterable<Place>, start: PageStart, limit: number): Pi
     return {cards};
 }
 
-function pickNamed(day: Day, candidates: Place[], ids: string[]): Place[] {
+function pickNamed(day: Day, candidates: Row[], history: History, ids: string[]): Row[] {
     const named = new Set(ids.map(id => day.restaurantsById.get(id)));
-    return candidates.filter(({restaurant, ruledOut}) => !ruledOut && named.has(restaurant));
+    return candidates.filter(place => named.has(place.restaurant) && !ruledOutAt(place, history));
 }
 
 /** "New for you". It reads nothing but its arguments. */
 export function suggest(day: Day, request: SuggestionRequest, wanted: Wanted): Suggestions {
     const {userId, history, search} = request;
     const given = 'only' in wanted ? undefined : wanted.start;
-    const places = placesAround(day, request);
-    const candidates = candidatesAmong(places, given?.asOfMs);
+    // What came after the first page waits for the next first page.
+    const asOfMs = given && given.asOfMs < day.latestMs ? given.asOfMs : undefined;
+    const {all, matching} = day.restaurantsAround(search);
+    const inTime =
+        asOfMs === undefined ? matching : matching.filter(({restaurant}) => restaurant.createdAtMs <= asOfMs);
+    const candidates = candidatesAmong(inTime, request);
     const start = given ?? {
         offset: 0,
         asOfMs: Math.max(day.latestMs, history.latestMs),
-        bestLiked: bestLiked(candidates, BEST_LIKED_COUNT).map(({restaurant}) => restaurant.idHash),
+        bestLiked: bestLiked(candidates, BEST_LIKED_COUNT).map(place => place.get(FACT.idHash)),
     };
     const inputs: RankingInputs = {
-        today: day.date,
+        today: dayNumber(day.date),
         newSinceMs: newSinceMs.memo(day.date),
         taste: learnTaste(userId, history.teachingTaste, day),
         radiusM: radiusInMetres(search.radiusKm),
         bestLiked: start.bestLiked,
         seed: hashOf(`${userId} ${day.date}`),
     };
-    const mostLikedPlace = mostLiked(places);
+    const mostLikedPlace = mostLiked(all);
     return {
         ...('only' in wanted
-            ? {cards: pickNamed(day, candidates, wanted.only)}
-            : takePage(inOrder(candidates, inputs, start.asOfMs), start, wanted.limit)),
-        total: countSuggestions(candidates),
-        progress: progressAmong(places),
+            ? {cards: pickNamed(day, candidates, history, wanted.only)}
+            : takePage(inOrder(candidates, inputs, asOfMs), history, start, wanted.limit)),
+        total: countSuggestions(candidates, history),
+        progress: progressAmong(all, request),
         reasonOf: card => reasonFor(card, inputs, mostLikedPlace),
     };
 }

@@ -1,5 +1,5 @@
 import {column, table} from '../database/table';
-import type {OpeningCount} from '../searchIndex/entries';
+import type {OpeningCount} from '../searchIndex/listing';
 
 /** What a user did to a restaurant, and on which day in Paris. */
 interface Dated {

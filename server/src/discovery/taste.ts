@@ -1,7 +1,8 @@
 import {firstPosition, withoutFirst} from '@dailymenu/core/masks';
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
 import type {Day} from '../searchIndex/day';
-import {ownedBy, type IndexedRestaurant} from '../searchIndex/entries';
+import {FACT} from '../searchIndex/facts';
+import {ownedBy, type Row} from '../searchIndex/row';
 import type {Interaction} from './history';
 
 const EVIDENCE: Record<Interaction['kind'], number> = {favourite: 3, booking: 3, like: 2, opening: 0.5, dismissal: -1};
@@ -24,8 +25,8 @@ export interface Taste {
 }
 
 /** Empty when an import only guessed the band. */
-export function priceBandMask({priceBand}: IndexedRestaurant): number {
-    return priceBand === null ? 0 : 1 << (priceBand - 1);
+export function priceBandMask(place: Row): number {
+    return (1 << place.get(FACT.priceBand)) >> 1;
 }
 
 function addEvidence(evidence: number[], mask: number, weight: number): void {
@@ -48,14 +49,14 @@ export function learnTaste(userId: string, interactions: Interaction[], day: Day
     const isOwn = ownedBy(userId);
     let habits = 0;
     for (const interaction of interactions) {
-        const restaurant = day.restaurantsById.get(interaction.restaurantId);
-        if (restaurant && !isOwn(restaurant)) {
+        const place = day.restaurantRow(interaction.restaurantId);
+        if (place && !isOwn(place)) {
             const weight = EVIDENCE[interaction.kind];
-            addEvidence(cuisines, restaurant.cuisines, weight);
-            addEvidence(atmospheres, restaurant.atmospheres, weight);
+            addEvidence(cuisines, place.get(FACT.cuisines), weight);
+            addEvidence(atmospheres, place.get(FACT.atmospheres), weight);
             addEvidence(dishTags, interaction.dishTags, weight);
-            addEvidence(priceBands, priceBandMask(restaurant), weight);
-            habits |= 'atMs' in interaction ? restaurant.cuisines : 0;
+            addEvidence(priceBands, priceBandMask(place), weight);
+            habits |= 'atMs' in interaction ? place.get(FACT.cuisines) : 0;
         }
     }
     return {

@@ -1,5 +1,5 @@
 import {RADIANS} from '@dailymenu/core/distance';
-import type {IndexedRestaurant} from '../searchIndex/entries';
+import {type Row} from '../searchIndex/row';
 
 /** A pin needs a square of 64 pixels, and the world is 256 pixels wide at zoom 0. */
 const SQUARES_AT_ZOOM_0 = 256 / 64;
@@ -22,7 +22,7 @@ function keyOf(x: number, y: number): number {
 
 /** The menus that one pin stands for. */
 export class Cluster {
-    readonly restaurants: IndexedRestaurant[] = [];
+    readonly rows: Row[] = [];
     lowestPriceCents = Infinity;
     /** The mean position of those in its own square. */
     lat = NaN;
@@ -40,9 +40,9 @@ export class Cluster {
         return Math.max(this.right - this.left, this.bottom - this.top);
     }
 
-    add(restaurant: IndexedRestaurant, priceCents: number, x: number, y: number): void {
-        const {lat, lon} = restaurant;
-        const count = this.restaurants.push(restaurant);
+    add(row: Row, priceCents: number, x: number, y: number): void {
+        const {lat, lon} = row;
+        const count = this.rows.push(row);
         const towards = (mean: number, value: number): number => (count > 1 ? mean + (value - mean) / count : value);
         this.lat = towards(this.lat, lat);
         this.lon = towards(this.lon, lon);
@@ -53,7 +53,7 @@ export class Cluster {
 
     /** It stays where it is. */
     absorb(other: Cluster): void {
-        other.restaurants.forEach(restaurant => this.restaurants.push(restaurant));
+        other.rows.forEach(row => this.rows.push(row));
         this.cover(other.left, other.top, other.lowestPriceCents);
         this.cover(other.right, other.bottom, other.lowestPriceCents);
     }
@@ -88,21 +88,21 @@ export class Clustering {
         this.scale = 2 ** zoom;
     }
 
-    add(restaurant: IndexedRestaurant, priceCents: number): void {
-        const x = mapX(restaurant.lon) * this.scale;
-        const y = mapY(restaurant.lat) * this.scale;
+    add(row: Row, priceCents: number): void {
+        const x = mapX(row.lon) * this.scale;
+        const y = mapY(row.lat) * this.scale;
         let cluster = this.bySquare.get(keyOf(x, y));
         if (!cluster) {
             cluster = new Cluster();
             this.bySquare.set(keyOf(x, y), cluster);
         }
-        cluster.add(restaurant, priceCents, x, y);
+        cluster.add(row, priceCents, x, y);
     }
 
     /** Call it once, last. Neighbouring squares can have their pins side by side: the larger takes the smaller in. */
     finish(): Cluster[] {
         const placed = new Map<number, Cluster>();
-        for (const cluster of [...this.bySquare.values()].sort((a, b) => b.restaurants.length - a.restaurants.length)) {
+        for (const cluster of [...this.bySquare.values()].sort((a, b) => b.rows.length - a.rows.length)) {
             const other = overlapped(placed, cluster);
             if (other) {
                 other.absorb(cluster);

@@ -3,9 +3,9 @@ import {MENU_MATCH_CARDS} from '@dailymenu/core/searchChoices';
 import {randomInt} from 'node:crypto';
 import {listAnswer} from '../searchIndex/answers';
 import type {Day} from '../searchIndex/day';
-import type {Found} from '../searchIndex/entries';
+import {type Row} from '../searchIndex/row';
 
-function takeAtRandom(pool: Found[], wanted: number): Found[] {
+function takeAtRandom(pool: Row[], wanted: number): Row[] {
     return Array.from({length: Math.min(wanted, pool.length)}).flatMap(() => pool.splice(randomInt(pool.length), 1));
 }
 

@@ -4,6 +4,7 @@ import type {Position} from '@dailymenu/core/distance';
 import {toEuros} from '@dailymenu/core/money';
 import {MAX_MAP_ZOOM} from '@dailymenu/core/searchChoices';
 import type {Day} from '../searchIndex/day';
+import {FACT} from '../searchIndex/facts';
 import {Clustering, type Cluster} from './clusters';
 
 type PinsEndpoint = 'GET /restaurants/nearby/pins';
@@ -19,15 +20,15 @@ function toSixDecimals(degrees: number): number {
     return Math.round(degrees * 1e6) / 1e6;
 }
 
-function toPin({lat, lon, restaurants, lowestPriceCents, span}: Cluster, zoom: number): Pin {
+function toPin({lat, lon, rows, lowestPriceCents, span}: Cluster, zoom: number): Pin {
     const spreadAt = zoom + Math.max(1, Math.ceil(-Math.log2(span)));
     const splits = spreadAt <= MAX_MAP_ZOOM;
     return {
         lat: toSixDecimals(lat),
         lon: toSixDecimals(lon),
-        count: restaurants.length,
+        count: rows.length,
         price: toEuros(lowestPriceCents),
-        restaurantIds: splits ? [] : restaurants.map(({id}) => id),
+        restaurantIds: splits ? [] : rows.map(({restaurant}) => restaurant.id),
         expansionZoom: splits ? spreadAt : null,
     };
 }
@@ -35,9 +36,9 @@ function toPin({lat, lon, restaurants, lowestPriceCents, span}: Cluster, zoom: n
 export function listPins(day: Day, query: PinsQuery): Buffer {
     const clustering = new Clustering(query.zoom);
     const matches = day.matchingMenus(query);
-    for (const {restaurant, menu} of matches) {
-        if (menu && isInView(restaurant, query)) {
-            clustering.add(restaurant, menu.priceCents);
+    for (const row of matches) {
+        if (isInView(row, query)) {
+            clustering.add(row, row.get(FACT.priceCents));
         }
     }
     const items = clustering.finish().map(cluster => toPin(cluster, query.zoom));

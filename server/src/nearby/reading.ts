@@ -5,7 +5,7 @@ import {presentMenu} from '../menus/present';
 import {MENU_IS_ON_SHOW, Menus, type MenuRow} from '../menus/tables';
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
-import type {Listing} from '../searchIndex/entries';
+import type {Listing} from '../searchIndex/listing';
 
 export function toListing(restaurant: RestaurantRow, menus: MenuRow[]): Listing {
     return {

@@ -1,10 +1,14 @@
 import {walkMinutes} from '@dailymenu/core/distance';
-import type {Found} from './entries';
-import {toBuffer, toJsonBytes, type JsonBytes} from './jsonBytes';
+import type {Row} from './row';
+
+const BEFORE_RESTAURANT = Buffer.from('{"restaurant":');
+const BEFORE_MENU = Buffer.from(',"menu":');
+const NO_MENU = [Buffer.from('null')];
+const END = Buffer.from(']}');
 
 /** An object's JSON without its braces. It must have a field. */
-function fieldsOf(value: object): JsonBytes {
-    return toJsonBytes(value).slice(1, -1);
+function fieldsOf(value: object): string {
+    return JSON.stringify(value).slice(1, -1);
 }
 
 /**
@@ -13,16 +17,21 @@ function fieldsOf(value: object): JsonBytes {
  */
 export function listAnswer<Head extends {date: string}>(
     head: Head,
-    items: Found[],
-    moreOf?: (item: Found) => object,
+    rows: Row[],
+    moreOf?: (row: Row) => object,
 ): Buffer {
-    let json = '';
-    for (const item of items) {
-        const {restaurant, menu, distanceM} = item;
-        json +=
-            `${json && ','}{"restaurant":${restaurant.card},"menu":${menu?.card ?? 'null'},` +
-            `"distanceM":${distanceM},"walkMinutes":${walkMinutes(distanceM)}` +
-            `${moreOf ? `,${fieldsOf(moreOf(item))}` : ''}}`;
-    }
-    return toBuffer(`{${fieldsOf(head)},"items":[${json}]}`);
+    const pieces: Uint8Array[] = [Buffer.from(`{${fieldsOf(head)},"items":[`)];
+    rows.forEach((row, index) => {
+        const distance = `,"distanceM":${row.distanceM},"walkMinutes":${walkMinutes(row.distanceM)}`;
+        const end = `${distance}${moreOf ? `,${fieldsOf(moreOf(row))}` : ''}}${index < rows.length - 1 ? ',' : ''}`;
+        pieces.push(
+            BEFORE_RESTAURANT,
+            ...row.restaurantJson(),
+            BEFORE_MENU,
+            ...(row.menuJson() ?? NO_MENU),
+            Buffer.from(end),
+        );
+    });
+    pieces.push(END);
+    return Buffer.concat(pieces);
 }

@@ -1,97 +1,77 @@
-import {metresBetween, onSphere, type SpherePoint} from '@dailymenu/core/distance';
-import type {MatchRecord} from '@dailymenu/core/filterKinds';
+import {onSphere, type Position} from '@dailymenu/core/distance';
 import {COLUMNS} from '@dailymenu/core/filters';
 import {bisect} from '../bisect';
-import type {IndexedMenu, IndexedRestaurant} from './entries';
+import type {CardStore, StoredCard} from './cardStore';
+import {FACT_COUNT} from './facts';
 import {NumberRows} from './numberRows';
 
-/** The row that a search is at. It stands for the next one as soon as the visit returns. */
-export interface Row extends MatchRecord {
-    readonly restaurant: IndexedRestaurant;
-    readonly menu: IndexedMenu | null;
+export interface RestaurantEntry extends Position, StoredCard {
+    readonly id: string;
+    readonly createdAtMs: number;
 }
 
-export type Visit = (row: Row, distanceM: number) => void;
+export interface MenuEntry extends StoredCard {
+    readonly publishedAtMs: number;
+}
 
-export interface LongitudeRange {
-    west: number;
-    east: number;
+export interface NewRow {
+    restaurant: RestaurantEntry;
+    menu: MenuEntry | null;
+    /** For the filters. */
+    columns: number[];
+    facts: number[];
 }
 
 /**
- * The rows of one band of latitude, from west to east. What a search reads of every row lies side by side in typed
- * arrays; the entries, which lie all over the heap, are only read for the rows that it keeps.
+ * The rows of one band of latitude, from west to east. The numbers that a search reads of every row lie side by side.
+ * Entries lie all over the heap, and reading one means waiting for memory: that is for the rows that a search keeps.
  */
 export class Band {
-    private readonly longitudes: number[] = [];
-    private readonly points = new NumberRows(Float64Array, 3);
-    readonly values = new NumberRows(Int32Array, COLUMNS.length);
-    readonly restaurants: IndexedRestaurant[] = [];
-    readonly menus: (IndexedMenu | null)[] = [];
+    readonly longitudes: number[] = [];
+    readonly latitudes: number[] = [];
+    readonly points = new NumberRows(Float64Array, 3);
+    readonly columns = new NumberRows(Int32Array, COLUMNS.length);
+    readonly facts = new NumberRows(Int32Array, FACT_COUNT);
+    readonly restaurants: RestaurantEntry[] = [];
+    readonly menus: (MenuEntry | null)[] = [];
+    /** Each is made when a wish first reaches it: making them all would double the time of start-up. */
+    readonly searchableTexts: (string | undefined)[] = [];
 
-    add(restaurant: IndexedRestaurant, menu: IndexedMenu | null, values: number[]): void {
-        const row = this.firstFrom(restaurant.lon);
+    constructor(readonly cards: CardStore) {}
+
+    add({restaurant, menu, columns, facts}: NewRow): void {
+        const index = this.firstFrom(restaurant.lon);
         const {x, y, z} = onSphere(restaurant);
-        this.longitudes.splice(row, 0, restaurant.lon);
-        this.points.insert(row, [x, y, z]);
-        this.values.insert(row, values);
-        this.restaurants.splice(row, 0, restaurant);
-        this.menus.splice(row, 0, menu);
+        this.longitudes.splice(index, 0, restaurant.lon);
+        this.latitudes.splice(index, 0, restaurant.lat);
+        this.points.insert(index, [x, y, z]);
+        this.columns.insert(index, columns);
+        this.facts.insert(index, facts);
+        this.restaurants.splice(index, 0, restaurant);
+        this.menus.splice(index, 0, menu);
+        this.searchableTexts.splice(index, 0, undefined);
     }
 
-    remove(restaurant: IndexedRestaurant): void {
-        const row = this.restaurants.indexOf(restaurant, this.firstFrom(restaurant.lon));
-        if (row < 0) {
-            return;
+    remove(index: number): void {
+        for (const list of [this.longitudes, this.latitudes, this.restaurants, this.menus, this.searchableTexts]) {
+            list.splice(index, 1);
         }
-        this.longitudes.splice(row, 1);
-        this.points.remove(row);
-        this.values.remove(row);
-        this.restaurants.splice(row, 1);
-        this.menus.splice(row, 1);
+        for (const rows of [this.points, this.columns, this.facts]) {
+            rows.remove(index);
+        }
     }
 
-    forEachWithin({west, east}: LongitudeRange, centre: SpherePoint, radiusM: number, visit: Visit): void {
-        const {numbers, width} = this.points;
-        const end = bisect(this.longitudes, lon => lon <= east);
-        for (const row = new BandRow(this, this.firstFrom(west)); row.index < end; row.index++) {
-            const start = row.index * width;
-            const point = {x: numbers[start], y: numbers[start + 1], z: numbers[start + 2]} as SpherePoint;
-            const distanceM = metresBetween(centre, point);
-            if (distanceM <= radiusM) {
-                visit(row, distanceM);
+    indexOf(restaurant: RestaurantEntry): number | undefined {
+        for (let index = this.firstFrom(restaurant.lon); this.longitudes[index] === restaurant.lon; index++) {
+            if (this.restaurants[index] === restaurant) {
+                return index;
             }
         }
+        return undefined;
     }
 
-    private firstFrom(west: number): number {
-        return bisect(this.longitudes, lon => lon < west);
-    }
-}
-
-class BandRow implements Row {
-    private readonly values: Int32Array;
-
-    constructor(
-        private readonly band: Band,
-        public index: number,
-    ) {
-        this.values = band.values.numbers;
-    }
-
-    valueAt(position: number): number {
-        return this.values[this.index * COLUMNS.length + position] as number;
-    }
-
-    get restaurant(): IndexedRestaurant {
-        return this.band.restaurants[this.index] as IndexedRestaurant;
-    }
-
-    get menu(): IndexedMenu | null {
-        return this.band.menus[this.index] ?? null;
-    }
-
-    get words(): string {
-        return (this.menu ?? this.restaurant).words;
+    /** The index of the first row at that longitude or east of it. */
+    firstFrom(lon: number): number {
+        return bisect(this.longitudes, other => other < lon);
     }
 }

@@ -2,11 +2,13 @@ import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Circle} from '@dailymenu/core/distance';
 import type {Filters} from '@dailymenu/core/filters';
 import {Matcher} from '@dailymenu/core/matching';
-import type {Visit} from './band';
-import {openCards, type Found, type IndexedRestaurant} from './entries';
+import type {RestaurantEntry} from './band';
+import {dateBit, FACT} from './facts';
 import type {Layer} from './layer';
+import type {Row} from './row';
 
-type ReadOnlyLayer = Readonly<Pick<Layer, 'forEach' | 'find' | 'latestMs'>>;
+type ReadOnlyLayer = Readonly<Pick<Layer, 'within' | 'find' | 'rowOf' | 'latestMs'>>;
+type Search = Circle & {filters: Filters};
 
 /** What any diner may see on one date: the index's face, through which nothing can be changed. */
 export class Day {
@@ -16,7 +18,7 @@ export class Day {
         readonly menus: ReadOnlyLayer,
         /** Every restaurant, as if none had a menu. */
         private readonly restaurants: ReadOnlyLayer,
-        readonly restaurantsById: ReadonlyMap<string, IndexedRestaurant>,
+        readonly restaurantsById: ReadonlyMap<string, RestaurantEntry>,
     ) {}
 
     /** When the latest of its restaurants was added, or of its menus published. */
@@ -24,23 +26,45 @@ export class Day {
         return Math.max(this.restaurants.latestMs, this.menus.latestMs);
     }
 
+    /** Without its menu. */
+    restaurantRow(restaurantId: string): Row | undefined {
+        const restaurant = this.restaurantsById.get(restaurantId);
+        return restaurant && this.restaurants.rowOf(restaurant);
+    }
+
     card(restaurantId: string): RestaurantWithMenu | undefined {
         const restaurant = this.restaurantsById.get(restaurantId);
-        return restaurant && openCards(restaurant, restaurant.menuOn(this.date));
+        return restaurant && (this.menus.rowOf(restaurant) ?? this.restaurants.rowOf(restaurant))?.cards();
     }
 
-    /** Visits each restaurant within the circle once, with its menu if it has one. */
-    forEachRestaurant(circle: Circle, visit: Visit): void {
-        this.menus.forEach(circle, visit);
-        this.restaurants.forEach(circle, (row, distanceM) => {
-            if (!row.restaurant.menuOn(this.date)) {
-                visit(row, distanceM);
-            }
-        });
-    }
-
-    matchingMenus(search: Circle & {filters: Filters}): Found[] {
+    matchingMenus(search: Search): Row[] {
         const matcher = new Matcher(search.filters);
-        return this.menus.find(search, (record, distanceM) => matcher.matches(record, distanceM));
+        return this.menus.find(search, records => matcher.matches(records));
+    }
+
+    /** Each restaurant within the radius once, with its menu if it has one; and those of them that match. */
+    restaurantsAround(search: Search): {all: Row[]; matching: Row[]} {
+        const matcher = new Matcher(search.filters);
+        const all: Row[] = [];
+        const matching: Row[] = [];
+        // A restaurant with a menu is taken from the first layer, and passed over in the second.
+        for (const [layer, passedOver] of [
+            [this.menus, 0],
+            [this.restaurants, dateBit(this.date)],
+        ] as const) {
+            for (const records of layer.within(search)) {
+                const failing = matcher.failing(records);
+                for (let index = 0; index < records.length; index++) {
+                    const row = records.rowAt(index);
+                    if ((row.get(FACT.menuDates) & passedOver) === 0) {
+                        all.push(row);
+                        if (failing[index] === 0) {
+                            matching.push(row);
+                        }
+                    }
+                }
+            }
+        }
+        return {all, matching};
     }
 }

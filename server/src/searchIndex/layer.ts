@@ -1,7 +1,9 @@
 import {EARTH_RADIUS_M, onSphere, RADIANS, radiusInMetres, type Circle} from '@dailymenu/core/distance';
-import type {OfRecord} from '@dailymenu/core/filterKinds';
-import {Band, type LongitudeRange, type Visit} from './band';
-import {Found, type IndexedMenu, type IndexedRestaurant} from './entries';
+import type {Records} from '@dailymenu/core/filterKinds';
+import {Band, type MenuEntry, type NewRow, type RestaurantEntry} from './band';
+import {BandRecords, type LongitudeRange} from './bandRecords';
+import type {CardStore} from './cardStore';
+import {Row} from './row';
 
 /** About 550 m. */
 const BAND_DEGREES = 0.005;
@@ -31,20 +33,40 @@ export class Layer {
     latestMs = 0;
     private readonly bands = new Map<number, Band>();
 
-    add(restaurant: IndexedRestaurant, menu: IndexedMenu | null, values: number[]): void {
-        const number = bandNumberOf(restaurant.lat);
-        const band = this.bands.get(number) ?? new Band();
+    constructor(private readonly cards: CardStore) {}
+
+    add(row: NewRow): void {
+        const number = bandNumberOf(row.restaurant.lat);
+        const band = this.bands.get(number) ?? new Band(this.cards);
         this.bands.set(number, band);
-        band.add(restaurant, menu, values);
-        this.latestMs = Math.max(this.latestMs, restaurant.createdAtMs, menu?.publishedAtMs ?? 0);
+        band.add(row);
+        this.latestMs = Math.max(this.latestMs, row.restaurant.createdAtMs, row.menu?.publishedAtMs ?? 0);
     }
 
-    remove(restaurant: IndexedRestaurant): void {
-        this.bands.get(bandNumberOf(restaurant.lat))?.remove(restaurant);
+    /** Removes the restaurant's row, if it has one, and its menu's card. */
+    remove(restaurant: RestaurantEntry): void {
+        const band = this.bands.get(bandNumberOf(restaurant.lat));
+        const index = band?.indexOf(restaurant);
+        if (band && index !== undefined) {
+            this.deleteMenuCards(band.menus.slice(index, index + 1));
+            band.remove(index);
+        }
     }
 
-    /** Visits each row within the circle, its edge included, from the centre's latitude outwards. */
-    forEach(circle: Circle, visit: Visit): void {
+    clear(): void {
+        this.bands.forEach(band => this.deleteMenuCards(band.menus));
+        this.bands.clear();
+    }
+
+    rowOf(restaurant: RestaurantEntry): Row | undefined {
+        const band = this.bands.get(bandNumberOf(restaurant.lat));
+        const index = band?.indexOf(restaurant);
+        return band && index !== undefined ? new Row(band, index, 0) : undefined;
+    }
+
+    /** The rows within the circle, its edge included, band by band from the centre's latitude outwards. */
+    within(circle: Circle): BandRecords[] {
+        const found: BandRecords[] = [];
         const {lat, lon} = circle;
         const [centre, radiusM] = [onSphere(circle), radiusInMetres(circle.radiusKm)];
         // Distances are rounded, so a place can lie half a metre beyond the radius.
@@ -58,20 +80,25 @@ export class Layer {
                 // By the haversine formula, the sine of half the reach is at most this. From 1 up, it may hold a pole.
                 const sine = (Math.sqrt(radiusDegrees ** 2 - gap ** 2) * RADIANS) / 2 / narrowest;
                 for (const range of rangesAround(lon, sine < 1 ? (2 * Math.asin(sine)) / RADIANS : 180)) {
-                    band.forEachWithin(range, centre, radiusM, visit);
+                    found.push(new BandRecords(band, range, centre, radiusM));
                 }
             }
         }
+        return found.filter(records => records.length > 0);
     }
 
-    /** The rows within the circle that pass a test, in no useful order. */
-    find(circle: Circle, test: OfRecord<boolean>): Found[] {
-        const found: Found[] = [];
-        this.forEach(circle, (row, distanceM) => {
-            if (test(row, distanceM)) {
-                found.push(new Found(row.restaurant, row.menu, distanceM));
+    /** The rows within the circle at the indexes that `select` gives, in no useful order. */
+    find(circle: Circle, select: (records: Records) => number[]): Row[] {
+        const rows: Row[] = [];
+        for (const records of this.within(circle)) {
+            for (const index of select(records)) {
+                rows.push(records.rowAt(index));
             }
-        });
-        return found;
+        }
+        return rows;
+    }
+
+    private deleteMenuCards(menus: (MenuEntry | null)[]): void {
+        menus.forEach(menu => menu && this.cards.delete(menu));
     }
 }

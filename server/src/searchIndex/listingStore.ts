@@ -1,29 +1,37 @@
+import type {Menu} from '@dailymenu/core/api/menus';
 import {columnValues} from '@dailymenu/core/matching';
+import type {MenuEntry, RestaurantEntry} from './band';
+import {CardStore} from './cardStore';
 import {Day} from './day';
-import {IndexedMenu, IndexedRestaurant, type Listing} from './entries';
+import {factsOf} from './facts';
 import {Layer} from './layer';
+import type {Listing} from './listing';
 
 /** Every visible restaurant, with its menus of some dates. It knows of no database and no clock. */
 export class ListingStore {
-    private readonly restaurantsById = new Map<string, IndexedRestaurant>();
-    private readonly restaurants = new Layer();
-    private held = new Map<string, {day: Day; menus: Layer}>();
+    private readonly cards = new CardStore();
+    private readonly restaurantsById = new Map<string, RestaurantEntry>();
+    private readonly restaurants = new Layer(this.cards);
+    private readonly menusByDate = new Map<string, Layer>();
 
     get dates(): string[] {
-        return [...this.held.keys()];
+        return [...this.menusByDate.keys()].sort();
     }
 
-    day(date: string): Day | undefined {
-        return this.held.get(date)?.day;
+    /** Of a date that is held. */
+    day(date: string): Day {
+        return new Day(date, this.menusByDate.get(date) as Layer, this.restaurants, this.restaurantsById);
     }
 
     /** Lets the other dates go. A new date has no menu until its restaurants are set again. */
     holdDates(dates: string[]): void {
-        const newDay = (date: string, menus = new Layer()): {day: Day; menus: Layer} => ({
-            day: new Day(date, menus, this.restaurants, this.restaurantsById),
-            menus,
-        });
-        this.held = new Map(dates.map(date => [date, this.held.get(date) ?? newDay(date)]));
+        for (const [date, menus] of this.menusByDate) {
+            if (!dates.includes(date)) {
+                menus.clear();
+                this.menusByDate.delete(date);
+            }
+        }
+        dates.forEach(date => this.menusByDate.set(date, this.menusByDate.get(date) ?? new Layer(this.cards)));
     }
 
     /** Adds, replaces or, with no listing, removes a restaurant and its menus. */
@@ -31,8 +39,9 @@ export class ListingStore {
         const previous = this.restaurantsById.get(id);
         if (previous) {
             this.restaurantsById.delete(id);
+            this.cards.delete(previous);
             this.restaurants.remove(previous);
-            previous.menus.forEach(({date}) => this.held.get(date)?.menus.remove(previous));
+            this.menusByDate.forEach(menus => menus.remove(previous));
         }
         if (listing) {
             this.add(listing);
@@ -40,20 +49,23 @@ export class ListingStore {
     }
 
     private add(listing: Listing): void {
-        const menus = listing.menus.flatMap(menu => {
-            const held = this.held.get(menu.date);
-            return held
-                ? [{menu, layer: held.menus, indexed: new IndexedMenu(listing.restaurant, menu, held.day.date)}]
-                : [];
-        });
-        const restaurant = new IndexedRestaurant(
-            listing,
-            menus.map(({indexed}) => indexed),
-        );
-        this.restaurantsById.set(restaurant.id, restaurant);
-        this.restaurants.add(restaurant, null, columnValues(listing.restaurant, null));
-        for (const {menu, layer, indexed} of menus) {
-            layer.add(restaurant, indexed, columnValues(listing.restaurant, menu));
-        }
+        const {id, lat, lon, createdAt} = listing.restaurant;
+        const {ownFields, commonFields} = this.cards.addRestaurant(listing.restaurant);
+        const restaurant = {id, lat, lon, createdAtMs: Date.parse(createdAt), ownFields, commonFields};
+        const addRow = (layer: Layer | undefined, menu: Menu | null): void =>
+            layer?.add({
+                restaurant,
+                menu: menu && this.addMenu(menu),
+                columns: columnValues(listing.restaurant, menu),
+                facts: factsOf(listing, menu),
+            });
+        this.restaurantsById.set(id, restaurant);
+        addRow(this.restaurants, null);
+        listing.menus.forEach(menu => addRow(this.menusByDate.get(menu.date), menu));
+    }
+
+    private addMenu(menu: Menu): MenuEntry {
+        const {ownFields, commonFields} = this.cards.addMenu(menu);
+        return {publishedAtMs: menu.publishedAt ? Date.parse(menu.publishedAt) : 0, ownFields, commonFields};
     }
 }

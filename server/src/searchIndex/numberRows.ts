@@ -1,4 +1,4 @@
-const GROWTH = 1.2;
+const GROWTH = 1.1;
 
 /** Rows of numbers, all of one width, side by side in a typed array. */
 export class NumberRows<Numbers extends Int32Array | Float64Array> {
@@ -11,6 +11,10 @@ export class NumberRows<Numbers extends Int32Array | Float64Array> {
         readonly width: number,
     ) {
         this.numbers = new ArrayType(0);
+    }
+
+    at(row: number, position: number): number {
+        return this.numbers[row * this.width + position] as number;
     }
 
     insert(row: number, values: number[]): void {

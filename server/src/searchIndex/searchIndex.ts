@@ -5,7 +5,7 @@ import type {Reader} from '../database/access';
 import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
 import type {Day} from './day';
-import type {Listing, OpeningCount} from './entries';
+import type {Listing, OpeningCount} from './listing';
 import {ListingStore} from './listingStore';
 
 /** Few enough restaurants to read in some milliseconds, during which no request is answered. */
@@ -44,7 +44,7 @@ export class SearchIndex {
         for (;;) {
             const date = this.dateAt(this.clock());
             if (this.loadedDates.includes(date)) {
-                return this.store.day(date) as Day;
+                return this.store.day(date);
             }
             await this.keepUpWithDate();
         }

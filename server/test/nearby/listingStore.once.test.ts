@@ -33,10 +33,10 @@ test.each(Object.entries(SPOTS))('around %s, the store finds what measuring each
             store.holdDates([TODAY]);
             made.forEach(([id, to]) => store.set(id, to ? toListing({...row, ...to, id}, []) : undefined));
             const latest = new Map(made);
-            const day = store.day(TODAY)!;
+            const day = store.day(TODAY);
 
-            const found: any[] = [];
-            day.forEachRestaurant({...centre, radiusKm}, ({restaurant}, metres) => found.push([restaurant.id, metres]));
+            const {all} = day.restaurantsAround({...centre, radiusKm, filters: {}});
+            const found = all.map(({restaurant, distanceM: metres}) => [restaurant.id, metres]);
             const measured = IDS.filter(id => latest.get(id)).map(id => [id, distanceM(centre, latest.get(id))]);
 
             expect(found.sort()).toEqual(measured.filter(([, metres]) => metres <= radiusKm * 1000));

@@ -1,0 +1,55 @@
+import type {Menu} from '@dailymenu/core/api/menus';
+import {mainDishTagsOf} from '@dailymenu/core/filters';
+import {maskOf} from '@dailymenu/core/masks';
+import {toCents} from '@dailymenu/core/money';
+import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
+import {crc32} from 'node:zlib';
+import {DAY_MS, MINUTE_MS} from '../clock';
+import type {Listing} from './listing';
+
+export function hashOf(text: string): number {
+    return crc32(text) | 0;
+}
+
+export function dayNumber(date: string): number {
+    return Date.parse(date) / DAY_MS;
+}
+
+/** A bit that no other date within a month shares. */
+export function dateBit(date: string): number {
+    return 1 << (dayNumber(date) % 31);
+}
+
+/** What ordering and ranking read of a row without opening its cards. Each is a 32-bit integer. */
+const FACTS = {
+    idHash: ({restaurant}) => hashOf(restaurant.id),
+    ownerIdHash: ({restaurant}) => hashOf(restaurant.ownerId ?? ''),
+    cuisines: ({restaurant}) => maskOf(CUISINES, restaurant.cuisines),
+    atmospheres: ({restaurant}) => maskOf(ATMOSPHERES, restaurant.atmospheres),
+    /** 0 where an import only guessed it. */
+    priceBand: ({restaurant}) => (restaurant.defaulted.includes('priceBand') ? 0 : restaurant.priceBand),
+    /** When its manager added it, in minutes since 1970; 0 for an import. */
+    addedAtMinute: ({restaurant, imported}) => (imported ? 0 : Date.parse(restaurant.createdAt) / MINUTE_MS),
+    /** The `dateBit` of each of its menus. */
+    menuDates: ({menus}) => menus.reduce((mask, {date}) => mask | dateBit(date), 0),
+    openings: ({openings}) => openings?.total ?? 0,
+    /** A `dayNumber`. */
+    lastOpeningDay: ({openings}) => (openings ? dayNumber(openings.lastDate) : 0),
+    openingsBeforeThatDay: ({openings}) => openings?.beforeLastDate ?? 0,
+    mainDishTags: (_, menu) => maskOf(DISH_TAGS, mainDishTagsOf(menu?.courses)),
+    priceCents: (_, menu) => toCents(menu?.price ?? 0),
+    likeCount: (_, menu) => menu?.likeCount ?? 0,
+} satisfies Record<string, (listing: Listing, menu: Menu | null) => number>;
+
+/** Each fact's position in a row, for `Row.get`. */
+export const FACT = Object.fromEntries(Object.keys(FACTS).map((name, position) => [name, position])) as Record<
+    keyof typeof FACTS,
+    number
+>;
+
+const READERS = Object.values(FACTS);
+export const FACT_COUNT = READERS.length;
+
+export function factsOf(listing: Listing, menu: Menu | null): number[] {
+    return READERS.map(read => read(listing, menu));
+}

@@ -146,7 +146,7 @@ test('a guest sees names after answering, can change the answer, and finds the l
     await tap("Can't make it");
     await see('2 people are in');
     await goBack();
-    await seeNo('Upcoming lunches');
+    await see(/Invited by Bea · 2 people are in/);
 });
 
 test.each([

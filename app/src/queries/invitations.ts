@@ -56,7 +56,7 @@ async function keep(invitation: Invitation): Promise<Invitation> {
     queryClient.setQueryData(queryKey, invitation);
     queryClient.setQueryData<Invitation[]>(COMING, (coming = []) => {
         const others = coming.filter(({id}) => id !== invitation.id);
-        const stays = invitation.answer === 'in' && invitation.status !== 'cancelled';
+        const stays = invitation.answer !== null && invitation.status !== 'cancelled';
         return (stays ? [...others, invitation] : others).sort((a, b) =>
             (a.date + a.time).localeCompare(b.date + b.time),
         );
@@ -97,9 +97,9 @@ export function useRemoveReply(token: string): Write<string> {
     return useWrite(token, id => api('DELETE /invitations/:token/replies/:id', {params: {token, id}}));
 }
 
-export function useBookHeadcount(token: string): Write<RequestTo<'PUT /invitations/:token/booking'>['query']> {
+export function useBookHeadcount(token: string): Write<RequestTo<'PUT /invitations/:token/booking'>['body']> {
     // The host is asked about another table, not just told.
-    return useWrite(token, query => api('PUT /invitations/:token/booking', {params: {token}, query}), {silent: true});
+    return useWrite(token, body => api('PUT /invitations/:token/booking', {params: {token}, body}), {silent: true});
 }
 
 export function useRenewLink(token: string): Write<'keep' | 'remove'> {

@@ -40,6 +40,7 @@ const listedBookingSchema = bookingSchema.extend({
 export type ListedBooking = z.infer<typeof listedBookingSchema>;
 
 const dinerBookingSchema = listedBookingSchema.extend({
+    isAvailable: z.boolean().describe('False while the restaurant is hidden or closed, or is closed that day'),
     restaurantName: z.string().nullable().describe('Null while the restaurant is hidden'),
     restaurant: restaurantSchema.nullable().describe('Null while the restaurant is hidden or closed'),
 });

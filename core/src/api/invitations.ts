@@ -1,12 +1,17 @@
 import {z} from 'zod';
 import {MAX_LENGTH} from '../limits';
+import {MAX_PLUS, MAX_REPLY_NOTE_LENGTH, VOTE_OPTIONS} from '../lunches';
+import {because} from '../validation';
 import type {EndpointTable} from './endpoint';
 import {dateField, idField, listOf, textField, timeField} from './fields';
 import {menuSchema} from './menus';
-import {restaurantSchema} from './restaurants';
+import {restaurantSchema, restaurantWithMenuSchema} from './restaurants';
 
 export const answerField = z.enum(['in', 'out']);
 export type Answer = z.infer<typeof answerField>;
+
+const changeKindSchema = z.enum(['time', 'note', 'place', 'link']);
+export type LunchChange = z.infer<typeof changeKindSchema>;
 
 const lunchBookingSchema = z.object({
     id: z.string(),
@@ -19,31 +24,49 @@ const lunchBookingSchema = z.object({
 });
 export type LunchBooking = z.infer<typeof lunchBookingSchema>;
 
+const replyDetailsSchema = z.object({
+    plus: z.number().describe('The people whom they bring'),
+    votes: z.array(z.string()).describe('The options that suit them. Shown to them and to the host'),
+    anyWillDo: z.boolean().describe('They ticked no option. Shown to them and to the host'),
+    note: z.string().describe('Shown to them and to the host'),
+});
+export type ReplyDetails = z.infer<typeof replyDetailsSchema>;
+
 const invitationSchema = z.object({
     id: z.string(),
     token: z.string(),
     url: z.string(),
     status: z
-        .enum(['open', 'past', 'cancelled', 'expired', 'hidden'])
+        .enum(['voting', 'open', 'past', 'cancelled', 'expired', 'hidden'])
         .describe('Past an hour after its time, expired 7 days after; hidden when the restaurant is hidden or closed'),
-    restaurant: restaurantSchema.nullable().describe('Null once it is hidden or closed, or the link has expired'),
+    restaurant: restaurantSchema
+        .nullable()
+        .describe('Null until one is chosen, while it is hidden or closed, and once the link has expired'),
     menu: menuSchema.nullable().describe("Of the lunch's day"),
+    options: z
+        .array(restaurantWithMenuSchema.extend({votes: z.number().describe('How many of those who are in ticked it')}))
+        .describe('The places put to the vote, less those that are hidden or closed that day. They outlast the vote'),
+    anyVotes: z.number().describe('During the vote: how many of those who are in said that any will do'),
+    leaderId: z.string().nullable().describe('During the vote: the option with most votes, the earlier on a tie'),
+    runnerUpId: z.string().nullable().describe('After the vote: the best of the other options'),
     date: z.string(),
     time: z.string(),
     note: z.string(),
+    revision: z.number().describe("Counts the host's changes"),
+    untold: z.array(changeKindSchema).describe('For the host: what has changed since they last shared the link'),
     hostName: z.string().nullable().describe('Null once erased'),
     isHost: z.boolean(),
     answer: answerField.nullable().describe("The caller's; the host is always in"),
-    headcount: z.number().describe('Those who are in, the host included'),
+    own: replyDetailsSchema.nullable().describe("The rest of the caller's reply, if they have sent one"),
+    votedElsewhere: z.boolean().describe('The caller is in, and voted only for other places than the chosen one'),
+    headcount: z.number().describe('Those who are in, the host included, and the people whom they bring'),
     replies: z
-        .array(z.object({id: z.string(), name: z.string(), answer: answerField, isYou: z.boolean()}))
-        .describe('All of them for the host; those who are in for someone who has answered; otherwise none'),
-    namesake: z
-        .string()
-        .nullable()
-        .describe(
-            "Once the caller has answered: a guest's name, if it is their first name or was given in this browser",
-        ),
+        .array(replyDetailsSchema.extend({id: z.string(), name: z.string(), answer: answerField, isYou: z.boolean()}))
+        .describe("The guests': all for the host; those who are in for someone who has answered; otherwise none"),
+    namesakes: z
+        .array(z.object({id: z.string(), name: z.string()}))
+        .describe("Once the caller has answered: guests' replies under their first name, or given in this browser"),
+    namesake: z.string().nullable().describe('The name in `namesakes`, if there is exactly one'),
     booking: lunchBookingSchema.nullable().describe('The accepted table, or else the request that awaits an answer'),
     bookingChange: lunchBookingSchema.nullable().describe('The request that would replace the accepted table'),
     bookingDeclined: z.boolean().describe('The restaurant declined the latest request'),
@@ -51,23 +74,73 @@ const invitationSchema = z.object({
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
-const lunchFields = z.object({date: dateField, time: timeField, note: textField(0, MAX_LENGTH.note).nullish()});
+const noteField = textField(0, MAX_LENGTH.note).nullish();
+const distinctIds = z.array(idField).overwrite(ids => [...new Set(ids)]);
 
-export const invitationInputSchema = lunchFields.extend({restaurantId: idField});
+export const lunchFieldsSchema = z.object({date: dateField, time: timeField, note: noteField});
+
+const lunchWithPlaceSchema = lunchFieldsSchema.extend({
+    restaurantId: idField.optional(),
+    restaurantIds: distinctIds
+        .min(VOTE_OPTIONS.min)
+        .max(VOTE_OPTIONS.max)
+        .optional()
+        .describe('The places to vote on, in place of `restaurantId`'),
+});
+const ONE_PLACE = {path: ['restaurantId'], ...because('validation.onePlace')};
+
+export const invitationInputSchema = lunchWithPlaceSchema.refine(
+    ({restaurantId, restaurantIds}) => !restaurantId !== !restaurantIds,
+    ONE_PLACE,
+);
 export type InvitationInput = z.infer<typeof invitationInputSchema>;
 
-const invitationChangesSchema = lunchFields
+const invitationChangesSchema = lunchWithPlaceSchema
     .partial()
-    .extend({booking: z.enum(['keep', 'move', 'cancel']).default('keep')});
+    .extend({
+        booking: z
+            .enum(['keep', 'move', 'cancel'])
+            .default('keep')
+            .describe(
+                'With another restaurant, `move` cancels the booking and requests a table there. A pending request ' +
+                    'is withdrawn in any case, and an accepted table cannot be kept: 409 `tableHeld`',
+            ),
+    })
+    .refine(({restaurantId, restaurantIds}) => !restaurantId || !restaurantIds, ONE_PLACE);
 export type InvitationChanges = z.infer<typeof invitationChangesSchema>;
+
+/** What is left out stays as it was. */
+export const replyInputSchema = z.object({
+    answer: answerField,
+    votes: distinctIds
+        .max(VOTE_OPTIONS.max)
+        .optional()
+        .describe('The options that suit; none if any will do. Ignored once the vote has ended'),
+    plus: z.number().int().min(0).max(MAX_PLUS).optional(),
+    note: textField(0, MAX_REPLY_NOTE_LENGTH).nullish(),
+});
+export type ReplyInput = z.infer<typeof replyInputSchema>;
+
+const bookingChoicesSchema = z.object({
+    note: noteField.describe("For the restaurant, such as the guests' notes. If absent, the booking keeps its own"),
+    otherTable: z
+        .enum(['change', 'keep'])
+        .optional()
+        .describe('Needed when the host has an accepted table there that day, at another time: 409 `otherTable`'),
+});
+export type BookingChoices = z.infer<typeof bookingChoicesSchema>;
 
 const params = z.object({token: idField});
 
 export const invitationEndpoints = {
-    'POST /invitations': {summary: 'Invite to lunch', body: invitationInputSchema, response: invitationSchema},
+    'POST /invitations': {
+        summary: 'Invite to lunch at one restaurant, or to vote among several',
+        body: invitationInputSchema,
+        response: invitationSchema,
+    },
     'GET /invitations/:token': {summary: 'An invitation, as the caller may see it', params, response: invitationSchema},
     'PATCH /invitations/:token': {
-        summary: 'For the host: change the day, time or note, and keep, move or cancel the booking',
+        summary: 'For the host: change the day, time, note or options; end the vote, or change the restaurant',
         params,
         body: invitationChangesSchema,
         response: invitationSchema,
@@ -78,14 +151,11 @@ export const invitationEndpoints = {
         query: z.object({booking: z.enum(['keep', 'cancel']).default('keep')}),
     },
     'PUT /invitations/:token/reply': {
-        summary: 'Answer, or change an answer',
+        summary: 'Answer and vote, or change either. The host may vote and bring people too',
         params,
-        body: z.object({
-            answer: answerField,
-            isNamesake: z
-                .boolean()
-                .optional()
-                .describe("The `namesake`'s reply is the caller's, and gives way to this one"),
+        body: replyInputSchema.extend({
+            namesakeId: idField.optional().describe("That one of `namesakes` is the caller's, and merges into this"),
+            isNamesake: z.boolean().optional().describe('The same, for the one `namesake`'),
         }),
         response: invitationSchema,
     },
@@ -97,12 +167,13 @@ export const invitationEndpoints = {
     'PUT /invitations/:token/booking': {
         summary: 'For the host: request a table for the headcount. An accepted table stands until that is accepted',
         params,
-        query: z.object({
-            otherTable: z
-                .enum(['change', 'keep'])
-                .optional()
-                .describe('Needed when the host has an accepted table there that day, at another time'),
-        }),
+        body: bookingChoicesSchema.nullish(),
+        response: invitationSchema,
+    },
+    'PUT /invitations/:token/shared': {
+        summary: 'For the host: the link was shared as of that revision, which empties `untold` if it is the latest',
+        params,
+        body: z.object({revision: z.number().int().min(0)}),
         response: invitationSchema,
     },
     'POST /invitations/:token/link': {
@@ -112,11 +183,11 @@ export const invitationEndpoints = {
         response: invitationSchema,
     },
     'GET /me/invitations': {
-        summary: 'Coming lunches that the caller hosts or is in for, soonest first',
+        summary: 'Coming lunches that the caller hosts or has answered, soonest first',
         response: listOf(invitationSchema),
     },
     'POST /me/invitations/adopt': {
-        summary: "Make the replies that this browser gave as a guest, under the caller's name, their own",
+        summary: "Make this browser's replies under the caller's name theirs, and have link pages recognise them there",
         response: z.object({adopted: z.number()}),
     },
 } satisfies EndpointTable;

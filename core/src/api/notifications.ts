@@ -8,7 +8,7 @@ const MAX_WAIT_SECONDS = 60;
 const notificationSchema = z.object({
     id: z.string().describe('The same whether pushed or fetched; it grows from one notification to the next'),
     kind: z.enum(['menu', 'booking', 'invitation', 'claim']),
-    restaurantId: z.string(),
+    restaurantId: z.string().nullable().describe('Null for a lunch whose place is being voted on'),
     title: z.string(),
     body: z.string(),
     link: z.string().describe('What a tap opens: a path such as /r/ID, /r/ID?date=DATE, /i/TOKEN or /bookings'),

@@ -25,6 +25,7 @@ export const en = {
     dietClash: 'A vegan course cannot also be meat or fish.',
     mainWithoutSupplement: 'At least one main course must come without a supplement.',
     lunchHours: 'Lunch must end after it starts.',
+    onePlace: 'Give one restaurant, or the restaurants to vote on.',
     bothCoordinates: 'Give both the latitude and the longitude.',
 };
 
@@ -55,5 +56,6 @@ export const fr: typeof en = {
     dietClash: 'Un plat végan ne peut pas contenir de viande ou de poisson.',
     mainWithoutSupplement: 'Au moins un plat doit être sans supplément.',
     lunchHours: 'Le service doit finir après avoir commencé.',
+    onePlace: 'Indiquez un restaurant, ou les restaurants soumis au vote.',
     bothCoordinates: 'Indiquez la latitude et la longitude.',
 };

@@ -133,7 +133,7 @@ small,
     font-size: 1.125rem;
     font-weight: 700;
 }
-.leaf {
+.date-badge {
     flex: none;
     min-width: 3.25rem;
     overflow: hidden;
@@ -143,7 +143,7 @@ small,
     text-align: center;
     text-wrap: balance;
 }
-.leaf small {
+.date-badge small {
     display: block;
     padding: 1px 6px;
     background: var(--text);
@@ -200,7 +200,8 @@ dt {
 label {
     margin-bottom: 4px;
 }
-input {
+input,
+select {
     width: 100%;
     min-height: 48px;
     padding: 0 12px;
@@ -296,20 +297,20 @@ summary {
     font-size: 1.125rem;
     font-weight: 700;
 }
-.teaser {
+.dish-and-price {
     display: flex;
     justify-content: space-between;
     gap: 16px;
     font-size: 1.125rem;
     font-weight: 700;
 }
-.teaser span:first-child {
+.dish-and-price span:first-child {
     display: -webkit-box;
     overflow: hidden;
     -webkit-box-orient: vertical;
     -webkit-line-clamp: 2;
 }
-.teaser span + span {
+.dish-and-price span + span {
     flex: none;
 }
 .booking {
@@ -322,7 +323,8 @@ summary {
 .fish {
     color: var(--fish);
 }
-.vegetarian {
+.vegetarian,
+.diet {
     color: var(--success);
 }
 .price {
@@ -336,15 +338,107 @@ summary {
     align-items: baseline;
     gap: 8px;
 }
+.price small {
+    display: block;
+}
 .price dt::after {
     flex: 1;
     border-bottom: 2px dotted var(--divider);
     content: '';
 }
 .price dd {
+    flex: none;
     font-size: 1.125rem;
     font-weight: 700;
     font-variant-numeric: tabular-nums;
+}
+h3,
+.brief b {
+    font-size: 1rem;
+    font-weight: 600;
+}
+.brief {
+    font-size: 0.9375rem;
+}
+.brief li + li {
+    margin-top: 2px;
+}
+.brief + p b {
+    color: var(--text);
+    white-space: nowrap;
+}
+fieldset {
+    min-width: 0;
+    padding: 0;
+    border: 0;
+}
+legend {
+    padding: 0 0 8px;
+    font-weight: 600;
+}
+.option {
+    position: relative;
+    margin: 0 -16px;
+    padding: 12px 16px;
+    border-top: 1px solid var(--divider);
+}
+.option:last-child {
+    border-bottom: 1px solid var(--divider);
+}
+.option:has(input) {
+    padding-left: 52px;
+}
+.option:has(:checked) {
+    background: var(--primary-tint);
+}
+.option input {
+    position: absolute;
+    top: 13px;
+    left: 16px;
+    width: 24px;
+    min-height: 24px;
+    accent-color: var(--primary);
+}
+.option label {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 12px;
+    margin: 0;
+    font-size: 1.125rem;
+    font-weight: 700;
+}
+/* The whole row ticks its box. */
+.option label[for]::after {
+    position: absolute;
+    inset: 0;
+    content: '';
+    cursor: pointer;
+}
+.option label small {
+    flex: none;
+    text-align: end;
+}
+.option label strong {
+    display: block;
+    color: var(--success);
+}
+.link {
+    position: relative;
+    justify-self: start;
+    padding: 12px 0;
+    color: var(--primary);
+    font-size: 0.875rem;
+}
+.someone-else {
+    margin-top: -12px;
+}
+.whole {
+    flex-basis: 100%;
+}
+.off-screen {
+    position: absolute;
+    top: -100vh;
 }
 .row {
     display: flex;

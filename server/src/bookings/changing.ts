@@ -1,5 +1,5 @@
 import {canBecome, TRANSITIONS, type BookingChange} from '@dailymenu/core/bookings';
-import {ANYONE, manages, maySee} from '@dailymenu/core/visibility';
+import {manages} from '@dailymenu/core/visibility';
 import {userOf} from '../accounts/users';
 import type {Writer} from '../database/access';
 import {readSelection} from '../database/paging';
@@ -7,6 +7,7 @@ import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
 import {announceBooking, tellDiner} from './announcing';
+import {isAvailableOn} from './closedDays';
 import {bookingsOf, LIVE, MADE, onePerParty} from './queries';
 import {Bookings, type BookingRow} from './tables';
 
@@ -60,7 +61,7 @@ export async function changeBooking(
     if (!canBecome(booking, change, db.now)) {
         throw new Refusal(409, 'bookingMessages.slotPassed');
     }
-    if (change === 'accepted' && !maySee(ANYONE, restaurant)) {
+    if (change === 'accepted' && !(await isAvailableOn(db, restaurant, booking.date))) {
         throw new Refusal(409, 'bookingMessages.restaurantUnavailable');
     }
     return setStatus(db, booking, change);

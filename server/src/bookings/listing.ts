@@ -1,3 +1,4 @@
+import type {DinerBooking} from '@dailymenu/core/api/bookings';
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
 import type {Page} from '@dailymenu/core/api/fields';
 import {ANYONE, mayBeNamed, maySee} from '@dailymenu/core/visibility';
@@ -15,6 +16,7 @@ import {
 } from '../database/paging';
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
+import {isAvailableOn} from './closedDays';
 import {AWAITING_ANSWER, bookingsOf, COMING, MADE, MANAGED, PAST} from './queries';
 import {Bookings, type BookingRow} from './tables';
 
@@ -74,17 +76,17 @@ export async function listBookings(
     ];
     const {items, nextCursor} = await readSections(db, sections, page);
     const restaurants = await restaurantsOf(db, items);
-    return {
-        items: (await withReplacedTables(db, items)).map(booking => {
-            const found = restaurants.get(booking.restaurantId);
-            return {
-                ...booking,
-                restaurant: found && maySee(ANYONE, found) ? presentRestaurant(found) : null,
-                restaurantName: found && mayBeNamed(found) ? found.name : null,
-            };
-        }),
-        nextCursor,
-    };
+    const listed: DinerBooking[] = [];
+    for (const booking of await withReplacedTables(db, items)) {
+        const restaurant = restaurants.get(booking.restaurantId) as RestaurantRow;
+        listed.push({
+            ...booking,
+            restaurant: maySee(ANYONE, restaurant) ? presentRestaurant(restaurant) : null,
+            restaurantName: mayBeNamed(restaurant) ? restaurant.name : null,
+            isAvailable: await isAvailableOn(db, restaurant, booking.date),
+        });
+    }
+    return {items: listed, nextCursor};
 }
 
 export async function listRequests(

@@ -23,6 +23,7 @@ import type {Settings} from '../settings';
 import {announceBooking} from './announcing';
 import {assertNotBlocked} from './blocking';
 import {setStatus} from './changing';
+import {assertServesLunch} from './closedDays';
 import {bookingsOf, LIVE, MADE, onePerParty, tableReplacedBy} from './queries';
 import {Bookings, type BookingRow} from './tables';
 
@@ -46,6 +47,7 @@ async function assertBookable(db: Reader, restaurant: RestaurantRow, {date, time
     if (!bookingDates(db.now).includes(date)) {
         throw new Refusal(422, 'bookingMessages.dateNotBookable', {field: 'date', values: {days: BOOKING_DAYS_AHEAD}});
     }
+    await assertServesLunch(db, restaurant, date);
     if (!bookingSlots(restaurant, date, db.now).includes(time)) {
         throw new Refusal(422, 'bookingMessages.slotNotBookable', {field: 'time'});
     }

@@ -1,4 +1,4 @@
-import type {InputOf} from '@dailymenu/core/api/endpoints';
+import type {BookingChoices, InvitationChanges} from '@dailymenu/core/api/invitations';
 import {isComing, isHeld, PARTY_SIZE} from '@dailymenu/core/bookings';
 import {In, IsNull, MoreThanOrEqual} from 'typeorm';
 import {setStatus} from '../bookings/changing';
@@ -7,31 +7,30 @@ import {Bookings, type BookingRow} from '../bookings/tables';
 import type {Reader, Writer} from '../database/access';
 import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
-import {assertOpen, readGatherings, type Gathering, type Lunch} from './lunch';
+import {assertActive, type Lunch, type StoredLunch} from './lunch';
 import {compareWithLunch, tableOf} from './lunchTable';
+import {readStoredLunches} from './reading';
 import {Invitations} from './tables';
-
-type BookingChoices = InputOf<'PUT /invitations/:token/booking'>['query'];
 
 /** A host's coming lunches, the bookings that they hold, and those of them that belong to no lunch. */
 async function plansOf(
     db: Reader,
     hostId: string,
-): Promise<{lunches: Gathering[]; held: BookingRow[]; spare: BookingRow[]}> {
+): Promise<{lunches: StoredLunch[]; held: BookingRow[]; spare: BookingRow[]}> {
     const fromToday = MoreThanOrEqual(db.today);
     const hosted = await db.findBy(Invitations, {hostId, date: fromToday, cancelledAt: IsNull()});
     if (hosted.length === 0) {
         return {lunches: [], held: [], spare: []};
     }
     const tokens = hosted.map(({token}) => token);
-    const lunches = await readGatherings(db, tokens);
+    const lunches = await readStoredLunches(db, tokens);
     const made = await db.findBy(Bookings, {userId: hostId, date: fromToday, status: In(['pending', 'accepted'])});
     const held = made.filter(booking => isHeld(booking, db.now));
     const taken = new Set<string | null>(lunches.flatMap(({bookings}) => bookings.map(({id}) => id)));
     return {lunches, held, spare: held.filter(({id, replacesId}) => !taken.has(id) && !taken.has(replacesId))};
 }
 
-async function attach(db: Writer, lunch: Gathering, booking: BookingRow): Promise<void> {
+async function attach(db: Writer, lunch: StoredLunch, booking: BookingRow): Promise<void> {
     // A cancelled lunch may have kept it.
     await db.update(Invitations, {bookingId: In([booking.id, booking.replacesId ?? ''])}, {bookingId: null});
     await db.update(Invitations, {id: lunch.id}, {bookingId: booking.id});
@@ -79,13 +78,22 @@ export async function bookHeadcount(
     caller: Caller,
     lunch: Lunch,
     settings: BookingSettings,
-    choices: BookingChoices = {},
+    choices: BookingChoices,
 ): Promise<void> {
-    assertOpen(lunch);
+    assertActive(lunch);
     const {restaurantId, date, time, headcount, table} = lunch;
+    if (!restaurantId) {
+        throw new Refusal(409, 'invitationMessages.voteNotEnded');
+    }
+    const note = choices.note === undefined ? undefined : (choices.note ?? '');
     const fits = (booking: BookingRow | null): boolean => {
         const compared = booking && compareWithLunch(booking, lunch);
-        return compared !== null && !compared.sizeDiffers && !compared.timeDiffers;
+        return (
+            compared !== null &&
+            !compared.sizeDiffers &&
+            !compared.timeDiffers &&
+            (note === undefined || note === booking?.note)
+        );
     };
     if (fits(table.booking) && table.change) {
         await setStatus(db, table.change, 'cancelled');
@@ -97,7 +105,14 @@ export async function bookHeadcount(
         throw new Refusal(422, 'invitationMessages.partyTooLarge', {values: {headcount, max: PARTY_SIZE.max}});
     }
     const earlier = table.booking ?? (await otherTableToChange(db, caller.userId, lunch, choices));
-    const input = {restaurantId, date, time, partySize: headcount, note: earlier?.note, replacesId: earlier?.id};
+    const input = {
+        restaurantId,
+        date,
+        time,
+        partySize: headcount,
+        replacesId: earlier?.id,
+        note: note ?? (table.change ?? earlier)?.note,
+    };
     await attach(db, lunch, await requestBooking(db, caller, input, settings));
 }
 
@@ -108,4 +123,17 @@ export async function cancelTable(db: Writer, {table: {booking}}: Lunch): Promis
     if (booking) {
         await setStatus(db, booking, 'cancelled');
     }
+}
+
+/** Before a lunch goes to another restaurant. A table that can still be counted on takes the host's word to cancel. */
+export async function leaveTable(db: Writer, lunch: Lunch, choice: InvitationChanges['booking']): Promise<void> {
+    const {booking, change} = lunch.table;
+    if (booking && !isComing(booking, db.now) && choice !== 'cancel') {
+        await (change && setStatus(db, change, 'cancelled'));
+    } else if (booking?.status === 'accepted' && choice === 'keep' && lunch.status === 'open') {
+        throw new Refusal(409, 'invitationMessages.tableHeld');
+    } else {
+        await cancelTable(db, lunch);
+    }
+    await db.update(Invitations, {id: lunch.id}, {bookingId: null});
 }

@@ -12,7 +12,7 @@ export async function eraseExpiredInvitations(db: Writer): Promise<void> {
     const limit = {date: addDays(db.today, -DAYS_KEPT), time: parisTime(db.now)};
     await db.rows(`DELETE FROM replies WHERE "invitationId" IN (SELECT id FROM invitations WHERE ${DUE})`, limit);
     await db.rows(
-        `UPDATE invitations SET "hostId" = NULL, "bookingId" = NULL, note = '', "erasedAt" = :now WHERE ${DUE}`,
+        `UPDATE invitations SET "hostId" = NULL, "bookingId" = NULL, note = '', untold = '[]', "erasedAt" = :now WHERE ${DUE}`,
         {...limit, now: db.now.toISOString()},
     );
     await db.rows('DELETE FROM invitations WHERE "erasedAt" < :limit', {limit: timestampBefore(db.now, REMEMBERED_MS)});

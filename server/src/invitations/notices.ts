@@ -2,16 +2,17 @@ import {linkPath} from '@dailymenu/core/links';
 import type {Writer} from '../database/access';
 import {expireWith, notify, type Message} from '../notifications/outbox';
 import {Restaurants} from '../restaurants/tables';
-import type {Gathering, Lunch} from './lunch';
+import type {Lunch, Reply, StoredLunch} from './lunch';
+import {hasVotedElsewhere} from './voting';
 
-type News = 'moved' | 'cancelled' | 'newLink' | 'placeUnavailable' | 'placeAvailable';
+type Wording = Pick<Message, 'text' | 'values' | 'personId' | 'replyId'>;
 
 async function messageAbout(
     db: Writer,
-    {restaurantId, date, time, token}: Gathering,
-    wording: Pick<Message, 'text' | 'values' | 'personId' | 'replyId'>,
+    {restaurantId, date, time, token}: StoredLunch,
+    wording: Wording,
 ): Promise<Message> {
-    const restaurant = await db.findOneByOrFail(Restaurants, {id: restaurantId});
+    const restaurant = restaurantId ? await db.findOneByOrFail(Restaurants, {id: restaurantId}) : null;
     const link = linkPath({kind: 'invitation', token});
     return {kind: 'invitation', restaurant, date, time, link, ...wording};
 }
@@ -28,18 +29,52 @@ export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string)
     }
 }
 
-/** A new time may suit someone who could not make it; other news concerns only those who were in. */
-export async function tellGuests(db: Writer, lunch: Gathering, news: News): Promise<void> {
-    const concerned = lunch.replies.filter(({answer}) => news === 'moved' || answer === 'in');
-    const userIds = concerned.flatMap(({userId}) => userId ?? []);
-    const message = await messageAbout(db, lunch, {text: `invitationMessages.${news}`});
-    if (news === 'moved') {
-        await expireWith(db, message);
-    }
-    await notify(db, userIds, message);
+async function tell(db: Writer, lunch: StoredLunch, replies: Reply[], text: Wording['text']): Promise<void> {
+    const userIds = replies.flatMap(({userId}) => userId ?? []);
+    await notify(db, userIds, await messageAbout(db, lunch, {text}));
 }
 
-export async function tellHost(db: Writer, lunch: Gathering, news: News): Promise<void> {
+/** A new time or a new link matters to someone who could not make it too; other news, only to those who are in. */
+export async function tellGuests(
+    db: Writer,
+    lunch: StoredLunch,
+    news: 'moved' | 'newLink' | 'cancelled' | 'placeUnavailable' | 'placeAvailable',
+): Promise<void> {
+    const text = `invitationMessages.${news}` as const;
+    if (news === 'moved') {
+        await expireWith(db, await messageAbout(db, lunch, {text}));
+    }
+    const concerned = lunch.replies.filter(({answer}) => answer === 'in' || news === 'moved' || news === 'newLink');
+    await tell(db, lunch, concerned, text);
+}
+
+export async function tellGuestsOfPlace(db: Writer, lunch: StoredLunch): Promise<void> {
+    const outvoted = lunch.replies.filter(reply => hasVotedElsewhere(lunch, reply));
+    const others = lunch.replies.filter(reply => reply.answer === 'in' && !outvoted.includes(reply));
+    await tell(db, lunch, outvoted, 'invitationMessages.placeNotYours');
+    await tell(db, lunch, others, 'invitationMessages.placeChosen');
+}
+
+export async function tellHost(
+    db: Writer,
+    lunch: StoredLunch,
+    news: 'voteStillOpen' | 'optionUnavailable' | 'placeUnavailable' | 'placeAvailable',
+): Promise<void> {
     const message = await messageAbout(db, lunch, {text: `invitationMessages.${news}`});
     await notify(db, lunch.hostId ? [lunch.hostId] : [], message);
+}
+
+/** About the lunch's restaurant or, during its vote, about one of its options. */
+export async function tellOfAvailability(
+    db: Writer,
+    lunch: StoredLunch,
+    now: 'available' | 'unavailable',
+): Promise<void> {
+    if (lunch.restaurantId) {
+        const news = now === 'available' ? 'placeAvailable' : 'placeUnavailable';
+        await tellHost(db, lunch, news);
+        await tellGuests(db, lunch, news);
+    } else if (now === 'unavailable') {
+        await tellHost(db, lunch, 'optionUnavailable');
+    }
 }

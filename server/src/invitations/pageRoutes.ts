@@ -7,25 +7,30 @@ import type {FastifyError, FastifyInstance, FastifyReply, FastifyRequest, RouteS
 import {z} from 'zod';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
+import type {Reader} from '../database/access';
 import {publicUrlFor} from '../http/request';
 import {Refusal} from '../refusal';
+import type {Day} from '../searchIndex/day';
 import type {SearchIndex} from '../searchIndex/searchIndex';
 import {textsIn} from '../texts';
 import {newToken} from '../tokens';
 import {associationRoutes} from './association';
 import {calendarFile} from './calendar';
-import {forgetGuest, guestKeyOf, rememberGuest} from './guestCookie';
-import {addReplies, asLunch, readGathering, type Lunch} from './lunch';
-import {invitationPage} from './pages/invitationPage';
+import {forgetVisitor, guestKeyOf, memberKeyOf, rememberGuest} from './cookies';
+import {asLunch, isActive, type Lunch} from './lunch';
+import {invitationPage, lunchPreviewOf} from './pages/invitationPage';
 import {failurePage, noticePage} from './pages/noticePage';
-import {replyFormSchema, type Attempt} from './pages/replyForm';
+import type {Attempt} from './pages/replyForm';
+import {replyFormSchema, typedFormSchema} from './pages/replyFormFields';
+import {respondentOf} from './pages/respondent';
 import {restaurantPage} from './pages/restaurantPage';
 import {CONTENT_SECURITY_POLICY, type Page} from './pages/templates';
 import {explain, keyInPath, visitOf} from './pages/visits';
 import {previewOf} from './previews/content';
 import {previewPainter} from './previews/picture';
-import {replyAsGuest} from './replying';
-import {venueOfLunch, venueOn} from './venue';
+import {addReplies, readLunch, readStoredLunch} from './reading';
+import {replyAsGuest, replyAsMember} from './replying';
+import {comingMenusOf, venueOn, venuesOfLunch} from './venue';
 
 const HEADERS = {
     'content-security-policy': CONTENT_SECURITY_POLICY,
@@ -39,7 +44,7 @@ const PICTURE_LIMIT = {max: 120, timeWindow: MINUTE_MS};
 
 const pictureParams = z.object({language: z.enum(LANGUAGES), kind: z.enum(['r', 'i']), key: idField});
 const anotherGuest = z.object({forget: z.literal('yes')});
-const typedName = z.object({name: z.string().overwrite(name => name.slice(0, 200))}).catch({name: ''});
+const restaurantQuery = z.object({date: z.unknown().optional()});
 
 function open(rateLimit?: typeof PICTURE_LIMIT): RouteShorthandOptions {
     return {config: {public: true, rateLimit}, schema: {hide: true}};
@@ -61,31 +66,40 @@ export async function linkPageRoutes(
     const restaurantRoute = `${LINK_PREFIXES.restaurant}*`;
     const invitationRoute = `${LINK_PREFIXES.invitation}*`;
 
-    async function lunchAt(token: string, guestKey?: string): Promise<Lunch> {
+    async function lunchIn(db: Reader, day: Day, token: string, request?: FastifyRequest): Promise<Lunch> {
+        const stored = await readStoredLunch(db, token);
+        const guestKey = request && guestKeyOf(request);
+        // A stranger is shown counts, and no name.
+        if (request && (guestKey || memberKeyOf(request) || !stored.restaurantId)) {
+            await addReplies(db, [stored], guestKey);
+        }
+        return asLunch(stored, await venuesOfLunch(db, day, stored), db.now);
+    }
+
+    async function lunchAt(token: string): Promise<Lunch> {
         const day = await searchIndex.today();
-        return database.read(async db => {
-            const gathering = await readGathering(db, token);
-            // A browser that has never replied is shown a count, and no name.
-            if (guestKey) {
-                await addReplies(db, [gathering], guestKey);
-            }
-            const venue = await venueOfLunch(db, day, gathering);
-            return asLunch(gathering, venue, db.now);
-        });
+        return database.read(db => lunchIn(db, day, token));
     }
 
     async function invitationFor(request: FastifyRequest, attempt?: Attempt): Promise<Page> {
-        const lunch = await lunchAt(keyInPath(request), guestKeyOf(request));
-        return invitationPage(lunch, visitOf(request, settings, lunch.language), attempt);
+        const day = await searchIndex.today();
+        const {lunch, respondent} = await database.read(async db => {
+            const lunch = await lunchIn(db, day, keyInPath(request), request);
+            return {lunch, respondent: await respondentOf(db, lunch, request)};
+        });
+        return invitationPage(lunch, respondent, visitOf(request, context, lunch.language), attempt);
     }
 
     /** A refused reply comes back in its form, with what was typed. */
     async function showRefusedReply(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<void> {
-        const fault = explain(error, visitOf(request, settings).language);
+        const fault = explain(error, visitOf(request, context).language);
         if (!fault) {
             throw error;
         }
-        const attempt = {...typedName.parse(request.body), [fault.isAboutName ? 'nameError' : 'error']: fault.message};
+        const attempt = {
+            ...typedFormSchema.parse(request.body),
+            [fault.isAboutName ? 'nameError' : 'error']: fault.message,
+        };
         await send(reply, {...(await invitationFor(request, attempt)), status: fault.status});
     }
 
@@ -98,7 +112,7 @@ export async function linkPageRoutes(
     });
 
     app.setErrorHandler((error: FastifyError, request, reply) => {
-        const visit = visitOf(request, settings);
+        const visit = visitOf(request, context);
         const fault = explain(error, visit.language);
         if (!fault) {
             request.log.error({err: error, route: request.routeOptions.url}, 'request failed');
@@ -109,14 +123,16 @@ export async function linkPageRoutes(
     });
 
     app.get(restaurantRoute, open(), async (request, reply) => {
-        const day = await searchIndex.today();
-        return send(reply, restaurantPage(venueOn(day, keyInPath(request)), day.date, visitOf(request, settings)));
+        const venue = venueOn(await searchIndex.today(), keyInPath(request));
+        const coming = venue ? await database.read(db => comingMenusOf(db, venue.restaurant.id)) : [];
+        const {date} = restaurantQuery.parse(request.query);
+        return send(reply, restaurantPage(venue, coming, date, visitOf(request, context)));
     });
 
     // A link that lost its key, and the slash with it.
     for (const prefix of Object.values(LINK_PREFIXES)) {
         app.get(prefix.slice(0, -1), open(), (request, reply) =>
-            send(reply, noticePage('unknown', visitOf(request, settings))),
+            send(reply, noticePage('unknown', visitOf(request, context))),
         );
     }
 
@@ -130,37 +146,50 @@ export async function linkPageRoutes(
         const token = keyInPath(request);
         const page = linkPath({kind: 'invitation', token});
         if (anotherGuest.safeParse(request.body).success) {
-            forgetGuest(reply);
+            forgetVisitor(reply);
             return reply.redirect(page, 303);
         }
-        const {name, answer, same, key} = replyFormSchema.parse(request.body);
+        const {key, ...answered} = replyFormSchema.parse(request.body);
         const guestKey = guestKeyOf(request) ?? key ?? newToken();
-        const namesake = await request.write(db =>
-            replyAsGuest(db, token, guestKey, {name, answer, isSamePerson: Boolean(same)}),
-        );
-        rememberGuest(reply, guestKey, publicUrlFor(request, settings));
+        const {namesake, guestName} = await request.write(async db => {
+            const lunch = await readLunch(db, token, guestKey);
+            const {userId, name} = await respondentOf(db, lunch, request);
+            if (userId) {
+                await replyAsMember(db, lunch, userId, answered);
+                return {namesake: null, guestName: null};
+            }
+            const namesake = await replyAsGuest(db, lunch, guestKey, answered);
+            return {namesake, guestName: (!namesake && answered.name) || name};
+        });
+        if (guestName !== null) {
+            rememberGuest(reply, guestKey, guestName, publicUrlFor(request, settings));
+        }
         return namesake
-            ? send(reply, await invitationFor(request, {name, question: {namesake, answer}}))
+            ? send(
+                  reply,
+                  await invitationFor(request, {...typedFormSchema.parse(request.body), name: answered.name, namesake}),
+              )
             : reply.redirect(page, 303);
     });
 
     app.get(calendarPath(':token'), open(), async (request, reply) => {
         const lunch = await lunchAt(z.object({token: idField}).parse(request.params).token);
-        const {language, publicUrl} = visitOf(request, settings, lunch.language);
-        const file = calendarFile(lunch, language, publicUrl, clock());
-        return reply.type('text/calendar; charset=utf-8').send(file);
+        const {type, text} = calendarFile(lunch, visitOf(request, context, lunch.language), clock());
+        return reply.type(type).send(text);
     });
 
     app.get('/previews/:language/:kind/:key.png', open(PICTURE_LIMIT), async (request, reply) => {
         const {language, kind, key} = pictureParams.parse(request.params);
-        const lunch = kind === 'i' ? await lunchAt(key) : undefined;
-        const day = await searchIndex.today();
-        const venue = lunch ? lunch.status === 'open' && lunch.venue : venueOn(day, key);
-        if (!venue) {
+        const visit = {...visitOf(request, context), language};
+        const lunch = kind === 'i' && (await lunchAt(key));
+        const venue = !lunch && venueOn(await searchIndex.today(), key);
+        const preview = lunch
+            ? isActive(lunch) && lunchPreviewOf(lunch, visit)
+            : venue && previewOf(venue, {date: visit.today}, visit);
+        if (!preview) {
             throw new Refusal(404, 'refusals.notFound');
         }
-        const picture = await paint(previewOf(venue, lunch ?? day, {...visitOf(request, settings), language}));
-        return reply.type('image/png').send(picture);
+        return reply.type('image/png').send(await paint(preview));
     });
 
     associationRoutes(app, settings);

@@ -8,19 +8,26 @@ import type {Caller} from '../http/caller';
 import {repeat} from '../http/repeat';
 import {languageOf, publicUrlFor} from '../http/request';
 import {route} from '../http/route';
+import {adoptReplies, claimGuestReply} from './adopting';
 import {bookHeadcount, takeOverBookings} from './booking';
+import {changeInvitation} from './changing';
+import {guestKeyOf, rememberMember} from './cookies';
 import {eraseExpiredInvitations} from './expiry';
-import {guestKeyOf} from './guestCookie';
-import {cancelInvitation, changeInvitation, createInvitation, hostedLunch, removeReply, renewLink} from './hosting';
-import {readLunch, type Lunch} from './lunch';
+import {cancelInvitation, createInvitation, hostedLunch, markShared, removeReply, renewLink} from './hosting';
+import type {Lunch} from './lunch';
 import {asMember, presentInvitation} from './present';
-import {absorbNamesake, adoptReplies, replyAsMember} from './replying';
+import {readLunch} from './reading';
+import {remindHosts} from './reminders';
+import {replyAsMember} from './replying';
+import {registerBrowser} from './signedInBrowsers';
 import {readComingLunches} from './upcoming';
 
 type SignedIn = FastifyRequest & {caller: Caller};
 
 /** For the calls that can notify someone. */
 const SPARINGLY = {config: {rateLimit: {max: 30, timeWindow: MINUTE_MS}}};
+
+const REMINDER_PAUSE_MS = 5000;
 
 export async function invitationRoutes(app: FastifyInstance, {database, settings}: Context): Promise<void> {
     await app.register(cookie);
@@ -70,10 +77,12 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         'PUT /invitations/:token/reply',
         request =>
             writeThenPresent(request, async (db, token) => {
-                await adoptReplies(db, request.caller.userId, guestKeyOf(request));
-                await replyAsMember(db, token, request.caller.userId, request.body.answer);
-                if (request.body.isNamesake) {
-                    await absorbNamesake(db, token, request.caller.userId, guestKeyOf(request));
+                const [{userId}, guestKey] = [request.caller, guestKeyOf(request)];
+                const {namesakeId, isNamesake, ...input} = request.body;
+                await adoptReplies(db, userId, guestKey);
+                await replyAsMember(db, await readLunch(db, token), userId, input);
+                if (namesakeId || isNamesake) {
+                    await claimGuestReply(db, token, {userId, guestKey, replyId: namesakeId});
                 }
             }),
         SPARINGLY,
@@ -86,9 +95,9 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         'PUT /invitations/:token/booking',
         request =>
             writeThenPresent(request, async (db, token) => {
-                const {caller, query} = request;
+                const {caller, body} = request;
                 await takeOverBookings(db, caller.userId);
-                await bookHeadcount(db, caller, await hostedLunch(db, caller, token), settings, query);
+                await bookHeadcount(db, caller, await hostedLunch(db, caller, token), settings, body ?? {});
             }),
         SPARINGLY,
     );
@@ -102,13 +111,22 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
             }),
         SPARINGLY,
     );
+    route(app, 'PUT /invitations/:token/shared', request =>
+        writeThenPresent(request, (db, token) => markShared(db, request.caller, token, request.body.revision)),
+    );
     route(app, 'GET /me/invitations', async request => {
         const lunches = await database.read(db => readComingLunches(db, request.caller.userId));
         return {items: lunches.map(lunch => present(request, lunch))};
     });
-    route(app, 'POST /me/invitations/adopt', async request => ({
-        adopted: await request.write(db => adoptReplies(db, request.caller.userId, guestKeyOf(request))),
-    }));
+    route(app, 'POST /me/invitations/adopt', async (request, reply) => {
+        const {adopted, browserKey} = await request.write(async db => ({
+            adopted: await adoptReplies(db, request.caller.userId, guestKeyOf(request)),
+            browserKey: await registerBrowser(db, request.caller.sessionId),
+        }));
+        rememberMember(reply, browserKey, publicUrlFor(request, settings));
+        return {adopted};
+    });
 
+    repeat(app, 'remind hosts of open votes', REMINDER_PAUSE_MS, () => remindHosts(database));
     repeat(app, 'erase expired invitations', 10 * MINUTE_MS, () => database.write(eraseExpiredInvitations));
 }

@@ -1,11 +1,14 @@
-import type {Answer} from '@dailymenu/core/api/invitations';
+import type {Answer, LunchChange} from '@dailymenu/core/api/invitations';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {column, table} from '../database/table';
 
 export interface InvitationRow {
     id: string;
     token: string;
-    restaurantId: string;
+    /** Null during a vote. */
+    restaurantId: string | null;
+    /** The restaurants that are, or were, put to the vote. */
+    optionIds: string[];
     hostId: string | null;
     /** The latest booking requested from it, live or not. */
     bookingId: string | null;
@@ -16,6 +19,10 @@ export interface InvitationRow {
     language: Language;
     /** Counts changes, so that a calendar replaces its earlier copy. */
     revision: number;
+    /** What has changed since the host last shared the link. */
+    untold: LunchChange[];
+    /** The host is yet to be reminded, should the vote stay open. */
+    awaitsReminder: boolean;
     createdAt: string;
     cancelledAt: string | null;
     erasedAt: string | null;
@@ -25,6 +32,7 @@ export const Invitations = table<InvitationRow>('invitations', {
     id: column.key,
     token: column.text,
     restaurantId: column.text,
+    optionIds: column.json,
     hostId: column.text,
     bookingId: column.text,
     date: column.text,
@@ -32,6 +40,8 @@ export const Invitations = table<InvitationRow>('invitations', {
     note: column.text,
     language: column.text,
     revision: column.integer,
+    untold: column.json,
+    awaitsReminder: column.boolean,
     createdAt: column.text,
     cancelledAt: column.text,
     erasedAt: column.text,
@@ -44,6 +54,11 @@ export interface ReplyRow {
     userId: string | null;
     guestName: string | null;
     answer: Answer;
+    /** Restaurant ids, which may no longer be options. None means that any will do. */
+    votes: string[];
+    /** The people whom they bring. */
+    plus: number;
+    note: string;
     createdAt: string;
     answeredAt: string;
 }
@@ -54,6 +69,9 @@ export const Replies = table<ReplyRow>('replies', {
     userId: column.text,
     guestName: column.text,
     answer: column.text,
+    votes: column.json,
+    plus: column.integer,
+    note: column.text,
     createdAt: column.text,
     answeredAt: column.text,
 });
@@ -64,4 +82,10 @@ export const ReplyBrowsers = table<{browser: string; replyId: string}>('reply_br
     replyId: column.key,
 });
 
-export const invitationTables = [Invitations, Replies, ReplyBrowsers];
+/** The browser of a sign-in, by the digest of its cookie. */
+export const SignedInBrowsers = table<{sessionId: string; browser: string}>('signed_in_browsers', {
+    sessionId: column.key,
+    browser: column.text,
+});
+
+export const invitationTables = [Invitations, Replies, ReplyBrowsers, SignedInBrowsers];

@@ -3,13 +3,13 @@ import {capitalised, formatDate, formatPrice} from '@dailymenu/core/format';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../texts';
-import {remembered} from './remembered';
+import {memoised} from './memoised';
 import type {Venue} from './venue';
 
 /** To start a line. */
-export const describeDay = remembered((date: string, language: Language) => capitalised(formatDate(date, language)));
+export const describeDay = memoised((date: string, language: Language) => capitalised(formatDate(date, language)));
 
-const describeSlot = remembered((date: string, time: string, language: Language) =>
+const describeSlot = memoised((date: string, time: string, language: Language) =>
     textsIn[language]('invitationMessages.when', {day: formatDate(date, language), time}),
 );
 
@@ -26,7 +26,7 @@ function mainCourses(menu: Menu): string {
 }
 
 /** What a preview says under the restaurant's name: the dish and its price, or else where it is. */
-export function teaserOf({restaurant, menu}: Venue, language: Language): {line: string; price: string} {
+export function summaryOf({restaurant, menu}: Venue, language: Language): {line: string; price: string} {
     return !menu || menu.price === null
         ? {line: formatAddress(restaurant.address, language), price: ''}
         : {line: mainCourses(menu), price: formatPrice(menu.price, language)};

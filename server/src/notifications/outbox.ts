@@ -17,8 +17,8 @@ import {Notices, Notifications, type NoticeRow} from './tables';
 
 export interface Message {
     kind: NoticeRow['kind'];
-    /** Its name is the title. */
-    restaurant: RestaurantRow;
+    /** Its name is the title. A lunch has none during its vote. */
+    restaurant: RestaurantRow | null;
     /** The body, which may use `{{date}}`, `{{time}}`, `{{name}}` and its own `values`. */
     text: ParseKeys;
     values?: NoticeRow['textValues'];
@@ -49,7 +49,10 @@ export function wantsNotifying(user: Preferences, timeInParis: string): boolean 
     return user.notifyEnabled && !isQuietAt(user, timeInParis);
 }
 
-function endOfLunch({restaurant: {lunchClose}, date, time}: Message): string {
+const USUAL_LUNCH_CLOSE = '14:30';
+
+function endOfLunch({restaurant, date, time}: Message): string {
+    const lunchClose = restaurant?.lunchClose ?? USUAL_LUNCH_CLOSE;
     return parisInstant(date, time && time > lunchClose ? time : lunchClose).toISOString();
 }
 
@@ -58,7 +61,7 @@ function newNotice(db: Writer, message: Message): NoticeRow {
     return {
         id: randomUUID(),
         kind,
-        restaurantId: restaurant.id,
+        restaurantId: restaurant?.id ?? null,
         menuId: null,
         personId: personId ?? null,
         replyId: replyId ?? null,

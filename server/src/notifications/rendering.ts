@@ -79,18 +79,22 @@ export async function prepareDeliveries(db: Reader, rows: NotificationRow[], ask
         const [notice, session] = [notices.get(row.noticeId), sessions.get(row.sessionId)];
         const user = session && users.get(session.userId);
         const restaurant = notice && restaurants.get(notice.restaurantId);
-        if (!notice || !session || !user || !restaurant) {
+        if (!notice || !session || !user) {
             return [];
         }
         const {kind, restaurantId, link, expiresAt} = notice;
         const menu = menus.get(notice.menuId);
-        if (expiresAt <= now || !wantsNotifying(user, time) || (menu && !maySee(ANYONE, restaurant, menu))) {
+        if (
+            expiresAt <= now ||
+            !wantsNotifying(user, time) ||
+            (menu && restaurant && !maySee(ANYONE, restaurant, menu))
+        ) {
             return [];
         }
         const language = asked ?? session.language;
         const body = menu ? menuBody(db, menu, language) : noticeBody(notice, people.get(notice.personId), language);
         // News of a table or a lunch matters all the more at a hidden restaurant, and goes out without its name.
-        const isNamed = mayBeNamed(restaurant) || user.id === restaurant.ownerId;
+        const isNamed = restaurant && (mayBeNamed(restaurant) || user.id === restaurant.ownerId);
         const title = isNamed ? restaurant.name : textsIn[language]('notificationMessages.untitled');
         const notification = {id: row.id, kind, restaurantId, title, body: shorten(body), link};
         const isLater = menu && menu.date > db.today;

@@ -6,7 +6,7 @@ import {column, table} from '../database/table';
 export interface NoticeRow {
     id: string;
     kind: Notification['kind'];
-    restaurantId: string;
+    restaurantId: string | null;
     menuId: string | null;
     /** Whom the text names. The name is read at delivery, so that it goes with the account. */
     personId: string | null;

@@ -1,48 +1,53 @@
-import {isPublic} from '@dailymenu/core/visibility';
 import {tellDiner} from '../bookings/announcing';
 import {endUnmanagedBooking} from '../bookings/changing';
+import {isAvailableOn} from '../bookings/closedDays';
 import {partiesComingTo} from '../bookings/queries';
 import type {Writer} from '../database/access';
 import {inBatches} from '../database/batches';
 import {readByIds} from '../database/byId';
-import {tellGuests, tellHost} from '../invitations/notices';
+import {tellOfAvailability} from '../invitations/notices';
 import {lunchesComingTo} from '../invitations/upcoming';
-import {Restaurants} from '../restaurants/tables';
+import {placesOf} from '../invitations/venue';
+import {Restaurants, type RestaurantRow} from '../restaurants/tables';
 import {updateRestaurants} from '../restaurants/writing';
 
-interface Availability {
-    hidden?: boolean;
-    closed?: boolean;
-    ownerId?: null;
-}
+type Availability = Partial<Pick<RestaurantRow, 'hidden' | 'closed' | 'lunchDays' | 'closedUntil'>> & {ownerId?: null};
 
 async function tellThoseComing(db: Writer, restaurantIds: string[], changes: Availability): Promise<void> {
     const bookings = await partiesComingTo(db, restaurantIds);
     const lunches = await lunchesComingTo(db, restaurantIds);
-    const awaitedIds = [...bookings, ...lunches].map(({restaurantId}) => restaurantId);
-    for (const restaurant of (await readByIds(db, Restaurants, awaitedIds)).values()) {
-        const isThere = ({restaurantId}: {restaurantId: string}): boolean => restaurantId === restaurant.id;
-        const isAvailable = isPublic({...restaurant, ...changes});
-        const hasChanged = isAvailable !== isPublic(restaurant);
-        for (const booking of bookings.filter(isThere)) {
+    const awaitedIds = new Set([...bookings.map(({restaurantId}) => restaurantId), ...lunches.flatMap(placesOf)]);
+    const restaurants = await readByIds(
+        db,
+        Restaurants,
+        restaurantIds.filter(id => awaitedIds.has(id)),
+    );
+    for (const restaurant of restaurants.values()) {
+        const newsOn = async (date: string): Promise<'available' | 'unavailable' | null> => {
+            const before = await isAvailableOn(db, restaurant, date);
+            const after = await isAvailableOn(db, {...restaurant, ...changes}, date);
+            return before === after ? null : after ? 'available' : 'unavailable';
+        };
+        for (const booking of bookings.filter(({restaurantId}) => restaurantId === restaurant.id)) {
+            const news = await newsOn(booking.date);
             if (changes.ownerId === null) {
                 await endUnmanagedBooking(db, booking, restaurant);
-            } else if (hasChanged) {
-                const text = `bookingMessages.toDiner.${isAvailable ? 'available' : 'unavailable'}` as const;
-                await tellDiner(db, booking, restaurant, {text});
+            } else if (news) {
+                await tellDiner(db, booking, restaurant, {text: `bookingMessages.toDiner.${news}`});
             }
         }
-        for (const lunch of hasChanged ? lunches.filter(isThere) : []) {
-            const news = isAvailable ? 'placeAvailable' : 'placeUnavailable';
-            await tellHost(db, lunch, news);
-            await tellGuests(db, lunch, news);
+        for (const lunch of lunches.filter(each => placesOf(each).includes(restaurant.id))) {
+            const news = await newsOn(lunch.date);
+            if (news) {
+                await tellOfAvailability(db, lunch, news);
+            }
         }
     }
 }
 
 /**
- * The one way to close, hide or disown restaurants, and to reopen or unhide them: it tells whoever was coming. Closing
- * and hiding can be undone, so bookings outlast them. They do not outlast the manager.
+ * The one way to close, hide or disown restaurants, to change their closed days, and to undo any of it: it tells whoever
+ * was coming. Bookings outlast what can be undone. They do not outlast the manager.
  */
 export async function changeAvailability(db: Writer, restaurantIds: string[], changes: Availability): Promise<void> {
     for (const batch of inBatches(restaurantIds)) {

@@ -21,16 +21,20 @@ export function workflowRoutes(
     app: FastifyInstance,
     {database, geocoder, settings}: Context & {geocoder: Geocoder},
 ): void {
-    route(app, 'PATCH /restaurants/:id', ({caller, params, body: {closed, ...changes}, write}) =>
+    route(app, 'PATCH /restaurants/:id', ({caller, params, body, write}) =>
         write(async db => {
+            const {closed, lunchDays, closedUntil, ...changes} = body;
             const edited = await editRestaurant(db, geocoder, caller, params.id, changes);
             if (edited.closed && closed === false) {
                 await assertNoTwin(db, edited);
             }
-            if (closed !== undefined) {
-                await changeAvailability(db, [edited.id], {closed});
-            }
-            return presentRestaurant({...edited, closed: closed ?? edited.closed});
+            const availability = {
+                closed: closed ?? edited.closed,
+                lunchDays: lunchDays === undefined ? edited.lunchDays : lunchDays,
+                closedUntil: closedUntil === undefined ? edited.closedUntil : closedUntil,
+            };
+            await changeAvailability(db, [edited.id], availability);
+            return presentRestaurant({...edited, ...availability});
         }),
     );
     route(

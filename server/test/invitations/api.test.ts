@@ -144,16 +144,17 @@ test('moving and cancelling tell signed-in guests once, and do with the booking 
     ]);
 });
 
-test('coming lunches are those sent and accepted, soonest first', async () => {
+test('coming lunches are those sent and answered, soonest first', async () => {
     const sent = await plannedLunch(server, {date: TOMORROW});
     const [accepted, declined, cancelled] = await Promise.all([1, 2, 3].map(() => plannedLunch(server)));
     for (const lunch of [accepted, declined, cancelled]) {
         await sent.host.ok('PUT', `${lunch.api}/reply`, lunch === declined ? OUT : IN);
     }
+    await declined.host.ok('PATCH', declined.api, {time: '12:15'});
     await cancelled.host.ok('DELETE', cancelled.api);
     const coming = async () => (await sent.host.ok('GET', '/me/invitations')).items.map(({token}) => token);
 
-    expect(await coming()).toEqual([accepted.token, sent.token]);
+    expect(await coming()).toEqual([declined.token, accepted.token, sent.token]);
     await server.setTime('2027-03-09T12:30:00Z');
     expect(await coming()).toEqual([sent.token]);
 });
@@ -170,7 +171,7 @@ test("in the phone app a user can claim the guest's reply under their name, and 
     const claim = () => zoe.ok('PUT', `${api}/reply`, {...IN, isNamesake: true});
     await claim();
     expect(await claim()).toMatchObject({namesake: null, headcount: 4});
-    expect(namesIn(await host.ok('GET', api)).sort()).toEqual(['Marc', 'Zoé', 'Zoé']);
+    expect(namesIn(await host.ok('GET', api)).sort()).toEqual(['Marc', 'Zoé Blanc', 'Zoé Martin']);
 });
 
 test('signing in from the browser adopts its reply, so nobody counts twice', async () => {

@@ -171,6 +171,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
         ({invitation: {token, replies}}) => ({params: {token, id: replies[0].id}}),
     ],
     'PUT /invitations/:token/booking': [only(200, 'host'), theInvitation],
+    'PUT /invitations/:token/shared': [only(200, 'host'), stage => ({...theInvitation(stage), body: {revision: 0}})],
     'POST /invitations/:token/link': [only(200, 'host'), stage => ({...theInvitation(stage), body: {replies: 'keep'}})],
     'GET /me/invitations': [members(200)],
     'POST /me/invitations/adopt': [members(200)],

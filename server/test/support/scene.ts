@@ -65,6 +65,7 @@ export async function useEverything(people: People) {
     await host.ok('GET', '/push-key');
     await host.ok('PATCH', '/me', {quietStart: '22:00', quietEnd: '08:00'});
     await addPasskey(host);
+    await host.ok('POST', '/me/invitations/adopt');
     await diner.ok('PUT', `/dismissals/${scene.restaurant.id}`);
     await diner.ok('PUT', `/invitations/${scene.invitation.token}/reply`, {answer: 'in'});
     await diner.ok('POST', '/bookings', {...scene.lunch, partySize: 1});

@@ -1,3 +1,4 @@
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {bookingDates, bookingSlots} from '@dailymenu/core/bookings';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +9,7 @@ import {Chip} from '../Chip';
 import {ChoiceField} from '../forms/ChoiceField';
 import {FieldFrame} from '../forms/FieldFrame';
 import {useFormField} from '../forms/useFormField';
-import type {LunchHours} from './suggestedSlot';
+import {useLunchDates} from './useLunchDates';
 import {useSlotLabels} from './useSlotLabels';
 
 /** Enough to show that there are earlier days. */
@@ -47,13 +48,20 @@ export function DayField({dates, onChange}: {dates: string[]; onChange?: (date: 
 }
 
 /** The `date` and `time` of the form around it, among the restaurant's lunch times that are still to come. */
-export function SlotFields({restaurant}: {restaurant: LunchHours}): ReactNode {
+export function SlotFields({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
     const now = useNow();
     const date = useFormField<string>('date').value;
     const time = useFormField<string>('time');
-    const timesOn = (day: string): string[] => bookingSlots(restaurant, day, now);
+    const dates = useLunchDates(restaurant);
+    const timesOn = (day: string): string[] => (dates.includes(day) ? bookingSlots(restaurant, day, now) : []);
     const times = timesOn(date);
+    const whyNoTime =
+        dates.length === 0
+            ? 'noDay'
+            : bookingDates(now).includes(date) && !dates.includes(date)
+              ? 'closedThatDay'
+              : 'noSlot';
 
     function keepTimeOnOffer(day: string): void {
         const offered = timesOn(day);
@@ -64,11 +72,11 @@ export function SlotFields({restaurant}: {restaurant: LunchHours}): ReactNode {
 
     return (
         <>
-            <DayField dates={bookingDates(now).filter(day => timesOn(day).length > 0)} onChange={keepTimeOnOffer} />
+            <DayField dates={dates.filter(day => timesOn(day).length > 0)} onChange={keepTimeOnOffer} />
             <ChoiceField
                 name="time"
                 label={t('bookings.request.time')}
-                hint={times.length === 0 ? t('bookings.request.noSlot') : undefined}
+                hint={times.length === 0 ? t(`bookings.request.${whyNoTime}`) : undefined}
                 choices={times.map(value => ({value, label: value}))}
             />
         </>

@@ -50,7 +50,7 @@ function MyBooking({booking}: {booking: DinerBooking}): ReactNode {
             subtitle={hasBegun ? t('bookings.tooLateToCancel') : undefined}
             // Neither "Accepted" nor "Pending" can be relied on there.
             status={
-                !restaurant && isHeld(booking, now)
+                !booking.isAvailable && isHeld(booking, now)
                     ? name !== unavailable && <StatusLabel tone="error" label={unavailable} />
                     : undefined
             }

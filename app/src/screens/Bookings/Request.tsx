@@ -5,6 +5,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SlotFields} from '../../components/bookings/SlotFields';
 import {suggestedSlot} from '../../components/bookings/suggestedSlot';
+import {useLunchDates} from '../../components/bookings/useLunchDates';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
 import {EmptyState} from '../../components/EmptyState';
 import {ChoiceField} from '../../components/forms/ChoiceField';
@@ -27,7 +28,8 @@ const PARTY_SIZES = Array.from({length: PARTY_SIZE.max - PARTY_SIZE.min + 1}, (_
 function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
+    const dates = useLunchDates(restaurant);
+    const [slot] = useState(() => suggestedSlot(restaurant, serverNow(), dates));
     const note = unsentText('booking', restaurant.id);
     const labels = useSlotLabels();
 

@@ -1,4 +1,4 @@
-import {invitationInputSchema, type InvitationChanges} from '@dailymenu/core/api/invitations';
+import {lunchFieldsSchema, type InvitationChanges} from '@dailymenu/core/api/invitations';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
@@ -15,8 +15,6 @@ import {serverNow} from '../../services/clock';
 import {askAboutTable} from './askAboutTable';
 import {bookingObstacle, isOpen, type OpenLunch} from './lunch';
 import {LunchFields} from './LunchFields';
-
-const schema = invitationInputSchema.omit({restaurantId: true});
 
 type Slot = Pick<OpenLunch, 'date' | 'time'>;
 
@@ -47,7 +45,7 @@ function ChangeForm({lunch}: {lunch: OpenLunch}): ReactNode {
 
     const newNote = unsentText('invitationChange', token);
     const form = useForm({
-        schema,
+        schema: lunchFieldsSchema,
         initialValues: {date, time, note},
         async onSubmit(changes) {
             const decision = await askAboutBooking(changes);

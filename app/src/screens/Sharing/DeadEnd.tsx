@@ -21,7 +21,7 @@ export function DeadEnd({lunch}: {lunch: Invitation | null}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const status = lunch?.status ?? 'unknown';
-    const cause = status === 'open' || status === 'past' ? 'hidden' : status;
+    const cause = status === 'open' || status === 'voting' || status === 'past' ? 'hidden' : status;
     return (
         <Screen>
             <EmptyState

@@ -3,6 +3,7 @@ import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {suggestedSlot} from '../../components/bookings/suggestedSlot';
+import {useLunchDates} from '../../components/bookings/useLunchDates';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
@@ -17,7 +18,8 @@ import {LunchFields} from './LunchFields';
 function InviteForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const [slot] = useState(() => suggestedSlot(restaurant, serverNow()));
+    const dates = useLunchDates(restaurant);
+    const [slot] = useState(() => suggestedSlot(restaurant, serverNow(), dates));
     const note = unsentText('invitation', restaurant.id);
     const form = useForm({
         schema: invitationInputSchema,

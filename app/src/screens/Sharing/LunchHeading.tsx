@@ -17,7 +17,7 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
     const styles = useStyles();
     const labels = useSlotLabels();
     const {status, isHost, hostName, note} = lunch;
-    const ended = status !== 'open';
+    const ended = status !== 'open' && status !== 'voting';
     const dish = !ended && dishAndPrice(lunch.menu);
     const who = isHost ? t('sharing.yours') : hostName && t(ended ? 'sharing.from' : 'sharing.invites', {hostName});
     return (

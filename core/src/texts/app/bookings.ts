@@ -43,6 +43,8 @@ export const en = {
     request: {
         day: 'Day',
         time: 'Time',
+        closedThatDay: 'The restaurant is closed that day. Choose another.',
+        noDay: 'The restaurant serves no lunch in the next two weeks.',
         noSlot: 'Lunch is over for that day. Choose another.',
         partySize: 'Number of people',
         note: 'Note (optional)',
@@ -106,6 +108,8 @@ export const fr: typeof en = {
     request: {
         day: 'Jour',
         time: 'Heure',
+        closedThatDay: 'Le restaurant est fermé ce jour-là. Choisissez-en un autre.',
+        noDay: 'Le restaurant ne sert pas de déjeuner dans les deux prochaines semaines.',
         noSlot: 'Le service est terminé pour ce jour. Choisissez-en un autre.',
         partySize: 'Nombre de personnes',
         note: 'Message (facultatif)',

@@ -26,5 +26,17 @@ export default sqlMigration(12, 'Tables', () => [
         PRIMARY KEY ("managerId", "userId")
     )`,
     'CREATE INDEX blocked_diners_by_user ON blocked_diners ("userId")',
+    ...redefine('invitations', 'restaurantId', 'text REFERENCES restaurants ON DELETE CASCADE'),
+    `ALTER TABLE invitations ADD COLUMN "optionIds" text NOT NULL DEFAULT '[]'`,
+    `ALTER TABLE invitations ADD COLUMN untold text NOT NULL DEFAULT '[]'`,
+    'ALTER TABLE invitations ADD COLUMN "awaitsReminder" boolean NOT NULL DEFAULT FALSE',
+    `ALTER TABLE replies ADD COLUMN votes text NOT NULL DEFAULT '[]'`,
+    'ALTER TABLE replies ADD COLUMN plus integer NOT NULL DEFAULT 0',
+    `ALTER TABLE replies ADD COLUMN note text NOT NULL DEFAULT ''`,
+    `CREATE TABLE signed_in_browsers (
+        "sessionId" text PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+        browser text NOT NULL UNIQUE
+    )`,
+    ...redefine('notices', 'restaurantId', 'text REFERENCES restaurants ON DELETE CASCADE'),
     'CREATE INDEX invitations_by_restaurant ON invitations ("restaurantId", date)',
 ]);

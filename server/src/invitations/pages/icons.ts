@@ -8,6 +8,7 @@ export const ICONS = {
     directions: drawn('M21 3 3 11l8 2 2 8z'),
     calendar: drawn('M4 5h16v16H4zM4 10h16M8 3v4M16 3v4'),
     cancelled: drawn('M4 5h16v16H4zM8 3v4M16 3v4M9 11l6 6M15 11l-6 6'),
+    reload: drawn('M20 12a8 8 0 1 1-3-6.2M17 2v4h-4'),
     clock: drawn('M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18M12 7v5l3 2'),
     warning: drawn('M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18M12 8v5M12 16v.1'),
 };

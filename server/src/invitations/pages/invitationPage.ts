@@ -1,63 +1,89 @@
-import {calendarPath} from '@dailymenu/core/links';
 import type {Invitation} from '@dailymenu/core/api/invitations';
+import {calendarPath, linkPath} from '@dailymenu/core/links';
+import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {textsIn} from '../../texts';
-import {replyOfBrowser, type Lunch} from '../lunch';
+import {isActive, isServing, type ActiveLunch, type Lunch} from '../lunch';
+import {memoised} from '../memoised';
 import {presentInvitation} from '../present';
-import {remembered} from '../remembered';
+import {previewOf, votePreviewOf, type Preview} from '../previews/content';
 import {describeDay, describeWhen} from '../wording';
 import {noticePage} from './noticePage';
 import {replyForm, type Attempt} from './replyForm';
-import {sharedParts} from './restaurantPage';
+import type {Respondent} from './respondent';
+import {sharedHead} from './restaurantPage';
 import {inLayout, render, type Page, type Visit} from './templates';
+import {venueView} from './venueView';
 
-const describeHeadcount = remembered((count: number, language: Language) =>
+const describeHeadcount = memoised((count: number, language: Language) =>
     textsIn[language]('linkPages.headcount', {count}),
 );
 
-function bookingView(booking: NonNullable<Invitation['booking']>, language: Language): {text: string; tone: string} {
+function bookingView(seen: Invitation, language: Language): {text: string; tone: string} | null {
     const t = textsIn[language];
-    const mismatches = [
-        ...(booking.timeDiffers ? [t('linkPages.timeDiffers', {when: describeWhen(booking, language)})] : []),
-        ...(booking.sizeDiffers ? [t('linkPages.sizeDiffers')] : []),
-    ];
+    const {booking, bookingChange, bookingDeclined, bookingNotConfirmed} = seen;
+    if (!booking) {
+        const outcome = bookingDeclined ? 'declined' : bookingNotConfirmed && 'notConfirmed';
+        return outcome ? {text: t(`linkPages.${outcome}`), tone: 'warning'} : null;
+    }
+    const caveats = bookingChange
+        ? [t('linkPages.changePending', {partySize: bookingChange.partySize, time: bookingChange.time})]
+        : [
+              ...(booking.timeDiffers ? [t('linkPages.timeDiffers', {when: describeWhen(booking, language)})] : []),
+              ...(booking.sizeDiffers ? [t('linkPages.sizeDiffers')] : []),
+          ];
     return {
-        text: [`${t(`linkPages.${booking.status}`, {partySize: booking.partySize})}.`, ...mismatches].join(' '),
-        tone: mismatches.length > 0 ? 'warning' : booking.status === 'accepted' ? 'success' : 'muted',
+        text: [`${t(`linkPages.${booking.status}`, {partySize: booking.partySize})}.`, ...caveats].join(' '),
+        tone: caveats.length > 0 ? 'warning' : booking.status === 'accepted' ? 'success' : 'muted',
     };
 }
 
-export function invitationPage(lunch: Lunch, visit: Visit, attempt?: Attempt): Page {
-    if (lunch.status !== 'open') {
+function peopleOf({answer, hostName, replies}: Invitation, language: Language): (string | null)[] {
+    const guests = replies
+        .filter(reply => reply.answer === 'in')
+        .map(
+            ({name, plus, isYou}) => `${name}${isYou ? ` (${linkPages[language].you})` : ''}${plus ? ` +${plus}` : ''}`,
+        );
+    return answer ? [hostName, ...guests] : [];
+}
+
+export function lunchPreviewOf(lunch: ActiveLunch, visit: Pick<Visit, 'language' | 'isSample'>): Preview {
+    return lunch.venue ? previewOf(lunch.venue, lunch, visit) : votePreviewOf(lunch, visit);
+}
+
+export function invitationPage(lunch: Lunch, respondent: Respondent, visit: Visit, attempt?: Attempt): Page {
+    if (!isActive(lunch)) {
         return noticePage(lunch.status, visit, lunch);
     }
     const {language, publicUrl} = visit;
     const t = textsIn[language];
-    const own = replyOfBrowser(lunch);
-    const seen = presentInvitation(lunch, {isHost: false, reply: own}, publicUrl);
-    const {token, date, time, hostName, replies} = seen;
-    const {title, description, preview, venue, shared} = sharedParts(
-        {kind: 'invitation', token},
-        lunch.venue,
-        {date, time},
-        visit,
-    );
-    const invites = t('linkPages.invites', {host: hostName ?? ''});
+    const seen = presentInvitation(lunch, respondent, publicUrl);
+    const {token, date, time, venue} = lunch;
+    const link = {kind: 'invitation', token} as const;
+    const preview = lunchPreviewOf(lunch, visit);
+    const head = sharedHead(link, preview, visit);
+    const invites = t('linkPages.invites', {host: seen.hostName ?? ''});
     const day = describeDay(date, language);
-    const guests = replies.map(({name, isYou}) => (isYou ? `${name} (${t('linkPages.you')})` : name));
     const body = render('invitation', visit, {
         preview,
-        venue,
+        venue: venue && venueView(venue, date, visit),
+        isClosed: venue && !isServing(venue, date),
+        voteResult: venue && lunch.optionIds.length > 0 && t('linkPages.voteResult', {restaurant: preview.name}),
         invites,
         day,
         time,
-        leaf: {weekday: day.slice(0, 3), day: Number(date.slice(-2))},
+        dateBadge: {weekday: day.slice(0, 3), day: Number(date.slice(-2))},
         note: seen.note,
         headcount: describeHeadcount(seen.headcount, language),
-        people: own ? [hostName, ...guests] : [],
-        booking: seen.booking && bookingView(seen.booking, language),
-        formHtml: replyForm(token, own, visit, attempt),
-        calendarPath: calendarPath(token),
+        anyVotes: seen.anyVotes > 0 && t('linkPages.anyVotes', {count: seen.anyVotes}),
+        people: peopleOf(seen, language),
+        booking: bookingView(seen, language),
+        formHtml: replyForm(seen, respondent, visit, attempt),
+        reloadPath: linkPath(link),
+        calendar: {
+            path: calendarPath(token),
+            label: linkPages[language][seen.revision > 0 && seen.answer ? 'updateCalendar' : 'addToCalendar'],
+        },
     });
-    return {status: 200, html: inLayout(visit, {title: `${invites} · ${title}`, description, shared}, body)};
+    return {status: 200, html: inLayout(visit, {...head, title: `${invites} · ${head.title}`}, body)};
 }

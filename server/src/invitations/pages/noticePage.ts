@@ -1,4 +1,4 @@
-import {linkPath} from '@dailymenu/core/links';
+import {calendarPath, linkPath} from '@dailymenu/core/links';
 import {textsIn} from '../../texts';
 import type {Lunch} from '../lunch';
 import {describeWhen} from '../wording';
@@ -17,6 +17,8 @@ interface Notice {
     title: string;
     description: string;
     restaurant?: {name: string; path: string};
+    /** Of the file that takes a cancelled lunch out of a calendar. */
+    calendarPath?: string;
 }
 
 function pageOf(status: number, notice: Notice, visit: Visit): Page {
@@ -32,6 +34,7 @@ export function noticePage(kind: keyof typeof NOTICES, visit: Visit, lunch?: Lun
         title: t(`linkPages.${kind}Title`),
         description: t(`linkPages.${kind}Body`, {when: lunch && describeWhen(lunch, visit.language)}),
         restaurant: restaurant && {name: restaurant.name, path: linkPath({kind: 'restaurant', id: restaurant.id})},
+        calendarPath: kind === 'cancelled' && lunch ? calendarPath(lunch.token) : undefined,
     };
     return pageOf(status, notice, visit);
 }

@@ -1,65 +1,90 @@
-import {textField} from '@dailymenu/core/api/fields';
-import {answerField, type Answer} from '@dailymenu/core/api/invitations';
+import type {Invitation} from '@dailymenu/core/api/invitations';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import {linkPath} from '@dailymenu/core/links';
+import {MAX_PLUS, MAX_REPLY_NOTE_LENGTH} from '@dailymenu/core/lunches';
 import * as linkPages from '@dailymenu/core/texts/server/linkPages';
-import {because} from '@dailymenu/core/validation';
 import {randomUUID} from 'node:crypto';
-import {z} from 'zod';
 import {textsIn} from '../../texts';
-import type {Reply} from '../lunch';
 import type {Namesake} from '../replying';
+import {briefMenu} from './menuView';
+import type {TypedForm} from './replyFormFields';
+import type {Respondent} from './respondent';
 import {render, type Visit} from './templates';
-
-export const replyFormSchema = z.object({
-    name: textField(0, MAX_LENGTH.displayName)
-        .overwrite(name => name.replace(/\s+/g, ' '))
-        .regex(/^[^@]*$/, because('invitationMessages.notAnAddress'))
-        .regex(/^$|[\p{L}\p{N}]/u, because('invitationMessages.firstNameNeeded'))
-        .default(''),
-    answer: answerField,
-    same: z.literal('yes').optional(),
-    key: z
-        .string()
-        .regex(/^[\w-]{32}$/)
-        .optional(),
-});
+import {traitsOf} from './venueView';
 
 /** A reply that was sent and not recorded, with the reason. */
-export interface Attempt {
-    name: string;
+export interface Attempt extends TypedForm {
     error?: string;
     nameError?: string;
-    question?: {namesake: Namesake; answer: Answer};
+    namesake?: Namesake;
 }
 
-export function replyForm(token: string, own: Reply | undefined, visit: Visit, attempt?: Attempt): string {
+function optionsOf(seen: Invitation, ticked: string[], visit: Visit): object[] {
+    const words = linkPages[visit.language];
+    return seen.options.map(({restaurant, menu, votes: count}) => ({
+        id: restaurant.id,
+        name: restaurant.name,
+        traits: traitsOf(restaurant, visit),
+        isTicked: ticked.includes(restaurant.id),
+        isLeader: restaurant.id === seen.leaderId,
+        votes: textsIn[visit.language]('linkPages.votes', {count}),
+        menuHtml: menu && briefMenu(menu, visit),
+        noMenu: restaurant.claimed ? words.noMenuYet : words.noMenu,
+    }));
+}
+
+function confirmationOf({
+    status,
+    answer,
+    own,
+}: Invitation): 'youAreOut' | 'youAreIn' | 'anyWillDoForYou' | 'youVoted' | 'voteAgain' {
+    if (answer === 'out' || status !== 'voting') {
+        return answer === 'out' ? 'youAreOut' : 'youAreIn';
+    }
+    return own?.anyWillDo ? 'anyWillDoForYou' : own?.votes.length ? 'youVoted' : 'voteAgain';
+}
+
+export function replyForm(seen: Invitation, respondent: Respondent, visit: Visit, attempt?: Attempt): string {
     const t = textsIn[visit.language];
-    const name = attempt?.name || (own?.name ?? '');
-    const question = attempt?.question;
+    const {token, status, own, isHost} = seen;
+    const isVoting = status === 'voting';
+    const options = isVoting ? optionsOf(seen, attempt?.vote ?? own?.votes ?? [], visit) : [];
+    const name = attempt?.name || respondent.name;
+    const namesake = attempt?.namesake;
+    const given = isHost || namesake || attempt?.nameError ? null : seen.answer;
+    const details = {plus: Number(attempt?.plus ?? own?.plus ?? 0), note: attempt?.note ?? own?.note ?? ''};
+    const nameFieldHtml = respondent.userId
+        ? ''
+        : render('nameField', visit, {
+              label: linkPages[visit.language][namesake ? 'notMe' : 'firstName'],
+              name,
+              nameError: attempt?.nameError,
+              maxLength: MAX_LENGTH.displayName,
+          });
     return render('reply', visit, {
-        error: attempt?.error,
-        name,
-        nameFieldHtml: render('nameField', visit, {
-            label: linkPages[visit.language][question ? 'notMe' : 'firstName'],
-            name,
-            nameError: attempt?.nameError,
-            maxLength: MAX_LENGTH.displayName,
-        }),
         action: `${linkPath({kind: 'invitation', token})}#reply`,
         // Becomes the cookie of a browser that has none yet, so that the same form sent twice is one guest.
         key: randomUUID().replaceAll('-', ''),
-        question: question && {
-            text: t(`linkPages.${question.namesake}Namesake`, {name}),
-            answer: question.answer,
-            canConfirm: question.namesake === 'guest',
-        },
-        answered: own &&
-            !question &&
-            !attempt?.nameError && {
-                text: t(own.answer === 'in' ? 'linkPages.youAreIn' : 'linkPages.youAreOut', {name: own.name}),
-                answer: own.answer,
-                someoneElse: t('linkPages.someoneElse', {name: own.name}),
-            },
+        isHost,
+        isVoting,
+        optionsHtml: isVoting && render('options', visit, {options, canVote: !isHost}),
+        name,
+        nameFieldHtml,
+        detailsHtml: render('replyDetails', visit, {
+            ...details,
+            isOpen: Boolean(attempt?.error && details.note),
+            given,
+            maxPlus: MAX_PLUS,
+            maxLength: MAX_REPLY_NOTE_LENGTH,
+        }),
+        attempt,
+        given,
+        // Enter presses a form's first button, which must not change what was answered.
+        enterAnswers: attempt?.answer ?? given,
+        question: namesake && {text: t(`linkPages.${namesake}Namesake`, {name}), canConfirm: namesake === 'guest'},
+        confirmation: given && t(`linkPages.${confirmationOf(seen)}`, {name: respondent.name}),
+        votedElsewhere: seen.votedElsewhere,
+        answeringAs: respondent.userId && !seen.answer && t('linkPages.answeringAs', {name: respondent.name}),
+        someoneElse: (seen.answer || respondent.userId) && t('linkPages.someoneElse', {name: respondent.name}),
     });
 }

@@ -1,23 +1,17 @@
+import type {Menu} from '@dailymenu/core/api/menus';
 import {browserAppPath, phoneAppLink, webLink, type Link} from '@dailymenu/core/links';
 import {picturePath, previewOf, type Preview} from '../previews/content';
 import type {Venue} from '../venue';
 import {noticePage} from './noticePage';
 import {inLayout, render, type Head, type Page, type Visit} from './templates';
-import {venueView, type VenueView} from './venueView';
+import {venueView} from './venueView';
 
-interface SharedParts extends Head {
-    preview: Preview;
-    venue: VenueView;
-}
-
-/** What the pages of a restaurant and of an invitation have in common. */
-export function sharedParts(link: Link, venue: Venue, at: {date: string; time?: string}, visit: Visit): SharedParts {
-    const preview = previewOf(venue, at, visit);
+/** What a shared link's page says of itself. */
+export function sharedHead(link: Link, preview: Preview, visit: Visit): Head {
+    const {name, sampleTag, when, line, price, options = []} = preview;
     return {
-        title: preview.sampleTag ? `${preview.name} (${preview.sampleTag})` : preview.name,
-        description: [preview.when, preview.line, preview.price].filter(Boolean).join(' · '),
-        preview,
-        venue: venueView(venue, at.date, visit),
+        title: sampleTag ? `${name} (${sampleTag})` : name,
+        description: [when, line, price, ...options.map(option => option.name)].filter(Boolean).join(' · '),
         shared: {
             url: webLink(visit.publicUrl, link),
             pictureUrl: visit.publicUrl + picturePath(link, preview, visit.language),
@@ -27,12 +21,20 @@ export function sharedParts(link: Link, venue: Venue, at: {date: string; time?: 
     };
 }
 
-export function restaurantPage(venue: Venue | null, date: string, visit: Visit): Page {
-    if (!venue) {
+/** With today's menu in full, or else the coming one of the date that was asked for. */
+export function restaurantPage(today: Venue | null, coming: Menu[], askedDate: unknown, visit: Visit): Page {
+    if (!today) {
         return noticePage('hidden', visit);
     }
-    const link = {kind: 'restaurant', id: venue.restaurant.id} as const;
-    const {title, description, shared, venue: view} = sharedParts(link, venue, {date}, visit);
-    const head = {title, description, shared, indexable: !visit.isSample};
+    const link = {kind: 'restaurant', id: today.restaurant.id} as const;
+    const asked = coming.find(menu => menu.date === askedDate);
+    const [venue, date] = asked ? [{...today, menu: asked}, asked.date] : [today, visit.today];
+    const head = {...sharedHead(link, previewOf(today, {date: visit.today}, visit), visit), indexable: !visit.isSample};
+    const view = venueView(
+        venue,
+        date,
+        visit,
+        coming.filter(menu => menu !== asked),
+    );
     return {status: 200, html: inLayout(visit, head, render('restaurant', visit, {venue: view}))};
 }

@@ -15,6 +15,8 @@ export interface Visit {
     publicUrl: string;
     mapsApp: MapsApp;
     isSample: boolean;
+    /** In Paris. */
+    today: string;
 }
 
 export interface Page {

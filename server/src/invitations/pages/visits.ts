@@ -1,23 +1,28 @@
 import {parseLink} from '@dailymenu/core/links';
+import {parisDate} from '@dailymenu/core/parisTime';
 import {fieldMessages} from '@dailymenu/core/validation';
 import {LANGUAGES, type Language} from '@dailymenu/core/vocabulary';
 import type {FastifyError, FastifyRequest} from 'fastify';
 import {ZodError} from 'zod';
+import {MINUTE_MS, oncePer} from '../../clock';
+import type {Context} from '../../context';
 import {asRefusal} from '../../http/errors';
 import {publicUrlFor} from '../../http/request';
 import {Refusal} from '../../refusal';
-import type {Settings} from '../../settings';
 import {textsIn} from '../../texts';
 import type {Visit} from './templates';
 
+const dateAt = oncePer(MINUTE_MS, parisDate);
+
 /** `usual` is the language for a visitor who states none of ours. */
-export function visitOf(request: FastifyRequest, settings: Settings, usual: Language = 'en'): Visit {
+export function visitOf(request: FastifyRequest, {settings, clock}: Context, usual: Language = 'en'): Visit {
     const device = request.headers['user-agent'] ?? '';
     return {
         language: (request.language([usual, ...LANGUAGES]) || usual) as Language,
         publicUrl: publicUrlFor(request, settings),
         mapsApp: device.includes('Android') ? 'android' : /iPhone|iPad|Macintosh/.test(device) ? 'apple' : 'other',
         isSample: settings.mode !== 'live',
+        today: dateAt(clock()),
     };
 }
 
@@ -37,8 +42,12 @@ export function explain(
 ): {status: number; message: string; isAboutName: boolean} | null {
     const t = textsIn[language];
     if (error instanceof ZodError) {
-        const {name} = fieldMessages(error.issues, t);
-        return {status: 422, message: name ?? t('linkPages.formUnreadable'), isAboutName: Boolean(name)};
+        const {name, note} = fieldMessages(error.issues, t);
+        return {
+            status: 422,
+            message: name ?? (note && `${t('linkPages.replyNote')}. ${note}`) ?? t('linkPages.formUnreadable'),
+            isAboutName: Boolean(name),
+        };
     }
     const refusal = asRefusal(error);
     if (!refusal) {

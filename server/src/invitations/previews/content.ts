@@ -4,7 +4,7 @@ import * as linkPages from '@dailymenu/core/texts/server/linkPages';
 import type {Language} from '@dailymenu/core/vocabulary';
 import {digest} from '../../tokens';
 import type {Venue} from '../venue';
-import {describeDay, describeWhen, teaserOf} from '../wording';
+import {describeDay, describeWhen, summaryOf} from '../wording';
 
 export const PICTURE_SIZE = {width: 1200, height: 630};
 
@@ -14,23 +14,36 @@ export interface Preview {
     name: string;
     line: string;
     price: string;
+    /** For a vote, in place of `line` and `price`. */
+    options?: {name: string; line: string; price: string}[];
     sampleTag: string;
     /** Stands for a name of which no character can be drawn. */
     fallbackName: string;
 }
 
-export function previewOf(
-    venue: Venue,
-    {date, time}: {date: string; time?: string},
-    {language, isSample}: {language: Language; isSample: boolean},
-): Preview {
+type Slot = {date: string; time?: string};
+type Audience = {language: Language; isSample: boolean};
+
+function frameOf(
+    {date, time}: Slot,
+    {language, isSample}: Audience,
+): Pick<Preview, 'when' | 'sampleTag' | 'fallbackName'> {
     return {
         when: time ? capitalised(describeWhen({date, time}, language)) : describeDay(date, language),
-        name: venue.restaurant.name,
-        ...teaserOf(venue, language),
         sampleTag: isSample ? linkPages[language].sampleTag : '',
         fallbackName: linkPages[language].lunch,
     };
+}
+
+export function previewOf(venue: Venue, slot: Slot, audience: Audience): Preview {
+    return {name: venue.restaurant.name, ...summaryOf(venue, audience.language), ...frameOf(slot, audience)};
+}
+
+/** It shows no count, which a chat would keep as it was. */
+export function votePreviewOf(lunch: Slot & {options: Venue[]}, audience: Audience): Preview {
+    const {language} = audience;
+    const options = lunch.options.map(venue => ({name: venue.restaurant.name, ...summaryOf(venue, language)}));
+    return {name: linkPages[language].whereToEat, line: '', price: '', options, ...frameOf(lunch, audience)};
 }
 
 export function versionOf(preview: Preview): string {

@@ -31,23 +31,49 @@ function text(style: Style, words: string): Box {
     return {type: 'div', key: null, props: {style: whole, children: drawable(words)}};
 }
 
-function layOut({when, name, line, price, sampleTag, fallbackName}: Preview): Box {
+function onePlace({name, line, price, fallbackName}: Preview): Box {
     const title = drawable(name) || fallbackName;
     const titleSize = title.length > 44 ? 54 : title.length > 22 ? 68 : 88;
+    return box({flexGrow: 1, flexDirection: 'column', justifyContent: 'center', padding: '0 72px 12px'}, [
+        text({fontSize: titleSize, fontWeight: 700, lineHeight: 1.15, letterSpacing: -1.5, lineClamp: 3}, title),
+        box({height: 3, margin: '36px 0', background: COLOURS.divider}, []),
+        box({alignItems: 'center', gap: 48}, [
+            text({flex: 1, fontSize: 46, lineClamp: 2, color: price ? COLOURS.text : COLOURS.muted}, line),
+            text({flexShrink: 0, fontSize: 72, fontWeight: 700, letterSpacing: -1.5}, price),
+        ]),
+    ]);
+}
+
+function severalPlaces({options = [], fallbackName}: Preview): Box {
+    const size = options.length > 3 ? 36 : 50;
+    const rows = options.map(({name, line, price}, index) =>
+        box({flex: 1, alignItems: 'center', gap: 28, borderTop: `${index ? 2 : 0}px solid ${COLOURS.divider}`}, [
+            box(
+                {flexShrink: 0, width: size, height: size, borderRadius: 8, border: `4px solid ${COLOURS.primary}`},
+                [],
+            ),
+            box({flex: 1, minWidth: 0, flexDirection: 'column'}, [
+                text({fontSize: size, fontWeight: 700, lineClamp: 1}, drawable(name) || fallbackName),
+                text({fontSize: size * 0.72, lineClamp: 1, color: COLOURS.muted}, line),
+            ]),
+            text({flexShrink: 0, fontSize: size * 1.1, fontWeight: 700}, price),
+        ]),
+    );
+    return box({flexGrow: 1, flexDirection: 'column', padding: '6px 72px 12px'}, rows);
+}
+
+function layOut(preview: Preview): Box {
+    const {when, name, options, sampleTag} = preview;
     const band = {alignItems: 'center', justifyContent: 'space-between', height: 136, padding: '0 72px'};
     return box({...PICTURE_SIZE, flexDirection: 'column', background: COLOURS.background, color: COLOURS.text}, [
         box({...band, background: COLOURS.primary, color: COLOURS.background}, [
-            text({fontSize: 44, fontWeight: 700}, when),
+            box({flexDirection: 'column'}, [
+                text({fontSize: 44, fontWeight: 700}, options ? name : when),
+                ...(options ? [text({fontSize: 32}, when)] : []),
+            ]),
             text({fontSize: 30}, sampleTag ? `Daily Menu · ${sampleTag}` : 'Daily Menu'),
         ]),
-        box({flexGrow: 1, flexDirection: 'column', justifyContent: 'center', padding: '0 72px 12px'}, [
-            text({fontSize: titleSize, fontWeight: 700, lineHeight: 1.15, letterSpacing: -1.5, lineClamp: 3}, title),
-            box({height: 3, margin: '36px 0', background: COLOURS.divider}, []),
-            box({alignItems: 'center', gap: 48}, [
-                text({flex: 1, fontSize: 46, lineClamp: 2, color: price ? COLOURS.text : COLOURS.muted}, line),
-                text({flexShrink: 0, fontSize: 72, fontWeight: 700, letterSpacing: -1.5}, price),
-            ]),
-        ]),
+        options ? severalPlaces(preview) : onePlace(preview),
     ]);
 }
 

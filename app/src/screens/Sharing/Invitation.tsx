@@ -9,13 +9,13 @@ import {useRestaurant} from '../../queries/restaurant';
 import {DetailBody} from '../Restaurant/DetailBody';
 import {AnswerBar} from './AnswerBar';
 import {CalendarRow} from './CalendarRow';
-import {DeadEnd} from './DeadEnd';
 import {Guests} from './Guests';
 import {HostBar} from './HostBar';
 import {HostNotices, HostRows} from './HostTools';
 import {isOpen} from './lunch';
 import {LunchHeading} from './LunchHeading';
 import {Table} from './Table';
+import {UnavailableLunch} from './UnavailableLunch';
 
 function OverDetail({lunch, restaurant, notice}: {lunch: Lunch; restaurant: Restaurant; notice: ReactNode}): ReactNode {
     const {data: today, fetchStatus} = useRestaurant(restaurant.id);
@@ -54,7 +54,7 @@ export default function Invitation({token}: {token: string}): ReactNode {
                             notice={<StaleBanner query={query} />}
                         />
                     ) : (
-                        <DeadEnd lunch={lunch} />
+                        <UnavailableLunch lunch={lunch} />
                     )
                 }
             </QueryState>

@@ -9,7 +9,7 @@ import {dishAndPrice} from '../../components/sharing/messages';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import {GUTTER, makeStyles} from '../../styles/theme';
-import {CalendarLeaf} from './CalendarLeaf';
+import {DateBadge} from './DateBadge';
 
 /** Who invites, when and where, and their note. */
 export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant: Restaurant}): ReactNode {
@@ -26,7 +26,7 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
                 <StatusLabel label={t(`sharing.ended.${status}`)} tone={status === 'cancelled' ? 'error' : undefined} />
             )}
             <View style={styles.line}>
-                <CalendarLeaf date={lunch.date} faded={ended} />
+                <DateBadge date={lunch.date} faded={ended} />
                 <View style={styles.texts}>
                     {who ? (
                         <Text variant="subtitle" color="muted">

@@ -14,7 +14,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useComingInvitations} from '../../queries/invitations';
 import {useToday} from '../../services/clock';
 import {GUTTER, makeStyles} from '../../styles/theme';
-import {CalendarLeaf} from './CalendarLeaf';
+import {DateBadge} from './DateBadge';
 import {bookingFits} from './lunch';
 
 function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
@@ -31,7 +31,7 @@ function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
     ];
     return (
         <Touchable onPress={() => navigation.push('Sharing/Invitation', {token})} style={styles.row}>
-            <CalendarLeaf date={lunch.date} faded={!restaurant} />
+            <DateBadge date={lunch.date} faded={!restaurant} />
             <View style={styles.texts}>
                 <Text variant="title">{restaurant?.name ?? t('sharing.ended.hidden')}</Text>
                 <Text>{labels.slot(lunch)}</Text>

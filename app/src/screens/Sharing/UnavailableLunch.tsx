@@ -17,7 +17,7 @@ const ICONS = {
 } satisfies Record<string, IconName>;
 
 /** An invitation with no restaurant to show. Its host may still have a lunch or a table to cancel. */
-export function DeadEnd({lunch}: {lunch: Invitation | null}): ReactNode {
+export function UnavailableLunch({lunch}: {lunch: Invitation | null}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const status = lunch?.status ?? 'unknown';

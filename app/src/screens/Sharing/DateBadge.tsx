@@ -5,14 +5,14 @@ import {useFormat} from '../../components/useFormat';
 import {makeStyles, RADIUS} from '../../styles/theme';
 
 /** A picture of the day, beside a text that names it. */
-export function CalendarLeaf({date, faded}: {date: string; faded?: boolean}): ReactNode {
+export function DateBadge({date, faded}: {date: string; faded?: boolean}): ReactNode {
     const styles = useStyles();
     const [weekday, day] = useFormat()
         .date(date, 'short')
         .split(/[.,\s]+/);
     const color = faded ? 'muted' : 'info';
     return (
-        <View aria-hidden style={[styles.leaf, faded && styles.faded]}>
+        <View aria-hidden style={[styles.badge, faded && styles.faded]}>
             <Text variant="caption" color={color} allowFontScaling={false} style={styles.weekday}>
                 {weekday}
             </Text>
@@ -24,7 +24,7 @@ export function CalendarLeaf({date, faded}: {date: string; faded?: boolean}): Re
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    leaf: {
+    badge: {
         width: 52,
         height: 56,
         alignItems: 'center',

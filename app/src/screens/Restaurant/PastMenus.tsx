@@ -28,7 +28,14 @@ export function PastMenus({menus}: {menus: Menu[]}): ReactNode {
                     </Text>
                     {menu.status === 'hidden' && <StatusLabel label={t('detail.labels.hidden')} tone="error" />}
                     <View style={styles.line}>
-                        <Text style={styles.mains}>{dishes(menu, true)}</Text>
+                        <View style={styles.dishes}>
+                            <Text>{dishes(menu, true)}</Text>
+                            {dishes(menu, false) !== '' && (
+                                <Text variant="subtitle" color="muted">
+                                    {dishes(menu, false)}
+                                </Text>
+                            )}
+                        </View>
                         <View style={styles.prices}>
                             {menu.price !== null && <Text>{format.price(menu.price)}</Text>}
                             {menu.formulaPrice !== null && (
@@ -38,11 +45,6 @@ export function PastMenus({menus}: {menus: Menu[]}): ReactNode {
                             )}
                         </View>
                     </View>
-                    {dishes(menu, false) !== '' && (
-                        <Text variant="subtitle" color="muted">
-                            {dishes(menu, false)}
-                        </Text>
-                    )}
                 </View>
             ))}
         </>
@@ -57,6 +59,6 @@ const useStyles = makeStyles(({colors}) => ({
         borderColor: colors.divider,
     },
     line: {flexDirection: 'row', gap: 12},
-    mains: {flex: 1},
+    dishes: {flex: 1},
     prices: {alignItems: 'flex-end', maxWidth: '50%'},
 }));

@@ -13,7 +13,7 @@ import {usePins} from '../../../queries/pins';
 import type {Listing} from '../../../queries/savedMenus';
 import {centreOnPlace} from '../../../services/location';
 import {areaAround, scaled, type Area, type Viewport} from '../../../services/mapArea';
-import {TARGET, useColors} from '../../../styles/theme';
+import {RADIUS, TARGET, useColors} from '../../../styles/theme';
 import {NoPins} from './NoPins';
 import {PinCards} from './PinCards';
 import {PinsBanner} from './PinsBanner';
@@ -93,33 +93,25 @@ export function NearbyMap({search, listing}: {search: Search; listing: Listing |
                     onMoved={setViewport}
                     onPress={close}
                 />
-                {/* Over the map: a banner that resized it would ask for other pins, and so remove itself. */}
-                <View style={styles.overlay}>
-                    <PinsBanner pins={pins} />
-                    <View style={styles.controls}>
-                        <View style={styles.side}>
-                            {pins.isLoading && (
-                                <ActivityIndicator
-                                    accessible
-                                    accessibilityLabel={t('common.loading')}
-                                    color={primary}
-                                />
-                            )}
-                        </View>
-                        {isAway && !chosen && (
-                            <Button
-                                icon="magnifying-glass"
-                                label={t('map.searchHere')}
-                                onPress={() => searchAt(viewport)}
-                                style={styles.pill}
-                            />
+                <View style={styles.controls}>
+                    <View style={styles.side}>
+                        {pins.isLoading && (
+                            <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={primary} />
                         )}
-                        <MapButton
-                            icon="crosshairs"
-                            label={t('map.recentre')}
-                            onPress={() => show(wholeCircle(search))}
-                        />
                     </View>
+                    {isAway && !chosen && (
+                        <Button
+                            icon="magnifying-glass"
+                            label={t('map.searchHere')}
+                            onPress={() => searchAt(viewport)}
+                            style={styles.pill}
+                        />
+                    )}
+                    <MapButton icon="crosshairs" label={t('map.recentre')} onPress={() => show(wholeCircle(search))} />
+                </View>
+                {/* Over the map: a banner that resized it would ask for other pins, and so remove itself. */}
+                <View style={styles.banner}>
+                    <PinsBanner pins={pins} />
                 </View>
             </View>
             {chosen && <PinCards restaurantIds={chosen.restaurantIds} search={search} onClose={close} />}
@@ -130,9 +122,13 @@ export function NearbyMap({search, listing}: {search: Search; listing: Listing |
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
-    overlay: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none'},
+    // Clear of the map's credits.
+    banner: {position: 'absolute', bottom: 36, left: 8, right: 8, borderRadius: RADIUS, overflow: 'hidden'},
     controls: {
-        margin: 8,
+        position: 'absolute',
+        top: 8,
+        left: 8,
+        right: 8,
         flexDirection: 'row',
         alignItems: 'flex-start',
         justifyContent: 'space-between',

@@ -15,7 +15,9 @@ test('acceptance check 9: a request is pending, then accepted, and the diner is 
     const manager = await open('/app/manager/bookings', {as: alain});
     await button(manager, 'Accept: Bea, Tomorrow at 12:30').click();
 
-    await expect(diner.getByRole('alert')).toContainText('Booking accepted: a table for 2 on Wednesday 10 March');
+    await expect(diner.getByRole('alert').last()).toContainText(
+        'Booking accepted: a table for 2 on Wednesday 10 March',
+    );
     await expect(booking).toContainText('Accepted');
 });
 

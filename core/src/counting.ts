@@ -1,9 +1,9 @@
 import type {Alternatives, Counts} from './api/nearby';
 import {radiusInMetres} from './distance';
 import {countWithinLimits, type OptionCounter, type Records} from './filterKinds';
-import {COUNTED_FILTER_NAMES, FILTER_NAMES, FILTERS, type FilterName, type Filters} from './filters';
+import {COUNTED_FILTER_NAMES, FILTER_NAMES, FILTERS, settingOf, type FilterName, type Filters} from './filters';
 import {MaskCounter, maskOf, withoutFirst} from './masks';
-import {Matcher, passingIndexes, settingOf} from './matching';
+import {Matcher, passingIndexes} from './matching';
 import {RADIUS_CHOICES_KM} from './searchChoices';
 
 /** Zeros are left out. */
@@ -95,7 +95,7 @@ export class AlternativesCounter {
         });
     }
 
-    alternatives(): Omit<Alternatives, 'date'> {
+    alternatives(): Pick<Alternatives, 'radiusKm' | 'maxPrice' | 'without' | 'unfiltered'> {
         return {
             radiusKm: countsByValue(RADIUS_CHOICES_KM, this.radii),
             maxPrice: countsOf(this.budgets),

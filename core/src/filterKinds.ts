@@ -8,15 +8,12 @@ import {answersWish, readWish} from './wishes/wish';
 
 type Read<Value> = (restaurant: Restaurant, menu: Menu | null) => Value;
 
-/** Reduces a restaurant and its menu to one 32-bit integer. */
-export type Column = Read<number>;
-
 /** Some restaurants, each with its menu or none, reduced to what the filters test. */
 export interface Records {
     readonly length: number;
     /** From the centre of the search, by index. */
     readonly distancesM: readonly number[];
-    /** A table with a value for each of `COLUMNS` in each row. */
+    /** Rows of `columnValues`. */
     readonly values: Int32Array;
     /** Where each record's row starts in `values`, by index. */
     readonly starts: readonly number[];
@@ -25,7 +22,8 @@ export interface Records {
 
 /** What one search tells a filter. */
 export interface FilterSetting {
-    positionOf: (column: Column) => number;
+    /** Where its own columns start in a row. */
+    firstColumn: number;
     isSwitchedOn: boolean;
 }
 
@@ -40,7 +38,9 @@ export interface OptionCounter {
 }
 
 export interface Filter<Wanted, Switch extends string = never> {
-    columns: Column[];
+    columnCount: number;
+    /** Reduces a restaurant and its menu to that many 32-bit integers. */
+    readColumns: Read<number[]>;
     /** A second key of `filters`, a boolean, that changes the filter's meaning. */
     switchName?: Switch;
     /** The values that are offered, each with its count. */
@@ -56,23 +56,21 @@ interface Source<Value, Switch> {
     switched?: {name: Switch; read: Read<Value>};
 }
 
-interface Stored<Switch> {
-    columns: Column[];
-    switchName?: Switch;
-    positionFor: (setting: FilterSetting) => number;
-}
-
-function store<Value, Switch>(
+/** One column, and a second for the switch. */
+function columnsFor<Value, Switch extends string>(
     {read, switched}: Source<Value, Switch>,
     encode: (value: Value) => number,
-): Stored<Switch> {
-    const usual: Column = (restaurant, menu) => encode(read(restaurant, menu));
-    const other: Column = switched ? (restaurant, menu) => encode(switched.read(restaurant, menu)) : usual;
+): Pick<Filter<unknown, Switch>, 'columnCount' | 'readColumns' | 'switchName'> {
+    const readers = switched ? [read, switched.read] : [read];
     return {
-        columns: switched ? [usual, other] : [usual],
+        columnCount: readers.length,
+        readColumns: (restaurant, menu) => readers.map(each => encode(each(restaurant, menu))),
         switchName: switched?.name,
-        positionFor: ({positionOf, isSwitchedOn}) => positionOf(isSwitchedOn ? other : usual),
     };
+}
+
+function positionFor({firstColumn, isSwitchedOn}: FilterSetting): number {
+    return isSwitchedOn ? firstColumn + 1 : firstColumn;
 }
 
 function valueAt(values: Int32Array, starts: readonly number[], index: number, position: number): number {
@@ -95,9 +93,8 @@ export function anyOf<Value extends string, const Switch extends string = never>
     source: Source<Value[], Switch>,
 ): Filter<Value[], Switch> {
     assertFitsMask(options);
-    const {positionFor, ...stored} = store(source, values => maskOf(options, values));
     return {
-        ...stored,
+        ...columnsFor(source, values => maskOf(options, values)),
         options,
         testFor(wanted, setting) {
             if (wanted.length === 0) {
@@ -111,6 +108,67 @@ export function anyOf<Value extends string, const Switch extends string = never>
             };
         },
         newCounter: setting => setCounter(options, positionFor(setting)),
+    };
+}
+
+function hasAllTest(position: number, mask: number): Test {
+    return ({length, values, starts}, failing, bit) => {
+        for (let index = 0; index < length; index++) {
+            (failing[index] as number) |= bit * +((valueAt(values, starts, index, position) & mask) !== mask);
+        }
+    };
+}
+
+/** Passes what has all the wanted values. */
+export function allOf<Value extends string>(
+    options: readonly Value[],
+    source: Source<Value[], never>,
+): Filter<Value[]> {
+    return {
+        ...anyOf(options, source),
+        testFor: (wanted, setting) =>
+            wanted.length === 0 ? undefined : hasAllTest(positionFor(setting), maskOf(options, wanted)),
+    };
+}
+
+/**
+ * Passes what has one course with all the wanted values; with the switch on, each value may be on another course.
+ * Its first column is the values of all the courses. Then comes one for each option, with a bit for each course.
+ */
+export function allInOneCourse<Value extends string, const Switch extends string>(
+    options: readonly Value[],
+    {read, apartSwitch}: {read: Read<Value[][]>; apartSwitch: Switch},
+): Filter<Value[], Switch> {
+    assertFitsMask(options);
+    return {
+        options,
+        switchName: apartSwitch,
+        columnCount: 1 + options.length,
+        readColumns(restaurant, menu) {
+            const courses = read(restaurant, menu);
+            const coursesWith = (option: Value): number =>
+                maskOf(
+                    courses,
+                    courses.filter(values => values.includes(option)),
+                );
+            return [courses.reduce((mask, values) => mask | maskOf(options, values), 0), ...options.map(coursesWith)];
+        },
+        testFor(wanted, {firstColumn, isSwitchedOn}) {
+            if (wanted.length === 0) {
+                return undefined;
+            }
+            if (isSwitchedOn) {
+                return hasAllTest(firstColumn, maskOf(options, wanted));
+            }
+            const positions = wanted.map(value => firstColumn + 1 + options.indexOf(value));
+            return ({length, values, starts}, failing, bit) => {
+                for (let index = 0; index < length; index++) {
+                    const courses = positions.reduce((some, at) => some & valueAt(values, starts, index, at), ~0);
+                    (failing[index] as number) |= bit * +(courses === 0);
+                }
+            };
+        },
+        newCounter: ({firstColumn}) => setCounter(options, firstColumn),
     };
 }
 
@@ -130,11 +188,8 @@ export function atMost<const Switch extends string = never>(
     {toWhole = Math.round, plusWalk = false, ...source}: Amount<Switch>,
 ): Filter<number | null, Switch> {
     const limits = options.map(option => toWhole(option));
-    const {positionFor, ...stored} = store(source, amount =>
-        typeof amount === 'number' ? toWhole(amount) : UNKNOWN_AMOUNT,
-    );
     return {
-        ...stored,
+        ...columnsFor(source, amount => (typeof amount === 'number' ? toWhole(amount) : UNKNOWN_AMOUNT)),
         options,
         testFor(wanted, setting) {
             if (wanted === null) {
@@ -177,7 +232,8 @@ export function countWithinLimits(counts: number[], limits: number[], amounts: n
 
 /** Passes what answers a wish in words. */
 export const wishInWords: Filter<string> = {
-    columns: [],
+    columnCount: 0,
+    readColumns: () => [],
     options: [],
     testFor(text) {
         if (text.trim() === '') {

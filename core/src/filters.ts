@@ -1,16 +1,23 @@
-import type {Course} from './api/menus';
-import {anyOf, atMost, wishInWords, type Filter} from './filterKinds';
+import type {Course, Menu} from './api/menus';
+import type {Restaurant} from './api/restaurants';
+import {dietsOf} from './courses';
+import {allInOneCourse, allOf, anyOf, atMost, wishInWords, type Filter, type FilterSetting} from './filterKinds';
 import {assertFitsMask} from './masks';
 import {toCents} from './money';
+import {comparedPrice} from './prices';
 import {BUDGET_CHOICES_EUROS} from './searchChoices';
-import {ATMOSPHERES, CUISINES, DISH_TAGS, READY_WITHIN_CHOICES, type DishTag} from './vocabulary';
+import {ATMOSPHERES, CUISINES, DIETS, DISH_TAGS, READY_WITHIN_CHOICES, SERVICES, type DishTag} from './vocabulary';
 
 function dishTagsOf(courses: Course[] = []): DishTag[] {
-    return courses.flatMap(course => course.dishTags);
+    return DISH_TAGS.filter(tag => courses.some(course => course.dishTags.includes(tag)));
 }
 
-export function mainDishTagsOf(courses: Course[] = []): DishTag[] {
-    return dishTagsOf(courses.filter(course => course.type === 'main'));
+function mainsOf(courses: Course[] = []): Course[] {
+    return courses.filter(course => course.type === 'main');
+}
+
+export function mainDishTagsOf(courses?: Course[]): DishTag[] {
+    return dishTagsOf(mainsOf(courses));
 }
 
 /** Every filter. Matching, counts, the search index's columns and the request's schema all follow from this. */
@@ -21,7 +28,13 @@ export const FILTERS = {
         switched: {name: 'mainOnly', read: (_, menu) => mainDishTagsOf(menu?.courses)},
     }),
     atmospheres: anyOf(ATMOSPHERES, {read: restaurant => restaurant.atmospheres}),
-    maxPrice: atMost(BUDGET_CHOICES_EUROS, {read: (_, menu) => menu?.price, toWhole: toCents}),
+    diets: allInOneCourse(DIETS, {read: (_, menu) => mainsOf(menu?.courses).map(dietsOf), apartSwitch: 'dietsApart'}),
+    services: allOf(SERVICES, {read: restaurant => restaurant.services}),
+    maxPrice: atMost(BUDGET_CHOICES_EUROS, {
+        read: (_, menu) => menu?.price,
+        switched: {name: 'anyPrice', read: (_, menu) => menu && comparedPrice(menu, {anyPrice: true})},
+        toWhole: toCents,
+    }),
     readyWithin: atMost(READY_WITHIN_CHOICES, {
         read: restaurant => restaurant.avgLunchMinutes,
         plusWalk: true,
@@ -49,4 +62,25 @@ export function filterNamed(name: FilterName): Filter<unknown, SwitchName> {
     return FILTERS[name];
 }
 
-export const COLUMNS = FILTER_NAMES.flatMap(name => FILTERS[name].columns);
+function countColumns(names: FilterName[]): number {
+    return names.reduce((count, name) => count + FILTERS[name].columnCount, 0);
+}
+
+export const COLUMN_COUNT = countColumns(FILTER_NAMES);
+
+const FIRST_COLUMNS = new Map(FILTER_NAMES.map((name, index) => [name, countColumns(FILTER_NAMES.slice(0, index))]));
+
+/** What the filters keep of a restaurant and its menu: the columns of each in turn. */
+export function columnValues(restaurant: Restaurant, menu: Menu | null): number[] {
+    const values: number[] = [];
+    FILTER_NAMES.forEach(name => values.push(...FILTERS[name].readColumns(restaurant, menu)));
+    return values;
+}
+
+export function settingOf(name: FilterName, filters: Filters): FilterSetting {
+    const {switchName} = filterNamed(name);
+    return {
+        firstColumn: FIRST_COLUMNS.get(name) as number,
+        isSwitchedOn: switchName !== undefined && filters[switchName] === true,
+    };
+}

@@ -1,22 +1,8 @@
-import type {Menu} from './api/menus';
-import type {Restaurant} from './api/restaurants';
-import type {Column, FilterSetting, Records, Test} from './filterKinds';
-import {COLUMNS, FILTER_NAMES, filterNamed, type FilterName, type Filters} from './filters';
+import type {Records, Test} from './filterKinds';
+import {FILTER_NAMES, filterNamed, settingOf, type Filters} from './filters';
 import {maskOf} from './masks';
-
-/** One for each of `COLUMNS`. */
-export function columnValues(restaurant: Restaurant, menu: Menu | null): number[] {
-    return COLUMNS.map(column => column(restaurant, menu));
-}
-
-function positionOf(column: Column): number {
-    return COLUMNS.indexOf(column);
-}
-
-export function settingOf(name: FilterName, filters: Filters): FilterSetting {
-    const {switchName} = filterNamed(name);
-    return {positionOf, isSwitchedOn: switchName !== undefined && filters[switchName] === true};
-}
+import {correctWish} from './wishes/correction';
+import {answersWish, readWish} from './wishes/wish';
 
 /** The indexes of the records that fail no filter, or none but the `excused` ones. */
 export function passingIndexes(failing: number[], excused = 0): number[] {
@@ -61,4 +47,28 @@ export class Matcher {
     matches(records: Records): number[] {
         return passingIndexes(this.failing(records));
     }
+}
+
+/**
+ * A search for a wish that nothing around answers, whatever the other filters, is made for the wish without its slips.
+ * It reads no more of the searchable texts than it needs.
+ */
+export function withCorrectedWish<Search extends {filters: Filters}>(
+    search: Search,
+    textsAround: Iterable<string>,
+): {search: Search; correctedText?: string} {
+    const typed = search.filters.text?.trim();
+    if (!typed) {
+        return {search};
+    }
+    const wish = readWish(typed);
+    const texts: string[] = [];
+    for (const text of textsAround) {
+        if (answersWish(text, wish)) {
+            return {search};
+        }
+        texts.push(text);
+    }
+    const text = correctWish(typed, texts);
+    return text ? {search: {...search, filters: {...search.filters, text}}, correctedText: text} : {search};
 }

@@ -4,6 +4,7 @@ import {anyOf} from '../src/filterKinds';
 import {FILTER_NAMES} from '../src/filters';
 import {fold} from '../src/folding';
 import {Matcher} from '../src/matching';
+import {priceThatFits} from '../src/prices';
 
 const restaurant: any = {
     name: 'Chez Léon',
@@ -14,6 +15,8 @@ const restaurant: any = {
 };
 const menu: any = {
     price: 19.9,
+    formulaPrice: null,
+    mainPrice: null,
     courses: [
         {type: 'main', name: 'Bœuf au chorizo', dishTags: ['meat']},
         {type: 'dessert', name: 'Crème brûlée', dishTags: ['vegetarian']},
@@ -100,4 +103,19 @@ test('a vocabulary that outgrows its mask is refused where it is declared', () =
 
     expect(declare(31).options).toHaveLength(31);
     expect(() => declare(32)).toThrow('A mask holds 31 values');
+});
+
+test.each<[any, any]>([
+    [{maxPrice: 20}, {field: 'price', euros: 19.9}],
+    [{maxPrice: 15}, undefined],
+    [
+        {maxPrice: 15, anyPrice: true},
+        {field: 'formulaPrice', euros: 15},
+    ],
+    [
+        {maxPrice: 12, anyPrice: true},
+        {field: 'mainPrice', euros: 11},
+    ],
+])('under %j, a card names %j', (budget, named) => {
+    expect(priceThatFits({price: 19.9, formulaPrice: 15, mainPrice: 11}, budget)).toEqual(named);
 });

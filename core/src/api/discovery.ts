@@ -4,7 +4,7 @@ import {CUISINES} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
 import {cursorField, idField, limitField, listOf} from './fields';
 import {menuSchema} from './menus';
-import {idListField, nearbyItemSchema, searchQuery} from './nearby';
+import {idListField, nearbyItemSchema, searchAnswerFields, searchQuery} from './nearby';
 
 const reasonSchema = z.discriminatedUnion('kind', [
     z
@@ -21,7 +21,7 @@ export type Reason = z.infer<typeof reasonSchema>;
 const suggestionSchema = nearbyItemSchema.extend({menu: menuSchema.nullable(), reason: reasonSchema});
 
 const discoveryPageSchema = listOf(suggestionSchema).extend({
-    date: z.string(),
+    ...searchAnswerFields,
     total: z.number().describe('The suggestions on all pages, under the filters'),
     progress: z.object({
         places: z

@@ -8,11 +8,12 @@ import {
     type Filters,
 } from '../filters';
 import {MAX_LENGTH, RADIUS_KM} from '../limits';
-import {MAX_MAP_ZOOM, MENU_MATCH_CARDS} from '../searchChoices';
+import {LIST_ORDERS, MAX_MAP_ZOOM, MENU_MATCH_CARDS, REGULAR_POSTING, SEARCH_DAYS_AHEAD} from '../searchChoices';
 import {because} from '../validation';
 import type {EndpointTable} from './endpoint';
 import {
     cursorField,
+    dateField,
     idField,
     latField,
     limitField,
@@ -72,12 +73,22 @@ export const searchQuery = z.object({
     lat: queryNumber(latField),
     lon: queryNumber(lonField),
     radiusKm: queryNumber(z.number().min(RADIUS_KM.min).max(RADIUS_KM.max)).default(RADIUS_KM.default),
+    date: dateField.optional().describe(`From today, which is the default, to ${SEARCH_DAYS_AHEAD} days ahead`),
     filters: jsonField
         .pipe(filtersSchema)
         .default({})
         .describe(`JSON with any of ${filterFields.map(([key]) => key).join(', ')}`),
 });
 export type Search = z.infer<typeof searchQuery>;
+
+/** What every answer to a search starts with. */
+export const searchAnswerFields = {
+    date: z.string(),
+    correctedText: z
+        .string()
+        .optional()
+        .describe('Given when nothing around answered the wish as it was typed: the answer is for this text'),
+};
 
 export const nearbyItemSchema = z.object({
     restaurant: restaurantSchema,
@@ -95,11 +106,13 @@ const countsSchema = z
     .describe('The total with that group set to that value alone; zeros are left out');
 export type Counts = z.infer<typeof countsSchema>;
 
-const nearbyPageSchema = listOf(nearbyItemSchema).extend({date: z.string(), total: z.number(), counts: countsSchema});
+const menuListSchema = listOf(nearbyItemSchema).extend({...searchAnswerFields, total: z.number()});
+const nearbyPageSchema = menuListSchema.extend({counts: countsSchema});
 export type NearbyPage = z.infer<typeof nearbyPageSchema>;
 
 const alternativesSchema = z.object({
-    date: z.string(),
+    ...searchAnswerFields,
+    days: z.record(z.string(), z.number()).describe('The total on each date that can be searched, zeros included'),
     radiusKm: countByValue.describe('The total at each radius on offer, under the same filters'),
     maxPrice: countByValue.describe('The total at each budget on offer, under the other filters'),
     without: countByValue.describe('For each filter group that is set, the total without it'),
@@ -111,33 +124,65 @@ const pinSchema = z.object({
     lat: z.number(),
     lon: z.number(),
     count: z.number(),
-    price: z.number().describe('The lowest, in a cluster'),
+    price: z.number().describe('The lowest, in a cluster. With `anyPrice`, formulas and mains count'),
     restaurantIds: z.array(z.string()).describe('Given for one menu, or for a cluster that no zoom splits'),
     expansionZoom: z.number().nullable().describe('The zoom at which a cluster splits'),
 });
 export type Pin = z.infer<typeof pinSchema>;
 
+const boundsSchema = z.object({west: z.number(), south: z.number(), east: z.number(), north: z.number()});
+export type Bounds = z.infer<typeof boundsSchema>;
+
+const pinsQuery = searchQuery.extend({
+    zoom: queryNumber(z.number().int().min(0).max(MAX_MAP_ZOOM)),
+    west: queryNumber(lonField).default(-180),
+    south: queryNumber(latField).default(-90),
+    east: queryNumber(lonField).default(180),
+    north: queryNumber(latField).default(90),
+});
+
+const pageFields = {limit: limitField(30), cursor: cursorField};
+const sortField = z
+    .enum(LIST_ORDERS)
+    .default('distance')
+    .describe("Nearest, cheapest, most liked or the caller's favourites first; then by distance");
+
+const foundRestaurantSchema = nearbyItemSchema.extend({
+    menu: menuSchema.nullable(),
+    postsRegularly: z
+        .boolean()
+        .describe(`It had a menu on ${REGULAR_POSTING.menus} or more of the ${REGULAR_POSTING.days} days before today`),
+});
+
 export const nearbyEndpoints = {
     'GET /restaurants/nearby': {
-        summary: "Today's menus around a centre, nearest first; a cursor from another day gets 409",
-        query: searchQuery.extend({limit: limitField(30), cursor: cursorField}),
+        summary: "A day's menus around a centre; a cursor from another day gets 409",
+        query: searchQuery.extend({sort: sortField, ...pageFields}),
         response: nearbyPageSchema,
     },
     'GET /restaurants/nearby/alternatives': {
-        summary: 'What another radius, another budget or one filter less would give',
+        summary: 'What another day, another radius, another budget or one filter less would give',
         query: searchQuery,
         response: alternativesSchema,
     },
     'GET /restaurants/nearby/pins': {
         summary: 'The whole matching set as map pins, clustered for a zoom level',
-        query: searchQuery.extend({
-            zoom: queryNumber(z.number().int().min(0).max(MAX_MAP_ZOOM)),
-            west: queryNumber(lonField).default(-180),
-            south: queryNumber(latField).default(-90),
-            east: queryNumber(lonField).default(180),
-            north: queryNumber(latField).default(90),
+        query: pinsQuery,
+        response: listOf(pinSchema).extend({
+            ...searchAnswerFields,
+            total: z.number(),
+            bounds: boundsSchema.nullable().describe('Around the whole matching set, in view or not'),
         }),
-        response: listOf(pinSchema).extend({date: z.string(), total: z.number()}),
+    },
+    'GET /restaurants/nearby/pins/menus': {
+        summary: 'The menus that one pin stands for. Give the parameters that gave the pin, and its position',
+        query: pinsQuery.extend({
+            pinLat: queryNumber(latField),
+            pinLon: queryNumber(lonField),
+            sort: sortField,
+            ...pageFields,
+        }),
+        response: menuListSchema,
     },
     'GET /restaurants/nearby/match': {
         summary: 'Up to five matching menus, drawn at random',
@@ -147,6 +192,15 @@ export const nearbyEndpoints = {
                 .optional()
                 .describe('JSON: ids. Nothing is drawn, and the items are those of them that still match'),
         }),
-        response: listOf(nearbyItemSchema).extend({date: z.string(), total: z.number()}),
+        response: menuListSchema,
+    },
+    'GET /restaurants/search': {
+        summary: 'Restaurants around a centre, with a menu that day or not: regular posters first, then by distance',
+        query: searchQuery.extend({
+            q: textField(0, MAX_LENGTH.wish).optional().describe('A name or a wish, in place of `filters.text`'),
+            withoutMenu: z.stringbool().default(false).describe('Leaves out those that have a menu that day'),
+            ...pageFields,
+        }),
+        response: listOf(foundRestaurantSchema).extend({...searchAnswerFields, total: z.number()}),
     },
 } satisfies EndpointTable;

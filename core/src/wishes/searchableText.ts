@@ -1,5 +1,5 @@
 import type {Course} from '../api/menus';
-import type {Restaurant} from '../api/restaurants';
+import type {Restaurant, RestaurantWithMenu} from '../api/restaurants';
 import {dietsOf} from '../courses';
 import {foldedWords} from '../folding';
 import type {LabelKey} from './labels';
@@ -36,4 +36,8 @@ export function searchableText(
         ...courses.map(course => searchableName(course.name)),
         ...[...labels].map(labelMark),
     ].join('');
+}
+
+export function searchableTextOf({restaurant, menu}: RestaurantWithMenu): string {
+    return searchableText(restaurant, menu?.courses ?? []);
 }

@@ -1,6 +1,8 @@
 // Who is in "New for you".
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import type {Search} from '@dailymenu/core/api/nearby';
+import type {Day} from '../searchIndex/day';
+import {dateBit, FACT} from '../searchIndex/facts';
 import {ownedBy, type Row} from '../searchIndex/row';
 import {ruledOutAt, type History} from './history';
 
@@ -12,9 +14,13 @@ export interface SuggestionRequest {
 }
 
 /** Of the places that match, those to rank. */
-export function candidatesAmong(matching: Row[], {userId, history}: SuggestionRequest): Row[] {
+export function candidatesAmong(matching: Row[], {date}: Day, {userId, history}: SuggestionRequest): Row[] {
     const isOwn = ownedBy(userId);
-    return matching.filter(place => !isOwn(place) && (ruledOutAt(place, history)?.isStillRanked ?? true));
+    const bit = dateBit(date);
+    const isClosed = (place: Row): boolean => (place.get(FACT.closedDates) & bit) !== 0 && !place.menu;
+    return matching.filter(
+        place => !isOwn(place) && !isClosed(place) && (ruledOutAt(place, history)?.isStillRanked ?? true),
+    );
 }
 
 export function countSuggestions(candidates: Row[], history: History): number {

@@ -28,7 +28,7 @@ function readCursor(cursor: string, day: Day): PageStart {
 function widerRadiusKm(day: Day, request: SuggestionRequest): number | null {
     const hasSuggestions = (radiusKm: number): boolean => {
         const {matching} = day.restaurantsAround({...request.search, radiusKm});
-        return countSuggestions(candidatesAmong(matching, request), request.history) > 0;
+        return countSuggestions(candidatesAmong(matching, day, request), request.history) > 0;
     };
     return RADIUS_CHOICES_KM.find(choice => choice > request.search.radiusKm && hasSuggestions(choice)) ?? null;
 }
@@ -37,15 +37,18 @@ export async function discover(
     day: Day,
     histories: HistoryCache,
     userId: string,
-    {limit, cursor, only, ...search}: InputOf<'GET /discover'>['query'],
+    {limit, cursor, only, ...typed}: InputOf<'GET /discover'>['query'],
 ): Promise<Buffer> {
     const {date} = day;
     const start = cursor && !only ? readCursor(cursor, day) : undefined;
-    const request = {userId, search, history: await histories.historyOf(userId, start?.asOfMs)};
+    const history = await histories.historyOf(userId, start?.asOfMs);
+    const {search, correctedText} = day.correct(typed);
+    const request = {userId, search, history};
     const {cards, reasonOf, total, progress, next} = suggest(day, request, only ? {only} : {limit, start});
     return listAnswer<Omit<DiscoveryPage, 'items'>>(
         {
             date,
+            correctedText,
             total,
             progress,
             widerRadiusKm: total === 0 ? widerRadiusKm(day, request) : null,

@@ -25,6 +25,8 @@ export interface RuledOut {
 }
 
 export interface History {
+    /** The date that it stands on. */
+    today: string;
     /** By restaurant id. */
     ruledOut: Map<string, RuledOut>;
     /** The hashes of those ids, which a row gives without a wait for memory. */
@@ -51,7 +53,7 @@ export function toHistory(interactions: Interactions, today: string, asOfMs = In
     }
     const teachingTaste = interactions.teachingTaste.filter(bearsOnOrder);
     const latestMs = teachingTaste.reduce((latest, each) => Math.max(latest, 'atMs' in each ? each.atMs : 0), 0);
-    return {ruledOut, ruledOutHashes: new Set([...ruledOut.keys()].map(hashOf)), teachingTaste, latestMs};
+    return {today, ruledOut, ruledOutHashes: new Set([...ruledOut.keys()].map(hashOf)), teachingTaste, latestMs};
 }
 
 export function ruledOutAt(place: Row, {ruledOut, ruledOutHashes}: History): RuledOut | undefined {

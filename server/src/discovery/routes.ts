@@ -17,8 +17,8 @@ export function discoveryRoutes(
     database.changes.on('history', userIds => histories?.forget(userIds));
 
     route(app, 'GET /discover', async ({caller, query}) => {
-        const day = await searchIndex.today();
-        return discover(day, historiesOn(day.date), caller.userId, query);
+        const today = await searchIndex.today();
+        return discover(await searchIndex.dayOn(query.date), historiesOn(today.date), caller.userId, query);
     });
     route(app, 'POST /views', ({caller, body, write}) =>
         write(async db => recordView(db, await userOf(db, caller), body.restaurantId)),

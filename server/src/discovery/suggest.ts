@@ -4,7 +4,7 @@ import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import {LRUCache} from 'lru-cache';
 import type {Day} from '../searchIndex/day';
 import {dayNumber, FACT, hashOf} from '../searchIndex/facts';
-import {type Row} from '../searchIndex/row';
+import {amongIds, type Row} from '../searchIndex/row';
 import {candidatesAmong, countSuggestions, progressAmong, type SuggestionRequest} from './candidates';
 import {ruledOutAt, type History} from './history';
 import {bestLiked, mostLiked} from './likes';
@@ -69,9 +69,9 @@ function takePage(
     return {cards};
 }
 
-function pickNamed(day: Day, candidates: Row[], history: History, ids: string[]): Row[] {
-    const named = new Set(ids.map(id => day.restaurantsById.get(id)));
-    return candidates.filter(place => named.has(place.restaurant) && !ruledOutAt(place, history));
+function pickNamed(candidates: Row[], history: History, ids: string[]): Row[] {
+    const isNamed = amongIds(ids);
+    return candidates.filter(place => isNamed(place) && !ruledOutAt(place, history));
 }
 
 /** "New for you". It reads nothing but its arguments. */
@@ -83,15 +83,15 @@ export function suggest(day: Day, request: SuggestionRequest, wanted: Wanted): S
     const {all, matching} = day.restaurantsAround(search);
     const inTime =
         asOfMs === undefined ? matching : matching.filter(({restaurant}) => restaurant.createdAtMs <= asOfMs);
-    const candidates = candidatesAmong(inTime, request);
+    const candidates = candidatesAmong(inTime, day, request);
     const start = given ?? {
         offset: 0,
         asOfMs: Math.max(day.latestMs, history.latestMs),
         bestLiked: bestLiked(candidates, BEST_LIKED_COUNT).map(place => place.get(FACT.idHash)),
     };
     const inputs: RankingInputs = {
-        today: dayNumber(day.date),
-        newSinceMs: newSinceMs.memo(day.date),
+        today: dayNumber(history.today),
+        newSinceMs: newSinceMs.memo(history.today),
         taste: learnTaste(userId, history.teachingTaste, day),
         radiusM: radiusInMetres(search.radiusKm),
         bestLiked: start.bestLiked,
@@ -100,7 +100,7 @@ export function suggest(day: Day, request: SuggestionRequest, wanted: Wanted): S
     const mostLikedPlace = mostLiked(all);
     return {
         ...('only' in wanted
-            ? {cards: pickNamed(day, candidates, history, wanted.only)}
+            ? {cards: pickNamed(candidates, history, wanted.only)}
             : takePage(inOrder(candidates, inputs, asOfMs), history, start, wanted.limit)),
         total: countSuggestions(candidates, history),
         progress: progressAmong(all, request),

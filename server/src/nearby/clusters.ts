@@ -1,4 +1,4 @@
-import {RADIANS} from '@dailymenu/core/distance';
+import {RADIANS, type Position} from '@dailymenu/core/distance';
 import {type Row} from '../searchIndex/row';
 
 /** A pin needs a square of 64 pixels, and the world is 256 pixels wide at zoom 0. */
@@ -111,5 +111,14 @@ export class Clustering {
             }
         }
         return [...placed.values()];
+    }
+
+    /** In place of `finish`: the nearest cluster within a square of a position, since menus that come and go move a pin. */
+    finishAt({lat, lon}: Position): Cluster | undefined {
+        const [x, y] = [mapX(lon) * this.scale, mapY(lat) * this.scale];
+        const gapTo = (cluster: Cluster): number => Math.max(Math.abs(cluster.x - x), Math.abs(cluster.y - y));
+        return this.finish()
+            .filter(cluster => gapTo(cluster) < 1)
+            .sort((a, b) => gapTo(a) - gapTo(b))[0];
     }
 }

@@ -3,7 +3,7 @@ import {MENU_MATCH_CARDS} from '@dailymenu/core/searchChoices';
 import {randomInt} from 'node:crypto';
 import {listAnswer} from '../searchIndex/answers';
 import type {Day} from '../searchIndex/day';
-import {type Row} from '../searchIndex/row';
+import {amongIds, type Row} from '../searchIndex/row';
 
 function takeAtRandom(pool: Row[], wanted: number): Row[] {
     return Array.from({length: Math.min(wanted, pool.length)}).flatMap(() => pool.splice(randomInt(pool.length), 1));
@@ -11,16 +11,17 @@ function takeAtRandom(pool: Row[], wanted: number): Row[] {
 
 /** Draws from the whole matching set, and from the previous draw only to make up the number. */
 export function drawMenus(day: Day, query: InputOf<'GET /restaurants/nearby/match'>['query']): Buffer {
-    const matches = day.matchingMenus(query);
-    const head = {date: day.date, total: matches.length};
-    const named = (query.only ?? query.exclude).map(id => day.restaurantsById.get(id));
-    const namedMatches = matches.filter(({restaurant}) => named.includes(restaurant));
+    const {search, correctedText} = day.correct(query);
+    const matches = day.matchingMenus(search);
+    const head = {date: day.date, correctedText, total: matches.length};
+    const isNamed = amongIds(query.only ?? query.exclude);
     if (query.only) {
-        return listAnswer(head, namedMatches);
+        return listAnswer(head, matches.filter(isNamed));
     }
     const drawn = takeAtRandom(
-        matches.filter(({restaurant}) => !named.includes(restaurant)),
+        matches.filter(row => !isNamed(row)),
         MENU_MATCH_CARDS,
     );
-    return listAnswer(head, [...drawn, ...takeAtRandom(namedMatches, MENU_MATCH_CARDS - drawn.length)]);
+    const missing = MENU_MATCH_CARDS - drawn.length;
+    return listAnswer(head, missing === 0 ? drawn : [...drawn, ...takeAtRandom(matches.filter(isNamed), missing)]);
 }

@@ -1,4 +1,6 @@
 // What feeds the search index.
+import {addDays} from '@dailymenu/core/parisTime';
+import {REGULAR_POSTING} from '@dailymenu/core/searchChoices';
 import {isPublic} from '@dailymenu/core/visibility';
 import type {Reader} from '../database/access';
 import {presentMenu} from '../menus/present';
@@ -11,6 +13,7 @@ export function toListing(restaurant: RestaurantRow, menus: MenuRow[]): Listing 
     return {
         restaurant: presentRestaurant(restaurant),
         menus: menus.map(presentMenu),
+        recentMenus: 0,
         imported: restaurant.sourceKey !== null || !restaurant.claimed,
     };
 }
@@ -19,7 +22,7 @@ export async function readRestaurantIds(db: Reader): Promise<string[]> {
     return (await db.rows<{id: string}>('SELECT id FROM restaurants')).map(({id}) => id);
 }
 
-/** Of these restaurants, the ones that anyone may see, each with its visible menus of these consecutive dates. */
+/** Of these restaurants, the ones that anyone may see, each with its visible menus of these dates, from today on. */
 export async function readListings(db: Reader, ids: string[], dates: string[]): Promise<Map<string, Listing>> {
     const restaurants = await db.rows('SELECT * FROM restaurants WHERE id IN (:...ids)', {ids}, Restaurants);
     const listings = new Map(restaurants.filter(row => isPublic(row)).map(row => [row.id, toListing(row, [])]));
@@ -29,5 +32,17 @@ export async function readListings(db: Reader, ids: string[], dates: string[]): 
         Menus,
     );
     menus.forEach(menu => listings.get(menu.restaurantId)?.menus.push(presentMenu(menu)));
+    const today = dates[0] as string;
+    const recent = await db.rows<{restaurantId: string; count: number | string}>(
+        `SELECT "restaurantId", count(*) AS count FROM menus
+         WHERE "restaurantId" IN (:...ids) AND date >= :since AND date < :today AND ${MENU_IS_ON_SHOW} GROUP BY 1`,
+        {ids, since: addDays(today, -REGULAR_POSTING.days), today},
+    );
+    for (const {restaurantId, count} of recent) {
+        const listing = listings.get(restaurantId);
+        if (listing) {
+            listing.recentMenus = Number(count);
+        }
+    }
     return listings;
 }

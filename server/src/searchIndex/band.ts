@@ -1,5 +1,5 @@
 import {onSphere, type Position} from '@dailymenu/core/distance';
-import {COLUMNS} from '@dailymenu/core/filters';
+import {COLUMN_COUNT} from '@dailymenu/core/filters';
 import {bisect} from '../bisect';
 import type {CardStore, StoredCard} from './cardStore';
 import {FACT_COUNT} from './facts';
@@ -30,7 +30,7 @@ export class Band {
     readonly longitudes: number[] = [];
     readonly latitudes: number[] = [];
     readonly points = new NumberRows(Float64Array, 3);
-    readonly columns = new NumberRows(Int32Array, COLUMNS.length);
+    readonly columns = new NumberRows(Int32Array, COLUMN_COUNT);
     readonly facts = new NumberRows(Int32Array, FACT_COUNT);
     readonly restaurants: RestaurantEntry[] = [];
     readonly menus: (MenuEntry | null)[] = [];

@@ -1,8 +1,9 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Circle} from '@dailymenu/core/distance';
 import type {Filters} from '@dailymenu/core/filters';
-import {Matcher} from '@dailymenu/core/matching';
+import {Matcher, withCorrectedWish} from '@dailymenu/core/matching';
 import type {RestaurantEntry} from './band';
+import type {BandRecords} from './bandRecords';
 import {dateBit, FACT} from './facts';
 import type {Layer} from './layer';
 import type {Row} from './row';
@@ -18,7 +19,7 @@ export class Day {
         readonly menus: ReadOnlyLayer,
         /** Every restaurant, as if none had a menu. */
         private readonly restaurants: ReadOnlyLayer,
-        readonly restaurantsById: ReadonlyMap<string, RestaurantEntry>,
+        private readonly restaurantsById: ReadonlyMap<string, RestaurantEntry>,
     ) {}
 
     /** When the latest of its restaurants was added, or of its menus published. */
@@ -37,6 +38,11 @@ export class Day {
         return restaurant && (this.menus.rowOf(restaurant) ?? this.restaurants.rowOf(restaurant))?.cards();
     }
 
+    /** The search to make for what was typed, and the corrected wish if it differs. */
+    correct<Typed extends Search>(typed: Typed): {search: Typed; correctedText?: string} {
+        return withCorrectedWish(typed, this.searchableTexts(typed));
+    }
+
     matchingMenus(search: Search): Row[] {
         const matcher = new Matcher(search.filters);
         return this.menus.find(search, records => matcher.matches(records));
@@ -47,24 +53,36 @@ export class Day {
         const matcher = new Matcher(search.filters);
         const all: Row[] = [];
         const matching: Row[] = [];
-        // A restaurant with a menu is taken from the first layer, and passed over in the second.
-        for (const [layer, passedOver] of [
-            [this.menus, 0],
-            [this.restaurants, dateBit(this.date)],
-        ] as const) {
-            for (const records of layer.within(search)) {
-                const failing = matcher.failing(records);
-                for (let index = 0; index < records.length; index++) {
-                    const row = records.rowAt(index);
-                    if ((row.get(FACT.menuDates) & passedOver) === 0) {
-                        all.push(row);
-                        if (failing[index] === 0) {
-                            matching.push(row);
-                        }
+        for (const {records, passedOver} of this.bandsAround(search)) {
+            const failing = matcher.failing(records);
+            for (let index = 0; index < records.length; index++) {
+                const row = records.rowAt(index);
+                if ((row.get(FACT.menuDates) & passedOver) === 0) {
+                    all.push(row);
+                    if (failing[index] === 0) {
+                        matching.push(row);
                     }
                 }
             }
         }
         return {all, matching};
+    }
+
+    private *searchableTexts(circle: Circle): Generator<string> {
+        for (const {records, passedOver} of this.bandsAround(circle)) {
+            for (let index = 0; index < records.length; index++) {
+                const row = records.rowAt(index);
+                if ((row.get(FACT.menuDates) & passedOver) === 0) {
+                    yield row.searchableText;
+                }
+            }
+        }
+    }
+
+    /** A restaurant with a menu is in both layers. In the second, its `menuDates` has the bit that is passed over. */
+    private *bandsAround(circle: Circle): Generator<{records: BandRecords; passedOver: number}> {
+        yield* this.menus.within(circle).map(records => ({records, passedOver: 0}));
+        const passedOver = dateBit(this.date);
+        yield* this.restaurants.within(circle).map(records => ({records, passedOver}));
     }
 }

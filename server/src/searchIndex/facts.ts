@@ -1,7 +1,9 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import {mainDishTagsOf} from '@dailymenu/core/filters';
+import {servesLunchOn} from '@dailymenu/core/lunchDays';
 import {maskOf} from '@dailymenu/core/masks';
 import {toCents} from '@dailymenu/core/money';
+import {comparedPrice} from '@dailymenu/core/prices';
 import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
 import {crc32} from 'node:zlib';
 import {DAY_MS, MINUTE_MS} from '../clock';
@@ -20,6 +22,10 @@ export function dateBit(date: string): number {
     return 1 << (dayNumber(date) % 31);
 }
 
+function dateBits(dates: string[]): number {
+    return dates.reduce((mask, date) => mask | dateBit(date), 0);
+}
+
 /** What ordering and ranking read of a row without opening its cards. Each is a 32-bit integer. */
 const FACTS = {
     idHash: ({restaurant}) => hashOf(restaurant.id),
@@ -31,15 +37,19 @@ const FACTS = {
     /** When its manager added it, in minutes since 1970; 0 for an import. */
     addedAtMinute: ({restaurant, imported}) => (imported ? 0 : Date.parse(restaurant.createdAt) / MINUTE_MS),
     /** The `dateBit` of each of its menus. */
-    menuDates: ({menus}) => menus.reduce((mask, {date}) => mask | dateBit(date), 0),
+    menuDates: ({menus}) => dateBits(menus.map(({date}) => date)),
+    /** The `dateBit` of each held date on which it serves no lunch, unless it has a menu. */
+    closedDates: ({restaurant}, _, dates) => dateBits(dates.filter(date => !servesLunchOn(restaurant, date, false))),
+    recentMenus: ({recentMenus}) => recentMenus,
     openings: ({openings}) => openings?.total ?? 0,
     /** A `dayNumber`. */
     lastOpeningDay: ({openings}) => (openings ? dayNumber(openings.lastDate) : 0),
     openingsBeforeThatDay: ({openings}) => openings?.beforeLastDate ?? 0,
     mainDishTags: (_, menu) => maskOf(DISH_TAGS, mainDishTagsOf(menu?.courses)),
     priceCents: (_, menu) => toCents(menu?.price ?? 0),
+    lowestPriceCents: (_, menu) => toCents((menu && comparedPrice(menu, {anyPrice: true})) ?? 0),
     likeCount: (_, menu) => menu?.likeCount ?? 0,
-} satisfies Record<string, (listing: Listing, menu: Menu | null) => number>;
+} satisfies Record<string, (listing: Listing, menu: Menu | null, dates: string[]) => number>;
 
 /** Each fact's position in a row, for `Row.get`. */
 export const FACT = Object.fromEntries(Object.keys(FACTS).map((name, position) => [name, position])) as Record<
@@ -50,6 +60,6 @@ export const FACT = Object.fromEntries(Object.keys(FACTS).map((name, position) =
 const READERS = Object.values(FACTS);
 export const FACT_COUNT = READERS.length;
 
-export function factsOf(listing: Listing, menu: Menu | null): number[] {
-    return READERS.map(read => read(listing, menu));
+export function factsOf(listing: Listing, menu: Menu | null, dates: string[]): number[] {
+    return READERS.map(read => read(listing, menu, dates));
 }

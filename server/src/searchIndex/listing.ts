@@ -15,6 +15,8 @@ export interface Listing {
     restaurant: Restaurant;
     /** Those that anyone may see, of the dates that the index asked for. */
     menus: Menu[];
+    /** On how many of the days that tell a regular poster it had a menu. */
+    recentMenus: number;
     /** From a file, or left without a manager: its creation date is not that of an opening. */
     imported: boolean;
     /** Absent until somebody opens it. */

@@ -1,5 +1,5 @@
 import type {Menu} from '@dailymenu/core/api/menus';
-import {columnValues} from '@dailymenu/core/matching';
+import {columnValues} from '@dailymenu/core/filters';
 import type {MenuEntry, RestaurantEntry} from './band';
 import {CardStore} from './cardStore';
 import {Day} from './day';
@@ -13,9 +13,10 @@ export class ListingStore {
     private readonly restaurantsById = new Map<string, RestaurantEntry>();
     private readonly restaurants = new Layer(this.cards);
     private readonly menusByDate = new Map<string, Layer>();
+    private heldDates: string[] = [];
 
     get dates(): string[] {
-        return [...this.menusByDate.keys()].sort();
+        return this.heldDates;
     }
 
     /** Of a date that is held. */
@@ -25,6 +26,7 @@ export class ListingStore {
 
     /** Lets the other dates go. A new date has no menu until its restaurants are set again. */
     holdDates(dates: string[]): void {
+        this.heldDates = dates;
         for (const [date, menus] of this.menusByDate) {
             if (!dates.includes(date)) {
                 menus.clear();
@@ -52,12 +54,13 @@ export class ListingStore {
         const {id, lat, lon, createdAt} = listing.restaurant;
         const {ownFields, commonFields} = this.cards.addRestaurant(listing.restaurant);
         const restaurant = {id, lat, lon, createdAtMs: Date.parse(createdAt), ownFields, commonFields};
+        const {dates} = this;
         const addRow = (layer: Layer | undefined, menu: Menu | null): void =>
             layer?.add({
                 restaurant,
                 menu: menu && this.addMenu(menu),
                 columns: columnValues(listing.restaurant, menu),
-                facts: factsOf(listing, menu),
+                facts: factsOf(listing, menu, dates),
             });
         this.restaurantsById.set(id, restaurant);
         addRow(this.restaurants, null);

@@ -1,7 +1,9 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import type {Restaurant, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
-import {searchableText} from '@dailymenu/core/wishes/searchableText';
+import type {Filters} from '@dailymenu/core/filters';
+import {REGULAR_POSTING} from '@dailymenu/core/searchChoices';
+import {searchableTextOf} from '@dailymenu/core/wishes/searchableText';
 import type {Band, MenuEntry, RestaurantEntry} from './band';
 import {FACT, hashOf} from './facts';
 
@@ -36,7 +38,7 @@ export class Row implements Position {
     }
 
     get searchableText(): string {
-        return (this.band.searchableTexts[this.index] ??= textOf(this.cards()));
+        return (this.band.searchableTexts[this.index] ??= searchableTextOf(this.cards()));
     }
 
     cards(): RestaurantWithMenu {
@@ -53,8 +55,19 @@ export class Row implements Position {
     }
 }
 
-function textOf({restaurant, menu}: RestaurantWithMenu): string {
-    return searchableText(restaurant, menu?.courses ?? []);
+/** Its `comparedPrice`. */
+export function comparedPriceCents(row: Row, {anyPrice}: Filters): number {
+    return row.get(anyPrice ? FACT.lowestPriceCents : FACT.priceCents);
+}
+
+export function postsRegularly(row: Row): boolean {
+    return row.get(FACT.recentMenus) >= REGULAR_POSTING.menus;
+}
+
+/** Tells the restaurants that have one of these ids. */
+export function amongIds(ids: string[]): (row: Row) => boolean {
+    const [known, hashes] = [new Set(ids), new Set(ids.map(hashOf))];
+    return row => hashes.has(row.get(FACT.idHash)) && known.has(row.restaurant.id);
 }
 
 /** Tells the restaurants of that user. The hash spares opening the cards of nearly all the others. */

@@ -1,23 +1,26 @@
 import {addDays, parisDate} from '@dailymenu/core/parisTime';
+import {SEARCH_DAYS_AHEAD} from '@dailymenu/core/searchChoices';
 import {setImmediate as letRequestsThrough} from 'node:timers/promises';
 import {MINUTE_MS, oncePer, type Clock} from '../clock';
 import type {Reader} from '../database/access';
 import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
+import {Refusal} from '../refusal';
 import type {Day} from './day';
 import type {Listing, OpeningCount} from './listing';
 import {ListingStore} from './listingStore';
 
 /** Few enough restaurants to read in some milliseconds, during which no request is answered. */
 const SLICE = 100;
-/** Tomorrow's menus are held beside today's, so that midnight keeps nobody waiting. */
-const DAYS_HELD = 2;
+const DAYS_SEARCHED = 1 + SEARCH_DAYS_AHEAD;
+/** One more, so that midnight keeps nobody waiting. */
+const DAYS_HELD = DAYS_SEARCHED + 1;
 
 /** How the subjects feed the index. */
 export interface IndexSource {
     /** Of every restaurant, visible or not. */
     readIds(db: Reader): Promise<string[]>;
-    /** By id, those of these restaurants that anyone may see. */
+    /** By id, those of these restaurants that anyone may see. The dates run from today. */
     readListings(db: Reader, ids: string[], dates: string[]): Promise<Map<string, Listing>>;
     readOpenings(db: Reader, ids: string[]): Promise<Map<string, OpeningCount>>;
 }
@@ -39,15 +42,23 @@ export class SearchIndex {
         database.changes.on('restaurant', ids => this.refreshInSlices(ids), source.readIds);
     }
 
-    /** Today's restaurants and menus. Use it at once: it is no longer kept up when its day has passed. */
-    async today(): Promise<Day> {
-        for (;;) {
-            const date = this.dateAt(this.clock());
-            if (this.loadedDates.includes(date)) {
-                return this.store.day(date);
-            }
-            await this.keepUpWithDate();
+    /** Today's restaurants and menus. Use a day at once: it is no longer kept up when it has passed. */
+    today(): Promise<Day> {
+        return this.dayOn(undefined);
+    }
+
+    /** Refuses a date that cannot be searched. */
+    async dayOn(date: string | undefined): Promise<Day> {
+        const dates = await this.searchedDates();
+        if (date && !dates.includes(date)) {
+            throw new Refusal(422, 'validation.searchDate', {field: 'date', values: {count: SEARCH_DAYS_AHEAD}});
         }
+        return this.store.day(date ?? (dates[0] as string));
+    }
+
+    /** Each that can be searched, from today. */
+    async days(): Promise<Day[]> {
+        return (await this.searchedDates()).map(date => this.store.day(date));
     }
 
     /** Reads everything, unless that has been done today. Callers share one load. */
@@ -55,6 +66,16 @@ export class SearchIndex {
         const today = this.dateAt(this.clock());
         if (this.lastLoadedOn !== today) {
             await (this.loading ??= this.load(today).finally(() => (this.loading = undefined)));
+        }
+    }
+
+    private async searchedDates(): Promise<string[]> {
+        for (;;) {
+            const first = this.loadedDates.indexOf(this.dateAt(this.clock()));
+            if (first >= 0 && first + DAYS_SEARCHED <= this.loadedDates.length) {
+                return this.loadedDates.slice(first, first + DAYS_SEARCHED);
+            }
+            await this.keepUpWithDate();
         }
     }
 

@@ -173,6 +173,9 @@ test.each([
     ['', {radiusKm: 0.4}, 'radiusKm'],
     ['/alternatives', {radiusKm: 10.1}, 'radiusKm'],
     ['', {limit: 101}, 'limit'],
+    ['', {sort: 'name'}, 'sort'],
+    ['', {date: '2027-02-30'}, 'date'],
+    ['', {filters: {diets: ['meat']}}, 'filters.diets.0'],
     ['', {cursor: 'nonsense'}, 'cursor'],
     ['', {filters: {cuisines: ['martian']}}, 'filters.cuisines.0'],
     ['', {filters: {maxPrice: -1}}, 'filters.maxPrice'],
@@ -185,6 +188,64 @@ test.each([
 
     expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
     expect(body.message).toContain(field);
+});
+
+test.each([
+    '/restaurants/nearby',
+    '/restaurants/nearby/alternatives',
+    '/restaurants/nearby/pins',
+    '/restaurants/nearby/match',
+    '/restaurants/search',
+    '/discover',
+])('%s takes a date from today to seven days ahead', async path => {
+    const answerFor = async date => {
+        const {status, body} = await manager.get(`${path}?${searching({date, zoom: 12})}`);
+        return [status, body.date ?? Object.keys(body.fields)];
+    };
+
+    expect(await answerFor('2027-03-16')).toEqual([200, '2027-03-16']);
+    expect(await answerFor('2027-03-17')).toEqual([422, ['date']]);
+    expect(await answerFor('2027-03-08')).toEqual([422, ['date']]);
+});
+
+test('just after midnight, the new last day is there without a wait for the daily load', async () => {
+    await open('Far ahead', {}, {date: '2027-03-17'});
+    await server.setTime('2027-03-09T23:00:01Z');
+
+    expect(await names({date: '2027-03-17'})).toEqual(['Far ahead']);
+});
+
+test('a slip is corrected only when nothing around answers the wish, a restaurant without a menu included', async () => {
+    await open('Le Canard', {}, {courses: [{type: 'main', name: 'Magret', dishTags: []}]});
+    const wish = {filters: {text: 'margret'}};
+    expect(await get('', wish)).toMatchObject({total: 1, correctedText: 'magret'});
+    expect(await get('', {filters: {text: 'magret', maxPrice: 1}})).not.toHaveProperty('correctedText');
+
+    await manager.createRestaurant({name: 'Chez Margret', ...northOf(here, 900)});
+    const answer = await get('', wish);
+
+    expect([answer.total, answer.correctedText]).toEqual([0, undefined]);
+});
+
+test('restaurants are found by name with or without a menu, regular posters first', async () => {
+    const create = (name, metres) => manager.createRestaurant({name, ...northOf(here, metres)});
+    const [, once, regular] = [await create('Muet', 100), await create('Une fois', 200), await create('Régulier', 300)];
+    await manager.ok('PATCH', `/restaurants/${(await create('Fermé', 50)).id}`, {closed: true});
+    await manager.publish(once, {date: '2027-03-12'});
+    for (const date of [TODAY, TOMORROW, '2027-03-11']) {
+        await manager.publish(regular, {date});
+    }
+    await server.setTime('2027-03-12T09:00:00Z');
+    const find = query => manager.ok('GET', `/restaurants/search?${searching({...here, ...query})}`);
+
+    expect((await find({})).items).toMatchObject([
+        {restaurant: {name: 'Régulier'}, menu: null, distanceM: 300, postsRegularly: true},
+        {restaurant: {name: 'Une fois'}, menu: {date: '2027-03-12'}, postsRegularly: false},
+        {restaurant: {name: 'Muet'}, menu: null},
+    ]);
+    expect(namesIn(await find({withoutMenu: true}))).toEqual(['Régulier', 'Muet']);
+    expect(namesIn(await find({q: 'regul'}))).toEqual(['Régulier']);
+    expect(namesIn(await find({q: 'fermé'}))).toEqual([]);
 });
 
 test('Nearby needs a sign-in', async () => {

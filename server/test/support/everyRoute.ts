@@ -103,6 +103,11 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     'GET /restaurants/nearby': [members(200), () => search(firstPage().query)],
     'GET /restaurants/nearby/alternatives': [members(200), () => search()],
     'GET /restaurants/nearby/pins': [members(200), () => search({zoom: 14, west: 4, south: 45, east: 5, north: 46})],
+    'GET /restaurants/nearby/pins/menus': [
+        members(200),
+        () => search({zoom: 14, pinLat: CENTRE.lat, pinLon: CENTRE.lon, sort: 'favourites'}),
+    ],
+    'GET /restaurants/search': [members(200), () => search({q: 'Chez', ...firstPage().query})],
     'GET /restaurants/nearby/match': [members(200), ({restaurant}) => search({exclude: [restaurant.id]})],
     'GET /discover': [members(200), () => search(firstPage().query)],
     'POST /views': [members(204), ({restaurant}) => ({body: {restaurantId: restaurant.id}})],

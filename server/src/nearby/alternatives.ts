@@ -1,0 +1,30 @@
+import type {Alternatives, Search} from '@dailymenu/core/api/nearby';
+import {AlternativesCounter} from '@dailymenu/core/counting';
+import {RADIUS_KM} from '@dailymenu/core/limits';
+import {Matcher} from '@dailymenu/core/matching';
+import type {Day} from '../searchIndex/day';
+
+/** What that day's list would give. */
+function totalOn(day: Day, typed: Search): number {
+    const bands = day.menus.within(typed);
+    if (bands.length === 0) {
+        return 0;
+    }
+    const matcher = new Matcher(day.correct(typed).search.filters);
+    return bands.reduce((total, records) => total + matcher.matches(records).length, 0);
+}
+
+export function listAlternatives(day: Day, days: Day[], typed: Search): Alternatives {
+    const widest = {...typed, radiusKm: RADIUS_KM.max};
+    const inRadius = day.correct(typed);
+    // A slip that nothing in the radius can correct must not hide what a wider radius would find.
+    const {search, correctedText} = inRadius.correctedText ? inRadius : day.correct(widest);
+    const counter = new AlternativesCounter(search.filters, typed.radiusKm);
+    day.menus.within(widest).forEach(records => counter.add(records));
+    return {
+        date: day.date,
+        correctedText,
+        days: Object.fromEntries(days.map(each => [each.date, totalOn(each, typed)])),
+        ...counter.alternatives(),
+    };
+}

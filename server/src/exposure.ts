@@ -15,7 +15,9 @@ export function assertSafeToServe(settings: Settings, host: string): void {
     if (settings.SMTP_URL && !settings.MAIL_FROM) {
         throw new Error('SMTP_URL needs MAIL_FROM, the address that sign-in codes come from');
     }
-    if (isLoopback(host) && (!settings.PUBLIC_URL || isLoopback(new URL(settings.PUBLIC_URL).hostname))) {
+    const publicUrl = settings.PUBLIC_URL && new URL(settings.PUBLIC_URL);
+    const isPublished = publicUrl && !isLoopback(publicUrl.hostname);
+    if (isLoopback(host) && !isPublished) {
         return;
     }
     if (isUnguarded(settings)) {
@@ -23,5 +25,10 @@ export function assertSafeToServe(settings: Settings, host: string): void {
     }
     if (settings.mode === 'live' && !settings.SMTP_URL) {
         throw new Error('Set SMTP_URL and MAIL_FROM to serve beyond this machine: nobody could get a sign-in code');
+    }
+    // This server speaks no HTTPS, and nobody else reaches its loopback.
+    const hasProxy = isPublished && (publicUrl.protocol === 'https:' || isLoopback(host));
+    if (settings.mode === 'live' && hasProxy && settings.TRUST_PROXY.length === 0) {
+        throw new Error("Set TRUST_PROXY to your proxy's address: all visitors would count as one for the rate limits");
     }
 }

@@ -11,6 +11,7 @@ const commaList = z
 const environmentSchema = z.object({
     DATA_DIR: z.string().default('dailymenu-data'),
     DATABASE_URL: z.url({protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address'}).optional(),
+    DATABASE_MAX_GB: z.coerce.number('must be a number, such as 50').positive('must be over 0').optional(),
     PUBLIC_URL: z
         .url({protocol: /^https?$/, abort: true, error: 'must be an http:// or https:// address'})
         .transform(url => new URL(url))
@@ -83,5 +84,8 @@ export function readSettings(environment: NodeJS.ProcessEnv, options: CommandOpt
         throw new Error(parsed.error.issues.map(issue => `${String(issue.path[0])} ${issue.message}`).join('; '));
     }
     const {DATA_DIR, DATABASE_URL, ...rest} = parsed.data;
+    if (DATABASE_URL && options.data !== undefined) {
+        throw new Error('--data and DATABASE_URL name two databases: drop --data, or unset DATABASE_URL');
+    }
     return {...rest, mode, database: locateDatabase(mode, resolve(options.data ?? DATA_DIR), DATABASE_URL)};
 }

@@ -151,8 +151,11 @@ test.runIf(onPostgres || canLimitFiles)('a full disk refuses writes whole, until
     expect(await rename('Jamais')).toMatchObject(UNAVAILABLE);
     expect((await manager.ok('GET', `/restaurants/${restaurant.id}`)).restaurant).toEqual(restaurant);
     await until(() => server.printed.some(line => /"cause":"(SQLITE_IOERR_WRITE|53100)"/.test(line)));
+    const health = async path => (await manager.get(path)).status;
+    expect([await health('/health'), await health('/health/reads')]).toEqual([503, 200]);
 
     await makeRoom();
+    expect(await health('/health')).toBe(200);
     expect((await rename('Le Retour')).status).toBe(200);
     expect(await listedName()).toBe('Le Retour');
 });

@@ -22,29 +22,37 @@ async function openOnSlowDisk() {
         return new Promise((resolve, reject) => flushes.push({inode: fstatSync(this.fd).ino, resolve, reject}));
     });
     const write = () => database.write(async db => db.changed('history', 'someone'));
-    return {database, file, flushes, write};
+    const committed = async () =>
+        (await database.read(db => db.rows("SELECT id FROM changes WHERE kind = 'history'"))).length;
+    return {database, file, flushes, write, committed};
 }
 
 test('a write is acknowledged once the log is on the disk, and meanwhile holds nothing up', async () => {
-    const {database, file, flushes, write} = await openOnSlowDisk();
+    const {file, flushes, write, committed} = await openOnSlowDisk();
     const acknowledged = vi.fn();
 
-    const writes = [write().then(acknowledged), write().then(acknowledged)];
-    await vi.waitUntil(() => flushes.length === 2);
-    expect(await database.read(db => db.rows('SELECT id FROM changes'))).toHaveLength(2);
+    const writes = [1, 2, 3].map(() => write().then(acknowledged));
+    await vi.waitUntil(async () => (await committed()) === 3);
     expect(acknowledged).not.toHaveBeenCalled();
 
-    flushes.forEach(flush => flush.resolve());
+    flushes[0].resolve();
+    await vi.waitUntil(() => flushes[1] && acknowledged.mock.calls.length > 0);
+    expect(acknowledged).toHaveBeenCalledOnce();
+    flushes[1].resolve();
     await Promise.all(writes);
     expect(flushes.map(flush => flush.inode)).toEqual(Array(2).fill(statSync(`${file}-wal`).ino));
 });
 
-test('a write that the disk cannot keep is not acknowledged', async () => {
-    const {flushes, write} = await openOnSlowDisk();
+test('once a flush has failed, no write is acknowledged or taken, though the disk would say yes', async () => {
+    const {database, flushes, write, committed} = await openOnSlowDisk();
 
-    const written = write();
-    await vi.waitUntil(() => flushes[0]);
+    const inHand = Promise.allSettled([write(), write()]);
+    await vi.waitUntil(async () => (await committed()) === 2);
     flushes[0].reject(Object.assign(new Error('i/o error'), {code: 'EIO'}));
+    (await vi.waitUntil(() => flushes[1])).resolve();
 
-    await expect(written).rejects.toThrow(DatabaseUnavailable);
+    expect(await inHand).toMatchObject(Array(2).fill({reason: {code: 'EIO'}}));
+    await expect(write()).rejects.toThrow(DatabaseUnavailable);
+    await expect(database.assertWritable()).rejects.toThrow(DatabaseUnavailable);
+    expect(await committed()).toBe(2);
 });

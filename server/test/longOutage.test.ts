@@ -32,8 +32,9 @@ test('a server that was cut off for days learns of the changes that were pruned 
     await manager.ok('PATCH', `/restaurants/${id}`, {name: 'Après'});
     await dailymenu(['import', 'addresses', packageFile('server/test/fixtures/addresses-ban.csv')], server.env);
     now = new Date(Math.max(Date.now(), server.context.clock().getTime()) + 3 * DAY_MS);
+    await server.database.write(async db => db.changed('history', 'someone'));
     await cutOff.write(pruneChanges);
-    expect(await cutOff.read(db => db.rows('SELECT id FROM changes'))).toEqual([]);
+    expect(await cutOff.read(db => db.rows('SELECT kind FROM changes'))).toEqual([{kind: 'history'}]);
     await cutOff.changes.catchUp();
 
     expect(await known()).toEqual(['Après', true]);

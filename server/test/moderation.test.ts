@@ -56,7 +56,7 @@ test("transfer makes a manager of the new owner, and counts the former owner's l
     const {restaurant, menu} = await manager.openWithMenu();
     await manager.ok('PUT', `/menus/${menu.id}/like`);
 
-    expect((await dailymenu(['transfer', restaurant.id, 'next@example.com'], server.env)).code).toBe(0);
+    expect((await dailymenu(['transfer', restaurant.id, 'next@example.com', '--create'], server.env)).code).toBe(0);
 
     const next = await signIn(server, 'next@example.com');
     expect(next.user.roles).toContain('manager');

@@ -61,12 +61,20 @@ test("the sample's restaurants accept a booking by themselves", async () => {
     expect((await diner.ok('GET', '/me/bookings')).items).toMatchObject([{status: 'accepted'}]);
 });
 
+const MAIL = {SMTP_URL: 'smtp://localhost', MAIL_FROM: 'menus@example.com'};
+const RELEASED_BACKUP = `${import.meta.dirname}/releases/0.1.0/backup.gz`;
+
 test.each([
     [['serve', '--host', '0.0.0.0'], {}, 'SMTP_URL'],
     [['serve'], {PUBLIC_URL: 'https://menus.example.com'}, 'SMTP_URL'],
     [['serve', '--stand-in', '--host', '0.0.0.0'], {}, 'loopback only'],
     [['serve', '--sample', '--host', '0.0.0.0'], {RATE_LIMITS: 'off'}, 'loopback only'],
     [['serve'], {DATABASE_URL: 'mysql://localhost/menus'}, 'DATABASE_URL'],
+    [['serve', '--data', 'trial'], {DATABASE_URL: 'postgres://localhost/live'}, 'two databases'],
+    [['restore', RELEASED_BACKUP, '--data', 'trial'], {DATABASE_URL: 'postgres://localhost/live'}, 'two databases'],
+    [['serve'], {...MAIL, PUBLIC_URL: 'https://menus.example.com'}, 'TRUST_PROXY'],
+    [['serve'], {...MAIL, PUBLIC_URL: 'http://menus.example.com'}, 'TRUST_PROXY'],
+    [['serve'], {DATABASE_MAX_GB: 'much'}, 'DATABASE_MAX_GB'],
     [['serve'], {TILE_URL: 'https://tiles.example.com'}, 'TILE_URL'],
     [['grant', 'moderator', 'someone@example.com'], {}, 'no database'],
 ])('%j with %j fails in one line, and creates nothing', async (args, env, cause) => {

@@ -6,7 +6,7 @@ import {SERVER_URL} from './serverUrl';
 /** Feeds react-query's online and focus managers, which the rest of the app reads. */
 export function watchConnection(): void {
     NetInfo.configure({
-        reachabilityUrl: `${SERVER_URL}/health`,
+        reachabilityUrl: `${SERVER_URL}/health/reads`,
         // Any answer will do: a server in trouble is no reason to tell users that they are offline.
         reachabilityTest: async () => true,
         useNativeReachability: false,

@@ -10,17 +10,26 @@ interface Access extends Caller {
 
 const ACCESS_LIFE_MS = HOUR_MS;
 
-/** Tells who holds an access token, from memory after the first time, and forgets as soon as a sign-in ends. */
+/** Tells who holds an access token, from memory after the first time, and forgets as soon as it is withdrawn. */
 export class Authenticator implements TokenChecker {
     // With `max`, it would take room for them all from the start.
-    private readonly known = new LRUCache<string, Access>({maxSize: 100_000, sizeCalculation: () => 1});
+    private readonly known = new LRUCache<string, Access>({
+        maxSize: 100_000,
+        sizeCalculation: () => 1,
+        dispose: ({userId}, token) => this.unlist(userId, token),
+    });
+    private readonly tokensByUser = new Map<string, Set<string>>();
     private endings = 0;
 
     constructor(
         private readonly database: Database,
         private readonly clock: Clock,
     ) {
-        database.changes.on('sign-ins', userIds => this.forget(new Set(userIds)));
+        database.changes.on(
+            'sign-ins',
+            userIds => this.forget(userIds),
+            () => this.forget([...this.tokensByUser.keys()]),
+        );
     }
 
     recall(accessToken: string): Caller | null | undefined {
@@ -57,16 +66,25 @@ export class Authenticator implements TokenChecker {
         // A sign-in that ended during the query may be this one.
         if (this.endings === endingsBefore) {
             this.known.set(accessToken, access);
+            this.tokensByUser.set(
+                access.userId,
+                (this.tokensByUser.get(access.userId) ?? new Set<string>()).add(accessToken),
+            );
         }
         return access;
     }
 
-    private forget(userIds: Set<string>): void {
+    private forget(userIds: string[]): void {
         this.endings += 1;
-        for (const [token, {userId}] of this.known.entries()) {
-            if (userIds.has(userId)) {
-                this.known.delete(token);
-            }
+        for (const userId of userIds) {
+            this.tokensByUser.get(userId)?.forEach(token => this.known.delete(token));
+        }
+    }
+
+    private unlist(userId: string, token: string): void {
+        const tokens = this.tokensByUser.get(userId);
+        if (tokens?.delete(token) && tokens.size === 0) {
+            this.tokensByUser.delete(userId);
         }
     }
 }

@@ -79,6 +79,7 @@ export async function refreshSession(db: Writer, refreshToken: string, userId?: 
         )`,
         {id: session.id, hash},
     );
+    db.changed('sign-ins', session.userId);
     await db.update(Sessions, {id: session.id}, {refreshedAt: db.now.toISOString()});
     return issueTokens(db, session, hash);
 }

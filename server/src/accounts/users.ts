@@ -7,8 +7,12 @@ import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
 import {Sessions, SignInCodes, Users, type UserRow} from './tables';
 
+export function findUser(db: Reader, email: string): Promise<UserRow | null> {
+    return db.findOneBy(Users, {email});
+}
+
 export async function findOrCreateUser(db: Writer, email: string): Promise<UserRow> {
-    const known = await db.findOneBy(Users, {email});
+    const known = await findUser(db, email);
     if (known) {
         return known;
     }
@@ -41,6 +45,14 @@ export async function userOf(db: Reader, caller: Caller, role?: Exclude<Role, 'd
 
 export async function grantRole(db: Writer, user: UserRow, granted: Role): Promise<void> {
     await db.update(Users, {id: user.id}, {roles: ROLES.filter(role => role === granted || user.roles.includes(role))});
+}
+
+export async function revokeRole(db: Writer, user: UserRow, revoked: Role): Promise<void> {
+    await db.update(Users, {id: user.id}, {roles: user.roles.filter(role => role !== revoked)});
+}
+
+export function listModerators(db: Reader): Promise<UserRow[]> {
+    return db.rows(`SELECT * FROM users WHERE roles LIKE '%"moderator"%' ORDER BY email`, {}, Users);
 }
 
 export async function changeUser(db: Writer, caller: Caller, {roles: chosen, ...changes}: UserChanges): Promise<void> {

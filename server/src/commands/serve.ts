@@ -2,7 +2,6 @@ import {InvalidArgumentError, Option, type Command} from 'commander';
 import {describeLocation} from '../database/dataSource';
 import {startServer} from '../server';
 import {readSettings, type CommandOptions} from '../settings';
-import {tuneNode} from './tuneNode';
 import {databaseCommand} from './withDatabase';
 
 function parsePort(typed: string): number {
@@ -14,7 +13,6 @@ function parsePort(typed: string): number {
 
 async function serve({host, port, ...options}: CommandOptions & {host: string; port: number}): Promise<void> {
     const settings = readSettings(process.env, options);
-    tuneNode();
     const server = await startServer(settings, {host, port});
     for (const signal of ['SIGTERM', 'SIGINT']) {
         process.on(signal, () => void server.stop());

@@ -6,12 +6,15 @@ type Writes = 'insert' | 'upsert' | 'update' | 'increment' | 'delete';
 /**
  * What other parts of this process, and other processes, may hold in memory:
  * - `restaurant`: a restaurant, its menus or their likes, by the restaurant's id;
- * - `sign-ins`: the sign-ins of a user, some of which have ended;
+ * - `sign-ins`: the sign-ins of a user, some of which have ended or lost a token;
  * - `history`: what a user has opened, dismissed, favourited, liked or booked;
  * - `notifications`: what waits to be delivered;
- * - `addresses`: the imported streets of a town.
+ * - `addresses`: the imported streets of a town;
+ * - `everything`: the database was created, migrated or restored;
+ * - `nothing`: a trial of whether writes work.
  */
-export type ChangeKind = 'restaurant' | 'sign-ins' | 'history' | 'notifications' | 'addresses';
+export type ChangeKind =
+    'restaurant' | 'sign-ins' | 'history' | 'notifications' | 'addresses' | 'everything' | 'nothing';
 
 /** There are two ways to ask: TypeORM's finders, and `rows` for what they cannot say. */
 export interface Reader extends Pick<EntityManager, Reads> {

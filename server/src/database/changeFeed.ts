@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {isDeepStrictEqual} from 'node:util';
 import {DAY_MS, timestampBefore} from '../clock';
 import type {ChangeKind, Reader, Writer} from './access';
 import {inBatches} from './batches';
@@ -8,15 +9,18 @@ export interface Change {
     key: string;
 }
 
-type Listener = (keys: string[]) => void | Promise<void>;
-type KeyReader = (db: Reader) => Promise<string[]>;
+type StoredChange = Change & {id: string; createdAt: string};
+
+interface Follower {
+    kind: ChangeKind;
+    listener: (keys: string[]) => void | Promise<void>;
+    reload: () => void | Promise<void>;
+}
 
 const READ_AT_ONCE = 500;
 const KEPT_MS = 2 * DAY_MS;
-/** After so long without the database, some changes may have been pruned unseen. */
-const LONG_OUTAGE_MS = KEPT_MS / 2;
 
-export async function recordChanges(db: Writer, changes: Change[]): Promise<void> {
+export async function recordChanges(db: Reader, changes: Change[]): Promise<void> {
     const createdAt = db.now.toISOString();
     for (const batch of inBatches(changes)) {
         const values = batch.map((_, index) => `(:kind${index}, :key${index}, :createdAt)`);
@@ -31,33 +35,39 @@ export async function recordChanges(db: Writer, changes: Change[]): Promise<void
     }
 }
 
+/** The latest change always stays: it is how a server knows that it has missed none. */
 export async function pruneChanges(db: Writer): Promise<void> {
-    await db.rows('DELETE FROM changes WHERE "createdAt" < :limit', {limit: timestampBefore(db.now, KEPT_MS)});
+    await db.rows('DELETE FROM changes WHERE "createdAt" < :limit AND id < (SELECT max(id) FROM changes)', {
+        limit: timestampBefore(db.now, KEPT_MS),
+    });
 }
 
 /** Tells what is held in memory of the writes of this process and of the others, in commit order. */
 export class ChangeFeed {
-    private readonly listeners: {kind: ChangeKind; listener: Listener; readEveryKey?: KeyReader}[] = [];
+    private readonly followers: Follower[] = [];
     private readonly turn = new Mutex();
-    private lastId = 0;
-    private lastReadMs = Infinity;
+    private lastApplied: StoredChange | undefined;
     private nextCatchUp: Promise<void> | undefined;
 
     constructor(private readonly database: {read<Result>(work: (db: Reader) => Promise<Result>): Promise<Result>}) {}
 
     /**
-     * A listener may read, but not write. If it throws, it hears of the same keys again. One that remembers things for
-     * longer than a day gives `readEveryKey`, and hears of them all after a long outage.
+     * A listener may read, but not write. If it throws, it hears of the same keys again. `reload` is called in its place
+     * when anything may have changed: after a restore, or an outage so long that changes were pruned unseen.
      */
-    on(kind: ChangeKind, listener: Listener, readEveryKey?: KeyReader): void {
-        this.listeners.push({kind, listener, readEveryKey});
+    on(kind: ChangeKind, listener: Follower['listener'], reload: Follower['reload']): void {
+        this.followers.push({kind, listener, reload});
     }
 
+    /** Goes on from the latest change, once every follower has reloaded. */
     async skipToEnd(): Promise<void> {
-        const [last] = await this.database.read(db =>
-            db.rows<{id: string | null}>('SELECT max(id) AS id FROM changes'),
+        const [latest] = await this.database.read(db =>
+            db.rows<StoredChange>('SELECT * FROM changes ORDER BY id DESC LIMIT 1'),
         );
-        this.lastId = Number(last?.id);
+        for (const {reload} of this.followers) {
+            await reload();
+        }
+        this.lastApplied = latest;
     }
 
     /** Runs a load that no listener may interleave with. */
@@ -69,35 +79,33 @@ export class ChangeFeed {
     catchUp(): Promise<void> {
         this.nextCatchUp ??= this.exclusively(async () => {
             this.nextCatchUp = undefined;
-            let mayBeMore = this.listeners.length > 0;
+            let mayBeMore = this.followers.length > 0;
             while (mayBeMore) {
-                mayBeMore = (await this.applyNext()) === READ_AT_ONCE;
+                mayBeMore = await this.applyNext();
             }
         });
         return this.nextCatchUp;
     }
 
-    private async applyNext(): Promise<number> {
-        const {changes, nowMs} = await this.database.read(async db => ({
-            changes: await db.rows<Change & {id: string}>(
-                `SELECT id, kind, key FROM changes WHERE id > :lastId ORDER BY id LIMIT ${READ_AT_ONCE}`,
+    /** True if more may be waiting. */
+    private async applyNext(): Promise<boolean> {
+        const [first, ...changes] = await this.database.read(db =>
+            db.rows<StoredChange>(`SELECT * FROM changes WHERE id >= :id ORDER BY id LIMIT ${READ_AT_ONCE + 1}`, {
                 // TypeORM would write a number into the text, and SQLite would compile it anew each time.
-                {lastId: String(this.lastId)},
-            ),
-            nowMs: db.now.getTime(),
-        }));
-        const mayHaveMissedSome = nowMs - this.lastReadMs > LONG_OUTAGE_MS;
-        for (const {kind, listener, readEveryKey} of this.listeners) {
-            const keys =
-                mayHaveMissedSome && readEveryKey
-                    ? await this.database.read(readEveryKey)
-                    : [...new Set(changes.filter(change => change.kind === kind).map(change => change.key))];
-            if (keys.length > 0) {
-                await listener(keys);
+                id: String(this.lastApplied?.id ?? 0),
+            }),
+        );
+        if (!isDeepStrictEqual(first, this.lastApplied) || changes.some(({kind}) => kind === 'everything')) {
+            await this.skipToEnd();
+            return false;
+        }
+        for (const {kind, listener} of this.followers) {
+            const keys = new Set(changes.filter(change => change.kind === kind).map(change => change.key));
+            if (keys.size > 0) {
+                await listener([...keys]);
             }
         }
-        this.lastReadMs = nowMs;
-        this.lastId = Number(changes.at(-1)?.id ?? this.lastId);
-        return changes.length;
+        this.lastApplied = changes.at(-1) ?? first;
+        return changes.length === READ_AT_ONCE;
     }
 }

@@ -1,5 +1,6 @@
 import {parisDate} from '@dailymenu/core/parisTime';
 import {Mutex} from 'async-mutex';
+import {randomUUID} from 'node:crypto';
 import type {DataSource, EntityManager, EntitySchema, QueryRunner} from 'typeorm';
 import {MINUTE_MS, oncePer, type Clock} from '../clock';
 import type {Reader, Writer} from './access';
@@ -48,6 +49,7 @@ export class Database {
     private readonly turn = new Mutex();
     private journal: Journal | undefined;
     private latestOutage: {error: DatabaseUnavailable; at: number} | undefined;
+    private mayRefuseWrites = false;
     private readonly dateAt = oncePer(MINUTE_MS, parisDate);
 
     private constructor(
@@ -77,7 +79,10 @@ export class Database {
         const database = new Database(tables, source, 'url' in location ? postgres : sqlite, clock, patienceMs);
         try {
             if (applied < migrations.length) {
-                await database.transact(ENDLESS, migrate);
+                await database.transact(ENDLESS, async runner => {
+                    await migrate(runner);
+                    await recordChanges(database.equip(runner), [{kind: 'everything', key: randomUUID()}]);
+                });
             }
             await database.changes.skipToEnd();
             database.journal = 'file' in location ? await Journal.open(source) : undefined;
@@ -112,12 +117,23 @@ export class Database {
             const outcome = await work(db);
             await recordChanges(db, changes);
             return outcome;
+        }).catch((error: unknown) => {
+            this.mayRefuseWrites ||= error instanceof DatabaseUnavailable;
+            throw error;
         });
         if (changes.length > 0) {
             // The write stands whatever happens here; the feed's next poll retries, and reports its own failure.
             await this.changes.catchUp().catch(() => undefined);
         }
         return result;
+    }
+
+    /** Since a write last failed, tries one. A full disk lets reads go on, so nothing else would tell. */
+    async assertWritable(): Promise<void> {
+        if (this.mayRefuseWrites) {
+            await this.write(async db => db.changed('nothing', ''));
+            this.mayRefuseWrites = false;
+        }
     }
 
     close(): Promise<void> {
@@ -136,6 +152,7 @@ export class Database {
     private async transact<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
         const queuedAt = performance.now();
         const {result, flushed} = await this.turn.runExclusive(async () => {
+            this.journal?.assertIntact();
             // Each write in the queue would take as long again to find out the same.
             if (this.latestOutage && this.latestOutage.at > queuedAt) {
                 throw this.latestOutage.error;

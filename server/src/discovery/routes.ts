@@ -14,7 +14,11 @@ export function discoveryRoutes(
     let histories: HistoryCache | undefined;
     const historiesOn = (today: string): HistoryCache =>
         (histories = histories?.today === today ? histories : new HistoryCache(database, today));
-    database.changes.on('history', userIds => histories?.forget(userIds));
+    database.changes.on(
+        'history',
+        userIds => histories?.forget(userIds),
+        () => (histories = undefined),
+    );
 
     route(app, 'GET /discover', async ({caller, query}) => {
         const today = await searchIndex.today();

@@ -1,10 +1,10 @@
 import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest, onRequestHookHandler} from 'fastify';
 import {MINUTE_MS} from '../clock';
-import {isLoopback, isUnguarded} from '../exposure';
 import {Refusal} from '../refusal';
 import type {Settings} from '../settings';
 import type {Caller, TokenChecker} from './caller';
+import {addProxyGuards} from './proxyGuards';
 import {clientOf} from './request';
 
 declare module 'fastify' {
@@ -18,12 +18,6 @@ declare module 'fastify' {
 }
 
 const REQUESTS_A_MINUTE = {account: 1200, client: 3000};
-const FORWARDING_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|.*-(client|connecting)-ip)$/;
-
-const refuseOutsiders: onRequestHookHandler = (request, _reply, done) => {
-    const forwarded = Object.keys(request.headers).some(name => FORWARDING_HEADER.test(name));
-    done(forwarded || !isLoopback(request.hostname) ? new Refusal(403, 'refusals.loopbackOnly') : undefined);
-};
 
 type Counter = ReturnType<FastifyInstance['createRateLimit']>;
 
@@ -78,9 +72,7 @@ async function limitRates(app: FastifyInstance): Promise<Counter> {
 
 /** What stands before every route: who may reach this server, who is calling, and how often. */
 export async function addGuards(app: FastifyInstance, settings: Settings, tokens: TokenChecker): Promise<void> {
-    if (isUnguarded(settings)) {
-        app.addHook('onRequest', refuseOutsiders);
-    }
+    addProxyGuards(app, settings);
     const signInGuard = requireSignIn(tokens, settings.RATE_LIMITS === 'on' ? await limitRates(app) : undefined);
     app.decorateRequest('caller', null);
     app.addHook('onRoute', route => {

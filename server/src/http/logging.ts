@@ -1,9 +1,10 @@
 import type {FastifyError, FastifyServerOptions} from 'fastify';
+import {withSourceLines} from './sourceLines';
 
 /** An error's message and properties can quote a query, a token or an address; its kind and its frames cannot. */
 function withoutData(error: FastifyError): {type: string; message: string; stack: string} {
     const frames = error.stack?.split('\n').filter(line => line.startsWith('    at ')) ?? [];
-    return {type: error.name, message: error.code ?? '', stack: frames.join('\n')};
+    return {type: error.name, message: error.code ?? '', stack: withSourceLines(frames.join('\n'))};
 }
 
 /** Warnings and errors alone, and never a URL: those hold positions and invitation tokens. */

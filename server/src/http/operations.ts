@@ -3,14 +3,25 @@ import {HOUR_MS, MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {pruneChanges} from '../database/changeFeed';
 import {pruneReceipts} from '../database/receipts';
+import {isDownToReserve} from '../database/reserve';
+import {Refusal} from '../refusal';
 import {repeat} from './repeat';
 
 const CHANGE_POLL_MS = 200;
 
-export function operationRoutes(app: FastifyInstance, {database}: Context): void {
+const HEALTHY = {status: 'ok'};
+
+export function operationRoutes(app: FastifyInstance, {database, settings}: Context): void {
     app.get('/health', {config: {public: true}}, async (_request, reply) => {
+        if (await database.read(db => isDownToReserve(db, settings))) {
+            throw new Refusal(503, 'refusals.diskNearlyFull');
+        }
+        await database.assertWritable();
+        return reply.header('cache-control', 'no-store').send(HEALTHY);
+    });
+    app.get('/health/reads', {config: {public: true}}, async (_request, reply) => {
         await database.read(db => db.rows('SELECT 1'));
-        return reply.header('cache-control', 'no-store').send({status: 'ok'});
+        return reply.header('cache-control', 'no-store').send(HEALTHY);
     });
     app.get('/openapi.json', {config: {public: true}, schema: {hide: true}}, () => app.swagger());
 

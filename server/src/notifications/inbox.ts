@@ -20,7 +20,11 @@ export class Inbox {
     private readonly arrivals = new EventEmitter().setMaxListeners(0);
 
     constructor(private readonly database: Database) {
-        database.changes.on('notifications', firstIds => this.wake(firstIds));
+        database.changes.on(
+            'notifications',
+            firstIds => this.wake(firstIds),
+            () => this.wake([asId(0)]),
+        );
     }
 
     /** What came after that id. If nothing did, waits for something until the signal aborts. */

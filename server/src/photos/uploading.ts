@@ -1,7 +1,9 @@
 import {assertQuotaLeft, spendQuota} from '../accounts/quotas';
 import {userOf} from '../accounts/users';
 import type {Context} from '../context';
+import {isDownToReserve} from '../database/reserve';
 import type {RequestOf} from '../http/route';
+import {Refusal} from '../refusal';
 import {ownedRestaurant} from '../restaurants/lookUp';
 import {photoIdOf} from '../restaurants/photoNames';
 import type {RestaurantRow} from '../restaurants/tables';
@@ -19,7 +21,12 @@ export async function storeUpload(
     if (!isNewPhoto(before, id)) {
         return before;
     }
-    await database.read(async db => assertQuotaLeft(db, settings, await userOf(db, caller), 'photos'));
+    await database.read(async db => {
+        await assertQuotaLeft(db, settings, await userOf(db, caller), 'photos');
+        if (await isDownToReserve(db, settings)) {
+            throw new Refusal(503, 'refusals.diskNearlyFull');
+        }
+    });
     const sizes = await encodePhoto(upload);
     return write(
         async db => {

@@ -29,6 +29,11 @@ export class AddressBook {
         this.covered = new Uint8Array(towns.codes.length);
     }
 
+    replace(rows: AddressTownRow[]): void {
+        this.covered.fill(0);
+        this.update(rows);
+    }
+
     /** Takes in towns whose addresses have changed. A village gets its own position from them. */
     update(rows: AddressTownRow[]): void {
         this.revision++;

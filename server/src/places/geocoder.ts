@@ -23,10 +23,6 @@ const TIE = 0.01;
 const isWhole = ({fit}: {fit: Fit}): boolean => fit === 'whole';
 const byScore = (a: {score: number}, b: {score: number}): number => b.score - a.score;
 
-async function readCoveredCodes(db: Reader): Promise<string[]> {
-    return (await db.rows<{id: string}>('SELECT id FROM address_towns')).map(({id}) => id);
-}
-
 /** Turns what people type into places: the built-in towns, stations and districts, and the imported streets and addresses. */
 export class Geocoder {
     private readonly readingsOf: (text: string) => Reading[];
@@ -52,10 +48,10 @@ export class Geocoder {
             const rows = await database.read(db => readByIds(db, AddressTowns, codes));
             geocoder.book.update([...rows.values()]);
         };
-        database.changes.on('addresses', refresh, readCoveredCodes);
-        await database.changes.exclusively(async () =>
-            geocoder.book.update(await database.read(db => db.find(AddressTowns))),
-        );
+        const reload = async (): Promise<void> =>
+            geocoder.book.replace(await database.read(db => db.find(AddressTowns)));
+        database.changes.on('addresses', refresh, reload);
+        await database.changes.exclusively(reload);
         return geocoder;
     }
 

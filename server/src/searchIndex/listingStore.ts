@@ -15,6 +15,10 @@ export class ListingStore {
     private readonly menusByDate = new Map<string, Layer>();
     private heldDates: string[] = [];
 
+    get ids(): Iterable<string> {
+        return this.restaurantsById.keys();
+    }
+
     get dates(): string[] {
         return this.heldDates;
     }

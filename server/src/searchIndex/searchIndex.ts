@@ -39,7 +39,11 @@ export class SearchIndex {
         private readonly clock: Clock,
         private readonly source: IndexSource,
     ) {
-        database.changes.on('restaurant', ids => this.refreshInSlices(ids), source.readIds);
+        database.changes.on(
+            'restaurant',
+            ids => this.refreshInSlices(ids),
+            () => this.reload(),
+        );
     }
 
     /** Today's restaurants and menus. Use a day at once: it is no longer kept up when it has passed. */
@@ -92,6 +96,11 @@ export class SearchIndex {
         }
         this.loadedDates = dates;
         this.lastLoadedOn = today;
+    }
+
+    private async reload(): Promise<void> {
+        const stored = await this.database.read(this.source.readIds);
+        await this.refreshInSlices([...new Set([...stored, ...this.store.ids])]);
     }
 
     private async refreshInSlices(ids: string[]): Promise<void> {

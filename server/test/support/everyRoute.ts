@@ -58,6 +58,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     // What the browser app's build holds is the journeys' business.
     'GET /app/*': [everyone(404), () => ({params: {'*': 'absent.js'}})],
     'GET /health': [everyone(200)],
+    'GET /health/reads': [everyone(200)],
     'GET /openapi.json': [everyone(200)],
     'GET /.well-known/apple-app-site-association': [everyone(200)],
     'GET /.well-known/assetlinks.json': [everyone(200)],

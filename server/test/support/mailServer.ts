@@ -2,12 +2,13 @@ import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 
 /** A real SMTP server on loopback, which keeps what it receives. */
-export async function startMailServer(port = 0) {
+export async function startMailServer(port = 0, options = {}) {
     const mails: any[] = [];
     const smtp = new SMTPServer({
         authOptional: true,
         disabledCommands: ['STARTTLS'],
         disableReverseLookup: true,
+        ...options,
         onData: (stream, _session, done) =>
             void simpleParser(stream).then(mail => done(null, mails.push(mail) && 'Kept')),
     });

@@ -1,6 +1,5 @@
 import type {EntitySchema} from 'typeorm';
 import type {Writer} from '../../database/access';
-import {Restaurants} from '../../restaurants/tables';
 import {backedUpTables, columnList} from './format';
 import {readBackup, type Batch} from './reading';
 
@@ -27,11 +26,6 @@ async function insert(db: Writer, {table, rows}: Batch): Promise<void> {
          VALUES ${rows.map((_, index) => `(:...row${index})`).join(', ')}`,
         Object.fromEntries(rows.map((row, index) => [`row${index}`, row])),
     );
-    // A server that was left running on the empty database must not go on listing nothing.
-    if (table.name === Restaurants.options.name) {
-        const idIndex = table.columns.findIndex(column => column.isKey);
-        rows.forEach(row => db.changed('restaurant', row[idIndex] as string));
-    }
 }
 
 export async function restoreBackup(db: Writer, path: string, tables: EntitySchema[]): Promise<void> {
@@ -39,4 +33,5 @@ export async function restoreBackup(db: Writer, path: string, tables: EntitySche
     for await (const batch of readBackup(path, tables)) {
         await insert(db, batch);
     }
+    db.changed('everything', '');
 }

@@ -124,6 +124,44 @@ test('a day of work: three taps, a draft kept offline, a request, a withdrawal a
     expect((await diner.nearby()).total).toBe(0);
 });
 
+test('from Nearby, a pasted menu is checked with the keyboard, and its long names wrap', async ({open, server}) => {
+    const manager = await newManager(server);
+    const restaurant = await manager.createRestaurant();
+    const page = await open('/app/', withCentre(server, manager));
+    await page.context().grantPermissions(['geolocation', 'clipboard-read', 'clipboard-write']);
+    const long = 'Suprême de volaille fermière aux morilles et au vin jaune, gratin dauphinois et haricots verts';
+    await page.evaluate(text => navigator.clipboard.writeText(text), `Entrées\n• Radis\nPlats\n• ${long}\n• Aligot`);
+
+    await button(page, /^Post today's menu/).click();
+    await field(page, 'Starter 1').press('ControlOrMeta+v');
+    await expect(field(page, 'Main 1')).toHaveValue(long);
+    expect(await field(page, 'Main 1').evaluate(box => box.scrollHeight - box.clientHeight)).toBe(0);
+    const [tall, short] = [await field(page, 'Main 1').boundingBox(), await field(page, 'Main 2').boundingBox()];
+    expect(tall!.height).toBeGreaterThan(short!.height);
+    await button(page, 'Diets and supplement: Main 2').click();
+    await expectAccessible(page);
+
+    await field(page, 'Main 2').press('Enter');
+    await expect(field(page, 'Dessert 1')).toBeFocused();
+    await page.keyboard.type('Flan\n16');
+    await button(page, 'Publish').click();
+    await expect(button(page, 'Share')).toBeVisible();
+    await expect(button(page, /^Post today's menu/)).toHaveCount(0);
+    const {menu} = await manager.ok('GET', `/restaurants/${restaurant.id}`);
+    expect([...menu.courses.map(({name}) => name), menu.price]).toEqual(['Radis', long, 'Aligot', 'Flan', 16]);
+});
+
+test('a picked photo that a reload has lost is reported', async ({open, server}) => {
+    const page = await open('/app/manager/restaurants/new', {as: await newManager(server)});
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Add photos').click();
+    await (await chooser).setFiles(PHOTO);
+    await expect(page.getByText('To send')).toBeVisible();
+    await page.reload();
+    await expect(page.getByText('can no longer be opened')).toBeInViewport();
+    await expect(page.getByText('To send')).toHaveCount(0);
+});
+
 test('an imported restaurant gets its address from the search, and its guessed values confirmed', async ({
     open,
     server,

@@ -141,7 +141,7 @@ test('a failed upload loses no photo and creates no second restaurant', async ()
     expect((await owned(manager)).map(restaurant => restaurant.photoUrls.length)).toEqual([4]);
 });
 
-test('a twin is pointed out, and the manager can go ahead', async () => {
+test("somebody else's twin is not created, and can be claimed", async () => {
     const {manager, centre} = await startCreating();
     await (await newManager(server)).createRestaurant({name: 'Café des Fédérations', ...northOf(centre, 60)});
     await describeRestaurant('cafe des federations', centre);
@@ -149,9 +149,12 @@ test('a twin is pointed out, and the manager can go ahead', async () => {
     await tap('Cancel');
     expect(await owned(manager)).toEqual([]);
     await tap('Create restaurant');
-    await tap('Go ahead anyway');
-    await see('Not posted');
-    expect(await owned(manager)).toHaveLength(1);
+    await see('Café des Fédérations is already listed here');
+    await seeNo('Go ahead anyway');
+    await tap('This is my restaurant');
+    await seeNo('Create restaurant');
+    await see(/Café des Fédérations/);
+    expect(await owned(manager)).toEqual([]);
 });
 
 test('a creation whose answer was lost is not made twice', async () => {

@@ -25,6 +25,11 @@ textarea {
     user-select: text;
 }
 
+/* As on a phone, a box of several lines grows with its text. */
+textarea {
+    field-sizing: content;
+}
+
 .screen[inert] {
     visibility: hidden;
     opacity: 0;

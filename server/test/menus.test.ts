@@ -144,6 +144,21 @@ describe('earlier menus', () => {
         expect(owned.pastMenus[2].status).toBe('hidden');
     });
 
+    test('a past dish comes once, as it was last published', async () => {
+        const {restaurant} = await manager.openWithMenu();
+        const again = {type: 'main', name: 'boeuf Bourguignon', dishTags: ['meat'], diets: ['noPork']};
+        await manager.publish(restaurant, {date: TOMORROW, courses: [again]});
+        await manager.publish(restaurant, {
+            date: '2027-03-11',
+            status: 'draft',
+            courses: [{type: 'main', name: 'Essai'}],
+        });
+
+        const {items} = await manager.ok('GET', `/restaurants/${restaurant.id}/dishes`);
+
+        expect(items).toMatchObject([again, {name: 'Velouté de potimarron'}, {name: 'Crème brûlée'}]);
+    });
+
     test('the menu to copy is the latest earlier one', async () => {
         const {restaurant} = await manager.openWithMenu();
         await manager.publish(restaurant, {date: TOMORROW});

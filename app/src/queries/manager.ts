@@ -1,5 +1,5 @@
 import type {AnswerOf} from '@dailymenu/core/api/endpoints';
-import type {Menu, MenuInput} from '@dailymenu/core/api/menus';
+import type {Course, Menu, MenuInput} from '@dailymenu/core/api/menus';
 import type {Restaurant, RestaurantChanges, RestaurantInput, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
 import {MAX_PAGE_SIZE, UPCOMING_MENU_DAYS} from '@dailymenu/core/limits';
@@ -135,6 +135,16 @@ export function usePlannedMenus(id: string, enabled = true): UseQueryResult<Plan
         enabled,
         staleTime: 0,
     });
+}
+
+/** None until they are known: they only help. */
+export function usePastDishes(id: string): Course[] {
+    const {data} = useQuery({
+        queryKey: [...KEYS.manager, 'dishes', id],
+        queryFn: ({signal}) => api('GET /restaurants/:id/dishes', {params: {id}, signal}),
+        ...PERSISTED,
+    });
+    return data?.items ?? [];
 }
 
 export async function saveMenu(date: string, body: MenuInput): Promise<Menu> {

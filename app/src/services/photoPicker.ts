@@ -32,6 +32,9 @@ export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     }));
 }
 
+/** A phone tells only by failing to show it. */
+export const isKnownLost = (_photo: PickedPhoto): boolean => false;
+
 /** What FormData takes. React Native's reads the file from its URI. */
 export function fileOf({uri, name, type}: PickedPhoto): Blob {
     return {uri, name, type} as unknown as Blob;

@@ -9,8 +9,11 @@ function hold(file: File): PickedPhoto {
     return {uri, bytes: file.size, name: file.name, type: file.type};
 }
 
+/** Failing to show it would not tell: after a reload, the browser may still have the picture in its cache. */
+export const isKnownLost = ({uri}: PickedPhoto): boolean => !files.has(uri);
+
 export function fileOf({uri}: PickedPhoto): Blob {
-    return files.get(uri) ?? new Blob();
+    return files.get(uri) as File;
 }
 
 export function pickPhotos(limit: number): Promise<PickedPhoto[]> {

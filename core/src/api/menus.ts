@@ -4,7 +4,7 @@ import {MAX_COURSES, MAX_LENGTH} from '../limits';
 import {because} from '../validation';
 import {COURSE_TYPES, DIET_MARKS, DISH_TAGS, FORMULA_KINDS} from '../vocabulary';
 import type {EndpointTable} from './endpoint';
-import {dateField, idField, idParams, priceField, setField, textField} from './fields';
+import {dateField, idField, idParams, listOf, priceField, setField, textField} from './fields';
 
 const courseSchema = z.object({
     type: z.enum(COURSE_TYPES),
@@ -95,6 +95,11 @@ export const menuEndpoints = {
         summary: "For the owner: a day's menu, the latest earlier one to copy, and those of the next 14 days",
         params: z.object({id: idField, date: dateField}),
         response: z.object({menu: menuSchema.nullable(), previous: menuSchema.nullable(), later: z.array(menuSchema)}),
+    },
+    'GET /restaurants/:id/dishes': {
+        summary: 'For the owner: the dishes of its published menus, each once as it last stood, latest first',
+        params: idParams,
+        response: listOf(courseSchema),
     },
     'PUT /menus/:id/like': {summary: 'Like a menu', params: idParams, response: likeCountSchema},
     'DELETE /menus/:id/like': {summary: 'Take a like back', params: idParams, response: likeCountSchema},

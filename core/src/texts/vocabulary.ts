@@ -7,7 +7,7 @@ type Labels = {
     diet: Record<Diet, string>;
     service: Record<Service, string>;
     formulaKind: Record<FormulaKind, string>;
-    weekday: Record<Weekday, string>;
+    weekday: Record<`${Weekday}`, string>;
     course: Record<CourseType, string>;
 };
 

@@ -138,6 +138,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
         only(200, 'owner'),
         ({restaurant, today}) => ({params: {id: restaurant.id, date: today}}),
     ],
+    'GET /restaurants/:id/dishes': [only(200, 'owner'), ({restaurant}) => ({params: {id: restaurant.id}})],
     'PUT /menus/:date': [
         only(200, 'owner'),
         ({restaurant, tomorrow}) => ({params: {date: tomorrow}, body: menuInput(restaurant, {formulaPrice: '12,50'})}),

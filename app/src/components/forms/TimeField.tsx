@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
+import {DateTimePicker} from './DateTimePicker';
 import {FieldFrame, type FieldProps} from './FieldFrame';
-import {TimePicker} from './TimePicker';
 import {useFormField} from './useFormField';
 
 /** Holds HH:MM. */
@@ -8,7 +8,13 @@ export function TimeField({name, label, hint}: FieldProps): ReactNode {
     const {value, setValue, error} = useFormField<string | null>(name);
     return (
         <FieldFrame label={label} hint={hint} error={error}>
-            <TimePicker label={label} value={value ?? ''} onChange={setValue} invalid={Boolean(error)} />
+            <DateTimePicker
+                mode="time"
+                label={label}
+                value={value ?? ''}
+                onChange={setValue}
+                invalid={Boolean(error)}
+            />
         </FieldFrame>
     );
 }

@@ -1,5 +1,5 @@
 import {fieldMessages, type FieldMessages} from '@dailymenu/core/validation';
-import {useFormik, type FormikProps, type FormikValues} from 'formik';
+import {getIn, useFormik, type FormikProps, type FormikValues} from 'formik';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
@@ -30,7 +30,10 @@ function blamedFields({code, message, fields}: ApiError, fieldOf: Record<string,
     return field ? {[field]: message} : fields;
 }
 
-/** Why a submit failed is shown until a value changes, since any of them may have been the cause. */
+/**
+ * An invalid value stays marked until it changes. Any other failure goes when any value changes, since a time may be
+ * refused for its day.
+ */
 export function useForm<Values extends FormikValues, Parsed>({
     schema,
     initialValues,
@@ -70,11 +73,16 @@ export function useForm<Values extends FormikValues, Parsed>({
     }, [online]);
 
     const wasTried = formik.submitCount > 0;
-    const error = wasTried && failed?.values === formik.values ? failed.error : undefined;
-    const refused = error instanceof ApiError ? blamedFields(error, fieldOf) : {};
+    const {error, values: tried} = (wasTried && failed) || {};
+    const refused = Object.entries(error instanceof ApiError ? blamedFields(error, fieldOf) : {});
+    const isUnchanged = tried === formik.values;
+    const isInvalid = error instanceof ApiError && error.code === 'invalid';
+    const standing = refused.filter(([path]) =>
+        isInvalid ? getIn(formik.values, path) === getIn(tried, path) : isUnchanged,
+    );
     return {
         ...formik,
-        messages: {...refused, ...(wasTried && faultsOf(formik.values))},
-        failure: Object.keys(refused).length === 0 ? error : undefined,
+        messages: {...Object.fromEntries(standing), ...(wasTried && faultsOf(formik.values))},
+        failure: refused.length === 0 && isUnchanged ? error : undefined,
     };
 }

@@ -9,9 +9,9 @@ import {Touchable} from '../../components/Touchable';
 import type {PlannedMenus} from '../../queries/manager';
 import {GUTTER, makeStyles, RADIUS} from '../../styles/theme';
 import {menuDraftKey, useDrafts} from './drafts';
-import {menuOn} from './plannedDays';
+import {dayState, menuOn} from './plannedDays';
 
-const COLORS = {unsent: 'warning', draft: 'warning', published: 'success', hidden: 'error'} as const;
+const COLORS = {unsent: 'warning', draft: 'warning', published: 'success', hidden: 'error', closed: 'muted'} as const;
 /** Enough to show that there are earlier days. */
 const DAY_BEFORE_WIDTH = 64;
 
@@ -38,7 +38,8 @@ export function DayTiles({label, restaurant, planned, dates, selected, onPress}:
 
     function tile(date: string): ReactNode {
         const day = capitalised(labels.day(date));
-        const state = menuDraftKey(restaurant.id, date) in drafts ? 'unsent' : menuOn(planned, date)?.status;
+        const state =
+            menuDraftKey(restaurant.id, date) in drafts ? 'unsent' : dayState(restaurant, date, menuOn(planned, date));
         const caption = state && t(`manager.day.${state}`);
         return (
             <Touchable

@@ -1,5 +1,6 @@
 import {addDays} from '@dailymenu/core/parisTime';
 import {formatAddress} from '@dailymenu/core/texts/address';
+import {isPublic} from '@dailymenu/core/visibility';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,6 +8,7 @@ import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {BillOfFare} from '../../components/menus/BillOfFare';
 import {RestaurantLine} from '../../components/menus/RestaurantLine';
+import {ShareButton} from '../../components/sharing/ShareButtons';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Touchable} from '../../components/Touchable';
 import {useScreenVisible} from '../../navigation/screenContext';
@@ -19,6 +21,7 @@ import {GUTTER, makeStyles} from '../../styles/theme';
 import {DayTiles} from './DayTiles';
 import {menuDraftKey, useDrafts} from './drafts';
 import {MenuStatus} from './MenuStatus';
+import {awaitsMenu} from './plannedDays';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
 
@@ -45,7 +48,8 @@ export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
     const styles = useStyles();
     const navigation = useNavigation();
     const {id, name, closed} = restaurant;
-    const draftKey = menuDraftKey(id, useToday());
+    const today = useToday();
+    const draftKey = menuDraftKey(id, today);
     const unsent = useDrafts(drafts => draftKey in drafts);
     const step = menu && menu.status !== 'draft' ? 'change' : menu || unsent ? 'finish' : 'post';
     const action = t(`manager.dashboard.${step}`);
@@ -65,7 +69,11 @@ export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
             <View style={styles.body}>
                 <View style={styles.labels}>
                     {restaurant.status === 'hidden' && <StatusLabel tone="error" label={t('detail.labels.hidden')} />}
-                    {closed ? <StatusLabel label={t('detail.labels.closed')} /> : <MenuStatus menu={menu} />}
+                    {closed ? (
+                        <StatusLabel label={t('detail.labels.closed')} />
+                    ) : (
+                        <MenuStatus restaurant={restaurant} date={today} menu={menu} />
+                    )}
                     {unsent && <StatusLabel tone="warning" label={t('manager.status.unsent')} />}
                     {restaurant.defaulted.length > 0 && (
                         <StatusLabel tone="info" label={t('manager.dashboard.toConfirm')} />
@@ -76,12 +84,16 @@ export function RestaurantRow({restaurant, menu}: KnownRestaurant): ReactNode {
                 </View>
                 {!closed && menu && <BillOfFare menu={menu} />}
                 {!closed && (
-                    <Button
-                        variant={step === 'change' && !unsent ? 'secondary' : 'primary'}
-                        label={action}
-                        aria-label={t('manager.dashboard.actionFor', {action, name})}
-                        onPress={() => navigation.push('Manager/Menu', {restaurantId: id})}
-                    />
+                    <View style={styles.actions}>
+                        <Button
+                            variant={unsent || awaitsMenu(restaurant, today, menu ?? null) ? 'primary' : 'secondary'}
+                            style={styles.action}
+                            label={action}
+                            aria-label={t('manager.dashboard.actionFor', {action, name})}
+                            onPress={() => navigation.push('Manager/Menu', {restaurantId: id})}
+                        />
+                        {menu && isPublic(restaurant, menu) && <ShareButton restaurant={restaurant} menu={menu} />}
+                    </View>
                 )}
                 {!closed && restaurant.claimed && <ComingDays restaurant={restaurant} />}
             </View>
@@ -93,5 +105,7 @@ const useStyles = makeStyles(({colors}) => ({
     row: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
     head: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: GUTTER, paddingBottom: 12},
     body: {gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER},
+    actions: {flexDirection: 'row', gap: 8},
+    action: {flex: 1},
     labels: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
 }));

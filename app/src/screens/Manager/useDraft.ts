@@ -33,8 +33,9 @@ export function useDraft<Values extends object>(key: string, form: Form<Values>,
     useEffect(() => {
         const merged = {...saved, ...changedFields(values, base.current)};
         base.current = saved;
-        if (!isEmpty(changedFields(values, merged))) {
-            void form.setValues(merged);
+        const followed = changedFields(merged, values);
+        if (!isEmpty(followed)) {
+            void form.setValues({...values, ...followed});
         }
         const changes = changedFields(merged, saved);
         if (isEmpty(changes)) {

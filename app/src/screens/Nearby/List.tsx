@@ -5,6 +5,7 @@ import {Text} from '../../components/Text';
 import {useSearch} from '../../queries/search';
 import {GUTTER} from '../../styles/theme';
 import {LocationPrompt} from '../Location/LocationPrompt';
+import {PostMenuRow} from '../Manager/PostMenuRow';
 import {Results} from './Results';
 
 export default function List(): ReactNode {
@@ -18,6 +19,7 @@ export default function List(): ReactNode {
             <Text variant="dish" heading={1} style={styles.title}>
                 {t('common.tabs.nearby')}
             </Text>
+            <PostMenuRow />
             <LocationPrompt />
         </>
     );

@@ -8,9 +8,11 @@ import {IconButton} from '../../components/IconButton';
 import {canShowMap} from '../../components/maps/canShowMap';
 import {SampleBanner} from '../../components/SampleBanner';
 import {loadScreen} from '../../navigation/loadScreen';
+import {useScreenVisible} from '../../navigation/screenContext';
 import type {ScreenName} from '../../navigation/screens';
 import {useNearbyList} from '../../queries/nearby';
 import {LocationBanner} from '../Location/LocationBanner';
+import {PostMenuRow} from '../Manager/PostMenuRow';
 import {FilterBar} from './FilterBar';
 import {Header} from './Header';
 import {NearbyMap} from './Map/NearbyMap';
@@ -46,6 +48,7 @@ export function Results({search}: {search: Search}): ReactNode {
                     />
                 )}
             </Header>
+            <PostMenuRow />
             <FilterBar />
             <LocationBanner />
             {onMap && <SampleBanner />}

@@ -2,13 +2,12 @@ import type {Menu} from '@dailymenu/core/api/menus';
 import {bookingDates} from '@dailymenu/core/bookings';
 import {isPublic} from '@dailymenu/core/visibility';
 import {useMutation} from '@tanstack/react-query';
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormScreen} from '../../../components/forms/FormScreen';
-import {TextField} from '../../../components/forms/TextField';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../components/useFormat';
 import {usePlannedMenus, withdrawMenu} from '../../../queries/manager';
@@ -16,17 +15,19 @@ import type {KnownRestaurant} from '../../../queries/restaurant';
 import {useNow, useToday} from '../../../services/clock';
 import {choose, confirm} from '../../../services/dialog';
 import {ifOnline} from '../../../services/ifOnline';
+import {useLanguage} from '../../../services/language';
 import {showToast} from '../../../services/toast';
 import {DayTiles} from '../DayTiles';
 import {keepDraft, menuDraftKey, readDraft} from '../drafts';
 import {EditorBody} from '../EditorBody';
-import {MenuStatus} from '../MenuStatus';
 import {Owned} from '../Owned';
-import {menuOn} from '../plannedDays';
-import {CoursesField} from './CoursesField';
+import {dayState, latestPublishedBefore, menuOn} from '../plannedDays';
+import {DishesSection} from './DishesSection';
+import {PriceFields} from './PriceFields';
+import {useAnnouncing} from './useAnnouncing';
 import {useCopying} from './useCopying';
 import {useMenuForm} from './useMenuForm';
-import {isBlank} from './values';
+import {hasDishes, menuValues} from './values';
 
 function WithdrawButton({menu}: {menu: Menu}): ReactNode {
     const {t} = useTranslation();
@@ -61,15 +62,20 @@ function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayP
     const planned = usePlannedMenus(restaurant.id);
     const known = menuOn(planned.data, date);
     const menu = known === undefined && todays?.date === date ? todays : known;
-    const {form, draft, saveDraft} = useMenuForm(restaurant.id, date, menu);
-    const {leftover, ...copying} = useCopying(restaurant.id, date, form, planned);
+    const previous = latestPublishedBefore(planned.data, date);
+    const saved = menuValues(menu, useLanguage(), previous);
+    const {form, draft, saveDraft} = useMenuForm(restaurant.id, date, saved, useAnnouncing(restaurant, planned.data));
+    const copying = useCopying(restaurant.id, date, form, planned);
+    const {leftover} = copying;
+    const priceInput = useRef<TextInput>(null);
+    const pricesFrom = !menu && form.values.price === saved.price ? previous?.date : undefined;
     const isOut = Boolean(menu && menu.status !== 'draft');
 
     /** Each day has its own menu, but one that was typed before the day was chosen can come along. */
     async function changeDay(next: string): Promise<void> {
         const nextKey = menuDraftKey(restaurant.id, next);
         const there = menuOn(planned.data, next);
-        if (next !== date && draft.unsent && !isBlank(form.values) && !readDraft(nextKey)) {
+        if (next !== date && draft.unsent && hasDishes(form.values) && !readDraft(nextKey)) {
             const day = format.date(next);
             const choice = await choose({
                 title: t('manager.menu.moveTitle'),
@@ -104,6 +110,9 @@ function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayP
             {menu === undefined && !planned.isFetching && (
                 <Banner tone="warning" message={t('manager.menu.notLoaded')} />
             )}
+            {dayState(restaurant, date, menu) === 'closed' && (
+                <Banner tone="info" message={t('manager.menu.closedDay')} />
+            )}
             {leftover && (
                 <Banner
                     tone="info"
@@ -118,12 +127,9 @@ function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayP
         <FormScreen form={form} padded={false} submitLabel={t(`manager.menu.${isOut ? 'publishChanges' : 'publish'}`)}>
             <EditorBody draft={draft} banners={banners}>
                 <View style={styles.top}>
-                    <View style={styles.heading}>
-                        <Text variant="dish" heading={2} style={styles.name}>
-                            {restaurant.name}
-                        </Text>
-                        <MenuStatus menu={menu} />
-                    </View>
+                    <Text variant="dish" heading={2}>
+                        {restaurant.name}
+                    </Text>
                     <DayTiles
                         label={t('bookings.request.day')}
                         restaurant={restaurant}
@@ -132,26 +138,16 @@ function DayEditor({known: {restaurant, menu: todays}, date, onDateChange}: DayP
                         selected={date}
                         onPress={changeDay}
                     />
-                    <Button
-                        variant="secondary"
-                        icon="clone"
-                        label={t('manager.menu.copy')}
-                        busy={copying.busy}
-                        onPress={copying.copyPrevious}
+                    <DishesSection
+                        restaurantId={restaurant.id}
+                        form={form}
+                        copying={copying}
+                        onEnd={() => priceInput.current?.focus()}
                     />
-                    {copying.copiedFrom && (
-                        <Text role="status" variant="subtitle" color="info" centred>
-                            {t('manager.menu.copied', {date: format.date(copying.copiedFrom)})}
-                        </Text>
-                    )}
-                    <CoursesField />
                 </View>
-                <TextField name="price" label={t('manager.menu.price')} inputMode="decimal" />
-                <TextField
-                    name="formulaPrice"
-                    label={t('manager.menu.formulaPrice')}
-                    hint={t('manager.menu.formulaHint')}
-                    inputMode="decimal"
+                <PriceFields
+                    ref={priceInput}
+                    hint={pricesFrom && t('manager.menu.lastPrices', {date: format.date(pricesFrom)})}
                 />
                 {!isOut && <Button variant="secondary" label={t('manager.menu.saveDraft')} onPress={saveDraft} />}
                 {menu?.status === 'published' && <WithdrawButton menu={menu} />}
@@ -173,8 +169,4 @@ export default function Editor({restaurantId, date: asked = ''}: {restaurantId: 
     );
 }
 
-const styles = StyleSheet.create({
-    top: {gap: 8},
-    heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4},
-    name: {flexShrink: 1},
-});
+const styles = StyleSheet.create({top: {gap: 8}});

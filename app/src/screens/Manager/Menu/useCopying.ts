@@ -12,9 +12,9 @@ import {isOnline} from '../../../services/online';
 import {showToast} from '../../../services/toast';
 import {dropDraft, leftoverDates, menuDraftKey, readDraft, useDrafts} from '../drafts';
 import {latestPublishedBefore, menuOn} from '../plannedDays';
-import {isBlank, menuValues, type MenuValues} from './values';
+import {hasDishes, menuValues, type MenuValues} from './values';
 
-interface Copying {
+export interface Copying {
     /** The day that the form was last filled from. */
     copiedFrom?: string;
     busy: boolean;
@@ -43,7 +43,7 @@ export function useCopying(
 
     async function fillFrom(day: string, source: MenuValues): Promise<boolean> {
         const agreed =
-            isBlank(typed.current) ||
+            !(hasDishes(typed.current) || readDraft(menuDraftKey(restaurantId, date))) ||
             (await confirm({
                 title: t('manager.menu.replaceTitle'),
                 message: t('manager.menu.replaceMessage', {date: format.date(day)}),
@@ -76,13 +76,14 @@ export function useCopying(
 
     async function takeLeftover(day: string): Promise<void> {
         const key = menuDraftKey(restaurantId, day);
-        if (await fillFrom(day, {...menuValues(menuOn(planned.data, day), language), ...readDraft<MenuValues>(key)})) {
+        const saved = menuValues(menuOn(planned.data, day), language, latestPublishedBefore(planned.data, day));
+        if (await fillFrom(day, {...saved, ...readDraft<MenuValues>(key)})) {
             dropDraft(key);
         }
     }
 
     return {
-        copiedFrom: isBlank(form.values) ? undefined : copiedFrom,
+        copiedFrom: hasDishes(form.values) ? copiedFrom : undefined,
         busy: copy.isPending,
         copyPrevious: () => copy.mutate(),
         leftover,

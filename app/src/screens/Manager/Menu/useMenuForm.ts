@@ -2,17 +2,15 @@ import {menuInputSchema, type Menu, type MenuInput} from '@dailymenu/core/api/me
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useForm, type Form} from '../../../components/forms/useForm';
-import {useFormat} from '../../../components/useFormat';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {saveMenu} from '../../../queries/manager';
 import {isTransient, messageOf} from '../../../services/apiError';
 import {useToday} from '../../../services/clock';
-import {useLanguage} from '../../../services/language';
 import {showToast} from '../../../services/toast';
 import {dropDraft, leftoverDates, menuDraftKey, readDraft, useDrafts} from '../drafts';
 import {useDraft, type Draft} from '../useDraft';
 import {usePriceQuestion} from './usePriceQuestion';
-import {menuFields, menuValues, type MenuValues} from './values';
+import {menuFields, type MenuValues} from './values';
 
 interface MenuForm {
     /** Submitting it publishes. */
@@ -21,13 +19,16 @@ interface MenuForm {
     saveDraft(): Promise<void>;
 }
 
-export function useMenuForm(restaurantId: string, date: string, menu: Menu | null | undefined): MenuForm {
+export function useMenuForm(
+    restaurantId: string,
+    date: string,
+    saved: MenuValues,
+    onSaved: (menu: Menu) => void,
+): MenuForm {
     const {t} = useTranslation();
-    const format = useFormat();
     const navigation = useNavigation();
     const today = useToday();
     const key = menuDraftKey(restaurantId, date);
-    const saved = menuValues(menu, useLanguage());
     const confirmPrices = usePriceQuestion();
     // That of the last attempt, whose rules the errors follow.
     const status = useRef<MenuInput['status']>('published');
@@ -43,7 +44,7 @@ export function useMenuForm(restaurantId: string, date: string, menu: Menu | nul
                 dropDraft(menuDraftKey(restaurantId, day)),
             );
         }
-        showToast(t(`manager.menu.done.${sent.status}`, {date: format.date(date)}));
+        onSaved(sent);
         navigation.back();
     }
 

@@ -8,12 +8,17 @@ export function usePriceQuestion(): (menu: MenuInput) => Promise<boolean> {
     const {t} = useTranslation();
     const format = useFormat();
 
-    function doubtAbout({price, formulaPrice}: MenuInput): string | undefined {
+    function doubtAbout({price, formulaPrice, mainPrice}: MenuInput): string | undefined {
         if (price === 0) {
             return t('manager.doubt.free', {price: format.price(price)});
         }
-        if (price !== null && formulaPrice !== null && formulaPrice > price) {
-            return t('manager.doubt.dearFormula', {part: format.price(formulaPrice), price: format.price(price)});
+        for (const [doubt, part] of [
+            ['dearFormula', formulaPrice],
+            ['dearMain', mainPrice],
+        ] as const) {
+            if (price !== null && part !== null && part > price) {
+                return t(`manager.doubt.${doubt}`, {part: format.price(part), price: format.price(price)});
+            }
         }
         return undefined;
     }

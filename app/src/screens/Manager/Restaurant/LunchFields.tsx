@@ -1,14 +1,16 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {priceBandSigns} from '@dailymenu/core/money';
+import {WEEKDAYS} from '@dailymenu/core/vocabulary';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
-import {TimeField} from '../../../components/forms/TimeField';
+import {DateField} from '../../../components/forms/DateField';
 import {TextField} from '../../../components/forms/TextField';
+import {TimeField} from '../../../components/forms/TimeField';
 
 const PRICE_BANDS = [1, 2, 3, 4];
 
-/** The fields that an import may have guessed, which then ask to be confirmed. */
+/** What lunch costs, and when it is served. A value that an import guessed asks to be confirmed. */
 export function LunchFields({defaulted}: Pick<Restaurant, 'defaulted'>): ReactNode {
     const {t} = useTranslation();
     const marked = (field: Restaurant['defaulted'][number], label: string): string =>
@@ -20,6 +22,13 @@ export function LunchFields({defaulted}: Pick<Restaurant, 'defaulted'>): ReactNo
                 label={marked('priceBand', t('manager.restaurant.priceBand'))}
                 choices={PRICE_BANDS.map(value => ({value, label: priceBandSigns(value)}))}
             />
+            <ChoiceField
+                multiple
+                name="lunchDays"
+                label={t('manager.restaurant.lunchDays')}
+                hint={t('manager.restaurant.lunchDaysHint')}
+                choices={WEEKDAYS.map(value => ({value, label: t(`vocabulary.weekday.${value}`)}))}
+            />
             <TimeField name="lunchOpen" label={marked('lunchHours', t('manager.restaurant.lunchOpen'))} />
             <TimeField name="lunchClose" label={marked('lunchHours', t('manager.restaurant.lunchClose'))} />
             <TextField
@@ -27,6 +36,11 @@ export function LunchFields({defaulted}: Pick<Restaurant, 'defaulted'>): ReactNo
                 label={marked('avgLunchMinutes', t('manager.restaurant.minutes'))}
                 hint={t('manager.restaurant.minutesHint')}
                 inputMode="numeric"
+            />
+            <DateField
+                name="closedUntil"
+                label={t('manager.restaurant.closedUntil')}
+                hint={t('manager.restaurant.closedUntilHint')}
             />
         </>
     );

@@ -1,5 +1,5 @@
 import {PHOTO_LIMITS} from '@dailymenu/core/limits';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -10,7 +10,7 @@ import {Icon} from '../../../components/Icon';
 import {StatusLabel} from '../../../components/StatusLabel';
 import {Touchable} from '../../../components/Touchable';
 import type {PhotoChanges} from '../../../queries/managerPhotos';
-import {pickPhotos} from '../../../services/photoPicker';
+import {isKnownLost, pickPhotos} from '../../../services/photoPicker';
 import {SERVER_URL} from '../../../services/serverUrl';
 import {makeStyles, RADIUS} from '../../../styles/theme';
 
@@ -69,6 +69,7 @@ export function PhotosField({photoUrls, onPick, onLost}: Props): ReactNode {
     const [trouble, setTrouble] = useState<string>();
     const {count} = PHOTO_LIMITS;
     const room = count - photoUrls.filter(url => !removed.includes(url)).length - added.length;
+    useEffect(() => added.filter(isKnownLost).forEach(({uri}) => onLost(uri)), [added, onLost]);
 
     function change(changes: Partial<PhotoChanges>): void {
         setTrouble(undefined);

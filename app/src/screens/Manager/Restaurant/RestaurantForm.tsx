@@ -1,5 +1,5 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
-import {ATMOSPHERES, CUISINES} from '@dailymenu/core/vocabulary';
+import {ATMOSPHERES, CUISINES, SERVICES} from '@dailymenu/core/vocabulary';
 import {setIn} from 'formik';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +10,7 @@ import {TextField} from '../../../components/forms/TextField';
 import {useForm, type Form} from '../../../components/forms/useForm';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {NO_PHOTO_CHANGES, sendPhotoChanges} from '../../../queries/managerPhotos';
+import {useToday} from '../../../services/clock';
 import {useLanguage} from '../../../services/language';
 import {showToast} from '../../../services/toast';
 import {changedFields, keepDraft, readDraft, restaurantDraftKey} from '../drafts';
@@ -33,11 +34,12 @@ interface Props {
 export function RestaurantForm({restaurant, banners, children}: Props): ReactNode {
     const {t} = useTranslation();
     const language = useLanguage();
+    const today = useToday();
     const navigation = useNavigation();
     const save = useSaveRestaurant(restaurant);
     const {id = 'new', photoUrls = [], defaulted = []} = restaurant ?? {};
     const key = restaurantDraftKey(id);
-    const saved = restaurant ? restaurantValues(restaurant, language) : NEW_RESTAURANT;
+    const saved = restaurant ? restaurantValues(restaurant, language, today) : NEW_RESTAURANT;
 
     const form: Form<RestaurantValues> = useForm({
         schema: restaurantFormSchema,
@@ -114,6 +116,12 @@ export function RestaurantForm({restaurant, banners, children}: Props): ReactNod
                     name="atmospheres"
                     label={t('manager.restaurant.atmospheres')}
                     choices={ATMOSPHERES.map(value => ({value, label: t(`vocabulary.atmosphere.${value}`)}))}
+                />
+                <ChoiceField
+                    multiple
+                    name="services"
+                    label={t('manager.restaurant.services')}
+                    choices={SERVICES.map(value => ({value, label: t(`vocabulary.service.${value}`)}))}
                 />
                 <LunchFields defaulted={defaulted} />
                 <PhotosField photoUrls={photoUrls} onPick={() => setHasLostPhoto(false)} onLost={dropLostPhoto} />

@@ -3,7 +3,7 @@ import type {Position} from '@dailymenu/core/distance';
 import {formatPhone} from '@dailymenu/core/phone';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import {because} from '@dailymenu/core/validation';
-import type {Language} from '@dailymenu/core/vocabulary';
+import type {Language, Weekday} from '@dailymenu/core/vocabulary';
 import {z} from 'zod';
 import {NO_PHOTO_CHANGES, type PhotoChanges} from '../../../queries/managerPhotos';
 
@@ -15,11 +15,20 @@ export interface Placement extends Position {
 /** A restaurant as it is typed. */
 export interface RestaurantValues extends Pick<
     Restaurant,
-    'name' | 'address' | 'cuisines' | 'atmospheres' | 'priceBand' | 'lunchOpen' | 'lunchClose'
+    | 'name'
+    | 'address'
+    | 'cuisines'
+    | 'atmospheres'
+    | 'priceBand'
+    | 'lunchOpen'
+    | 'lunchClose'
+    | 'closedUntil'
+    | 'services'
 > {
     position: Placement | null;
     phone: string;
     avgLunchMinutes: string;
+    lunchDays: Weekday[];
     photos: PhotoChanges;
 }
 
@@ -34,11 +43,14 @@ export const NEW_RESTAURANT: RestaurantValues = {
     avgLunchMinutes: '40',
     lunchOpen: '12:00',
     lunchClose: '14:00',
+    lunchDays: [],
+    closedUntil: null,
+    services: [],
     photos: NO_PHOTO_CHANGES,
 };
 
-export function restaurantValues(restaurant: Restaurant, language: Language): RestaurantValues {
-    const {name, lat, lon, phone, cuisines, atmospheres, priceBand, lunchOpen, lunchClose} = restaurant;
+export function restaurantValues(restaurant: Restaurant, language: Language, today: string): RestaurantValues {
+    const {name, lat, lon, phone, cuisines, atmospheres, priceBand, lunchOpen, lunchClose, closedUntil} = restaurant;
     return {
         name,
         address: formatAddress(restaurant.address, language),
@@ -50,6 +62,9 @@ export function restaurantValues(restaurant: Restaurant, language: Language): Re
         avgLunchMinutes: String(restaurant.avgLunchMinutes),
         lunchOpen,
         lunchClose,
+        lunchDays: restaurant.lunchDays ?? [],
+        closedUntil: closedUntil !== null && closedUntil >= today ? closedUntil : null,
+        services: restaurant.services,
         photos: NO_PHOTO_CHANGES,
     };
 }
@@ -62,7 +77,11 @@ export const restaurantFormSchema = restaurantInputSchema
 export type RestaurantFields = z.output<typeof restaurantFormSchema>;
 
 export function restaurantInput(values: RestaurantValues): object {
-    return {...values, avgLunchMinutes: Number(values.avgLunchMinutes)};
+    return {
+        ...values,
+        avgLunchMinutes: Number(values.avgLunchMinutes),
+        lunchDays: values.lunchDays.length > 0 ? values.lunchDays : null,
+    };
 }
 
 /** What an edit sends: the fields that were `changed`, and the guessed ones, which saving confirms. */

@@ -115,7 +115,7 @@ test('a day of work: three taps, a draft kept offline, a request, a withdrawal a
     await expect(button(page, /^Accept: Bea/)).toBeVisible();
     await expectAccessible(page);
     await button(page, /^Accept: Bea/).click();
-    await expect(page.getByText('Accepted')).toBeVisible();
+    await expect(page.getByText('Accepted', {exact: true})).toBeVisible();
     await page.goBack();
     await button(page, `Edit ${restaurant.name}`).click();
     await button(page, 'Close this restaurant').click();

@@ -82,6 +82,24 @@ Réservations au 04 65 71 12 34 📞
         ['starter: Salade lyonnaise', 'main: Tablier de sapeur', 'main: Gâteau de foie', 'dessert: Île flottante'],
         {price: 16},
     ],
+    [
+        'initials, and prices under what they buy',
+        'En entrée\nTerrine\nEn plat\nBavette sup 2€\nCabillaud\nE+P ou P+D 15,90€\nEntrée + Plat + Dessert\n18,90€',
+        ['starter: Terrine', 'main: Bavette +2', 'main: Cabillaud'],
+        {price: 18.9, formulaPrice: 15.9, formulaKind: 'either'},
+    ],
+    [
+        'rows of a spreadsheet',
+        'Entrée\tRadis\t4€\nPlat\tAligot\t12€',
+        ['starter: Radis', 'main: Aligot'],
+        {mainPrice: 12},
+    ],
+    [
+        'a last dish that reads like a heading',
+        'Velouté\n—\nSauté de porc\n—\nFromage ou dessert\nOnly €15!',
+        ['starter: Velouté', 'main: Sauté de porc', 'dessert: Fromage ou dessert'],
+        {price: 15},
+    ],
     ['bare lines', 'Pizza 4 fromages\nBò bún\nCafé', ['?: Pizza 4 fromages', '?: Bò bún', '?: Café'], {}],
     ['dishes above the only heading', 'Aligot\nDesserts\nFlan', ['?: Aligot', 'dessert: Flan'], {}],
 ])('%s', (_name, text, dishes, prices) => {

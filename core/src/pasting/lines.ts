@@ -10,18 +10,22 @@ const COURSE_WORDS: Record<CourseType, string[]> = {
         'entree entrees starter starters appetizer appetizers appetiser appetisers commencer start antipasti',
     ),
     main: words('plat plats main mains suivre follow'),
-    dessert: words('dessert desserts douceurs sweets puddings finir terminer finish dolci'),
+    dessert: words('dessert desserts douceurs sweets pudding puddings finir terminer finish dolci'),
     drink: words('boisson boissons drink drinks beverages'),
 };
 /** They may surround a course's word, as in "Nos entrées du jour, au choix". */
 const AROUND_A_COURSE = words(
     'a and au aux chaudes chauds choice choix course courses d day de des dish dishes du en et for froides froids ' +
         'fromage fromages cheese cheeses jour l la le les moment nos notre of or ou our pour principal principaux ' +
-        'resistance s semaine seul only alone the to today un une week your ardoise',
+        'resistance s semaine seul only alone the to today un une week your ardoise vegetarien vegetariens vegetarian',
 );
 const OFFER_WORDS = words(
     'menu menus formule formules formula set prix price tarif complet complete full midi lunch dejeuner express cafe coffee seulement',
 );
+
+/** As in "E+P ou P+D". */
+const INITIALS: Record<string, string> = {E: 'entrée', P: 'plat', D: 'dessert'};
+const INITIAL = /\b[EPD](?= ?[+/] ?[EPD]\b)|(?<=\b[EPD] ?[+/] ?)[EPD]\b/g;
 
 const DECORATION =
     /[\d#*]\ufe0f?\u20e3|\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}]|\ufe0f|\p{Cf}|\p{Cc}|[*_~]/gu;
@@ -30,7 +34,7 @@ const LOOSE_START = /^[^\p{L}\p{N}("«“€+]+/u;
 const LOOSE_END = /[^\p{L}\p{N})"»”€%]+$/u;
 const AMOUNT = String.raw`€ ?\d{1,3}(?:[.,]\d{1,2})?|\d{1,3} ?€ ?\d\d(?!\d)|\d{1,3}(?:[.,]\d{1,2})? ?(?:€|eur(?:os?)?\b)|\d{1,3}[.,]\d\d$`;
 const PRICE = new RegExp(String.raw`(?<!\d[.,]?)(${AMOUNT})`, 'i');
-const SUPPLEMENT_WORD = String.raw`(?:en |de )?\b(?:suppl[ée]ment|suppl?|extra)\b\.?`;
+const SUPPLEMENT_WORD = String.raw`(?:en |de )?\b(?:suppl[ée]ment|supp?l?|extra)\b\.?`;
 const SUPPLEMENT = new RegExp(
     String.raw`\(? ?(?:(?:\+|${SUPPLEMENT_WORD} ?(?:de|:|\+)?) ?(${AMOUNT})(?: ${SUPPLEMENT_WORD})?|(${AMOUNT}) ${SUPPLEMENT_WORD}) ?\)?`,
     'i',
@@ -61,7 +65,7 @@ export function trimmed(text: string): string {
 export function undecorated(line: string): string {
     const plain = line.replace(/[\u{1d400}-\u{1d7ff}]/gu, letter => letter.normalize('NFKC')).normalize();
     return trimmed(
-        trimmed(plain.replace(DECORATION, ' '))
+        trimmed(plain.replace(/\t/g, ' – ').replace(DECORATION, ' '))
             .replace(NUMBERING, '')
             .replace(/^\+ (?=\D)/, ''),
     );
@@ -121,7 +125,7 @@ function offerOf(label: string): Omit<Offer, 'euros'> | undefined {
 
 /** The prices of a line that names no dish, such as "Entrée + plat 14 € / Menu complet 18 €". */
 export function readOffers(line: string): Offer[] | undefined {
-    const parts = line.split(PRICE);
+    const parts = line.replace(INITIAL, initial => INITIALS[initial] ?? initial).split(PRICE);
     const labels = parts.filter((_, index) => index % 2 === 0).map(trimmed);
     const amounts = parts.filter((_, index) => index % 2 === 1).map(parseEuros);
     const priceComesFirst = labels[0] === '';
@@ -143,7 +147,7 @@ export function readPricedName(text: string): PricedName {
     const [, after, before] = SUPPLEMENT.exec(text) ?? [];
     const [start = '', price, ...end] = text.replace(SUPPLEMENT, ' ').trim().split(PRICE);
     const name = trimmed(
-        `${trimmed(start.replace(/(?: à| for| at|\() *$/, ''))} ${trimmed(end.join('').replace(/^ *\)/, ''))}`,
+        `${trimmed(start.replace(/(?: à| for| at|\(|^only|^seulement) *$/i, ''))} ${trimmed(end.join('').replace(/^ *\)/, ''))}`,
     );
     return {name, price: euros(price), supplement: euros(after ?? before)};
 }
@@ -153,6 +157,11 @@ export function alternativesIn(line: string): string[] {
     const bare = line.replace(/^(?:ou bien|ou|or)(?: +|$)|,? +(?:ou|or)$/gi, '');
     const isAllCapitals = bare === bare.toUpperCase();
     return isAllCapitals ? [bare] : bare.split(/,? (?:OU|OR|[•·|]) |,? (?:ou|or) (?=\p{Lu})(?![^(]*\))/u);
+}
+
+/** "Dessert du jour" and "Fromage ou dessert" can be headings, and can be dishes. */
+export function mayBeDish(heading: string): boolean {
+    return !heading.includes(':') && /jour|day|fromage|cheese/i.test(heading);
 }
 
 /** A line that goes on describing the dish above it. */

@@ -6,6 +6,7 @@ import {
     alternativesIn,
     isContinuation,
     isTalk,
+    mayBeDish,
     readHeading,
     readOffers,
     readPricedName,
@@ -16,6 +17,9 @@ import {
 
 /** Twice the longest menu that can be published. */
 export const MAX_PASTED_LENGTH = 8000;
+
+/** Several times the longest name, so a line that is cut here is still refused as one. */
+const MAX_LINE_LENGTH = 400;
 
 /** Without a `type` where the text does not give one. */
 type PastedDish = Pick<Course, 'name' | 'supplement'> & {type?: CourseType};
@@ -65,31 +69,46 @@ function addDishes(reading: Reading, text: string, isLastLine: boolean): void {
     }
 }
 
-function readLine(reading: Reading, raw: string, isLastLine: boolean): void {
+const isKept = (offer: Offer): boolean => ['menu', 'formula', 'main'].includes(offer.of);
+
+function readLine(reading: Reading, raw: string, later: string[]): void {
     const line = undecorated(raw);
     const offers = readOffers(line);
     const heading = readHeading(offers ? readPricedName(line).name : line);
-    // "Dessert du jour", under "Desserts", is one of them.
-    const isDish =
-        heading &&
-        heading.type === reading.type &&
-        !heading.rest &&
-        /jour|day|today|fromage|cheese/i.test(line) &&
-        !raw.includes(':');
-    if (heading && !isDish) {
-        reading.type = heading.type;
-    }
-    if (offers) {
+    const isUnderItsKind = heading?.type === reading.type;
+    reading.type = heading?.type ?? reading.type;
+    const next = (): string | undefined => later.find(other => undecorated(other) !== '' && !isTalk(other));
+    // Of the courses, only a main's price is kept: "Dessert du jour 6 €" counts as it does without one.
+    if (offers?.some(isKept)) {
         reading.offers.push(...offers);
     } else if (heading) {
+        const isDish = !heading.rest && mayBeDish(raw) && (isUnderItsKind || !namesDish(next()));
         addDishes(reading, isDish ? line : heading.rest, false);
-    } else if (line === '') {
+    } else if (line === '' || offers) {
         reading.block++;
     } else if (isTalk(raw)) {
         reading.leftOut.push(line);
     } else {
-        addDishes(reading, line, isLastLine);
+        addDishes(reading, line, next() === undefined);
     }
+}
+
+function namesDish(raw = ''): boolean {
+    const line = undecorated(raw);
+    return !readOffers(line) && !readHeading(line) && readPricedName(line).name !== '';
+}
+
+/** A price that stands under what it buys, as under "Entrée + plat", joins that line. */
+function linesOf(text: string): string[] {
+    const lines: string[] = [];
+    for (const line of text.trim().split(/\r\n|[\n\r\u2028\u2029]/)) {
+        const {name, price} = readPricedName(undecorated(line.slice(0, MAX_LINE_LENGTH)));
+        const above = undecorated(lines.at(-1) ?? '');
+        const joins =
+            !name && price !== undefined && !readOffers(above) && readOffers(`${above} ${price} €`)?.some(isKept);
+        lines.push(`${joins ? lines.pop() : ''} ${line.slice(0, MAX_LINE_LENGTH)}`);
+    }
+    return lines;
 }
 
 function pricesOf(offers: Offer[]): PastedMenu['prices'] {
@@ -112,15 +131,17 @@ function pricesOf(offers: Offer[]): PastedMenu['prices'] {
  */
 export function readPastedMenu(text: string): PastedMenu {
     const reading: Reading = {dishes: [], offers: [], leftOut: [], block: 0};
-    const lines = text.trim().split(/\r\n|[\n\r\u2028\u2029]/);
-    const last = lines.map(line => undecorated(line) !== '' && !isTalk(line)).lastIndexOf(true);
-    lines.forEach((line, index) => readLine(reading, line, index === last));
+    const lines = linesOf(text);
+    lines.forEach((line, index) => readLine(reading, line, lines.slice(index + 1)));
 
     // What stands above the starters is the restaurant's name or its greeting.
     const opensWithStarters = reading.dishes.find(dish => dish.type)?.type === 'starter';
     const preamble = reading.dishes.filter(dish => opensWithStarters && !dish.type);
     const blocks = [...new Set(reading.dishes.map(dish => dish.block))];
-    const byBlock: CourseType[] = !reading.type && blocks.length === 3 ? ['starter', 'main', 'dessert'] : [];
+    const byBlock: CourseType[] =
+        blocks.length === 3 && reading.dishes.every(({type, block}) => !type || block === blocks[2])
+            ? ['starter', 'main', 'dessert']
+            : [];
     const dishes = reading.dishes
         .filter(dish => !preamble.includes(dish))
         .map(dish => ({...dish, type: dish.type ?? byBlock[blocks.indexOf(dish.block)]}));

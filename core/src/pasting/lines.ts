@@ -28,7 +28,7 @@ const INITIALS: Record<string, string> = {E: 'entrée', P: 'plat', D: 'dessert'}
 const INITIAL = /\b[EPD](?= ?[+/] ?[EPD]\b)|(?<=\b[EPD] ?[+/] ?)[EPD]\b/g;
 
 const DECORATION =
-    /[\d#*]\ufe0f?\u20e3|\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}]|\ufe0f|\p{Cf}|\p{Cc}|[*_~]/gu;
+    /[\d#*]\ufe0f?\u20e3|\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}]|[\u{1f3fb}-\u{1f3ff}]|\ufe0f|\p{Cf}|\p{Cc}|[*_~]/gu;
 const NUMBERING = /^(?:\d{1,2} ?[.)/:–-]|o) +/;
 const LOOSE_START = /^[^\p{L}\p{N}("«“€+]+/u;
 const LOOSE_END = /[^\p{L}\p{N})"»”€%]+$/u;

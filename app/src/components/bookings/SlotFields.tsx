@@ -16,7 +16,7 @@ import {useSlotLabels} from './useSlotLabels';
 const DAY_BEFORE_WIDTH = 64;
 
 /** The `date` of the form around it, on one line that scrolls. */
-export function DayField({dates, onChange}: {dates: string[]; onChange?: (date: string) => void}): ReactNode {
+function DayField({dates, onChange}: {dates: string[]; onChange?: (date: string) => void}): ReactNode {
     const {t} = useTranslation();
     const labels = useSlotLabels();
     const {value, setValue, error} = useFormField<string>('date');

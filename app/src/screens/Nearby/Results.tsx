@@ -8,7 +8,6 @@ import {IconButton} from '../../components/IconButton';
 import {canShowMap} from '../../components/maps/canShowMap';
 import {SampleBanner} from '../../components/SampleBanner';
 import {loadScreen} from '../../navigation/loadScreen';
-import {useScreenVisible} from '../../navigation/screenContext';
 import type {ScreenName} from '../../navigation/screens';
 import {useNearbyList} from '../../queries/nearby';
 import {LocationBanner} from '../Location/LocationBanner';

@@ -65,3 +65,30 @@ test('Dismiss leaves a restaurant visible, and the toast of a Hide undoes it', a
     await see('No longer hidden: Chez Mimi');
     expect(await statusForDiners()).toBe(200);
 });
+
+test('a menu reads as it was reported; Suspend asks first, says how much it hides, and is undone', async () => {
+    const [manager, diner] = [await newManager(server, 'Sam'), await newDiner(server)];
+    const {restaurant, menu} = await manager.openWithMenu(
+        {name: 'Chez Sam'},
+        {courses: [{type: 'main', name: 'Insulte'}]},
+    );
+    const other = await manager.createRestaurant({name: 'Sam Bis'});
+    const statusForDiners = async () => (await diner.get(`/restaurants/${other.id}`)).status;
+    await diner.ok('POST', '/reports', {targetType: 'menu', targetId: menu.id, reason: 'Injurieux'});
+    await manager.publish(restaurant);
+
+    await openQueue();
+    await see(/Insulte/);
+    await see('Edited since the report');
+    await tap('Suspend: Chez Sam');
+    await see(/^Their 2 restaurants will be hidden/);
+    expect(await statusForDiners()).toBe(200);
+    await tap('Suspend');
+    await see('Suspended: Sam');
+    expect(await statusForDiners()).toBe(404);
+
+    await tap('Resolved');
+    await tap('Undo Suspend: Chez Sam');
+    await see('No longer suspended: Sam');
+    expect(await statusForDiners()).toBe(200);
+});

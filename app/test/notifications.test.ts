@@ -72,6 +72,21 @@ test('acceptance check 5: a favourite publishes, one notification comes, and a t
     expect((await shown(2)).id).not.toBe(notification.id);
 });
 
+test("a later day's notification opens that day's menu, and today's then opens today's", async () => {
+    const {visit, publish} = await withFavourite();
+    await visit();
+    await publish({date: TOMORROW, courses: [{type: 'main', name: 'Aligot'}]});
+    await notifications.tap(await shown(1));
+    await see('Aligot');
+    await see("See today's menu");
+
+    await publish();
+    await notifications.tap(await shown(2));
+
+    await see("Today's menu");
+    await seeNo('Aligot');
+});
+
 test('acceptance check 5 on Android, after Home: a wait that ends empty, a failure and a wake stop nothing', async () => {
     const {publish, diner, centre} = await withFavourite();
     const polls = () => network.requests.filter(request => request === 'GET /me/notifications').length;

@@ -7,7 +7,7 @@ export const APP_SCHEME = 'dailymenu';
 /** The paths that the phone apps claim on the server's host. Nothing but links may live under them. */
 export const LINK_PREFIXES: Record<Link['kind'], string> = {restaurant: '/r/', invitation: '/i/'};
 
-const BROWSER_APP = '/app';
+export const BROWSER_APP = '/app';
 const ADDRESS = /^(?:([a-z][a-z\d+.-]*):\/\/([^/?#]*))?([^?#]*)/i;
 const LINK_PATH = /^\/([ri])(?:\/(.*))?$/s;
 /** A key, then what a sentence or a chat may leave after it: punctuation, spaces and slashes, escaped or not. */
@@ -15,6 +15,15 @@ const KEY = /^([\w-]{1,64})(?:[^\w%-]|%(?:2[0-9a-cef]|3[a-f]|5d|[89a-f][\da-f]))
 
 export function linkPath(link: Link): string {
     return LINK_PREFIXES[link.kind] + (link.kind === 'restaurant' ? link.id : link.token);
+}
+
+/** The path of a restaurant, or with a date that of its menu for a later day. */
+export function menuPath(restaurantId: string, date?: string): string {
+    return linkPath({kind: 'restaurant', id: restaurantId}) + (date ? `?date=${date}` : '');
+}
+
+export function dateInLink(url: string): string | undefined {
+    return /[?&]date=(\d{4}-\d\d-\d\d)\b/.exec(url)?.[1];
 }
 
 /** What people share: it opens the app where it is installed, and a page elsewhere. */

@@ -20,6 +20,9 @@ const environmentSchema = z.object({
         .optional(),
     SMTP_URL: z.url({protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address'}).optional(),
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+    OPERATOR_CONTACT: z
+        .union([z.email(), z.url({protocol: /^https$/})], 'must be an e-mail address or an https:// address')
+        .optional(),
     TILE_URL: z
         .string()
         .regex(/^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, 'must be an http(s) address with {z}, {x} and {y}')

@@ -1,7 +1,8 @@
 import {addDays} from '@dailymenu/core/parisTime';
 import {request} from 'node:http';
-import {describe, expect, onTestFinished, test} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {mailboxOf} from '../src/accounts/mailbox';
+import {paceAccounts} from '../src/http/pacing';
 import {takeTurns} from '../src/photos/turns';
 import {transferRestaurant} from '../src/workflows/transferRestaurant';
 import {newDiner, newManager, restaurantInput, signIn, TODAY, Visitor} from './support/cast';
@@ -104,6 +105,19 @@ describe('photos', () => {
 
         expect((await upload(manager, restaurant, 1)).status).toBe(200);
     });
+});
+
+test("a burst of one account's calls is spread out, and holds up no other account's", () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const [pace, started] = [paceAccounts(), []];
+
+    for (const userId of [...Array(400).fill('flood'), 'bea']) {
+        pace({caller: {userId}} as any, null, () => started.push(userId));
+    }
+
+    expect(started).toEqual([...Array(30).fill('flood'), 'bea']);
+    expect([1000, 1000].map(ms => (vi.advanceTimersByTime(ms), started.length))).toEqual([231, 401]);
 });
 
 test('an account has 20 sign-ins: the next ends the one that was used longest ago', async () => {

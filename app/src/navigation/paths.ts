@@ -1,17 +1,19 @@
+import {dateInLink} from '@dailymenu/core/links';
 import {parse} from 'regexparam';
 import {definitionOf, SCREEN_NAMES, type Route} from './screens';
 import type {Tab} from './tabs';
 
-/** The screen that a path names. A fixed path (`/restaurants/new`) wins over a pattern. */
+/** The screen that a path names, with its date if it has one. A fixed path (`/restaurants/new`) wins over a pattern. */
 export function routeAt(wanted: string): Route | undefined {
     const matches = SCREEN_NAMES.flatMap(name => {
         const {path} = definitionOf(name);
         const {keys, pattern} = parse(path ?? '');
-        const found = path && pattern.exec(wanted);
+        const found = path && pattern.exec(wanted.replace(/\?.*/, ''));
         return found ? [{name, inPath: keys.map((key, index) => [key, found[index + 1]])}] : [];
     });
     const [best] = matches.sort((a, b) => a.inPath.length - b.inPath.length);
-    return best && {name: best.name, params: Object.fromEntries(best.inPath)};
+    const date = dateInLink(wanted);
+    return best && {name: best.name, params: {...Object.fromEntries(best.inPath), ...(date && {date})}};
 }
 
 export function homeTabOf({name}: Route): Tab {
@@ -20,5 +22,5 @@ export function homeTabOf({name}: Route): Tab {
 
 /** Whether a screen already shows what a link asks for. */
 export function alreadyShows(screen: Route | undefined, {name, params}: Route): boolean {
-    return screen?.name === name && Object.entries(params).every(([key, value]) => screen.params[key] === value);
+    return screen?.name === name && ['date', ...Object.keys(params)].every(key => screen.params[key] === params[key]);
 }

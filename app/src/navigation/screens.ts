@@ -59,7 +59,7 @@ const screens = {
     'Profile/Passkeys': defineScreen({path: '/profile/passkeys', tab: 'profile', title: 'profile.passkeys.title'}),
     'Profile/About': defineScreen({path: '/about', tab: 'profile', title: 'profile.about.title'}),
 
-    'Restaurant/Detail': defineScreen<{id: string}>({path: '/r/:id', title: 'detail.title'}),
+    'Restaurant/Detail': defineScreen<{id: string; date?: string}>({path: '/r/:id', title: 'detail.title'}),
     'Restaurant/Photo': defineScreen<{id: string; number: string}>({path: '/photo/:id/:number', title: 'detail.title'}),
     'Restaurant/Report': defineScreen<Omit<ReportInput, 'reason'>>({
         path: '/report/:targetType/:targetId',

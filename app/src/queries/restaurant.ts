@@ -17,6 +17,7 @@ export interface KnownRestaurant {
     /** Today's: null when there is none, undefined until the server has said. */
     menu: Menu | null | undefined;
     pastMenus?: Menu[];
+    upcomingMenus?: Menu[];
 }
 
 export type RestaurantQuery = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'refetch'> & {

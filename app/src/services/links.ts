@@ -1,4 +1,4 @@
-import {APP_SCHEME, linkPath, parseLink} from '@dailymenu/core/links';
+import {APP_SCHEME, dateInLink, linkPath, menuPath, parseLink} from '@dailymenu/core/links';
 import * as v from 'valibot';
 import {navigator} from '../navigation/navigator';
 import {routeAt} from '../navigation/paths';
@@ -13,7 +13,7 @@ import {deviceStore} from './stores';
 import {showToast} from './toast';
 
 /** What a notification may name, besides a restaurant or an invitation. */
-const NOTIFIED_PATHS = ['/bookings', '/manager/bookings'];
+const NOTIFIED_PATH = /^\/(bookings|manager\/bookings|claim\/[\w-]+)$/;
 /** Someone who gave up signing in is not taken to that link days later. */
 const WAITS_MS = 24 * 60 * 60 * 1000;
 /** The time for the server to refuse a sign-in that the device still held. */
@@ -44,7 +44,10 @@ watchCalls(endpoint => {
 
 function pathOf(url: string): string | undefined {
     const link = parseLink(url, [SERVER_URL]);
-    return link && link.kind !== 'malformed' ? linkPath(link) : NOTIFIED_PATHS.find(path => path === url);
+    if (link?.kind === 'restaurant') {
+        return menuPath(link.id, dateInLink(url));
+    }
+    return link?.kind === 'invitation' ? linkPath(link) : NOTIFIED_PATH.exec(url)?.[0];
 }
 
 function forget(opened: string): void {

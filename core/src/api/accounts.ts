@@ -54,6 +54,7 @@ export const serverConfigSchema = z.object({
     mode: z.enum(['live', 'sample', 'stand-in']),
     codesInTerminal: z.boolean(),
     publicUrl: z.string(),
+    operatorContact: z.string().nullable().describe('An e-mail address, or a web address'),
     tileUrl: z.string().nullable(),
     tileAttribution: z.string(),
     sampleCities: z.array(z.object({name: z.string(), lat: z.number(), lon: z.number()})),

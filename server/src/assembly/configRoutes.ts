@@ -10,6 +10,7 @@ export function configRoutes(app: FastifyInstance, {settings}: Context): void {
         mode: settings.mode,
         codesInTerminal: !settings.SMTP_URL,
         publicUrl: publicUrlFor(request, settings),
+        operatorContact: settings.OPERATOR_CONTACT ?? null,
         tileUrl: settings.TILE_URL ?? null,
         tileAttribution: settings.TILE_ATTRIBUTION,
         sampleCities: settings.mode === 'live' ? [] : SAMPLE_CITIES,

@@ -14,6 +14,7 @@ import {addGuards} from './guards';
 import {addIdempotentWrites} from './idempotency';
 import {discreetLogger} from './logging';
 import {acceptJsonOrNothing, ODD_REQUEST_OPTIONS} from './oddRequests';
+import {paceAccounts} from './pacing';
 import {proceedTogether} from './together';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -64,6 +65,9 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
         },
     });
     await addGuards(app, settings, tokens);
+    if (settings.RATE_LIMITS === 'on') {
+        app.addHook('preValidation', paceAccounts());
+    }
     addIdempotentWrites(app, database);
     return app;
 }

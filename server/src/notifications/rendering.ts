@@ -1,5 +1,6 @@
 import type {Notification} from '@dailymenu/core/api/notifications';
 import {formatDate, formatPrice} from '@dailymenu/core/format';
+import {menuPath} from '@dailymenu/core/links';
 import {toEuros} from '@dailymenu/core/money';
 import {parisTime} from '@dailymenu/core/parisTime';
 import {ANYONE, mayBeNamed, maySee} from '@dailymenu/core/visibility';
@@ -98,7 +99,7 @@ export async function prepareDeliveries(db: Reader, rows: NotificationRow[], ask
         const title = isNamed ? restaurant.name : textsIn[language]('notificationMessages.untitled');
         const notification = {id: row.id, kind, restaurantId, title, body: shorten(body), link};
         const isLater = menu && menu.date > db.today;
-        const forLater = isLater && {link: `${link}?date=${menu.date}`, tag: `later:${restaurantId}`};
+        const forLater = isLater && {link: menuPath(menu.restaurantId, menu.date), tag: `later:${restaurantId}`};
         return [{row, session, expiresAt, notification: {...notification, ...forLater}}];
     });
     const passed = new Set(deliveries.map(delivery => delivery.row));

@@ -17,21 +17,21 @@ export async function storeUpload(
     upload: Buffer,
 ): Promise<RestaurantRow> {
     const id = photoIdOf(restaurantId, upload);
-    const before = await database.read(db => ownedRestaurant(db, caller, restaurantId));
-    if (!isNewPhoto(before, id)) {
-        return before;
-    }
-    await database.read(async db => {
+    const isNew = await database.read(async db => {
+        if (!isNewPhoto(await ownedRestaurant(db, caller, restaurantId), id)) {
+            return false;
+        }
         await assertQuotaLeft(db, settings, await userOf(db, caller), 'photos');
         if (await isDownToReserve(db, settings)) {
             throw new Refusal(503, 'refusals.diskNearlyFull');
         }
+        return true;
     });
-    const sizes = await encodePhoto(upload);
+    const sizes = isNew && (await encodePhoto(upload));
     return write(
         async db => {
             const restaurant = await ownedRestaurant(db, caller, restaurantId);
-            if (!isNewPhoto(restaurant, id)) {
+            if (!sizes || !isNewPhoto(restaurant, id)) {
                 return restaurant;
             }
             await spendQuota(db, settings, await userOf(db, caller), 'photos');

@@ -58,7 +58,7 @@ export async function assertNoTwin(db: Reader, restaurant: RestaurantRow, before
     }
 }
 
-/** Finds twins in bulk: a look-up costs the same however many restaurants share the name. */
+/** Finds an import's twins, which bear the very same folded name. A look-up costs the same however many restaurants share the name. */
 export class TwinIndex {
     private readonly byCell = new Map<number, Map<string, Position[]>>();
 

@@ -1,5 +1,5 @@
 import type {Claim, ClaimAction} from '@dailymenu/core/api/moderation';
-import {claimPath, linkPath} from '@dailymenu/core/links';
+import {claimPath, menuPath} from '@dailymenu/core/links';
 import {addDays} from '@dailymenu/core/parisTime';
 import type {ParseKeys} from 'i18next';
 import {Users} from '../accounts/tables';
@@ -25,11 +25,7 @@ export async function decideClaim(db: Writer, id: string, action: ClaimAction): 
     }
     await tell(claimantId, 'moderationMessages.claimApproved', claimPath(restaurantId));
     if (restaurant.ownerId && restaurant.ownerId !== claimantId) {
-        await tell(
-            restaurant.ownerId,
-            'moderationMessages.restaurantGivenAway',
-            linkPath({kind: 'restaurant', id: restaurantId}),
-        );
+        await tell(restaurant.ownerId, 'moderationMessages.restaurantGivenAway', menuPath(restaurantId));
     }
     await transferRestaurant(db, restaurantId, (await db.findOneByOrFail(Users, {id: claimantId})).email);
     return claim;

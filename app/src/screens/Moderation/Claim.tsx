@@ -3,6 +3,7 @@ import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {formatAddress} from '@dailymenu/core/texts/address';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -37,7 +38,13 @@ function ClaimForm({restaurant, earlier}: {restaurant: Restaurant; earlier: Clai
     return (
         <FormScreen form={form} submitLabel={t('moderation.claim.send')}>
             {earlier?.status === 'declined' && <Banner tone="warning" message={t('moderation.claim.declined')} />}
-            <RestaurantLine restaurant={restaurant} size={44} detail={formatAddress(restaurant.address, language)} />
+            <View style={styles.restaurant}>
+                <RestaurantLine
+                    restaurant={restaurant}
+                    size={44}
+                    detail={formatAddress(restaurant.address, language)}
+                />
+            </View>
             <Text>{t('moderation.claim.intro')}</Text>
             <KeptTextField
                 name="message"
@@ -93,3 +100,5 @@ export default function Claim({id}: {id: string}): ReactNode {
         </RestaurantState>
     );
 }
+
+const styles = StyleSheet.create({restaurant: {flexDirection: 'row', alignItems: 'center', gap: 12}});

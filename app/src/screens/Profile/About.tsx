@@ -7,10 +7,12 @@ import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
+import {useServerConfig} from '../../queries/serverConfig';
 import {openUrl} from '../../services/otherApps';
 
 export default function About(): ReactNode {
     const {t} = useTranslation();
+    const contact = useServerConfig()?.operatorContact;
     const credits = [
         {key: 'osm', name: t('profile.about.osmName'), url: 'https://www.openstreetmap.org/copyright'},
         {key: 'geonames', name: 'GeoNames', url: 'https://www.geonames.org'},
@@ -28,6 +30,18 @@ export default function About(): ReactNode {
                     message={t('profile.about.version', {version})}
                 />
             </View>
+            {contact ? (
+                <>
+                    <SectionHeader title={t('profile.about.operator')} />
+                    <Row
+                        role="link"
+                        icon="envelope"
+                        title={t('profile.about.contact')}
+                        subtitle={contact}
+                        onPress={() => openUrl(contact.includes(':') ? contact : `mailto:${contact}`)}
+                    />
+                </>
+            ) : null}
             <SectionHeader title={t('profile.about.credits')} />
             {credits.map(({key, name, url}) => (
                 <Row

@@ -59,6 +59,13 @@ export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top
             <PastMenus menus={pastMenus} />
             {!isOwner && (
                 <>
+                    <SectionHeader title={t('moderation.claim.section')} />
+                    <Row
+                        icon="store"
+                        title={t('moderation.claim.action')}
+                        subtitle={restaurant.claimed ? undefined : t('moderation.claim.why')}
+                        onPress={ifOnline(() => navigation.push('Moderation/Claim', {id: restaurant.id}))}
+                    />
                     <SectionHeader title={t('detail.report.title')} />
                     {menu && reportRow('menu', menu.id)}
                     {reportRow('restaurant', restaurant.id)}

@@ -37,6 +37,7 @@ export const en = {
         fromManager: 'They will post its menus and receive its bookings. Its present manager loses it, and is told.',
     },
     claim: {
+        section: 'For its owner',
         action: 'This is my restaurant',
         why: 'Post its menus and take its bookings',
         intro: 'A moderator checks each claim, and may call the restaurant. Once it is approved, you manage this page.',
@@ -104,6 +105,7 @@ export const fr: typeof en = {
             'Cette personne publiera ses menus et recevra ses réservations. Le responsable actuel le perd, et en est averti.',
     },
     claim: {
+        section: 'Pour le restaurateur',
         action: 'C’est mon restaurant',
         why: 'Publiez ses menus et recevez ses réservations',
         intro: 'Un modérateur vérifie chaque demande, et peut appeler le restaurant. Une fois la demande acceptée, vous gérez cette fiche.',

@@ -33,6 +33,8 @@ export const en = {
     about: {
         title: 'About',
         version: 'Version {{version}}',
+        operator: 'Who runs this service',
+        contact: 'Contact',
         credits: 'Data and credits',
         osm: 'Map and restaurant data, under the Open Database Licence (ODbL)',
         osmName: '© OpenStreetMap contributors',
@@ -90,6 +92,8 @@ export const fr: typeof en = {
     about: {
         title: 'À propos',
         version: 'Version {{version}}',
+        operator: 'Qui exploite ce service',
+        contact: 'Contact',
         credits: 'Données et crédits',
         osm: 'Carte et données des restaurants, sous licence ODbL',
         osmName: '© les contributeurs d’OpenStreetMap',

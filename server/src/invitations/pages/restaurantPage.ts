@@ -1,5 +1,5 @@
 import type {Menu} from '@dailymenu/core/api/menus';
-import {browserAppPath, phoneAppLink, webLink, type Link} from '@dailymenu/core/links';
+import {BROWSER_APP, browserAppPath, claimPath, phoneAppLink, webLink, type Link} from '@dailymenu/core/links';
 import {picturePath, previewOf, type Preview} from '../previews/content';
 import type {Venue} from '../venue';
 import {noticePage} from './noticePage';
@@ -36,5 +36,6 @@ export function restaurantPage(today: Venue | null, coming: Menu[], askedDate: u
         visit,
         coming.filter(menu => menu !== asked),
     );
-    return {status: 200, html: inLayout(visit, head, render('restaurant', visit, {venue: view}))};
+    const claimUrl = BROWSER_APP + claimPath(link.id);
+    return {status: 200, html: inLayout(visit, head, render('restaurant', visit, {venue: view, claimUrl}))};
 }

@@ -1,9 +1,6 @@
-import {execFileSync} from 'node:child_process';
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {newStorage} from '../server/test/support/storage';
 import {
-    test as base,
     button,
     CENTRE,
     expect,
@@ -17,22 +14,10 @@ import {
     visible,
 } from './support';
 import {withCentre} from './support/centre';
+import {dailymenu, test} from './support/operator';
 
 const PHOTO = 'app/assets/web/icon-512.png';
 
-/** The server's database is one that the operator's commands can open too. */
-const test = base.extend<{storage: Awaited<ReturnType<typeof newStorage>>}>({
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async storage({}, use) {
-        const storage = await newStorage();
-        await use(storage);
-        await storage.remove();
-    },
-    serverOptions: ({storage: {env}}, use) => use({storage: {env}}),
-});
-
-const dailymenu = ({env}, ...args: string[]) =>
-    execFileSync('dist/server/dailymenu.js', args, {env: {...env, PATH: process.env.PATH}});
 const field = (page, name: string) => page.getByRole('textbox', {name, exact: true});
 
 test('acceptance check 1: a published menu appears nearby, with its main course and price', async ({open, server}) => {

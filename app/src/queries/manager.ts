@@ -12,7 +12,7 @@ import {
     type UseInfiniteQueryResult,
     type UseQueryResult,
 } from '@tanstack/react-query';
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import {useOnline} from '../services/online';
@@ -21,6 +21,7 @@ import {KEYS} from '../services/queryKeys';
 import {currentSession} from '../services/session';
 import {updateUser} from './account';
 import {PAGED} from './paging';
+import {useRenewal} from './renewal';
 
 type MyRestaurants = InfiniteData<AnswerOf<'GET /me/restaurants'>>;
 
@@ -34,22 +35,11 @@ const LIST_KEY = [...KEYS.manager, 'restaurants'];
 /** The queries that show a restaurant or its menu. */
 const AFFECTED = [KEYS.manager, KEYS.restaurant, KEYS.nearby, KEYS.pins, KEYS.favourites, KEYS.likes];
 
-/** These answers carry their dates and stay from one day to the next, for use offline, so their keys hold no day. */
-function useRenewedDaily(): void {
-    const today = useToday();
-    const last = useRef(today);
-    useEffect(() => {
-        if (last.current !== today) {
-            last.current = today;
-            void queryClient.invalidateQueries({queryKey: KEYS.manager}, {cancelRefetch: false});
-        }
-    }, [today]);
-}
-
 /** Each page carries its date: offline, an earlier day's list still leads to the editors. */
-export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQueryResult<MyRestaurants> {
+export function useMyRestaurants(text: string): UseInfiniteQueryResult<MyRestaurants> {
     const online = useOnline();
-    useRenewedDaily();
+    const today = useToday();
+    useEffect(() => void queryClient.invalidateQueries({queryKey: LIST_KEY}, {cancelRefetch: false}), [today]);
     return useInfiniteQuery({
         queryKey: [...LIST_KEY, text],
         // Renewing the list asks for every loaded page again, so the later ones are large.
@@ -57,8 +47,7 @@ export function useMyRestaurants(text: string, visible: boolean): UseInfiniteQue
             api('GET /me/restaurants', {query: {text, cursor, limit: cursor ? MAX_PAGE_SIZE : undefined}, signal}),
         ...PAGED,
         ...(text === '' && PERSISTED),
-        enabled: visible,
-        staleTime: 0,
+        ...useRenewal(),
         placeholderData: online ? keepPreviousData : undefined,
     });
 }
@@ -121,9 +110,9 @@ export async function findTwins(name: string, {lat, lon}: Position): Promise<Res
     return (await api('GET /restaurants/twins', {query: {name, lat, lon}})).items;
 }
 
-export function usePlannedMenus(id: string, enabled = true): UseQueryResult<PlannedMenus> {
+/** Its key holds no day, so that yesterday's answer still serves offline. */
+export function usePlannedMenus(id: string): UseQueryResult<PlannedMenus> {
     const date = useToday();
-    useRenewedDaily();
     return useQuery({
         queryKey: plannedKey(id),
         async queryFn({signal}) {
@@ -132,8 +121,7 @@ export function usePlannedMenus(id: string, enabled = true): UseQueryResult<Plan
             return {menus, until: addDays(date, UPCOMING_MENU_DAYS)};
         },
         ...PERSISTED,
-        enabled,
-        staleTime: 0,
+        ...useRenewal(),
     });
 }
 

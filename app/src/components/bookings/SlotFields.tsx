@@ -1,48 +1,38 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {bookingDates, bookingSlots} from '@dailymenu/core/bookings';
-import {useRef, useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
 import {useNow} from '../../services/clock';
-import {GUTTER} from '../../styles/theme';
 import {Chip} from '../Chip';
 import {ChoiceField} from '../forms/ChoiceField';
+import {DayLine} from '../forms/DayLine';
 import {FieldFrame} from '../forms/FieldFrame';
 import {useFormField} from '../forms/useFormField';
 import {useLunchDates} from './useLunchDates';
 import {useSlotLabels} from './useSlotLabels';
-
-/** Enough to show that there are earlier days. */
-const DAY_BEFORE_WIDTH = 64;
 
 /** The `date` of the form around it, on one line that scrolls. */
 function DayField({dates, onChange}: {dates: string[]; onChange?: (date: string) => void}): ReactNode {
     const {t} = useTranslation();
     const labels = useSlotLabels();
     const {value, setValue, error} = useFormField<string>('date');
-    const [preset] = useState(value);
-    const scroller = useRef<ScrollView>(null);
-    const reveal = (x: number): void =>
-        scroller.current?.scrollTo({x: Math.max(0, x - DAY_BEFORE_WIDTH), animated: false});
     return (
         <FieldFrame label={t('bookings.request.day')} error={error}>
-            <ScrollView ref={scroller} horizontal keyboardShouldPersistTaps="handled" style={styles.scroller}>
-                <View role="radiogroup" aria-label={t('bookings.request.day')} style={styles.days}>
-                    {dates.map(date => (
-                        <Chip
-                            key={date}
-                            role="radio"
-                            label={labels.day(date)}
-                            selected={date === value}
-                            onLayout={date === preset ? event => reveal(event.nativeEvent.layout.x) : undefined}
-                            onPress={() => {
-                                setValue(date);
-                                onChange?.(date);
-                            }}
-                        />
-                    ))}
-                </View>
-            </ScrollView>
+            <DayLine label={t('bookings.request.day')} dates={dates} selected={value}>
+                {(date, onLayout) => (
+                    <Chip
+                        key={date}
+                        role="radio"
+                        label={labels.day(date)}
+                        selected={date === value}
+                        onLayout={onLayout}
+                        onPress={() => {
+                            setValue(date);
+                            onChange?.(date);
+                        }}
+                    />
+                )}
+            </DayLine>
         </FieldFrame>
     );
 }
@@ -82,8 +72,3 @@ export function SlotFields({restaurant}: {restaurant: Restaurant}): ReactNode {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    scroller: {flexGrow: 0, marginHorizontal: -GUTTER},
-    days: {flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER},
-});

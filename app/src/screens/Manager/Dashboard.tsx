@@ -11,8 +11,8 @@ import {PagedList} from '../../components/PagedList';
 import {SectionHeader} from '../../components/SectionHeader';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useFormat} from '../../components/useFormat';
-import {useScreenVisible, useTopBar} from '../../navigation/screenContext';
 import {loadScreen} from '../../navigation/loadScreen';
+import {useTopBar} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useMyRestaurants} from '../../queries/manager';
 import {useToday} from '../../services/clock';
@@ -31,7 +31,7 @@ export default function Dashboard(): ReactNode {
     const today = useToday();
     const [typed, setTyped] = useState('');
     const [text] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
-    const query = useMyRestaurants(text, useScreenVisible());
+    const query = useMyRestaurants(text);
     const {total = 0, date} = query.data?.pages[0] ?? {};
     const searchable = total > FEW || typed !== '' || text !== '' || query.isPlaceholderData;
 

@@ -4,7 +4,6 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row} from '../../components/Row';
 import {loadScreen} from '../../navigation/loadScreen';
-import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useMyRestaurants, usePlannedMenus} from '../../queries/manager';
 import {useNow, useToday} from '../../services/clock';
@@ -15,7 +14,7 @@ function RowToEditor({id, name}: {id: string; name: string}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     // Fetched ahead, so that the editor opens at once, and offline.
-    usePlannedMenus(id, useScreenVisible());
+    usePlannedMenus(id);
     useEffect(() => void Promise.allSettled([loadScreen('Manager/Menu')]), []);
     return (
         <Row
@@ -32,7 +31,7 @@ function RowIfDue(): ReactNode {
     const navigation = useNavigation();
     const today = useToday();
     const time = parisTime(useNow());
-    const {pages = []} = useMyRestaurants('', useScreenVisible()).data ?? {};
+    const {pages = []} = useMyRestaurants('').data ?? {};
     const due = pages
         .flatMap(page => (page.date === today ? page.items : []))
         .filter(

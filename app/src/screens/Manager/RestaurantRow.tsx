@@ -11,7 +11,6 @@ import {RestaurantLine} from '../../components/menus/RestaurantLine';
 import {ShareButton} from '../../components/sharing/ShareButtons';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Touchable} from '../../components/Touchable';
-import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {usePlannedMenus} from '../../queries/manager';
 import type {KnownRestaurant} from '../../queries/restaurant';
@@ -35,7 +34,7 @@ function ComingDays({restaurant}: Pick<KnownRestaurant, 'restaurant'>): ReactNod
         <DayTiles
             label={t('manager.dashboard.comingDays', {name})}
             restaurant={restaurant}
-            planned={usePlannedMenus(id, useScreenVisible()).data}
+            planned={usePlannedMenus(id).data}
             dates={WEEK.map(days => addDays(today, days))}
             onPress={date => navigation.push('Manager/Menu', {restaurantId: id, date})}
         />

@@ -9,6 +9,8 @@ await build({
     format: 'esm',
     target: 'node20',
     external: Object.keys(manifest.dependencies),
+    // A patched library is bundled, and asks for its own packages with `require`.
+    banner: {js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);"},
     sourcemap: true,
     sourcesContent: false,
 });

@@ -18,8 +18,8 @@ const FOR_GOOD = ['users', 'restaurants', 'menus', 'bookings', 'passkeys'];
 async function tablesWithRows({database}, before: string) {
     const found: string[] = [];
     for (const table of [...FOR_DAYS, ...FOR_A_YEAR, ...FOR_GOOD]) {
-        // Pruning may itself record a change.
-        const old = table === 'changes' ? 'WHERE "createdAt" < :before' : '';
+        // The latest change always stays, and pruning may itself record one.
+        const old = table === 'changes' ? 'WHERE "createdAt" < :before AND id < (SELECT max(id) FROM changes)' : '';
         if ((await database.read(db => db.rows(`SELECT 1 FROM ${table} ${old} LIMIT 1`, {before}))).length > 0) {
             found.push(table);
         }

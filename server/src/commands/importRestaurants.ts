@@ -9,7 +9,7 @@ import {parseMinutes, parsePriceBand} from '../workflows/importRestaurants/detai
 import {placeByAddress} from '../workflows/importRestaurants/geocoding';
 import {parseLunchHours, type LunchHours} from '../workflows/importRestaurants/lunchHours';
 import {planImport} from '../workflows/importRestaurants/plan';
-import {storeCandidates} from '../workflows/importRestaurants/storing';
+import {storePlan} from '../workflows/importRestaurants/storing';
 import {parseEmail} from './powers';
 import {databaseCommand, withDatabase} from './withDatabase';
 
@@ -38,28 +38,28 @@ async function importRestaurants(path: string, options: ImportOptions): Promise<
     const {owner, lunchHours, lunchMinutes, priceBand, allRows = false} = options;
     const defaults = {lunchHours, avgLunchMinutes: lunchMinutes, priceBand};
     const towns = locatedTowns();
-    const {candidates, report} = await withProgress('Checking', onProgress =>
+    const plan = await withProgress('Checking', onProgress =>
         planImport(path, {defaults, towns, listsAllRows: allRows}, onProgress),
     );
-    const isAnyPlaced = (): boolean => candidates.some(({position}) => position);
+    const isAnyPlaced = (): boolean => plan.staging.placedCount > 0;
     // A new database would hold no address to place the rows by.
     if (!isAnyPlaced() && (await countApplied(readSettings(process.env, options).database)) === 0) {
         throw unreadable(path, NOTHING_PLACED);
     }
     await withDatabase(options, {whenAbsent: 'create'}, async database => {
-        await withProgress('Placing addresses', onProgress => placeByAddress(database, candidates, onProgress));
+        await withProgress('Placing addresses', onProgress => placeByAddress(database, plan, onProgress));
         if (!isAnyPlaced()) {
             throw unreadable(path, NOTHING_PLACED);
         }
         const destination = {database, ownerEmail: owner, closestTown: closestTownFinder(towns)};
-        await withProgress('Adding', onProgress => storeCandidates(candidates, destination, report, onProgress));
-        console.log(report.describe());
+        await withProgress('Adding', onProgress => storePlan(plan, destination, onProgress));
+        console.log(plan.report.describe());
     });
 }
 
 export function addImportRestaurantsCommand(parent: Command): void {
     databaseCommand(parent, 'restaurants <file>')
-        .description('add the restaurants of a CSV or GeoJSON file')
+        .description('add the restaurants of a CSV, GeoJSON or JSON file')
         .requiredOption('--owner <email>', 'the manager who holds them until they are claimed', parseEmail)
         .addOption(
             new Option('--lunch-hours <from-to>', 'for rows without lunch hours')

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import {findHeader, type CsvHeader, type CsvLayout} from './csvHeader';
+import {cellsOf, findHeader, type CsvHeader, type CsvLayout} from './csvHeader';
 import {readText, unreadable, type OnProgress} from './textFile';
 
 export interface CsvRecord<Column extends string> {
@@ -7,6 +7,8 @@ export interface CsvRecord<Column extends string> {
     line: number;
     /** Trimmed; empty where the file lacks the column. */
     cells: Record<Column, string>;
+    /** The whole row, under known titles or not. */
+    values: string[];
     /** It has values beyond the header's last column, so a stray separator has probably shifted them. */
     overflows: boolean;
 }
@@ -21,16 +23,28 @@ function linesIn(row: string[]): number {
 }
 
 function toRecord<Column extends string>(row: string[], line: number, header: CsvHeader<Column>): CsvRecord<Column> {
-    const cells = {} as Record<Column, string>;
-    for (const [column, places] of header.places) {
-        let value = '';
-        for (const place of places) {
-            value ||= row[place]?.trim() ?? '';
-        }
-        cells[column] = value;
-    }
     const width = header.titles.length;
-    return {line, cells, overflows: row.length > width && row.slice(width).some(hasValue)};
+    return {
+        line,
+        cells: cellsOf(row, header.places),
+        values: row,
+        overflows: row.length > width && row.slice(width).some(hasValue),
+    };
+}
+
+/** The whole rows of a piece of text, each with the place where it ends. The last may go on in the next piece. */
+function parseRows(
+    text: string,
+    delimiter: string,
+    isLast: boolean,
+): {row: string[]; isBroken: boolean; end: number}[] {
+    const rows: ReturnType<typeof parseRows> = [];
+    Papa.parse<string[]>(isLast ? text.trimEnd() : text, {
+        delimiter,
+        newline: '\n',
+        step: ({data, errors, meta}) => rows.push({row: data, isBroken: errors.length > 0, end: meta.cursor}),
+    });
+    return isLast ? rows : rows.slice(0, -1);
 }
 
 /** The records under a CSV file's header, a few hundred at a time, without its empty rows and repeated headers. */
@@ -46,22 +60,17 @@ export async function* readCsv<Column extends string>(
 
     function takeRecords(isLast: boolean): CsvRecord<Column>[] {
         // A final carriage return waits for the line feed that may follow it.
-        const text = pending.replace(/\r\n|\r(?!$)/g, '\n');
-        const found = header ?? findHeader(text, layout);
+        const text = pending.replace(/\r\n|\r(?!$)/g, '\n').replaceAll('\uFEFF', '');
+        const found = header ?? findHeader(text.slice(0, TOP_LENGTH), layout);
         if (typeof found === 'string') {
             throw unreadable(path, found);
         }
         header = found;
-        const parser = new Papa.Parser({delimiter: found.delimiter, newline: '\n'});
-        const {data, errors, meta}: Papa.ParseResult<string[]> = parser.parse(
-            isLast ? text.trimEnd() : text,
-            0,
-            !isLast,
-        );
-        pending = text.slice(meta.cursor);
+        const rows = parseRows(text, found.delimiter, isLast);
+        pending = text.slice(rows.at(-1)?.end);
         const records: CsvRecord<Column>[] = [];
-        for (const [index, row] of data.entries()) {
-            if (errors[0]?.row === index) {
+        for (const {row, isBroken} of rows) {
+            if (isBroken) {
                 throw unreadable(path, `line ${line} has a quotation mark that is not closed, or text after one`);
             }
             if (

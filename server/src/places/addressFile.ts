@@ -1,5 +1,6 @@
 import {readCsv, type CsvRecord} from '../inputFiles/csvFile';
 import {parseDecimal} from '../inputFiles/decimal';
+import {GARBLED_CAUSE, isGarbled} from '../inputFiles/garbled';
 import type {RowReasons} from '../inputFiles/rowReasons';
 import type {OnProgress} from '../inputFiles/textFile';
 import type {House} from './houseNumbers';
@@ -73,6 +74,9 @@ function toAddress({cells, overflows}: Row, towns: Map<string, Town>): Address |
     }
     if (!/[\p{L}\p{N}]/u.test(cells.street)) {
         return 'no street name';
+    }
+    if (isGarbled(cells.street) || isGarbled(cells.locality)) {
+        return `garbled name (${GARBLED_CAUSE})`;
     }
     if (Math.max(cells.street.length, cells.locality.length) > MAX_NAME_LENGTH) {
         return `name over ${MAX_NAME_LENGTH} characters`;

@@ -3,17 +3,12 @@ import {fold} from '@dailymenu/core/folding';
 import {isPublic} from '@dailymenu/core/visibility';
 import {Between, In} from 'typeorm';
 import type {Reader} from '../database/access';
-import {inBatches} from '../database/batches';
 import {Refusal} from '../refusal';
 import {Restaurants, type RestaurantRow} from './tables';
 
 const TWIN_WITHIN_M = 100;
 /** A little over 100 m. */
-const LATITUDE_MARGIN = 0.001;
-/** Over 100 m, up to 63° from the equator. */
-const LONGITUDE_MARGIN = 0.002;
-const CELLS_PER_BAND = 1_000_000;
-const NEIGHBOURS = [-1, 0, 1].flatMap(north => [-1, 0, 1].map(east => north * CELLS_PER_BAND + east));
+export const LATITUDE_MARGIN = 0.001;
 
 /** Folded, so "L'" is among them. */
 const ARTICLES = ['le', 'la', 'les', 'l', 'au', 'aux', 'un', 'une', 'the'];
@@ -21,7 +16,7 @@ const LEADING_ARTICLE = new RegExp(`^(${ARTICLES.join('|')}) `);
 
 type Named = Position & {foldedName: string};
 
-const areClose = (one: Position, other: Position): boolean => distanceM(one, other) <= TWIN_WITHIN_M;
+export const areClose = (one: Position, other: Position): boolean => distanceM(one, other) <= TWIN_WITHIN_M;
 
 const withoutArticle = (foldedName: string): string => foldedName.replace(LEADING_ARTICLE, '');
 
@@ -29,10 +24,6 @@ const withoutArticle = (foldedName: string): string => foldedName.replace(LEADIN
 function namesLike(foldedName: string): string[] {
     const bare = withoutArticle(foldedName);
     return [bare, ...ARTICLES.map(article => `${article} ${bare}`)];
-}
-
-function cellOf({lat, lon}: Position): number {
-    return Math.floor(lat / LATITUDE_MARGIN) * CELLS_PER_BAND + Math.floor(lon / LONGITUDE_MARGIN);
 }
 
 /** Restaurants whose name, ignoring case, accents and a leading article, already stands within 100 m. */
@@ -58,32 +49,23 @@ export async function assertNoTwin(db: Reader, restaurant: RestaurantRow, before
     }
 }
 
-/** Finds an import's twins, which bear the very same folded name. A look-up costs the same however many restaurants share the name. */
-export class TwinIndex {
-    private readonly byCell = new Map<number, Map<string, Position[]>>();
-
-    /** The stored restaurants that bear any of these names. */
-    static async ofNamesakes(db: Reader, foldedNames: string[]): Promise<TwinIndex> {
-        const index = new TwinIndex();
-        for (const names of inBatches([...new Set(foldedNames)])) {
-            const sql = 'SELECT "foldedName", lat, lon FROM restaurants WHERE "foldedName" IN (:...names)';
-            (await db.rows<Named>(sql, {names})).forEach(namesake => index.add(namesake));
-        }
-        return index;
-    }
-
-    add(place: Named): void {
-        const byName = this.byCell.get(cellOf(place)) ?? new Map<string, Position[]>();
-        this.byCell.set(cellOf(place), byName.set(place.foldedName, [...(byName.get(place.foldedName) ?? []), place]));
-    }
-
-    hasTwinOf(place: Named): boolean {
-        const cell = cellOf(place);
-        return NEIGHBOURS.some(step =>
-            this.byCell
-                .get(cell + step)
-                ?.get(place.foldedName)
-                ?.some(other => areClose(place, other)),
-        );
-    }
+/** Those of some hundred places whose very name already stands within 100 m. */
+export async function withStoredNamesake<Place extends Named>(db: Reader, places: Place[]): Promise<Place[]> {
+    const latitudes = places.map(({lat}) => lat);
+    const stored = await db.rows<Named>(
+        'SELECT "foldedName", lat, lon FROM restaurants WHERE "foldedName" IN (:...names) AND lat BETWEEN :south AND :north',
+        {
+            names: [...new Set(places.map(({foldedName}) => foldedName))],
+            south: Math.min(...latitudes) - LATITUDE_MARGIN,
+            north: Math.max(...latitudes) + LATITUDE_MARGIN,
+        },
+    );
+    return places.filter(place =>
+        stored.some(
+            other =>
+                Math.abs(other.lat - place.lat) < LATITUDE_MARGIN &&
+                other.foldedName === place.foldedName &&
+                areClose(place, other),
+        ),
+    );
 }

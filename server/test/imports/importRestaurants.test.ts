@@ -3,7 +3,7 @@ import {expect, test, vi} from 'vitest';
 import {locatedTowns} from '../../src/places/towns';
 import {Restaurants} from '../../src/restaurants/tables';
 import {planImport} from '../../src/workflows/importRestaurants/plan';
-import {storeCandidates} from '../../src/workflows/importRestaurants/storing';
+import {storePlan} from '../../src/workflows/importRestaurants/storing';
 import {CENTRE, newManager, northOf, signIn} from '../support/cast';
 import {dailymenu} from '../support/commands';
 import {useServer} from '../support/useServer';
@@ -105,6 +105,20 @@ test('a published menu claims a restaurant; a draft, which diners cannot see, do
     expect(await owned(owner)).toMatchObject([{claimed: true}]);
 });
 
+test("OpenStreetMap's lunch days and services are stored, and what serves no lunch is not", async () => {
+    const elements = [
+        {name: 'Le Midi', opening_hours: 'Tu-Fr 12:00-14:30; PH off', takeaway: 'yes'},
+        {name: 'Le Soir', opening_hours: 'Tu-Su 19:00-23:00'},
+    ].map((tags, index) => ({type: 'node', id: 700_000 + index, ...northOf(CENTRE, 30_000), tags}));
+
+    const {stdout} = await run(file(JSON.stringify({elements}), 'json'), 'osm@example.com');
+
+    expect(stdout).toContain('serves no lunch: 1 (item 2)');
+    expect(await owned(await signIn(server, 'osm@example.com'))).toMatchObject([
+        {name: 'Le Midi', lunchDays: [2, 3, 4, 5], lunchClose: '14:30', services: ['takeaway']},
+    ]);
+});
+
 test('two imports of one file at once add each row once', async () => {
     const path = file(`name;lat;lon\n${Array.from({length: 1200}, (_, n) => row(`Table ${n}`, 9000 + n)).join('')}`);
     const before = await countRestaurants();
@@ -176,7 +190,7 @@ test('a damaged file is refused with its cause, or every row that is reported ad
                 return;
             }
             const before = await countRestaurants();
-            await storeCandidates(plan.candidates, destination, plan.report, () => undefined);
+            await storePlan(plan, destination, () => undefined);
             expect(await countRestaurants()).toBe(before + plan.report.added);
             outcomes.added += plan.report.added;
         }),

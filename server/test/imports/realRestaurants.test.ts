@@ -23,7 +23,7 @@ function haversine(from, to) {
 
 async function importFiles() {
     for (const [path, outcome] of [
-        [brittany, 'Added 761, skipped 2.'],
+        [brittany, 'Added 753, skipped 10.'],
         [paris, 'Added 6,154, skipped 120.'],
     ]) {
         expect((await dailymenu(['import', 'restaurants', path!, '--owner', OWNER], server.env)).stdout).toContain(

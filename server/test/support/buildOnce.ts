@@ -17,7 +17,7 @@ export default async function setup() {
         platform: 'node',
         format: 'esm',
         // These find native code or data beside their own files, or are loaded only when needed.
-        external: ['better-sqlite3', 'sharp', 'satori', 'jschardet', '@simplewebauthn/server'],
+        external: ['better-sqlite3', 'sharp', 'satori', '@simplewebauthn/server'],
         banner: {js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);"},
     });
 }

@@ -1,7 +1,7 @@
 import {addDays} from '@dailymenu/core/parisTime';
 import {newAuthenticator} from './authenticator';
 import {CENTRE, menuInput, newDiner, restaurantInput, signIn, type Member} from './cast';
-import {addPasskey, photoForm, SCENE_SETTINGS, type People, type Scene} from './scene';
+import {addPasskey, photoForm, PICTURE, SCENE_SETTINGS, type People, type Scene} from './scene';
 
 /** With these, the server has all of its routes. */
 export const EVERY_ROUTE_SETTINGS = {
@@ -129,7 +129,10 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
         stage => ({...theRestaurant(stage), body: restaurantInput({name: 'Chez Alain'})}),
     ],
     'GET /photos/:name': [everyone(200), ({photo}) => ({params: {name: photo}, query: {size: 'card'}})],
-    'POST /restaurants/:id/photos': [only(200, 'owner'), stage => ({...theRestaurant(stage), body: photoForm()})],
+    'POST /restaurants/:id/photos': [
+        only(200, 'owner'),
+        stage => ({...theRestaurant(stage), body: photoForm(Buffer.from([...PICTURE, 1]))}),
+    ],
     'DELETE /restaurants/:id/photos/:name': [
         only(200, 'owner'),
         ({restaurant, photo}) => ({params: {id: restaurant.id, name: photo}}),

@@ -2,10 +2,13 @@ import {restaurantFields} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import type {CsvRecord} from '../../inputFiles/csvFile';
-import {isBlank, type Column} from './columns';
+import {GARBLED_CAUSE, isGarbled} from '../../inputFiles/garbled';
+import {isBlank, MAX_CELL_LENGTH, type Cells, type Column} from './columns';
 import {oneLine, readDetails, type Defaults, type Details} from './details';
+import {isNo, isYes} from './labels';
+import type {LunchDays} from './lunchDays';
 import type {positionReader} from './position';
-import {sourceKeyOf} from './sourceKey';
+import {osmKey, sourceKeyOf} from './sourceKey';
 
 /** A row that makes a restaurant. It has a position, an address, or both. */
 export interface Candidate {
@@ -16,38 +19,75 @@ export interface Candidate {
     sourceKey: string;
 }
 
-const SERVES_FOOD = /^$|restaurant|fast_food|food_court|cafe|bar\b|pub\b|biergarten|canteen/i;
+interface Readers {
+    readPosition: ReturnType<typeof positionReader>;
+    readLunchDays: (openingHours: string) => LunchDays;
+    defaults: Defaults;
+}
 
-/** Far beyond any valid value. It bounds the time that a cell takes to match. */
-const MAX_CELL_LENGTH = 1000;
+const SERVES_FOOD = /^$|restaurant|fast_food|food_court|cafe|bar\b|pub\b|biergarten|canteen/i;
+const NOT_PUBLIC = /^(private|no|permit|members|employees|students|military)$/i;
+const SAID_CLOSED = /ferm(é|e|eture) d[ée]finiti|d[ée]finitivement ferm|permanently closed|\((fermé|closed)\)/i;
+const CLOSED = 'closed for good';
+
+/** Portals that republish OpenStreetMap call its `amenity` a `type`. */
+function amenityOf(cells: Cells): string {
+    const isKindOfPlace = /^(?!node$|way$|relation$|multipolygon$)[a-z_]+$/.test(cells.osmType) && osmKey(cells);
+    return cells.amenity || (isKindOfPlace ? cells.osmType : '');
+}
+
+/** Why nobody could come for lunch, whatever its hours. */
+function whyNotOpenToDiners(cells: Cells): string | undefined {
+    const amenity = amenityOf(cells);
+    if (!SERVES_FOOD.test(amenity)) {
+        return 'not a place to eat';
+    }
+    const isFormer = !amenity && !isBlank(cells.formerAmenity);
+    if (isFormer || isYes(cells.disused) || SAID_CLOSED.test(`${cells.name} ${cells.openingHours}`)) {
+        return CLOSED;
+    }
+    return NOT_PUBLIC.test(cells.access) ? 'not open to the public' : undefined;
+}
 
 /** The row's restaurant, or the reason to skip it. */
-export function toCandidate(
-    {line, cells, overflows}: CsvRecord<Column>,
-    readPosition: ReturnType<typeof positionReader>,
-    defaults: Defaults,
-): Candidate | string {
+export function toCandidate(record: CsvRecord<Column>, readers: Readers): Candidate | string {
+    const {line, cells, overflows} = record;
     for (const column of Object.keys(cells) as Column[]) {
         cells[column] = cells[column].slice(0, MAX_CELL_LENGTH);
     }
     if (overflows) {
         return 'more values than the header has columns (put quotation marks around a value with a separator in it)';
     }
-    if (!SERVES_FOOD.test(cells.amenity)) {
-        return 'not a place to eat';
+    const unfit = whyNotOpenToDiners(cells);
+    if (unfit) {
+        return unfit;
     }
     if (isBlank(cells.name)) {
         return 'no name';
     }
+    if (isGarbled(cells.name)) {
+        return `the name is garbled (${GARBLED_CAUSE})`;
+    }
     const name = restaurantFields.shape.name.safeParse(oneLine(cells.name)).data;
-    if (!name || name.includes('\uFFFD')) {
+    if (!name) {
         return `the name is not 2 to ${MAX_LENGTH.restaurantName} readable characters`;
     }
-    const position = readPosition(cells);
+    const position = readers.readPosition(record);
     if (typeof position === 'string') {
         return position;
     }
-    const details = readDetails(cells, defaults);
+    const lunchDays = isBlank(cells.openingHours) ? undefined : readers.readLunchDays(cells.openingHours);
+    if (lunchDays === 'closed') {
+        return CLOSED;
+    }
+    const details = readDetails(cells, lunchDays, readers.defaults);
+    // Lunch hours that the row gives elsewhere count for more than its opening hours.
+    if (
+        isNo(cells.lunch) ||
+        (lunchDays?.length === 0 && details.defaulted.includes('lunchHours') && !isYes(cells.lunch))
+    ) {
+        return 'serves no lunch';
+    }
     const place = position ?? details.address;
     return place ? {details, line, name, position, sourceKey: sourceKeyOf(cells, place)} : 'no position or address';
 }

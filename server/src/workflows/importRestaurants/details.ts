@@ -1,8 +1,10 @@
 import {restaurantFields, type Restaurant, type RestaurantInput} from '@dailymenu/core/api/restaurants';
 import {toE164} from '@dailymenu/core/phone';
+import {SERVICES, type Weekday} from '@dailymenu/core/vocabulary';
 import {parseDecimal} from '../../inputFiles/decimal';
+import {isGarbled} from '../../inputFiles/garbled';
 import {isBlank, type Cells} from './columns';
-import {atmospheresIn, cuisinesIn, hasTerrace} from './labels';
+import {atmospheresIn, cuisinesIn, hasTerrace, isYes} from './labels';
 import {lunchBetween, lunchInOpeningHours, parseLunchHours, type LunchHours} from './lunchHours';
 
 /** What a row gets where its file is silent. */
@@ -58,7 +60,7 @@ function joinAddress({address, houseNumber, street, postcode, town}: Cells): str
 }
 
 /** Everything optional in a row. A bad value costs that field alone. */
-export function readDetails(cells: Cells, defaults: Defaults): Details {
+export function readDetails(cells: Cells, lunchDays: Weekday[] | undefined, defaults: Defaults): Details {
     const dropped: string[] = [];
     function read<Value>(field: string, cell: string, parse: (cell: string) => Value | undefined): Value | undefined {
         if (isBlank(cell)) {
@@ -80,6 +82,7 @@ export function readDetails(cells: Cells, defaults: Defaults): Details {
             read('lunch hours', cells.lunchHours, parseLunchHours) ??
             lunchInOpeningHours(cells.openingHours),
     };
+    const address = joinAddress(cells);
     const atmospheres = new Set(read('atmosphere', cells.atmospheres, atmospheresIn));
     if (read('terrace', cells.terrace, hasTerrace)) {
         atmospheres.add('terrace');
@@ -89,11 +92,16 @@ export function readDetails(cells: Cells, defaults: Defaults): Details {
             phone: read('phone', cells.phone, parsePhone),
             cuisines: read('cuisine', cells.cuisines, cuisinesIn) ?? [],
             atmospheres: [...atmospheres],
+            // A wheelchair's "limited" is no promise.
+            services: SERVICES.filter(service => isYes(cells[service])),
+            lunchDays: lunchDays?.length ? lunchDays : null,
             priceBand: given.priceBand ?? defaults.priceBand,
             avgLunchMinutes: given.avgLunchMinutes ?? defaults.avgLunchMinutes,
             ...(given.lunchHours ?? defaults.lunchHours),
         },
-        address: read('address', joinAddress(cells), address => shape.address.safeParse(address).data),
+        address: isGarbled(address)
+            ? read('address, which is garbled', address, () => undefined)
+            : read('address', address, text => shape.address.safeParse(text).data),
         defaulted: (Object.keys(given) as Details['defaulted']).filter(field => given[field] === undefined),
         dropped,
     };

@@ -64,12 +64,14 @@ function labelReader<Value extends string>(
 export const cuisinesIn = labelReader(CUISINES, en.cuisine, fr.cuisine, CUISINE_SYNONYMS);
 export const atmospheresIn = labelReader(ATMOSPHERES, en.atmosphere, fr.atmosphere, ATMOSPHERE_SYNONYMS);
 
-const YES =
-    /^(yes|y|oui|o|true|vrai|1|x|only|terrace|terrasse|sidewalk|pedestrian zone|street|garden|patio|roof|balcony|parklet|beach)\b/;
+const YES = /^(yes|y|oui|o|true|vrai|1|x|only|designated)\b/;
 const NO = /^(no|n|non|false|faux|0)$/;
+const OUTDOOR_PLACE = /^(terrace|terrasse|sidewalk|pedestrian zone|street|garden|patio|roof|balcony|parklet|beach)\b/;
+
+export const isYes = (cell: string): boolean => cell !== '' && YES.test(fold(cell));
+export const isNo = (cell: string): boolean => cell !== '' && NO.test(fold(cell));
 
 /** OpenStreetMap's `outdoor_seating` may say where the tables are, in place of "yes". */
 export function hasTerrace(cell: string): boolean | undefined {
-    const answer = fold(cell);
-    return NO.test(answer) ? false : YES.test(answer) || undefined;
+    return isNo(cell) ? false : isYes(cell) || OUTDOOR_PLACE.test(fold(cell)) || undefined;
 }

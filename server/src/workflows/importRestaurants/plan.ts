@@ -2,9 +2,11 @@ import type {Position} from '@dailymenu/core/distance';
 import {unreadable, type OnProgress} from '../../inputFiles/textFile';
 import {toCandidate, type Candidate} from './candidates';
 import type {Defaults} from './details';
+import {lunchDaysReader} from './lunchDays';
 import {positionReader} from './position';
 import {Report} from './report';
 import {openSourceFile} from './sourceFile';
+import {Staging} from './staging';
 
 interface PlanOptions {
     defaults: Defaults;
@@ -12,30 +14,41 @@ interface PlanOptions {
     listsAllRows: boolean;
 }
 
+export interface Plan {
+    staging: Staging;
+    report: Report;
+}
+
+export function planAt({staging, report}: Plan, candidate: Candidate, position: Position): void {
+    if (!staging.addPlaced(candidate, position)) {
+        report.skipped.add('repeats an earlier row (same id, or same name within 100 m)', candidate.line);
+    }
+}
+
 /** Reads and checks a whole file, with no database: a fault on its last line must leave nothing behind. */
 export async function planImport(
     path: string,
     {defaults, towns, listsAllRows}: PlanOptions,
     onProgress: OnProgress,
-): Promise<{candidates: Candidate[]; report: Report}> {
-    const {unit, count, batches} = await openSourceFile(path);
-    const report = new Report(unit, defaults, listsAllRows);
-    const readPosition = positionReader(towns);
-    const candidates: Candidate[] = [];
+): Promise<Plan> {
+    const {unit, batches} = await openSourceFile(path, onProgress);
+    const [staging, report] = [new Staging(), new Report(unit, defaults, listsAllRows)];
+    const readers = {readPosition: positionReader(towns), readLunchDays: await lunchDaysReader(), defaults};
     for await (const batch of batches) {
         for (const record of batch) {
-            const candidate = toCandidate(record, readPosition, defaults);
+            const candidate = toCandidate(record, readers);
             if (typeof candidate === 'string') {
                 report.skipped.add(candidate, record.line);
+            } else if (candidate.position) {
+                planAt({staging, report}, candidate, candidate.position);
             } else {
-                candidates.push(candidate);
+                staging.addUnplaced(candidate);
             }
-            onProgress((candidates.length + report.skipped.total) / count);
         }
     }
-    if (candidates.length === 0) {
+    if (staging.placedCount + staging.unplacedCount === 0) {
         const reasons = report.skipped.describe().map(line => line.trim());
         throw unreadable(path, reasons.length > 0 ? `no row is usable: ${reasons.join('; ')}` : 'it has no rows');
     }
-    return {candidates, report};
+    return {staging, report};
 }

@@ -1,20 +1,20 @@
 import {stat} from 'node:fs/promises';
 import {readCsv, type CsvRecord} from '../../inputFiles/csvFile';
+import {isJson, readJsonItems} from '../../inputFiles/jsonFile';
 import {formatCount} from '../../inputFiles/rowReasons';
-import {readText, unreadable} from '../../inputFiles/textFile';
+import {readText, unreadable, type OnProgress} from '../../inputFiles/textFile';
 import {CSV_LAYOUT, type Column} from './columns';
-import {parseFeatures, recordsOf} from './geoJson';
+import {recordsOf} from './jsonRecords';
 
 const MAX_ROWS = 500_000;
 const MAX_MEGABYTES = 200;
 
-type Batch = Iterable<CsvRecord<Column>>;
+type Batches = AsyncIterable<CsvRecord<Column>[]>;
 
 interface SourceFile {
     /** What the report calls a row. */
-    unit: 'line' | 'feature';
-    count: number;
-    batches: Batch[] | AsyncIterable<Batch>;
+    unit: 'line' | 'item';
+    batches: Batches;
 }
 
 function checkSize(path: string, bytes: number): void {
@@ -29,31 +29,40 @@ function checkCount(path: string, rows: number): void {
     }
 }
 
-/** The whole text if it starts as JSON does. Any file is read through, since it may unpack to more than the limit. */
-async function readJsonText(path: string): Promise<string> {
+/** Reads the file through, since it may unpack to more than the limit, and gives its first piece. */
+async function survey(path: string): Promise<{start: string; lines: number}> {
     checkSize(path, (await stat(path).catch(() => undefined))?.size ?? 0);
-    let isJson: boolean | undefined;
-    let length = 0;
-    let text = '';
+    let [start, length, lines] = ['', 0, 0];
     for await (const piece of readText(path)) {
-        isJson ??= /^\s*(\{|\[\s*[{\]])/.test(piece);
+        start ||= piece;
+        lines += piece.split('\n').length - 1;
         checkSize(path, (length += piece.length));
-        text += isJson ? piece : '';
     }
-    return text;
+    return {start, lines};
 }
 
-/** A GeoJSON or CSV file, told apart by its content. Its limits and syntax are checked before any row is given. */
-export async function openSourceFile(path: string): Promise<SourceFile> {
-    const json = await readJsonText(path);
-    if (json) {
-        const features = parseFeatures(path, json);
-        checkCount(path, features.length);
-        return {unit: 'feature', count: features.length, batches: [recordsOf(features)]};
-    }
+async function* withinRowLimit(path: string, batches: Batches): Batches {
     let count = 0;
-    for await (const batch of readCsv(path, CSV_LAYOUT)) {
+    for await (const batch of batches) {
         checkCount(path, (count += batch.length));
+        yield batch;
     }
-    return {unit: 'line', count, batches: readCsv(path, CSV_LAYOUT)};
+}
+
+/** A JSON or CSV file, told apart by its content. */
+export async function openSourceFile(path: string, onProgress: OnProgress): Promise<SourceFile> {
+    const {start, lines} = await survey(path);
+    if (/^\s*<(\?xml|osm|kml|!doctype|html)/i.test(start)) {
+        throw unreadable(path, 'it is XML or a web page: export it as GeoJSON, JSON or CSV');
+    }
+    if (!isJson(start)) {
+        // Counting rows takes a fraction of the time that checking them does.
+        let count = 0;
+        for await (const batch of lines > MAX_ROWS ? readCsv(path, CSV_LAYOUT) : []) {
+            checkCount(path, (count += batch.length));
+        }
+        return {unit: 'line', batches: withinRowLimit(path, readCsv(path, CSV_LAYOUT, onProgress))};
+    }
+    const items = readJsonItems(path, readText(path, onProgress), /^\s*\[/.test(start));
+    return {unit: 'item', batches: withinRowLimit(path, recordsOf(items))};
 }

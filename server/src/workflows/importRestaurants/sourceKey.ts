@@ -8,7 +8,7 @@ const LONG_ID = /(?:^|\/)(n|w|r)(?:ode|ay|elation)\/(\d{1,15})$/;
 /** "n443376151" from QuickOSM or osmium. A short one, "r12", is more likely a spreadsheet's own numbering. */
 const SHORT_ID = /^([nwra])(\d{5,15})$/;
 
-function osmKey({osmId, osmType, osmWayId}: Cells): string | undefined {
+export function osmKey({osmId, osmType, osmWayId}: Cells): string | undefined {
     const spellings = [osmId, `${osmType}/${osmId}`, `way/${osmWayId}`];
     const [, type, id] = spellings.map(each => LONG_ID.exec(each)).find(Boolean) ?? SHORT_ID.exec(osmId) ?? [];
     if (type === 'a') {

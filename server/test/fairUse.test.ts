@@ -2,8 +2,8 @@ import {addDays} from '@dailymenu/core/parisTime';
 import {request} from 'node:http';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {mailboxOf} from '../src/accounts/mailbox';
-import {paceAccounts} from '../src/http/pacing';
-import {takeTurns} from '../src/photos/turns';
+import {paceCallers} from '../src/http/pacing';
+import {takeTurns} from '../src/http/turns';
 import {transferRestaurant} from '../src/workflows/transferRestaurant';
 import {newDiner, newManager, restaurantInput, signIn, TODAY, Visitor} from './support/cast';
 import {photoForm, PICTURE} from './support/scene';
@@ -107,17 +107,18 @@ describe('photos', () => {
     });
 });
 
-test("a burst of one account's calls is spread out, and holds up no other account's", () => {
+test("a burst of one account's calls is spread out, and holds up no other account's", async () => {
     vi.useFakeTimers();
     onTestFinished(() => void vi.useRealTimers());
-    const [pace, started] = [paceAccounts(), []];
+    const [pace, started] = [paceCallers(), []];
 
     for (const userId of [...Array(400).fill('flood'), 'bea']) {
-        pace({caller: {userId}} as any, null, () => started.push(userId));
+        pace({method: 'GET', caller: {userId}} as any, null, () => started.push(userId));
     }
 
-    expect(started).toEqual([...Array(30).fill('flood'), 'bea']);
-    expect([1000, 1000].map(ms => (vi.advanceTimersByTime(ms), started.length))).toEqual([231, 401]);
+    expect(started).toEqual([...Array(12).fill('flood'), 'bea']);
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(started).toHaveLength(13 + 200);
 });
 
 test('an account has 20 sign-ins: the next ends the one that was used longest ago', async () => {

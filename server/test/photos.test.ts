@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import sharp from 'sharp';
 import {beforeAll, expect, test} from 'vitest';
 import {newManager} from './support/cast';
@@ -42,6 +43,18 @@ test('a photo is turned upright, stripped of its metadata, and kept in two sizes
     expect(await metadataOf(url)).toMatchObject({format: 'jpeg', width: 800, height: 1600});
     expect(await metadataOf(url)).not.toHaveProperty('exif');
     expect(await metadataOf(`${url}?size=card`)).toMatchObject({width: 240, height: 480});
+});
+
+test('noise, which does not compress, is stored in about 500 kB', async () => {
+    const raw = {width: 1600, height: 1600, channels: 3} as const;
+    const noise = await sharp(randomBytes(1600 * 1600 * 3), {raw})
+        .jpeg()
+        .toBuffer();
+
+    const [url] = (await upload(await manager.createRestaurant(), noise)).body.photoUrls;
+
+    expect(noise.length).toBeGreaterThan(1_400_000);
+    expect((await metadataOf(url)).size).toBeLessThan(550_000);
 });
 
 test('there are six at most, also when more arrive together, and removing one makes room', async () => {

@@ -14,7 +14,7 @@ import {addGuards} from './guards';
 import {addIdempotentWrites} from './idempotency';
 import {discreetLogger} from './logging';
 import {acceptJsonOrNothing, ODD_REQUEST_OPTIONS} from './oddRequests';
-import {paceAccounts} from './pacing';
+import {paceCallers} from './pacing';
 import {proceedTogether} from './together';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -66,7 +66,7 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
     });
     await addGuards(app, settings, tokens);
     if (settings.RATE_LIMITS === 'on') {
-        app.addHook('preValidation', paceAccounts());
+        app.addHook('preValidation', paceCallers());
     }
     addIdempotentWrites(app, database);
     return app;

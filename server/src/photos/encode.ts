@@ -3,6 +3,8 @@ import {Refusal} from '../refusal';
 import type {PhotoSizes} from './tables';
 
 const LONGEST_SIDE = {card: 480, full: 1600};
+/** Few photographs reach it. Noise would take four times as much, and hold the server up while it is written. */
+const FULL_BYTES = 500_000;
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 
 function unreadable(): never {
@@ -27,6 +29,8 @@ export async function encodePhoto(upload: Buffer): Promise<PhotoSizes> {
             .jpeg({quality: 80, progressive: true})
             .toBuffer()
             .catch(unreadable);
-    const full = await shrink(upload, LONGEST_SIDE.full);
+    const largest = await shrink(upload, LONGEST_SIDE.full);
+    const side = Math.min(LONGEST_SIDE.full, Math.max(width, height)) * Math.sqrt(FULL_BYTES / largest.length);
+    const full = largest.length > FULL_BYTES ? await shrink(largest, Math.floor(side)) : largest;
     return {full, card: await shrink(full, LONGEST_SIDE.card)};
 }

@@ -7,11 +7,11 @@ import {z} from 'zod';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
 import {route} from '../http/route';
+import {limitEachAccount, takeTurns} from '../http/turns';
 import {Refusal} from '../refusal';
 import {ownedRestaurant} from '../restaurants/lookUp';
 import {presentRestaurant} from '../restaurants/present';
 import {readPhoto, removePhoto} from './photos';
-import {limitEachAccount, takeTurns} from './turns';
 import {storeUpload} from './uploading';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;

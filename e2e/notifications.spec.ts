@@ -97,7 +97,7 @@ test('acceptance check 6: nothing comes for a menu published in quiet hours', as
     await publish({date: TOMORROW, price: 19});
     await expect(page.getByRole('alert')).toContainText('€19.00');
     await button(page, 'Open').click();
-    await expect(page).toHaveURL(`/app/r/${restaurant.id}`);
+    await expect(page).toHaveURL(`/app/r/${restaurant.id}?date=${TOMORROW}`);
     expect((await diner.ok('GET', '/me/notifications')).items).toHaveLength(1);
 });
 

@@ -92,8 +92,21 @@ async function store(db, place, centre, ownerId) {
     const status = place.menu === 'draft' ? 'draft' : 'published';
     const menu =
         place.menu !== 'none' &&
-        (await saveMenu(db, row, TODAY, menuInput(row, {courses, price: place.price, formulaPrice: null, status})))
-            .menu;
+        (
+            await saveMenu(
+                db,
+                row,
+                TODAY,
+                menuInput(row, {
+                    courses,
+                    price: place.price,
+                    formulaPrice: null,
+                    formulaKind: null,
+                    mainPrice: null,
+                    status,
+                }),
+            )
+        ).menu;
     if (menu) {
         await db.update(Menus, {id: menu.id}, {hidden: place.menu === 'hidden', likeCount: place.likes});
     }

@@ -1,6 +1,6 @@
+import {addDays} from '@dailymenu/core/parisTime';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {migrations} from '../src/database/migrations';
-import {addDays} from '@dailymenu/core/parisTime';
 import {Member, newDiner, newManager, Visitor} from './support/cast';
 import {serve} from './support/commands';
 import {inDatabase} from './support/contents';
@@ -19,7 +19,9 @@ describe.runIf(onPostgres)('two servers on one PostgreSQL', () => {
     beforeAll(async () => {
         storage = await newStorage();
         relay = await startRelay(storage.env.DATABASE_URL);
-        servers = await Promise.all([1, 2].map(() => serve({...storage.env, DATABASE_URL: relay.url})));
+        servers = await Promise.all(
+            [1, 2].map(() => serve({...storage.env, DATABASE_URL: relay.url, RATE_LIMITS: 'off'})),
+        );
         managers = onBoth(await newManager(servers[0]));
         ({date} = await managers[1].nearby());
     });

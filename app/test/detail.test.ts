@@ -5,6 +5,7 @@ import {
     network,
     newDiner,
     newManager,
+    openTab,
     see,
     seeNo,
     serverForFile,
@@ -196,4 +197,50 @@ test('a past menu gives its formula price', async () => {
     await server.setTime(WEDNESDAY);
     await startOnDetail(server, diner, restaurant);
     await see('Formula €12.00');
+});
+
+test('Detail says what each price buys, and gives marks, supplements, services and closed days', async () => {
+    const courses = [
+        {type: 'main', name: 'Dal', dishTags: [], diets: ['vegan', 'noGluten']},
+        {type: 'main', name: 'Entrecôte', dishTags: ['meat'], supplement: 4},
+    ];
+    const {diner, restaurant} = await scene(
+        {services: ['mealVouchers', 'takeaway'], lunchDays: [2, 3, 4, 5, 6]},
+        {courses, price: 19, formulaPrice: 16, formulaKind: 'mainDessert', mainPrice: 12.5},
+    );
+    await startOnDetail(server, diner, restaurant);
+
+    for (const text of ['Vegan · No gluten', '€4.00 extra', 'Main and dessert', 'Main course alone', '€12.50']) {
+        await see(text);
+    }
+    await see(/If you have an allergy, confirm it/);
+    await see('Meal vouchers · Takeaway');
+    await see('No lunch on Monday, Sunday');
+});
+
+test('a menu posted ahead is listed under today, and opens on its own day', async () => {
+    const {manager, diner, restaurant} = await scene();
+    await manager.publish(restaurant, {date: '2027-03-11', courses: [{type: 'main', name: 'Aïoli', dishTags: []}]});
+    await startOnDetail(server, diner, restaurant);
+
+    await see('Coming menus');
+    await tap(/Aïoli/);
+
+    await see('Menu for Thursday 11 March');
+    await seeNo('Coming menus');
+});
+
+test.each([
+    [{lunchDays: [1, 3]}, 'Closed today'],
+    [{closedUntil: '2027-03-12'}, 'Closed until Friday 12 March inclusive'],
+])('with %j, Detail and My menus do not say "not posted yet"', async (calendar, text) => {
+    const [manager, diner] = [await newManager(server), await newDiner(server)];
+    const restaurant = await manager.createRestaurant(calendar);
+    await diner.ok('PUT', `/favourites/${restaurant.id}`);
+    await startOnDetail(server, diner, restaurant);
+    await waitFor(() => expect(visible().getAllByText(text)).not.toEqual([]));
+    await seeNo('Menu not posted yet');
+
+    await openTab('myMenus');
+    await see(text);
 });

@@ -69,7 +69,7 @@ export function reaches({items, total}: Listing, match: NearbyItem): boolean {
     return total !== undefined && (!last || items.length >= total || byDistanceThenId(match, last) <= 0);
 }
 
-export function measuredFrom<Item extends NearbyItem>(search: Search, items: Item[]): Item[] {
+function measuredFrom<Item extends NearbyItem>(search: Search, items: Item[]): Item[] {
     return items.map(item => {
         const metres = distanceM(search, item.restaurant);
         return {...item, distanceM: metres, walkMinutes: walkMinutes(metres)};

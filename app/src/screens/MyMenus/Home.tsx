@@ -9,7 +9,7 @@ import {StaleBanner} from '../../components/StaleBanner';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useFavourites} from '../../queries/myMenus';
 import {SavedListContext} from '../../queries/saved';
-import {whyNoMenu} from '../Restaurant/whyNoMenu';
+import {useWhyNoMenu} from '../Restaurant/useWhyNoMenu';
 import {UpcomingInvitations} from '../Sharing/UpcomingInvitations';
 import {ClosedFavourites} from './ClosedFavourites';
 import {FavouriteRow} from './FavouriteRow';
@@ -31,7 +31,7 @@ function Header(): ReactNode {
 }
 
 export default function Home(): ReactNode {
-    const {t} = useTranslation();
+    const whyNoMenu = useWhyNoMenu();
     const navigation = useNavigation();
     const {query, open: favourites, closed} = useFavourites();
     const open = useCallback((id: string) => navigation.push('Restaurant/Detail', {id}), [navigation]);
@@ -50,7 +50,7 @@ export default function Home(): ReactNode {
                     menu ? (
                         <MenuCard item={{restaurant, menu}} onOpen={open} />
                     ) : (
-                        <FavouriteRow restaurant={restaurant} subtitle={t(whyNoMenu(restaurant, menu === null))} />
+                        <FavouriteRow restaurant={restaurant} subtitle={whyNoMenu(restaurant, menu === null)} />
                     )
                 }
                 maintainVisibleContentPosition={{disabled: true}}

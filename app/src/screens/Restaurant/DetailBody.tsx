@@ -16,7 +16,7 @@ import {useUser} from '../../services/session';
 import {ActionBar} from './ActionBar';
 import {Heading} from './Heading';
 import {MenuSection} from './MenuSection';
-import {PastMenus} from './PastMenus';
+import {OtherDays} from './OtherDays';
 import {Photos} from './Photos';
 import {Practical} from './Practical';
 
@@ -34,7 +34,17 @@ interface Props extends KnownRestaurant {
 }
 
 /** A whole screen about a restaurant. */
-export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top, notice, footer}: Props): ReactNode {
+export function DetailBody({
+    restaurant,
+    menu,
+    pastMenus = [],
+    upcomingMenus = [],
+    date,
+    loading,
+    top,
+    notice,
+    footer,
+}: Props): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
@@ -55,8 +65,13 @@ export function DetailBody({restaurant, menu, pastMenus = [], date, loading, top
             <Photos restaurant={restaurant} />
             <Heading restaurant={restaurant} menu={menu} />
             <MenuSection restaurant={restaurant} menu={menu} date={date ?? today} loading={loading} />
+            <OtherDays
+                title={t('detail.comingMenus')}
+                menus={upcomingMenus.filter(each => each.date !== date)}
+                onOpen={each => navigation.push('Restaurant/Detail', {id: restaurant.id, date: each.date})}
+            />
             <Practical restaurant={restaurant} />
-            <PastMenus menus={pastMenus} />
+            <OtherDays title={t('detail.pastMenus')} menus={pastMenus} />
             {!isOwner && (
                 <>
                     <SectionHeader title={t('moderation.claim.section')} />

@@ -1,4 +1,4 @@
-import type {Menu} from '@dailymenu/core/api/menus';
+import type {Course, Menu} from '@dailymenu/core/api/menus';
 import {COURSE_TYPES} from '@dailymenu/core/vocabulary';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,18 +8,43 @@ import {Text} from '../../components/Text';
 import {useFormat} from '../../components/useFormat';
 import {makeStyles} from '../../styles/theme';
 
+function Dish({course: {type, name, dishTags, diets = [], supplement}}: {course: Course}): ReactNode {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const notes = [
+        ...diets.map(diet => t(`vocabulary.diet.${diet}`)),
+        ...(supplement ? [t('detail.supplement', {price: format.price(supplement)})] : []),
+    ];
+    return (
+        <View>
+            <Text variant={type === 'main' ? 'dish' : 'body'}>
+                {name}
+                <DishTagIcons tags={dishTags} />
+            </Text>
+            {notes.length > 0 && (
+                <Text variant="subtitle" color="muted">
+                    {notes.join(' · ')}
+                </Text>
+            )}
+        </View>
+    );
+}
+
 /** Every course in the order of the meal, then the prices. */
 export function FullMenu({menu}: {menu: Menu}): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const styles = useStyles();
 
-    function priceLine(field: 'price' | 'formulaPrice'): ReactNode {
+    function priceLine(field: 'price' | 'formulaPrice' | 'mainPrice'): ReactNode {
         const [euros, variant] = [menu[field], field === 'price' ? 'dish' : 'body'] as const;
+        const kind = field === 'formulaPrice' && menu.formulaKind;
         return (
             euros !== null && (
                 <View accessible style={styles.price}>
-                    <Text variant={variant}>{t(`detail.${field}`)}</Text>
+                    <Text variant={variant} style={styles.priceName}>
+                        {kind ? t(`vocabulary.formulaKind.${kind}`) : t(`detail.${field}`)}
+                    </Text>
                     <Text variant={variant}>{format.price(euros)}</Text>
                 </View>
             )
@@ -37,10 +62,7 @@ export function FullMenu({menu}: {menu: Menu}): ReactNode {
                                 {t(`vocabulary.course.${type}`)}
                             </Text>
                             {courses.map((course, index) => (
-                                <Text key={index} variant={type === 'main' ? 'dish' : 'body'}>
-                                    {course.name}
-                                    <DishTagIcons tags={course.dishTags} />
-                                </Text>
+                                <Dish key={index} course={course} />
                             ))}
                         </View>
                     )
@@ -49,14 +71,21 @@ export function FullMenu({menu}: {menu: Menu}): ReactNode {
             <View style={styles.prices}>
                 {priceLine('price')}
                 {priceLine('formulaPrice')}
+                {priceLine('mainPrice')}
             </View>
+            {menu.courses.some(course => course.diets?.length) && (
+                <Text variant="caption" color="muted">
+                    {t('detail.confirmAllergy')}
+                </Text>
+            )}
         </View>
     );
 }
 
 const useStyles = makeStyles(({colors}) => ({
     menu: {gap: 12},
-    courses: {gap: 2},
+    courses: {gap: 4},
     prices: {gap: 4, paddingTop: 12, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.divider},
-    price: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12},
+    price: {flexDirection: 'row', columnGap: 12},
+    priceName: {flex: 1},
 }));

@@ -14,7 +14,7 @@ import {useFormat} from '../../components/useFormat';
 import {useToday} from '../../services/clock';
 import {GUTTER} from '../../styles/theme';
 import {FullMenu} from './FullMenu';
-import {whyNoMenu} from './whyNoMenu';
+import {useWhyNoMenu} from './useWhyNoMenu';
 
 interface Props {
     restaurant: Restaurant;
@@ -41,14 +41,14 @@ function Posted({restaurant, menu}: {restaurant: Restaurant; menu: Menu}): React
     );
 }
 
-function Missing({restaurant, menu, loading}: Omit<Props, 'date'>): ReactNode {
-    const {t} = useTranslation();
+function Missing({restaurant, menu, date, loading}: Props): ReactNode {
+    const whyNoMenu = useWhyNoMenu();
     if (menu === undefined && loading) {
         return <Skeleton rows={1} />;
     }
     return (
         <Text color="muted" style={styles.body}>
-            {t(whyNoMenu(restaurant, menu === null))}
+            {whyNoMenu(restaurant, menu === null, date)}
         </Text>
     );
 }
@@ -64,7 +64,7 @@ export function MenuSection({date, ...props}: Props): ReactNode {
                 title={day === useToday() ? t('detail.todaysMenu') : t('detail.menuOf', {date: format.date(day)})}
                 end={menu && isOnOffer(restaurant, menu) && <LikeButton menu={menu} restaurant={restaurant} />}
             />
-            {menu ? <Posted restaurant={restaurant} menu={menu} /> : <Missing {...props} />}
+            {menu ? <Posted restaurant={restaurant} menu={menu} /> : <Missing date={date} {...props} />}
         </>
     );
 }

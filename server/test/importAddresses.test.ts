@@ -60,18 +60,20 @@ test('bad rows are skipped, and reported by line and reason', async () => {
         '06088,Rue Droite,5,,,',
         '06088,Rue Droite,6,,43.697,7.277',
         '06088,Rue Droite,7,,7,277,43,697',
+        '06088,AllÃ©e Droite,8,,7.277,43.697',
     ];
     const {code, stdout} = await run(LOCAL_HEADER + rows.join('\n'));
     expect(code).toBe(0);
     expect(stdout.split('\n').slice(1, -1)).toEqual([
         'Addresses: 1 read, 1 new. Towns: 1.',
-        'Rows skipped: 6',
+        'Rows skipped: 7',
         '  unknown commune code: 1 (line 3)',
         '  no street name: 1 (line 4)',
         '  unreadable number: 1 (line 5)',
         '  no position: 1 (line 6)',
         '  position far from its commune: 1 (line 7)',
         '  more values than columns: 1 (line 8)',
+        '  garbled name (the file mixes two encodings, or was once saved in the wrong one): 1 (line 9)',
     ]);
     expect(await first('1 rue droite nice')).toMatchObject({kind: 'address'});
 });

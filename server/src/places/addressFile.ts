@@ -1,3 +1,4 @@
+import {asCode, unformatted} from '../inputFiles/codes';
 import {readCsv, type CsvRecord} from '../inputFiles/csvFile';
 import {parseDecimal} from '../inputFiles/decimal';
 import {GARBLED_CAUSE, isGarbled} from '../inputFiles/garbled';
@@ -41,17 +42,6 @@ const MAX_NAME_LENGTH = 200;
 const MAX_SUFFIX_LENGTH = 20;
 /** Wide, since a village may only have a neighbour's position, and overseas communes are vast. */
 const MAX_DEGREES_FROM_TOWN = {mainland: 1.5, overseas: 20};
-
-/** Spreadsheets take codes for quantities: "93140.0", "93 140". */
-function unformatted(cell: string): string {
-    return /[\s.,]/.test(cell) ? cell.replace(/[.,]00?$|[\s.,](?=\d{3}\b)/g, '') : cell;
-}
-
-/** They also drop the zero of 06000. */
-function asCode(cell: string): string {
-    const code = unformatted(cell);
-    return code.length === 4 ? `0${code}` : code;
-}
 
 function isNear(town: Town, lat: number, lon: number): boolean {
     const limit = MAX_DEGREES_FROM_TOWN[town.code < '97' ? 'mainland' : 'overseas'];

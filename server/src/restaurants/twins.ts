@@ -16,7 +16,8 @@ const LEADING_ARTICLE = new RegExp(`^(${ARTICLES.join('|')}) `);
 
 type Named = Position & {foldedName: string};
 
-export const areClose = (one: Position, other: Position): boolean => distanceM(one, other) <= TWIN_WITHIN_M;
+export const areClose = (one: Position, other: Position): boolean =>
+    Math.abs(one.lat - other.lat) < LATITUDE_MARGIN && distanceM(one, other) <= TWIN_WITHIN_M;
 
 const withoutArticle = (foldedName: string): string => foldedName.replace(LEADING_ARTICLE, '');
 
@@ -60,12 +61,7 @@ export async function withStoredNamesake<Place extends Named>(db: Reader, places
             north: Math.max(...latitudes) + LATITUDE_MARGIN,
         },
     );
-    return places.filter(place =>
-        stored.some(
-            other =>
-                Math.abs(other.lat - place.lat) < LATITUDE_MARGIN &&
-                other.foldedName === place.foldedName &&
-                areClose(place, other),
-        ),
-    );
+    const byName = new Map<string, Named[]>(places.map(({foldedName}) => [foldedName, []]));
+    stored.forEach(other => byName.get(other.foldedName)?.push(other));
+    return places.filter(place => byName.get(place.foldedName)?.some(other => areClose(place, other)));
 }

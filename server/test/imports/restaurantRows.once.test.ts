@@ -10,7 +10,10 @@ const towns = locatedTowns();
 
 async function plan(content) {
     const {staging, report} = await planImport(file(content), {defaults, towns, listsAllRows: false}, () => undefined);
-    return {candidates: [...[...staging.placedBatches()].flat(), ...staging.unplaced()], report};
+    return {
+        candidates: [...[...staging.placedBatches()].flat().map(({candidate}) => candidate), ...staging.unplaced()],
+        report,
+    };
 }
 
 async function rowWith(cells: Record<string, string>) {
@@ -64,6 +67,7 @@ test.each<[Record<string, string>, object]>([
     [{amenity: 'restaurant', 'disused:amenity': 'bank', access: 'customers'}, {name: 'Chez Paul'}],
     [{nom: 'SÃO JOÃO & MAÇÃ À L’ÂTRE, Quoi ?'}, {name: 'SÃO JOÃO & MAÇÃ À L’ÂTRE, Quoi ?'}],
     [{Adresse: '5 allÃ©e Verte'}, {address: undefined, dropped: ['address, which is garbled']}],
+    [{Numéro: '5.0', Rue: 'rue Terme', CP: '69 001', Ville: 'Lyon'}, {address: '5 rue Terme, 69001 Lyon'}],
     [{Adresse: '5 rue Droite', CP: '6300', Ville: 'Nice'}, {address: '5 rue Droite, 06300 Nice'}],
     [{Adresse: '5 rue Droite\n06300 Nice', CP: '06300', Ville: 'Nice'}, {address: '5 rue Droite, 06300 Nice'}],
     [{'contact:housenumber': '5', 'contact:street': 'Rue Terme', 'addr:city': 'Lyon'}, {address: '5 Rue Terme, Lyon'}],
@@ -92,6 +96,8 @@ test.each([
     [{'was:amenity': 'restaurant'}, 'closed for good'],
     [{amenity: 'restaurant', disused: 'yes'}, 'closed for good'],
     [{nom: 'Chez Paul (définitivement fermé)'}, 'closed for good'],
+    [{nom: 'Paul &amp; Fils'}, 'the name holds HTML'],
+    [{lat: '', lon: '', adresse: '5 allÃ©e Verte'}, 'the address is garbled'],
     [{access: 'private'}, 'not open to the public'],
     ...['CrÃªperie', 'Le BÅ“uf', 'Lâ€™Atelier', 'Et voilÃ', 'Caf\uFFFD', 'Cr?perie', 'Cr√™perie', 'Cr‚perie'].map(
         nom => [{nom}, 'the name is garbled'],

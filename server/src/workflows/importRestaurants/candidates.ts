@@ -28,6 +28,7 @@ interface Readers {
 const SERVES_FOOD = /^$|restaurant|fast_food|food_court|cafe|bar\b|pub\b|biergarten|canteen/i;
 const NOT_PUBLIC = /^(private|no|permit|members|employees|students|military)$/i;
 const SAID_CLOSED = /ferm(é|e|eture) d[ée]finiti|d[ée]finitivement ferm|permanently closed|\((fermé|closed)\)/i;
+const HTML = /<\/[a-z]+>|<br\b|&(#\d+|amp|nbsp|quot|apos|[lr]squo|[a-z](acute|grave|circ|cedil));/i;
 const CLOSED = 'closed for good';
 
 /** Portals that republish OpenStreetMap call its `amenity` a `type`. */
@@ -53,7 +54,9 @@ function whyNotOpenToDiners(cells: Cells): string | undefined {
 export function toCandidate(record: CsvRecord<Column>, readers: Readers): Candidate | string {
     const {line, cells, overflows} = record;
     for (const column of Object.keys(cells) as Column[]) {
-        cells[column] = cells[column].slice(0, MAX_CELL_LENGTH);
+        if (cells[column].length > MAX_CELL_LENGTH) {
+            cells[column] = cells[column].slice(0, MAX_CELL_LENGTH);
+        }
     }
     if (overflows) {
         return 'more values than the header has columns (put quotation marks around a value with a separator in it)';
@@ -67,6 +70,9 @@ export function toCandidate(record: CsvRecord<Column>, readers: Readers): Candid
     }
     if (isGarbled(cells.name)) {
         return `the name is garbled (${GARBLED_CAUSE})`;
+    }
+    if (HTML.test(cells.name)) {
+        return 'the name holds HTML';
     }
     const name = restaurantFields.shape.name.safeParse(oneLine(cells.name)).data;
     if (!name) {
@@ -89,5 +95,10 @@ export function toCandidate(record: CsvRecord<Column>, readers: Readers): Candid
         return 'serves no lunch';
     }
     const place = position ?? details.address;
-    return place ? {details, line, name, position, sourceKey: sourceKeyOf(cells, place)} : 'no position or address';
+    if (!place) {
+        return Object.values(cells).some(isGarbled)
+            ? `no position, and the address is garbled (${GARBLED_CAUSE})`
+            : 'no position or address';
+    }
+    return {details, line, name, position, sourceKey: sourceKeyOf(cells, place)};
 }

@@ -51,7 +51,8 @@ export const COLUMNS = {
     lunchHours: ['lunch hours', 'horaires midi', 'horaires du midi', 'horaires du déjeuner'],
     openingHours: ['opening_hours', 'hours', 'horaires', "horaires d'ouverture"],
     mealVouchers: [
-        /^payment(mealvouchers?|ticketrestaurant|titrerestaurant)$/,
+        'payment:meal_voucher',
+        /^payment(mealvouchers|ticketrestaurant|titrerestaurant)$/,
         /^payment(mealvoucher.+|chequedejeuner|swile|edenred|pluxee|bimpli)$/,
         /^(titres?|tickets?)restaurants?$/,
         'meal vouchers',
@@ -61,7 +62,7 @@ export const COLUMNS = {
     lunch: ['lunch'],
     access: ['access'],
     amenity: ['amenity'],
-    formerAmenity: [/^(disused|abandoned|was|closed|demolished|removed|razed)amenity$/],
+    formerAmenity: ['disused:amenity', /^(abandoned|was|closed|demolished|removed|razed)amenity$/],
     disused: ['disused', 'abandoned'],
     osmId: ['full_id', 'osm_url', 'meta_osm_url', 'osm_id', 'id'],
     osmType: ['osm_type', 'type'],

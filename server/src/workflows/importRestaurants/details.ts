@@ -1,6 +1,7 @@
 import {restaurantFields, type Restaurant, type RestaurantInput} from '@dailymenu/core/api/restaurants';
 import {toE164} from '@dailymenu/core/phone';
 import {SERVICES, type Weekday} from '@dailymenu/core/vocabulary';
+import {asCode, unformatted} from '../../inputFiles/codes';
 import {parseDecimal} from '../../inputFiles/decimal';
 import {isGarbled} from '../../inputFiles/garbled';
 import {isBlank, type Cells} from './columns';
@@ -52,9 +53,9 @@ function parsePhone(cell: string): string | undefined {
 
 function joinAddress({address, houseNumber, street, postcode, town}: Cells): string {
     const start =
-        address.replace(/\s*\n\s*/g, ', ') || (street && (/^\d/.test(street) ? street : `${houseNumber} ${street}`));
-    // A spreadsheet drops the zero of 06000.
-    const code = postcode.replace(/^\d{4}$/, '0$&');
+        address.replace(/\s*\n\s*/g, ', ') ||
+        (street && (/^\d/.test(street) ? street : `${unformatted(houseNumber)} ${street}`));
+    const code = isBlank(postcode) ? '' : asCode(postcode);
     const isComplete = code ? start.includes(code) : start.endsWith(`, ${town}`) || /\d{5}/.test(start);
     return [start, isComplete ? '' : `${code} ${town}`].map(oneLine).filter(Boolean).join(', ');
 }

@@ -1,6 +1,7 @@
 import {fold} from '@dailymenu/core/folding';
 import {en, fr} from '@dailymenu/core/texts/vocabulary';
 import {ATMOSPHERES, CUISINES, type Atmosphere, type Cuisine} from '@dailymenu/core/vocabulary';
+import {LRUCache} from 'lru-cache';
 
 /** OpenStreetMap's values and everyday words, besides the app's own keys and labels. */
 const CUISINE_SYNONYMS: Partial<Record<Cuisine, string>> = {
@@ -58,7 +59,11 @@ function labelReader<Value extends string>(
             [value, ...labels.flatMap(each => each[value]?.split(', ') ?? [])].map(label => [stem(label), value]),
         ),
     );
-    return cell => [...new Set(cell.split(/[;,/|+&\n]| et /).flatMap(label => byStem.get(stem(label)) ?? []))];
+    const known = new LRUCache<string, Value[]>({
+        max: 1000,
+        memoMethod: cell => [...new Set(cell.split(/[;,/|+&\n]| et /).flatMap(label => byStem.get(stem(label)) ?? []))],
+    });
+    return cell => known.memo(cell);
 }
 
 export const cuisinesIn = labelReader(CUISINES, en.cuisine, fr.cuisine, CUISINE_SYNONYMS);

@@ -1,6 +1,6 @@
 import type {Position} from '@dailymenu/core/distance';
 import {fold} from '@dailymenu/core/folding';
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import type {Cells} from './columns';
 
 /** "node/123" from Overpass, or the end of an openstreetmap.org address. */
@@ -21,11 +21,5 @@ export function osmKey({osmId, osmType, osmWayId}: Cells): string | undefined {
 /** What a later import knows a row by: its OpenStreetMap object, or else its name and where the file placed it. */
 export function sourceKeyOf(cells: Cells, place: Position | string): string {
     const where = typeof place === 'string' ? fold(place) : `${place.lat.toFixed(5)},${place.lon.toFixed(5)}`;
-    return (
-        osmKey(cells) ??
-        `row:${createHash('sha256')
-            .update(`${fold(cells.name)}|${where}`)
-            .digest('hex')
-            .slice(0, 32)}`
-    );
+    return osmKey(cells) ?? `row:${hash('sha256', `${fold(cells.name)}|${where}`).slice(0, 32)}`;
 }

@@ -4,22 +4,12 @@ import Sqlite from 'better-sqlite3';
 import {areClose, LATITUDE_MARGIN} from '../../restaurants/twins';
 import type {Candidate} from './candidates';
 
-export type Placed = Candidate & Position & {foldedName: string};
+/** A row's keys, and the row. */
+export type Placed = Position & {foldedName: string; sourceKey: string; candidate: Candidate};
 
 const BATCH_SIZE = 500;
-
-function* parsedInBatches<Row>(texts: Iterable<unknown>): Generator<Row[]> {
-    let batch: Row[] = [];
-    for (const text of texts) {
-        if (batch.push(JSON.parse(text as string)) === BATCH_SIZE) {
-            yield batch;
-            batch = [];
-        }
-    }
-    if (batch.length > 0) {
-        yield batch;
-    }
-}
+/** For the indexes, which are filled in no order. */
+const CACHE_KB = 24_000;
 
 /** A file's rows between their check and their storing. They wait in a temporary file, so that memory stays flat. */
 export class Staging {
@@ -27,7 +17,8 @@ export class Staging {
     unplacedCount = 0;
     // With no name, SQLite makes a private file, which goes when the process does.
     private readonly db = new Sqlite('').exec(
-        `CREATE TABLE placed ("sourceKey" text UNIQUE, "foldedName" text, lat real, lon real, json text);
+        `PRAGMA journal_mode = OFF; PRAGMA cache_size = -${CACHE_KB};
+         CREATE TABLE placed ("sourceKey" text UNIQUE, "foldedName" text, lat real, lon real, json text);
          CREATE INDEX placed_by_name ON placed ("foldedName", lat, lon);
          CREATE TABLE unplaced (json text);
          BEGIN`,
@@ -43,13 +34,13 @@ export class Staging {
 
     /** False for a row that repeats an earlier one. The file alone settles that, whatever was edited since. */
     addPlaced(candidate: Candidate, {lat, lon}: Position): boolean {
-        const placed: Placed = {...candidate, lat, lon, foldedName: fold(candidate.name)};
+        const placed: Placed = {lat, lon, foldedName: fold(candidate.name), sourceKey: candidate.sourceKey, candidate};
         const {namesakes, addPlaced} = this.statements;
         const isNew =
             !namesakes
                 .all(placed.foldedName, lat - LATITUDE_MARGIN, lat + LATITUDE_MARGIN)
                 .some(other => areClose(placed, other)) &&
-            addPlaced.run(placed.sourceKey, placed.foldedName, lat, lon, JSON.stringify(placed)).changes > 0;
+            addPlaced.run(placed.sourceKey, placed.foldedName, lat, lon, JSON.stringify(candidate)).changes > 0;
         this.placedCount += Number(isNew);
         return isNew;
     }
@@ -66,7 +57,19 @@ export class Staging {
     }
 
     /** By name, then from south to north. */
-    placedBatches(): Generator<Placed[]> {
-        return parsedInBatches(this.db.prepare('SELECT json FROM placed ORDER BY "foldedName", lat').pluck().iterate());
+    *placedBatches(): Generator<Placed[]> {
+        const rows = this.db.prepare<[], Omit<Placed, 'candidate'> & {json: string}>(
+            'SELECT * FROM placed ORDER BY "foldedName", lat',
+        );
+        let batch: Placed[] = [];
+        for (const {lat, lon, foldedName, sourceKey, json} of rows.iterate()) {
+            if (batch.push({lat, lon, foldedName, sourceKey, candidate: JSON.parse(json)}) === BATCH_SIZE) {
+                yield batch;
+                batch = [];
+            }
+        }
+        if (batch.length > 0) {
+            yield batch;
+        }
     }
 }

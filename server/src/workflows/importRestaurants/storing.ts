@@ -20,8 +20,8 @@ interface Destination {
     closestTown: (position: Position) => {name: string};
 }
 
-/** SQLite has no queue for its write lock: a running server retries at least this often at first. */
-const PAUSE_MS = 25;
+/** SQLite has no queue for its write lock, so a running server is left time for several tries at it. */
+const PAUSE_MS = 10;
 
 const KNOWN = {
     imported: 'already imported',
@@ -49,7 +49,7 @@ async function withoutKnown(db: Writer, batch: Placed[], report: Report): Promis
         await rememberSkippedTwins(db, twins);
         twins.forEach(({sourceKey}) => reasons.set(sourceKey, KNOWN.twin));
     }
-    return batch.filter(({sourceKey, line}) => {
+    return batch.filter(({sourceKey, candidate: {line}}) => {
         const reason = reasons.get(sourceKey);
         if (reason) {
             report.skipped.add(reason, line);
@@ -66,9 +66,10 @@ async function insert(
 ): Promise<void> {
     const owner = await findOrCreateUser(db, ownerEmail);
     await grantRole(db, owner, 'manager');
-    const rows = batch.map(({name, lat, lon, sourceKey, details: {fields, address, defaulted}}): RestaurantRow => {
-        const input = {...fields, name, lat, lon, address: address ?? addressNear(closestTown({lat, lon}).name)};
-        return {...newRestaurant(input, owner.id, db.now), id: nextId(), claimed: false, defaulted, sourceKey};
+    const rows = batch.map(({lat, lon, sourceKey, candidate: {name, details}}): RestaurantRow => {
+        const address = details.address ?? addressNear(closestTown({lat, lon}).name);
+        const restaurant = newRestaurant({name, lat, lon, address, ...details.fields}, owner.id, db.now);
+        return Object.assign(restaurant, {id: nextId(), claimed: false, defaulted: details.defaulted, sourceKey});
     });
     await insertRestaurants(db, rows);
 }
@@ -81,16 +82,18 @@ export async function storePlan(
 ): Promise<void> {
     const nextId = risingIds(staging.placedCount);
     let done = 0;
+    let pause: Promise<void> | undefined;
     for (const batch of staging.placedBatches()) {
+        await pause;
         await destination.database.write(async db => {
             const fresh = await withoutKnown(db, batch, report);
             if (fresh.length > 0) {
                 await insert(db, fresh, destination, nextId);
-                fresh.forEach(placed => report.noteAdded(placed));
+                fresh.forEach(({candidate}) => report.noteAdded(candidate));
             }
         });
         done += batch.length;
         onProgress(done / staging.placedCount);
-        await setTimeout(PAUSE_MS);
+        pause = setTimeout(PAUSE_MS);
     }
 }

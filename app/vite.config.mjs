@@ -25,6 +25,8 @@ export default defineConfig({
         assetsInlineLimit: 0,
         reportCompressedSize: false,
         rolldownOptions: {
+            // On a slow network, each file before the first menu costs a round trip, and compresses less well alone.
+            output: {codeSplitting: {groups: [{name: 'start', tags: ['$initial']}]}},
             // @rneui's own Icon, which is not used, would have whole fonts copied into the build.
             external: [/^@react-native-vector-icons/],
             // 'use client' means nothing without server components.

@@ -1,7 +1,9 @@
 import {launch} from '../src/launch';
-import {setScreenLoaders} from '../src/navigation/loadScreen';
+import {loadedScreens, setScreenLoaders} from '../src/navigation/loadScreen';
 import {navigator} from '../src/navigation/navigator';
 import {screenLoaders} from '../src/screens/loaders';
+import Nearby from '../src/screens/Nearby/List';
+import Start from '../src/screens/SignIn/Start';
 import {openLink} from '../src/services/links';
 import {gateway} from '../src/services/push/gateway';
 
@@ -13,6 +15,8 @@ Object.assign(globalThis, {__zod_globalConfig: {jitless: true}});
 
 gateway.onOpen(openLink);
 setScreenLoaders(screenLoaders);
+// Nearly every visit starts on these, so they come with the app's first file.
+loadedScreens.set('SignIn/Start', Start).set('Nearby/List', Nearby);
 navigator.start(launch);
 
 // Plain HTTP and some private windows have no service worker, and the app does without.

@@ -238,3 +238,14 @@ test("a manager blocks and unblocks a diner, and a deleted account's row reads C
     await see('Cancelled');
     expect(visible().getAllByText('Deleted account')).toHaveLength(2);
 });
+
+test('closed weekdays and a holiday are not offered, unless a menu opens the day', async () => {
+    const {manager, diner, restaurant} = await scene();
+    await manager.ok('PATCH', `/restaurants/${restaurant.id}`, {lunchDays: [2, 5], closedUntil: '2027-03-12'});
+    await manager.publish(restaurant, {date: '2027-03-14'});
+    await startOnDetail(server, diner, restaurant);
+    await tap('Request booking');
+
+    await see('Sun 14 Mar');
+    expect(choices('Day')).toEqual(['Today', 'Sun 14 Mar', 'Tue 16 Mar', 'Fri 19 Mar', 'Tue 23 Mar']);
+});

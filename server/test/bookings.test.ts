@@ -240,16 +240,25 @@ test("a diner's account goes with notice to the manager, and takes its name with
     expect(JSON.stringify(await server.database.read(db => db.rows('SELECT * FROM notices')))).not.toContain('phyrine');
 });
 
-test("a manager's account goes with an answer to every request, and with notice that the tables are cancelled", async () => {
-    const {manager, diner, book} = await scene();
-    await change(manager, await book({date: TODAY}), 'accepted');
-    await book();
+test.each([
+    ['account', manager => manager.ok('DELETE', '/me')],
+    ['role', manager => manager.ok('PATCH', '/me', {roles: ['diner']})],
+])(
+    "a manager's %s goes with an answer to every request, and with notice that tables are cancelled",
+    async (_what, leave) => {
+        const {manager, diner, book} = await scene();
+        await change(manager, await book({date: TODAY}), 'accepted');
+        await book();
 
-    await manager.ok('DELETE', '/me');
+        await leave(manager);
 
-    expect((await diner.ok('GET', '/me/bookings')).items.map(item => item.status)).toEqual(['cancelled', 'declined']);
-    expect((await bodies(diner)).slice(1)).toEqual(Array(2).fill(expect.stringContaining('is cancelled. Call it')));
-});
+        expect((await diner.ok('GET', '/me/bookings')).items.map(item => item.status)).toEqual([
+            'cancelled',
+            'declined',
+        ]);
+        expect((await bodies(diner)).slice(1)).toEqual(Array(2).fill(expect.stringContaining('is cancelled. Call it')));
+    },
+);
 
 test('a transfer tells the new owner, once, of the requests that await an answer there', async () => {
     const {manager, restaurant, book} = await scene();

@@ -261,7 +261,7 @@ button:disabled::before {
 /* Takes the second tap of a double tap, on the page that the first one loaded. */
 .tap-shield {
     position: fixed;
-    z-index: 1;
+    z-index: 2;
     inset: 0;
     visibility: hidden;
     animation: tap-shield 0.6s;
@@ -328,44 +328,45 @@ summary {
     color: var(--success);
 }
 .price {
-    display: flex;
+    display: grid;
+    grid-template-columns: 1fr auto;
     align-items: baseline;
-    gap: 8px;
+    gap: 0 8px;
 }
 .price dt {
     display: flex;
-    flex: 1;
     align-items: baseline;
     gap: 8px;
-}
-.price small {
-    display: block;
 }
 .price dt::after {
     flex: 1;
     border-bottom: 2px dotted var(--divider);
     content: '';
 }
-.price dd {
-    flex: none;
+.price dt + dd {
     font-size: 1.125rem;
     font-weight: 700;
     font-variant-numeric: tabular-nums;
 }
-h3,
-.brief b {
+h3 {
     font-size: 1rem;
     font-weight: 600;
 }
 .brief {
     font-size: 0.9375rem;
 }
-.brief li + li {
-    margin-top: 2px;
+.brief-prices {
+    display: grid;
+    grid-template-columns: 1fr auto;
+    gap: 0 12px;
 }
-.brief + p b {
+.brief-prices dt {
+    font-weight: 400;
+}
+.brief-prices dd {
     color: var(--text);
-    white-space: nowrap;
+    font-weight: 700;
+    text-align: end;
 }
 fieldset {
     min-width: 0;
@@ -393,6 +394,7 @@ legend {
 }
 .option input {
     position: absolute;
+    z-index: 1;
     top: 13px;
     left: 16px;
     width: 24px;

@@ -8,7 +8,7 @@ import {Refusal} from '../refusal';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
 import {announceBooking, tellDiner} from './announcing';
 import {isAvailableOn} from './closedDays';
-import {bookingsOf, LIVE, MADE, onePerParty} from './queries';
+import {bookingsOf, LIVE, MADE, MANAGED, onePerParty} from './queries';
 import {Bookings, type BookingRow} from './tables';
 
 const ALREADY = {
@@ -79,4 +79,11 @@ export async function cancelComingBookings(db: Writer, userId: string): Promise<
 export async function endUnmanagedBooking(db: Writer, booking: BookingRow, restaurant: RestaurantRow): Promise<void> {
     await storeStatus(db, booking, booking.status === 'accepted' ? 'cancelled' : 'declined');
     await tellDiner(db, booking, restaurant, {text: 'bookingMessages.toDiner.unmanaged'});
+}
+
+/** For an owner who leaves the manager's role, and keeps their restaurants. */
+export async function endManagedBookings(db: Writer, ownerId: string): Promise<void> {
+    for (const booking of onePerParty(await readSelection(db, bookingsOf(db, ownerId, MANAGED, LIVE)))) {
+        await endUnmanagedBooking(db, booking, await db.findOneByOrFail(Restaurants, {id: booking.restaurantId}));
+    }
 }

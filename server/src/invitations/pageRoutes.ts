@@ -1,4 +1,4 @@
-import {idField} from '@dailymenu/core/api/fields';
+import {dateField, idField} from '@dailymenu/core/api/fields';
 import {calendarPath, LINK_PREFIXES, linkPath} from '@dailymenu/core/links';
 import {LANGUAGES} from '@dailymenu/core/vocabulary';
 import cookie from '@fastify/cookie';
@@ -30,7 +30,7 @@ import {previewOf} from './previews/content';
 import {previewPainter} from './previews/picture';
 import {addReplies, readLunch, readStoredLunch} from './reading';
 import {replyAsGuest, replyAsMember} from './replying';
-import {comingMenusOf, venueOn, venuesOfLunch} from './venue';
+import {placesOf, venuesOn, type Venue} from './venue';
 
 const HEADERS = {
     'content-security-policy': CONTENT_SECURITY_POLICY,
@@ -44,7 +44,7 @@ const PICTURE_LIMIT = {max: 120, timeWindow: MINUTE_MS};
 
 const pictureParams = z.object({language: z.enum(LANGUAGES), kind: z.enum(['r', 'i']), key: idField});
 const anotherGuest = z.object({forget: z.literal('yes')});
-const restaurantQuery = z.object({date: z.unknown().optional()});
+const restaurantQuery = z.object({date: dateField.optional().catch(undefined)});
 
 function open(rateLimit?: typeof PICTURE_LIMIT): RouteShorthandOptions {
     return {config: {public: true, rateLimit}, schema: {hide: true}};
@@ -66,25 +66,25 @@ export async function linkPageRoutes(
     const restaurantRoute = `${LINK_PREFIXES.restaurant}*`;
     const invitationRoute = `${LINK_PREFIXES.invitation}*`;
 
-    async function lunchIn(db: Reader, day: Day, token: string, request?: FastifyRequest): Promise<Lunch> {
+    async function lunchIn(db: Reader, days: Day[], token: string, request?: FastifyRequest): Promise<Lunch> {
         const stored = await readStoredLunch(db, token);
         const guestKey = request && guestKeyOf(request);
         // A stranger is shown counts, and no name.
         if (request && (guestKey || memberKeyOf(request) || !stored.restaurantId)) {
             await addReplies(db, [stored], guestKey);
         }
-        return asLunch(stored, await venuesOfLunch(db, day, stored), db.now);
+        return asLunch(stored, await venuesOn(db, days, placesOf(stored), stored.date), db.now);
     }
 
     async function lunchAt(token: string): Promise<Lunch> {
-        const day = await searchIndex.today();
-        return database.read(db => lunchIn(db, day, token));
+        const days = await searchIndex.days();
+        return database.read(db => lunchIn(db, days, token));
     }
 
     async function invitationFor(request: FastifyRequest, attempt?: Attempt): Promise<Page> {
-        const day = await searchIndex.today();
+        const days = await searchIndex.days();
         const {lunch, respondent} = await database.read(async db => {
-            const lunch = await lunchIn(db, day, keyInPath(request), request);
+            const lunch = await lunchIn(db, days, keyInPath(request), request);
             return {lunch, respondent: await respondentOf(db, lunch, request)};
         });
         return invitationPage(lunch, respondent, visitOf(request, context, lunch.language), attempt);
@@ -122,11 +122,23 @@ export async function linkPageRoutes(
         return send(reply, isUnknown ? noticePage('unknown', visit) : failurePage(fault.status, fault.message, visit));
     });
 
+    /** Today's, unless the address names a later date. Most visits are for today, which takes no query. */
+    async function restaurantFor(
+        request: FastifyRequest,
+        id: string,
+    ): Promise<{venue?: Venue; date: string; days: Day[]}> {
+        const days = await searchIndex.days();
+        const [today, {date = ''}] = [days[0] as Day, restaurantQuery.parse(request.query)];
+        return date > today.date
+            ? {venue: (await database.read(db => venuesOn(db, days, [id], date)))[0], date, days}
+            : {venue: today.card(id), date: today.date, days};
+    }
+
     app.get(restaurantRoute, open(), async (request, reply) => {
-        const venue = venueOn(await searchIndex.today(), keyInPath(request));
-        const coming = venue ? await database.read(db => comingMenusOf(db, venue.restaurant.id)) : [];
-        const {date} = restaurantQuery.parse(request.query);
-        return send(reply, restaurantPage(venue, coming, date, visitOf(request, context)));
+        const id = keyInPath(request);
+        const {venue, date, days} = await restaurantFor(request, id);
+        const coming = days.slice(1).flatMap(day => (day.date !== date && day.menu(id)) || []);
+        return send(reply, restaurantPage(venue, date, coming, visitOf(request, context)));
     });
 
     // A link that lost its key, and the slash with it.
@@ -182,10 +194,10 @@ export async function linkPageRoutes(
         const {language, kind, key} = pictureParams.parse(request.params);
         const visit = {...visitOf(request, context), language};
         const lunch = kind === 'i' && (await lunchAt(key));
-        const venue = !lunch && venueOn(await searchIndex.today(), key);
+        const shown = !lunch && (await restaurantFor(request, key));
         const preview = lunch
             ? isActive(lunch) && lunchPreviewOf(lunch, visit)
-            : venue && previewOf(venue, {date: visit.today}, visit);
+            : shown && shown.venue && previewOf(shown.venue, shown, visit);
         if (!preview) {
             throw new Refusal(404, 'refusals.notFound');
         }

@@ -1,14 +1,11 @@
-import type {Menu} from '@dailymenu/core/api/menus';
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
-import {UPCOMING_MENU_DAYS} from '@dailymenu/core/limits';
-import {addDays} from '@dailymenu/core/parisTime';
 import {ANYONE, maySee} from '@dailymenu/core/visibility';
 import {In} from 'typeorm';
 import type {Reader} from '../database/access';
 import {readByIds} from '../database/byId';
 import {menuOn} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
-import {MENU_IS_ON_SHOW, Menus} from '../menus/tables';
+import {Menus} from '../menus/tables';
 import {withMenu} from '../menus/withRestaurant';
 import {Restaurants} from '../restaurants/tables';
 import type {Day} from '../searchIndex/day';
@@ -40,28 +37,13 @@ export async function readVenues(db: Reader, lunches: Plan[]): Promise<Venue[][]
     );
 }
 
-/** The same without a query, for the day that Nearby holds in memory. */
-export function venueOn(day: Day, restaurantId: string): Venue | null {
-    return day.card(restaurantId) ?? null;
-}
-
-/** The places that a page shows: from memory, but for the menus of another day. */
-export async function venuesOfLunch(db: Reader, day: Day, lunch: Plan): Promise<Venue[]> {
-    const venues = placesOf(lunch).flatMap(id => venueOn(day, id) ?? []);
-    for (const [index, {restaurant}] of lunch.date === day.date ? [] : venues.entries()) {
-        const menu = await menuOn(db, restaurant.id, lunch.date);
+/** The places that a page shows: from the index's days, but for menus that are further ahead. */
+export async function venuesOn(db: Reader, days: Day[], restaurantIds: string[], date: string): Promise<Venue[]> {
+    const day = days.find(each => each.date === date);
+    const venues = restaurantIds.flatMap(id => (day ?? days[0])?.card(id) ?? []);
+    for (const [index, {restaurant}] of day ? [] : venues.entries()) {
+        const menu = await menuOn(db, restaurant.id, date);
         venues[index] = {restaurant, menu: menu && maySee(ANYONE, restaurant, menu) ? presentMenu(menu) : null};
     }
     return venues;
-}
-
-/** A restaurant's menus of the days to come that are on show, soonest first. */
-export async function comingMenusOf(db: Reader, restaurantId: string): Promise<Menu[]> {
-    const menus = await db.rows(
-        `SELECT * FROM menus WHERE "restaurantId" = :restaurantId AND date > :today AND date <= :until
-         AND ${MENU_IS_ON_SHOW} ORDER BY date`,
-        {restaurantId, today: db.today, until: addDays(db.today, UPCOMING_MENU_DAYS)},
-        Menus,
-    );
-    return menus.map(presentMenu);
 }

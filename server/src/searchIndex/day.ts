@@ -38,6 +38,12 @@ export class Day {
         return restaurant && (this.menus.rowOf(restaurant) ?? this.restaurants.rowOf(restaurant))?.cards();
     }
 
+    /** Cheaper than `card` on a day without one. */
+    menu(restaurantId: string): RestaurantWithMenu['menu'] | undefined {
+        const restaurant = this.restaurantsById.get(restaurantId);
+        return restaurant && this.menus.rowOf(restaurant)?.cards().menu;
+    }
+
     /** The search to make for what was typed, and the corrected wish if it differs. */
     correct<Typed extends Search>(typed: Typed): {search: Typed; correctedText?: string} {
         return withCorrectedWish(typed, this.searchableTexts(typed));

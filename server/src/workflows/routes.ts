@@ -1,5 +1,6 @@
 import type {FastifyInstance} from 'fastify';
-import {userOf} from '../accounts/users';
+import {changeUser, presentCaller, userOf} from '../accounts/users';
+import {endManagedBookings} from '../bookings/changing';
 import {requestBooking} from '../bookings/requesting';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
@@ -21,6 +22,16 @@ export function workflowRoutes(
     app: FastifyInstance,
     {database, geocoder, settings}: Context & {geocoder: Geocoder},
 ): void {
+    route(app, 'PATCH /me', ({caller, body, write}) =>
+        write(async db => {
+            const {id, roles} = await userOf(db, caller);
+            await changeUser(db, caller, body);
+            if (roles.includes('manager') && body.roles && !body.roles.includes('manager')) {
+                await endManagedBookings(db, id);
+            }
+            return presentCaller(db, caller);
+        }),
+    );
     route(app, 'PATCH /restaurants/:id', ({caller, params, body, write}) =>
         write(async db => {
             const {closed, lunchDays, closedUntil, ...changes} = body;

@@ -15,9 +15,12 @@ export async function plannedLunch(server, {restaurant: fields = {}, menu: dishe
 
 /** A browser with no account: it keeps its cookie, and posts forms as a page without a referrer does. */
 export class Guest extends Visitor {
-    async answer(page: string, fields: Record<string, string>) {
+    async answer(page: string, fields: Record<string, string | string[]>) {
         this.headers.origin = 'null';
-        const answer = await this.post(page, new URLSearchParams({answer: 'in', ...fields}));
+        const pairs = Object.entries({answer: 'in', ...fields}).flatMap(([name, values]) =>
+            [values].flat().map(value => [name, value]),
+        );
+        const answer = await this.post(page, new URLSearchParams(pairs));
         const [cookie] = answer.headers.getSetCookie();
         if (cookie) {
             this.headers.cookie = cookie.split(';')[0];
@@ -47,4 +50,25 @@ export function metaOf(html: string, property: string) {
 
 export function picturePathOf(html: string) {
     return new URL(metaOf(html, 'og:image')).pathname;
+}
+
+/** Hélène's vote for today at 12:30, among new restaurants of one manager that each have a menu. */
+export async function plannedVote(
+    server,
+    {names = ['Chez Ana', 'Le Bistrot', 'La Cantine'], menu = {}, ...lunch}: any = {},
+) {
+    const [manager, host] = [await newManager(server), await newDiner(server, 'Hélène Roux')];
+    const restaurants = [];
+    for (const name of names) {
+        restaurants.push((await manager.openWithMenu({name}, menu)).restaurant);
+    }
+    const ids = restaurants.map(({id}) => id);
+    const invitation = await host.ok('POST', '/invitations', {
+        restaurantIds: ids,
+        date: TODAY,
+        time: '12:30',
+        ...lunch,
+    });
+    const {token} = invitation;
+    return {manager, host, restaurants, ids, invitation, token, api: `/invitations/${token}`, page: `/i/${token}`};
 }

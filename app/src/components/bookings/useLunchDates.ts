@@ -1,4 +1,4 @@
-import type {Restaurant, RestaurantDetail} from '@dailymenu/core/api/restaurants';
+import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {bookingDates} from '@dailymenu/core/bookings';
 import {servesLunchOn} from '@dailymenu/core/lunchDays';
 import {useRestaurant} from '../../queries/restaurant';
@@ -6,7 +6,7 @@ import {useNow} from '../../services/clock';
 
 /** The days that can be booked or planned for, less the restaurant's closed ones. */
 export function useLunchDates(restaurant: Restaurant): string[] {
-    const {menu, upcomingMenus = []}: Partial<RestaurantDetail> = useRestaurant(restaurant.id).data ?? {};
+    const {menu, upcomingMenus = []} = useRestaurant(restaurant.id).data ?? {};
     const hasMenuOn = (date: string): boolean =>
         [menu, ...upcomingMenus].some(each => each?.date === date && each.status === 'published');
     return bookingDates(useNow()).filter(date => servesLunchOn(restaurant, date, hasMenuOn(date)));

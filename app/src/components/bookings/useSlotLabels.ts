@@ -34,7 +34,7 @@ export function useSlotLabels(): SlotLabels {
                     t('bookings.change.size', {former: from.partySize, count: to.partySize}),
                 from.date !== to.date && `${day(from.date)} → ${day(to.date)}`,
                 from.time !== to.time && `${from.time} → ${to.time}`,
-            ].filter(Boolean);
+            ].flatMap(change => (change ? [change.replaceAll(' → ', '\u00a0→\u00a0')] : []));
             return t('bookings.change.summary', {changes: changes.join(', ') || t('bookings.change.note')});
         },
     };

@@ -21,21 +21,14 @@ export function sharedHead(link: Link, preview: Preview, visit: Visit): Head {
     };
 }
 
-/** With today's menu in full, or else the coming one of the date that was asked for. */
-export function restaurantPage(today: Venue | null, coming: Menu[], askedDate: unknown, visit: Visit): Page {
-    if (!today) {
+/** With one day's menu in full, and the other coming ones in brief. */
+export function restaurantPage(venue: Venue | undefined, date: string, coming: Menu[], visit: Visit): Page {
+    if (!venue) {
         return noticePage('hidden', visit);
     }
-    const link = {kind: 'restaurant', id: today.restaurant.id} as const;
-    const asked = coming.find(menu => menu.date === askedDate);
-    const [venue, date] = asked ? [{...today, menu: asked}, asked.date] : [today, visit.today];
-    const head = {...sharedHead(link, previewOf(today, {date: visit.today}, visit), visit), indexable: !visit.isSample};
-    const view = venueView(
-        venue,
-        date,
-        visit,
-        coming.filter(menu => menu !== asked),
-    );
+    const link = {kind: 'restaurant', id: venue.restaurant.id} as const;
+    const head = {...sharedHead(link, previewOf(venue, {date}, visit), visit), indexable: !visit.isSample};
+    const view = venueView(venue, date, visit, coming);
     const claimUrl = BROWSER_APP + claimPath(link.id);
     return {status: 200, html: inLayout(visit, head, render('restaurant', visit, {venue: view, claimUrl}))};
 }

@@ -38,7 +38,10 @@ for (const file of readdirSync(packageFile('server/assets/pages')).filter(name =
     eta.loadTemplate(`@${basename(file, '.eta')}`, readFileSync(packageFile(`server/assets/pages/${file}`), 'utf8'));
 }
 
-const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(/\n\s*/g, '');
+const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(
+    /\/\*.*\*\/|\n\s*|(?<=[:,]) | (?=\{)/g,
+    '',
+);
 
 const logo = `data:image/svg+xml;base64,${readFileSync(packageFile('server/assets/pages/logo.svg'), 'base64')}`;
 

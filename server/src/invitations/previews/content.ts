@@ -10,6 +10,7 @@ export const PICTURE_SIZE = {width: 1200, height: 630};
 
 /** All that a preview shows. It holds no person's name or note: a chat keeps it after they are erased. */
 export interface Preview {
+    date: string;
     when: string;
     name: string;
     line: string;
@@ -27,8 +28,9 @@ type Audience = {language: Language; isSample: boolean};
 function frameOf(
     {date, time}: Slot,
     {language, isSample}: Audience,
-): Pick<Preview, 'when' | 'sampleTag' | 'fallbackName'> {
+): Pick<Preview, 'date' | 'when' | 'sampleTag' | 'fallbackName'> {
     return {
+        date,
         when: time ? capitalised(describeWhen({date, time}, language)) : describeDay(date, language),
         sampleTag: isSample ? linkPages[language].sampleTag : '',
         fallbackName: linkPages[language].lunch,
@@ -52,5 +54,6 @@ export function versionOf(preview: Preview): string {
 
 /** Outside the paths that the apps claim. The version makes a chat fetch the picture again once it has changed. */
 export function picturePath(link: Link, preview: Preview, language: Language): string {
-    return `/previews/${language}${linkPath(link)}.png?v=${versionOf(preview).slice(0, 8)}`;
+    const day = link.kind === 'restaurant' ? `&date=${preview.date}` : '';
+    return `/previews/${language}${linkPath(link)}.png?v=${versionOf(preview).slice(0, 8)}${day}`;
 }

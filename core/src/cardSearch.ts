@@ -3,13 +3,13 @@ import type {Alternatives, Counts, NearbyItem, Search} from './api/nearby';
 import type {RestaurantWithMenu} from './api/restaurants';
 import {AlternativesCounter, ListCounter} from './counting';
 import {distanceM, radiusInMetres, walkMinutes} from './distance';
-import type {Records} from './filterKinds';
-import {COLUMN_COUNT, columnValues} from './filters';
+import {columnValues} from './filters';
 import {RADIUS_KM} from './limits';
 import {byListPosition, RANK_BY, type ListPosition} from './listOrder';
 import {Matcher, withCorrectedWish} from './matching';
 import {toCents} from './money';
 import {comparedPrice} from './prices';
+import type {Records} from './records';
 import type {ListOrder} from './searchChoices';
 import {searchableTextOf} from './wishes/searchableText';
 
@@ -27,11 +27,12 @@ function cardsWithin<Card extends RestaurantWithMenu>(cards: Card[], place: Plac
 /** Of the cards that are of that day and within the radius. */
 export function toRecords(cards: RestaurantWithMenu[], place: Place): Records {
     const within = cardsWithin(cards, place);
+    const values = within.map(({restaurant, menu}) => columnValues(restaurant, menu));
     return {
         length: within.length,
+        radiusM: radiusInMetres(place.radiusKm),
         distancesM: within.map(({restaurant}) => distanceM(place, restaurant)),
-        values: new Int32Array(within.flatMap(({restaurant, menu}) => columnValues(restaurant, menu))),
-        starts: within.map((_, index) => index * COLUMN_COUNT),
+        column: position => new Int32Array(values.map(row => row[position] as number)),
         searchableTextAt: index => searchableTextOf(within[index] as RestaurantWithMenu),
     };
 }
@@ -80,9 +81,11 @@ export function listCards<Item extends NearbyItem>(
 export function countCards(cards: NearbyItem[], typed: Search): Counts & Omit<Alternatives, 'date'> & {total: number} {
     const {search, correctedText} = corrected(cards, typed);
     const list = new ListCounter(search.filters);
-    const alternatives = new AlternativesCounter(search.filters, search.radiusKm);
-    list.add(toRecords(cards, search));
-    alternatives.add(toRecords(cards, {...search, radiusKm: RADIUS_KM.max}));
+    const alternatives = new AlternativesCounter(search.filters);
+    const records = toRecords(cards, search);
+    list.add(records);
+    alternatives.addWithinRadius(records);
+    alternatives.addWithinWidestRadius(toRecords(cards, {...search, radiusKm: RADIUS_KM.max}));
     const dates = [...new Set(cards.map(({menu}) => menu.date))];
     const days = Object.fromEntries(dates.map(date => [date, listCards(cards, {...typed, date}).items.length]));
     return {...list.counts(), ...alternatives.alternatives(), total: list.total, days, correctedText};

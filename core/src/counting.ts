@@ -1,9 +1,10 @@
 import type {Alternatives, Counts} from './api/nearby';
 import {radiusInMetres} from './distance';
-import {countWithinLimits, type OptionCounter, type Records} from './filterKinds';
+import {LimitCounter, type OptionCounter} from './filterKinds';
 import {COUNTED_FILTER_NAMES, FILTER_NAMES, FILTERS, settingOf, type FilterName, type Filters} from './filters';
 import {MaskCounter, maskOf, withoutFirst} from './masks';
-import {Matcher, passingIndexes} from './matching';
+import {Matcher} from './matching';
+import {Selection, type Records} from './records';
 import {RADIUS_CHOICES_KM} from './searchChoices';
 
 /** Zeros are left out. */
@@ -37,19 +38,24 @@ export class ListCounter {
     total = 0;
     private readonly matcher: Matcher;
     private readonly counters: FilterCounter[];
+    private readonly matches = new Selection();
+    private readonly nearMatches = new Selection();
 
     constructor(filters: Filters) {
         this.matcher = new Matcher(filters);
         this.counters = COUNTED_FILTER_NAMES.map(name => filterCounter(name, filters));
     }
 
-    /** Gives the indexes of those that match. */
-    add(records: Records): number[] {
+    /** Gives those that match, in a selection that is filled again at the next call. */
+    add(records: Records): Selection {
         const failing = this.matcher.failing(records);
-        const matches = passingIndexes(failing);
-        for (const counter of this.counters) {
-            const isSet = (this.matcher.filtersSet & counter.bit) !== 0;
-            counter.options.add(records, isSet ? passingIndexes(failing, counter.bit) : matches);
+        const matches = this.matches.selectPassing(records, failing);
+        for (const {bit, options} of this.counters) {
+            const selection =
+                this.matcher.filtersSet & bit ? this.nearMatches.selectPassing(records, failing, bit) : matches;
+            if (selection.length > 0) {
+                options.add(records, selection);
+            }
         }
         this.total += matches.length;
         return matches;
@@ -60,44 +66,40 @@ export class ListCounter {
     }
 }
 
-const RADII_M = RADIUS_CHOICES_KM.map(radiusInMetres);
-
-/** What another radius, another budget or one filter less would give. Add every menu within the widest radius. */
+/** What another radius, another budget or one filter less would give. */
 export class AlternativesCounter {
     private readonly matcher: Matcher;
-    private readonly radiusM: number;
-    private readonly radii = RADII_M.map(() => 0);
+    private readonly radii = new LimitCounter(RADIUS_CHOICES_KM.map(radiusInMetres));
     private readonly budgets: FilterCounter;
     private readonly without = new MaskCounter(FILTER_NAMES);
+    private readonly selection = new Selection();
     private unfiltered = 0;
 
-    constructor(filters: Filters, radiusKm: number) {
+    constructor(filters: Filters) {
         this.matcher = new Matcher(filters);
-        this.radiusM = radiusInMetres(radiusKm);
         this.budgets = filterCounter('maxPrice', filters);
     }
 
-    add(records: Records): void {
+    /** Takes every menu within the search's own radius. */
+    addWithinRadius(records: Records): void {
         const failing = this.matcher.failing(records);
-        countWithinLimits(
-            this.radii,
-            RADII_M,
-            passingIndexes(failing).map(index => records.distancesM[index] as number),
-        );
-        const isInRadius = (index: number): boolean => (records.distancesM[index] as number) <= this.radiusM;
-        this.budgets.options.add(records, passingIndexes(failing, this.budgets.bit).filter(isInRadius));
-        failing.forEach((failed, index) => {
-            if (isInRadius(index)) {
-                this.unfiltered++;
-                const failsOneAtMost = withoutFirst(failed) === 0;
-                this.without.add(failsOneAtMost ? failed || this.matcher.filtersSet : 0);
-            }
-        });
+        this.budgets.options.add(records, this.selection.selectPassing(records, failing, this.budgets.bit));
+        for (let index = 0; index < records.length; index++) {
+            const failed = failing[index] as number;
+            const failsOneAtMost = withoutFirst(failed) === 0;
+            this.without.add(failsOneAtMost ? failed || this.matcher.filtersSet : 0);
+            this.unfiltered += +((records.distancesM[index] as number) <= records.radiusM);
+        }
+    }
+
+    /** Takes every menu within the widest radius. */
+    addWithinWidestRadius(records: Records): void {
+        this.matcher.matches(records).forEach(index => this.radii.add(records.distancesM[index] as number));
     }
 
     alternatives(): Pick<Alternatives, 'radiusKm' | 'maxPrice' | 'without' | 'unfiltered'> {
         return {
-            radiusKm: countsByValue(RADIUS_CHOICES_KM, this.radii),
+            radiusKm: countsByValue(RADIUS_CHOICES_KM, this.radii.counts()),
             maxPrice: countsOf(this.budgets),
             without: countsByValue(FILTER_NAMES, this.without.counts()),
             unfiltered: this.unfiltered,

@@ -3,26 +3,15 @@
 import type {Menu} from './api/menus';
 import type {Restaurant} from './api/restaurants';
 import {walkMinutes} from './distance';
-import {assertFitsMask, MaskCounter, maskOf} from './masks';
+import {assertFitsMask, MaskCounter, maskOf, withoutFirst} from './masks';
+import type {Records, Selection} from './records';
 import {answersWish, readWish} from './wishes/wish';
 
 type Read<Value> = (restaurant: Restaurant, menu: Menu | null) => Value;
 
-/** Some restaurants, each with its menu or none, reduced to what the filters test. */
-export interface Records {
-    readonly length: number;
-    /** From the centre of the search, by index. */
-    readonly distancesM: readonly number[];
-    /** Rows of `columnValues`. */
-    readonly values: Int32Array;
-    /** Where each record's row starts in `values`, by index. */
-    readonly starts: readonly number[];
-    searchableTextAt(index: number): string;
-}
-
 /** What one search tells a filter. */
 export interface FilterSetting {
-    /** Where its own columns start in a row. */
+    /** Where its own columns start among `columnValues`. */
     firstColumn: number;
     isSwitchedOn: boolean;
 }
@@ -32,8 +21,7 @@ export type Test = (records: Records, failing: number[], bit: number) => void;
 
 /** Counts, for each option, the records that would pass under that option alone. */
 export interface OptionCounter {
-    /** Takes the records at these indexes. */
-    add(records: Records, indexes: number[]): void;
+    add(records: Records, selection: Selection): void;
     counts(): number[];
 }
 
@@ -73,15 +61,12 @@ function positionFor({firstColumn, isSwitchedOn}: FilterSetting): number {
     return isSwitchedOn ? firstColumn + 1 : firstColumn;
 }
 
-function valueAt(values: Int32Array, starts: readonly number[], index: number, position: number): number {
-    return values[(starts[index] as number) + position] as number;
-}
-
 function setCounter(options: readonly string[], position: number): OptionCounter {
     const counter = new MaskCounter(options);
     return {
-        add({values, starts}, indexes) {
-            indexes.forEach(index => counter.add(valueAt(values, starts, index, position)));
+        add(records, selection) {
+            const masks = records.column(position);
+            selection.forEach(index => counter.add(masks[index] as number));
         },
         counts: () => counter.counts(),
     };
@@ -101,9 +86,10 @@ export function anyOf<Value extends string, const Switch extends string = never>
                 return undefined;
             }
             const [position, mask] = [positionFor(setting), maskOf(options, wanted)];
-            return ({length, values, starts}, failing, bit) => {
-                for (let index = 0; index < length; index++) {
-                    (failing[index] as number) |= bit * +((valueAt(values, starts, index, position) & mask) === 0);
+            return (records, failing, bit) => {
+                const masks = records.column(position);
+                for (let index = 0; index < masks.length; index++) {
+                    (failing[index] as number) |= bit * +(((masks[index] as number) & mask) === 0);
                 }
             };
         },
@@ -112,9 +98,10 @@ export function anyOf<Value extends string, const Switch extends string = never>
 }
 
 function hasAllTest(position: number, mask: number): Test {
-    return ({length, values, starts}, failing, bit) => {
-        for (let index = 0; index < length; index++) {
-            (failing[index] as number) |= bit * +((valueAt(values, starts, index, position) & mask) !== mask);
+    return (records, failing, bit) => {
+        const masks = records.column(position);
+        for (let index = 0; index < masks.length; index++) {
+            (failing[index] as number) |= bit * +(((masks[index] as number) & mask) !== mask);
         }
     };
 }
@@ -161,9 +148,10 @@ export function allInOneCourse<Value extends string, const Switch extends string
                 return hasAllTest(firstColumn, maskOf(options, wanted));
             }
             const positions = wanted.map(value => firstColumn + 1 + options.indexOf(value));
-            return ({length, values, starts}, failing, bit) => {
-                for (let index = 0; index < length; index++) {
-                    const courses = positions.reduce((some, at) => some & valueAt(values, starts, index, at), ~0);
+            return (records, failing, bit) => {
+                const columns = positions.map(position => records.column(position));
+                for (let index = 0; index < records.length; index++) {
+                    const courses = columns.reduce((some, column) => some & (column[index] as number), ~0);
                     (failing[index] as number) |= bit * +(courses === 0);
                 }
             };
@@ -197,37 +185,50 @@ export function atMost<const Switch extends string = never>(
             }
             const [position, limit] = [positionFor(setting), toWhole(wanted)];
             return (records, failing, bit) => {
-                for (let index = 0; index < records.length; index++) {
-                    (failing[index] as number) |= bit * +(amountAt(records, index, position, plusWalk) > limit);
+                const amounts = records.column(position);
+                for (let index = 0; index < amounts.length; index++) {
+                    const amount = (amounts[index] as number) + (plusWalk ? walkAt(records, index) : 0);
+                    (failing[index] as number) |= bit * +(amount > limit);
                 }
             };
         },
         newCounter(setting) {
             const position = positionFor(setting);
-            const counts = limits.map(() => 0);
+            const counter = new LimitCounter(limits);
             return {
-                add(records, indexes) {
-                    countWithinLimits(
-                        counts,
-                        limits,
-                        indexes.map(index => amountAt(records, index, position, plusWalk)),
+                add(records, selection) {
+                    const amounts = records.column(position);
+                    selection.forEach(index =>
+                        counter.add((amounts[index] as number) + (plusWalk ? walkAt(records, index) : 0)),
                     );
                 },
-                counts: () => counts,
+                counts: () => counter.counts(),
             };
         },
     };
 }
 
-function amountAt({values, starts, distancesM}: Records, index: number, position: number, plusWalk: boolean): number {
-    return valueAt(values, starts, index, position) + (plusWalk ? walkMinutes(distancesM[index] as number) : 0);
+function walkAt({distancesM}: Records, index: number): number {
+    return walkMinutes(distancesM[index] as number);
 }
 
-/** Adds to each limit's count the amounts that stay within it. */
-export function countWithinLimits(counts: number[], limits: number[], amounts: number[]): void {
-    limits.forEach((limit, position) => {
-        (counts[position] as number) += amounts.reduce((count, amount) => count + +(amount <= limit), 0);
-    });
+/** Counts the amounts that stay within each of some rising limits. */
+export class LimitCounter {
+    /** By how many of the limits an amount exceeds. */
+    private readonly exceeding: number[];
+
+    constructor(private readonly limits: number[]) {
+        this.exceeding = new Array<number>(limits.length + 1).fill(0);
+    }
+
+    add(amount: number): void {
+        (this.exceeding[this.limits.reduce((count, limit) => count + +(amount > limit), 0)] as number)++;
+    }
+
+    counts(): number[] {
+        let within = 0;
+        return this.limits.map((_, position) => (within += this.exceeding[position] as number));
+    }
 }
 
 /** Passes what answers a wish in words. */
@@ -242,7 +243,13 @@ export const wishInWords: Filter<string> = {
         const wish = readWish(text);
         return (records, failing, bit) => {
             for (let index = 0; index < records.length; index++) {
-                (failing[index] as number) |= bit * +!answersWish(records.searchableTextAt(index), wish);
+                // One that fails two other filters is in no count, and this test is by far the slowest.
+                if (
+                    withoutFirst(failing[index] as number) === 0 &&
+                    !answersWish(records.searchableTextAt(index), wish)
+                ) {
+                    (failing[index] as number) |= bit;
+                }
             }
         };
     },

@@ -31,10 +31,10 @@ const GROUP_PATTERNS = 1 << GROUP_BITS;
  * splits them at the end: a loop over each mask's own bits would take several times as long.
  */
 export class MaskCounter {
-    private readonly patterns: Int32Array;
+    private readonly patterns: number[];
 
     constructor(private readonly vocabulary: readonly unknown[]) {
-        this.patterns = new Int32Array(Math.ceil(vocabulary.length / GROUP_BITS) * GROUP_PATTERNS);
+        this.patterns = new Array<number>(Math.ceil(vocabulary.length / GROUP_BITS) * GROUP_PATTERNS).fill(0);
     }
 
     add(mask: number): void {
@@ -48,8 +48,11 @@ export class MaskCounter {
     counts(): number[] {
         const counts = new Array<number>(this.vocabulary.length).fill(0);
         this.patterns.forEach((times, at) => {
-            for (let rest = times > 0 ? at % GROUP_PATTERNS : 0; rest !== 0; rest = withoutFirst(rest)) {
-                (counts[Math.floor(at / GROUP_PATTERNS) * GROUP_BITS + firstPosition(rest)] as number) += times;
+            if (times > 0) {
+                const first = Math.floor(at / GROUP_PATTERNS) * GROUP_BITS;
+                for (let rest = at % GROUP_PATTERNS; rest !== 0; rest = withoutFirst(rest)) {
+                    (counts[first + firstPosition(rest)] as number) += times;
+                }
             }
         });
         return counts;

@@ -1,26 +1,19 @@
-import type {Records, Test} from './filterKinds';
+import type {Test} from './filterKinds';
 import {FILTER_NAMES, filterNamed, settingOf, type Filters} from './filters';
 import {maskOf} from './masks';
+import {Selection, type Records} from './records';
 import {correctWish} from './wishes/correction';
 import {answersWish, readWish} from './wishes/wish';
 
-/** The indexes of the records that fail no filter, or none but the `excused` ones. */
-export function passingIndexes(failing: number[], excused = 0): number[] {
-    const indexes = new Array<number>(failing.length);
-    let count = 0;
-    for (let index = 0; index < failing.length; index++) {
-        indexes[count] = index;
-        count += +(((failing[index] as number) & ~excused) === 0);
-    }
-    indexes.length = count;
-    return indexes;
-}
+const EVERY_FILTER = maskOf(FILTER_NAMES, FILTER_NAMES);
 
 /** The one matching function: for the list, its counts, the map, Menu match, discovery and the offline list. */
 export class Matcher {
     /** The filters that restrict something, as a mask of `FILTER_NAMES`. */
     readonly filtersSet: number = 0;
     private readonly tests: {bit: number; test: Test}[] = [];
+    private readonly failures: number[] = [];
+    private readonly selection = new Selection();
 
     constructor(filters: Filters) {
         for (const name of FILTER_NAMES) {
@@ -34,18 +27,25 @@ export class Matcher {
         }
     }
 
-    /** For each record, the filters that it fails, as a mask of `FILTER_NAMES`. */
-    failing(records: Records): number[] {
-        const failing = new Array<number>(records.length).fill(0);
-        for (const {bit, test} of this.tests) {
-            test(records, failing, bit);
+    /**
+     * For each record, the filters that it fails, as a mask of `FILTER_NAMES`; beyond the radius, all of them.
+     * The list is filled again at the next call.
+     */
+    failing(records: Records): readonly number[] {
+        const {failures} = this;
+        const {length, distancesM, radiusM} = records;
+        for (let index = 0; index < length; index++) {
+            failures[index] = (distancesM[index] as number) > radiusM ? EVERY_FILTER : 0;
         }
-        return failing;
+        for (const {bit, test} of this.tests) {
+            test(records, failures, bit);
+        }
+        return failures;
     }
 
-    /** The indexes of the records that match. */
-    matches(records: Records): number[] {
-        return passingIndexes(this.failing(records));
+    /** The selection is filled again at the next call. */
+    matches(records: Records): Selection {
+        return this.selection.selectPassing(records, this.failing(records));
     }
 }
 

@@ -13,29 +13,30 @@ export interface SuggestionRequest {
     search: Search;
 }
 
-/** Of the places that match, those to rank. */
-export function candidatesAmong(matching: Row[], {date}: Day, {userId, history}: SuggestionRequest): Row[] {
+/** The places to rank. */
+export function findCandidates(day: Day, {userId, history, search}: SuggestionRequest): Row[] {
     const isOwn = ownedBy(userId);
-    const bit = dateBit(date);
-    const isClosed = (place: Row): boolean => (place.get(FACT.closedDates) & bit) !== 0 && !place.menu;
-    return matching.filter(
-        place => !isOwn(place) && !isClosed(place) && (ruledOutAt(place, history)?.isStillRanked ?? true),
-    );
+    const bit = dateBit(day.date);
+    const openWithoutMenu = day.matchingWithoutMenu(search).filter(place => (place.get(FACT.closedDates) & bit) === 0);
+    return day
+        .matchingMenus(search)
+        .concat(openWithoutMenu)
+        .filter(place => !isOwn(place) && (ruledOutAt(place, history)?.isStillRanked ?? true));
 }
 
 export function countSuggestions(candidates: Row[], history: History): number {
     return candidates.reduce((count, place) => (ruledOutAt(place, history) ? count : count + 1), 0);
 }
 
-export function progressAmong(places: Row[], {userId, history}: SuggestionRequest): DiscoveryPage['progress'] {
+export function countProgress(day: Day, {userId, history, search}: SuggestionRequest): DiscoveryPage['progress'] {
     const isOwn = ownedBy(userId);
     const progress = {places: 0, discovered: 0};
-    for (const place of places) {
+    day.restaurants.forEach(search, place => {
         const ruledOut = ruledOutAt(place, history);
         if (!isOwn(place) && (!ruledOut || ruledOut.isDiscovered)) {
             progress.places++;
             progress.discovered += ruledOut ? 1 : 0;
         }
-    }
+    });
     return progress;
 }

@@ -6,7 +6,7 @@ import {decodeCursor, encodeCursor} from '../database/paging';
 import {Refusal} from '../refusal';
 import {listAnswer} from '../searchIndex/answers';
 import type {Day} from '../searchIndex/day';
-import {candidatesAmong, countSuggestions, type SuggestionRequest} from './candidates';
+import {countSuggestions, findCandidates, type SuggestionRequest} from './candidates';
 import type {HistoryCache} from './historyCache';
 import {BEST_LIKED_COUNT, suggest, type PageStart} from './suggest';
 
@@ -26,10 +26,8 @@ function readCursor(cursor: string, day: Day): PageStart {
 }
 
 function widerRadiusKm(day: Day, request: SuggestionRequest): number | null {
-    const hasSuggestions = (radiusKm: number): boolean => {
-        const {matching} = day.restaurantsAround({...request.search, radiusKm});
-        return countSuggestions(candidatesAmong(matching, day, request), request.history) > 0;
-    };
+    const hasSuggestions = (radiusKm: number): boolean =>
+        countSuggestions(findCandidates(day, {...request, search: {...request.search, radiusKm}}), request.history) > 0;
     return RADIUS_CHOICES_KM.find(choice => choice > request.search.radiusKm && hasSuggestions(choice)) ?? null;
 }
 

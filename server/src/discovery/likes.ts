@@ -1,6 +1,8 @@
+import type {Circle} from '@dailymenu/core/distance';
 import {firstInOrder} from '../firstInOrder';
+import type {Day} from '../searchIndex/day';
 import {FACT} from '../searchIndex/facts';
-import {type Row} from '../searchIndex/row';
+import type {Row} from '../searchIndex/row';
 
 function likesOf(place: Row): number {
     return place.get(FACT.likeCount);
@@ -15,8 +17,16 @@ export function bestLiked(places: Row[], count: number): Row[] {
     );
 }
 
-/** The one place whose menu has more likes than any other's. */
-export function mostLiked(places: Row[]): Row | undefined {
-    const [first, second] = bestLiked(places, 2);
-    return first && second && likesOf(first) === likesOf(second) ? undefined : first;
+/** The one place within the circle whose menu has more likes than any other's. */
+export function mostLiked(day: Day, circle: Circle): Row | undefined {
+    let leader: Row | undefined;
+    let most = 0;
+    day.menus.forEach(circle, place => {
+        const likes = likesOf(place);
+        if (likes >= most) {
+            leader = likes > most ? place : undefined;
+            most = likes;
+        }
+    });
+    return leader;
 }

@@ -2,7 +2,7 @@ import {CUISINES} from '@dailymenu/core/vocabulary';
 import FlatQueue from 'flatqueue';
 import {MINUTE_MS} from '../clock';
 import {FACT} from '../searchIndex/facts';
-import {type Row} from '../searchIndex/row';
+import type {Row} from '../searchIndex/row';
 import {likingFor, preferredIn, priceBandMask, type Taste} from './taste';
 
 /** What each signal adds to a score at its strongest. */

@@ -2,7 +2,7 @@ import type {Reason} from '@dailymenu/core/api/discovery';
 import {walkMinutes} from '@dailymenu/core/distance';
 import {CUISINES} from '@dailymenu/core/vocabulary';
 import {FACT} from '../searchIndex/facts';
-import {type Row} from '../searchIndex/row';
+import type {Row} from '../searchIndex/row';
 import {isNew, leadCuisine, type RankingInputs} from './ranking';
 
 const CLOSE_BY_MINUTES = 5;
@@ -11,7 +11,7 @@ const CLOSE_BY_MINUTES = 5;
 export function reasonFor(place: Row, inputs: RankingInputs, mostLiked: Row | undefined): Reason {
     const {taste} = inputs;
     const cuisine = CUISINES[leadCuisine(place, taste)];
-    if (place === mostLiked) {
+    if (place.restaurant === mostLiked?.restaurant) {
         return {kind: 'mostLiked'};
     }
     if (isNew(place, inputs)) {

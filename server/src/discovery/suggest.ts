@@ -5,7 +5,7 @@ import {LRUCache} from 'lru-cache';
 import type {Day} from '../searchIndex/day';
 import {dayNumber, FACT, hashOf} from '../searchIndex/facts';
 import {amongIds, type Row} from '../searchIndex/row';
-import {candidatesAmong, countSuggestions, progressAmong, type SuggestionRequest} from './candidates';
+import {countProgress, countSuggestions, findCandidates, type SuggestionRequest} from './candidates';
 import {ruledOutAt, type History} from './history';
 import {bestLiked, mostLiked} from './likes';
 import {rank, type RankingInputs} from './ranking';
@@ -38,8 +38,8 @@ const newSinceMs = new LRUCache<string, number>({
 });
 
 /** Those with a menu first. A menu published after `asOfMs` is ranked as if it were not there yet. */
-function* inOrder(candidates: Row[], inputs: RankingInputs, asOfMs?: number): Generator<Row> {
-    const hadMenu = ({menu}: Row): boolean => menu !== null && (asOfMs === undefined || menu.publishedAtMs <= asOfMs);
+function* inOrder(candidates: Row[], inputs: RankingInputs, asOfMs: number): Generator<Row> {
+    const hadMenu = (place: Row): boolean => place.hasMenu && place.publishedAtMs <= asOfMs;
     yield* rank(candidates.filter(hadMenu), {haveMenus: true}, inputs);
     yield* rank(
         candidates.filter(place => !hadMenu(place)),
@@ -79,11 +79,7 @@ export function suggest(day: Day, request: SuggestionRequest, wanted: Wanted): S
     const {userId, history, search} = request;
     const given = 'only' in wanted ? undefined : wanted.start;
     // What came after the first page waits for the next first page.
-    const asOfMs = given && given.asOfMs < day.latestMs ? given.asOfMs : undefined;
-    const {all, matching} = day.restaurantsAround(search);
-    const inTime =
-        asOfMs === undefined ? matching : matching.filter(({restaurant}) => restaurant.createdAtMs <= asOfMs);
-    const candidates = candidatesAmong(inTime, day, request);
+    const candidates = findCandidates(day, request).filter(place => !given || place.createdAtMs <= given.asOfMs);
     const start = given ?? {
         offset: 0,
         asOfMs: Math.max(day.latestMs, history.latestMs),
@@ -97,13 +93,13 @@ export function suggest(day: Day, request: SuggestionRequest, wanted: Wanted): S
         bestLiked: start.bestLiked,
         seed: hashOf(`${userId} ${day.date}`),
     };
-    const mostLikedPlace = mostLiked(all);
+    const mostLikedPlace = mostLiked(day, search);
     return {
         ...('only' in wanted
             ? {cards: pickNamed(candidates, history, wanted.only)}
-            : takePage(inOrder(candidates, inputs, asOfMs), history, start, wanted.limit)),
+            : takePage(inOrder(candidates, inputs, start.asOfMs), history, start, wanted.limit)),
         total: countSuggestions(candidates, history),
-        progress: progressAmong(all, request),
+        progress: countProgress(day, request),
         reasonOf: card => reasonFor(card, inputs, mostLikedPlace),
     };
 }

@@ -6,12 +6,14 @@ import type {Day} from '../searchIndex/day';
 
 /** What that day's list would give. */
 function totalOn(day: Day, typed: Search): number {
-    const bands = day.menus.within(typed);
-    if (bands.length === 0) {
-        return 0;
+    let matcher: Matcher | undefined;
+    let total = 0;
+    for (const records of day.menus.around(typed)) {
+        // Many days have no menu around, and need no look for a correction.
+        matcher ??= new Matcher(day.correct(typed).search.filters);
+        total += matcher.matches(records).length;
     }
-    const matcher = new Matcher(day.correct(typed).search.filters);
-    return bands.reduce((total, records) => total + matcher.matches(records).length, 0);
+    return total;
 }
 
 export function listAlternatives(day: Day, days: Day[], typed: Search): Alternatives {
@@ -19,8 +21,13 @@ export function listAlternatives(day: Day, days: Day[], typed: Search): Alternat
     const inRadius = day.correct(typed);
     // A slip that nothing in the radius can correct must not hide what a wider radius would find.
     const {search, correctedText} = inRadius.correctedText ? inRadius : day.correct(widest);
-    const counter = new AlternativesCounter(search.filters, typed.radiusKm);
-    day.menus.within(widest).forEach(records => counter.add(records));
+    const counter = new AlternativesCounter(search.filters);
+    for (const records of day.menus.around(typed)) {
+        counter.addWithinRadius(records);
+    }
+    for (const records of day.menus.around(widest)) {
+        counter.addWithinWidestRadius(records);
+    }
     return {
         date: day.date,
         correctedText,

@@ -1,5 +1,5 @@
 import {RADIANS, type Position} from '@dailymenu/core/distance';
-import {type Row} from '../searchIndex/row';
+import type {Row} from '../searchIndex/row';
 
 /** A pin needs a square of 64 pixels, and the world is 256 pixels wide at zoom 0. */
 const SQUARES_AT_ZOOM_0 = 256 / 64;

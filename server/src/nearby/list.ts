@@ -10,7 +10,7 @@ export function listNearby(day: Day, query: Search & PageRequest, rankOf: RankOf
     const picker = new PagePicker(date, query, rankOf);
     const {search, correctedText} = day.correct(query);
     const counter = new ListCounter(search.filters);
-    for (const records of day.menus.within(search)) {
+    for (const records of day.menus.around(search)) {
         picker.addRecords(records, counter.add(records));
     }
     const {rows, nextCursor} = picker.page();

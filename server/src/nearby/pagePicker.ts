@@ -1,6 +1,7 @@
 import {radiusInMetres} from '@dailymenu/core/distance';
 import {RADIUS_KM} from '@dailymenu/core/limits';
 import {byListPosition, type ListPosition} from '@dailymenu/core/listOrder';
+import type {Selection} from '@dailymenu/core/records';
 import FlatQueue from 'flatqueue';
 import {z} from 'zod';
 import {decodeCursor, encodeCursor, type PageRequest} from '../database/paging';
@@ -47,13 +48,12 @@ export class PagePicker {
         this.after = cursor ? readCursor(cursor, date) : undefined;
     }
 
-    /** Takes the records at these indexes. */
-    addRecords(records: BandRecords, indexes: number[]): void {
-        for (const index of indexes) {
+    addRecords(records: BandRecords, selection: Selection): void {
+        selection.forEach(index => {
             if (this.rankOf || (records.distancesM[index] as number) <= this.bound) {
                 this.add(records.rowAt(index));
             }
-        }
+        });
     }
 
     add(row: Row): void {

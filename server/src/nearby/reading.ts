@@ -18,8 +18,9 @@ export function toListing(restaurant: RestaurantRow, menus: MenuRow[]): Listing 
     };
 }
 
+/** Neighbours come together, so that the cards of one answer lie near one another in memory. */
 export async function readRestaurantIds(db: Reader): Promise<string[]> {
-    return (await db.rows<{id: string}>('SELECT id FROM restaurants')).map(({id}) => id);
+    return (await db.rows<{id: string}>('SELECT id FROM restaurants ORDER BY round(lat * 10), lon')).map(({id}) => id);
 }
 
 /** Of these restaurants, the ones that anyone may see, each with its visible menus of these dates, from today on. */

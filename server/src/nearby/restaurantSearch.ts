@@ -19,7 +19,7 @@ export function searchRestaurants(day: Day, {q, withoutMenu, ...query}: InputOf<
     const {date} = day;
     const picker = new PagePicker(date, query, rankByPosting);
     const {search, correctedText} = day.correct(q ? {...query, filters: {...query.filters, text: q}} : query);
-    const found = day.restaurantsAround(search).matching.filter(({menu}) => !(withoutMenu && menu));
+    const found = [...(withoutMenu ? [] : day.matchingMenus(search)), ...day.matchingWithoutMenu(search)];
     found.forEach(row => picker.add(row));
     const {rows, nextCursor} = picker.page();
     return listAnswer<Omit<AnswerOf<Endpoint>, 'items'>>(

@@ -3,7 +3,6 @@ import type {Row} from './row';
 
 const BEFORE_RESTAURANT = Buffer.from('{"restaurant":');
 const BEFORE_MENU = Buffer.from(',"menu":');
-const NO_MENU = [Buffer.from('null')];
 const END = Buffer.from(']}');
 
 /** An object's JSON without its braces. It must have a field. */
@@ -24,13 +23,7 @@ export function listAnswer<Head extends {date: string}>(
     rows.forEach((row, index) => {
         const distance = `,"distanceM":${row.distanceM},"walkMinutes":${walkMinutes(row.distanceM)}`;
         const end = `${distance}${moreOf ? `,${fieldsOf(moreOf(row))}` : ''}}${index < rows.length - 1 ? ',' : ''}`;
-        pieces.push(
-            BEFORE_RESTAURANT,
-            ...row.restaurantJson(),
-            BEFORE_MENU,
-            ...(row.menuJson() ?? NO_MENU),
-            Buffer.from(end),
-        );
+        pieces.push(BEFORE_RESTAURANT, ...row.restaurantJson(), BEFORE_MENU, ...row.menuJson(), Buffer.from(end));
     });
     pieces.push(END);
     return Buffer.concat(pieces);

@@ -1,57 +1,41 @@
 import {metresBetween, type SpherePoint} from '@dailymenu/core/distance';
-import type {Records} from '@dailymenu/core/filterKinds';
-import {bisect} from '../bisect';
-import type {Band} from './band';
+import type {Records} from '@dailymenu/core/records';
+import {REAL, type Band} from './band';
 import {Row} from './row';
 
-export interface LongitudeRange {
-    west: number;
-    east: number;
-}
-
-/** The rows of one band that lie within a circle, as matching reads them. */
+/** Consecutive rows of one band, as matching reads them. */
 export class BandRecords implements Records {
-    readonly length: number;
-    readonly distancesM: number[];
-    readonly values: Int32Array;
-    readonly starts: number[];
-
     constructor(
         private readonly band: Band,
-        {west, east}: LongitudeRange,
-        {x, y, z}: SpherePoint,
-        radiusM: number,
-    ) {
-        const {numbers: points, width: pointWidth} = band.points;
-        const {numbers: values, width} = band.columns;
-        const [first, end] = [band.firstFrom(west), bisect(band.longitudes, lon => lon <= east)];
-        const starts = new Array<number>(end - first);
-        const distancesM = new Array<number>(end - first);
-        let length = 0;
-        for (let row = first; row < end; row++) {
-            const at = row * pointWidth;
-            const metres = metresBetween({x, y, z}, {
-                x: points[at],
-                y: points[at + 1],
-                z: points[at + 2],
-            } as SpherePoint);
-            if (metres <= radiusM) {
-                starts[length] = row * width;
-                distancesM[length++] = metres;
-            }
+        private readonly first: number,
+        readonly length: number,
+        readonly radiusM: number,
+        readonly distancesM: number[],
+    ) {}
+
+    /** Fills `distancesM`. */
+    measureFrom({x, y, z}: SpherePoint): this {
+        const {band, first, length, distancesM} = this;
+        const [xs, ys, zs] = [REAL.x, REAL.y, REAL.z].map(axis => band.reals.column(axis, first, first + length)) as [
+            Float64Array,
+            Float64Array,
+            Float64Array,
+        ];
+        for (let index = 0; index < length; index++) {
+            distancesM[index] = metresBetween({x, y, z}, {x: xs[index], y: ys[index], z: zs[index]} as SpherePoint);
         }
-        this.length = length;
-        this.distancesM = distancesM;
-        this.values = values;
-        this.starts = starts;
+        return this;
+    }
+
+    column(position: number): Int32Array {
+        return this.band.columns.column(position, this.first, this.first + this.length);
     }
 
     searchableTextAt(index: number): string {
-        return this.rowAt(index).searchableText;
+        return this.band.searchableTexts[this.first + index] ?? this.rowAt(index).searchableText;
     }
 
     rowAt(index: number): Row {
-        const row = (this.starts[index] as number) / this.band.columns.width;
-        return new Row(this.band, row, this.distancesM[index] as number);
+        return new Row(this.band, this.first + index, this.distancesM[index] as number);
     }
 }

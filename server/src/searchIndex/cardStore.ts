@@ -1,54 +1,53 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
-import {LRUCache} from 'lru-cache';
 import {TextStore} from './textStore';
 
-/** Where the JSON of a restaurant or a menu is kept. */
-export interface StoredCard {
-    /** The address of the fields that differ from card to card. */
-    readonly ownFields: number;
-    /** The others, such as hours and statuses: one copy for all the cards that agree on them. */
-    readonly commonFields: Uint8Array;
-}
+/** The address of a restaurant's or a menu's JSON. */
+export type StoredCard = number;
 
-/** Keeps cards as ready JSON. A new field is taken for a common one, which can cost memory but never a wrong answer. */
+/**
+ * Keeps cards as ready JSON, in two pieces: the fields that differ from card to card, and the others, such as hours and
+ * statuses, of which there is one copy for all the cards that agree on them. A new field is taken for one of the
+ * others, which can cost memory but never a wrong answer.
+ */
 export class CardStore {
+    /** The note on a card's own fields is the address of the others. */
     private readonly texts = new TextStore();
-    private readonly common = new LRUCache<string, Uint8Array>({
-        max: 50_000,
-        memoMethod: json => new TextEncoder().encode(`,${json.slice(1)}`),
-    });
+    private readonly shared = new Map<string, {address: number; cards: number}>();
 
     addRestaurant(restaurant: Restaurant): StoredCard {
-        const {id, ownerId, name, address, lat, lon, phone, cuisines, atmospheres, photoUrls, createdAt, ...common} =
+        const {id, ownerId, name, address, lat, lon, phone, cuisines, atmospheres, photoUrls, createdAt, ...others} =
             restaurant;
         return this.add(
             {id, ownerId, name, address, lat, lon, phone, cuisines, atmospheres, photoUrls, createdAt},
-            common,
+            others,
         );
     }
 
-    addMenu({id, restaurantId, courses, publishedAt, likeCount, ...common}: Menu): StoredCard {
-        return this.add({id, restaurantId, courses, publishedAt, likeCount}, common);
+    addMenu({id, restaurantId, courses, publishedAt, likeCount, ...others}: Menu): StoredCard {
+        return this.add({id, restaurantId, courses, publishedAt, likeCount}, others);
     }
 
-    delete({ownFields}: StoredCard): void {
-        this.texts.delete(ownFields);
+    delete(card: StoredCard): void {
+        const end = Buffer.from(this.texts.bytesAt(this.texts.noteAt(card))).toString();
+        const shared = this.shared.get(end);
+        if (shared && --shared.cards === 0) {
+            this.shared.delete(end);
+            this.texts.delete(shared.address);
+        }
+        this.texts.delete(card);
     }
 
-    /** In two pieces, to be joined at once. */
-    json({ownFields, commonFields}: StoredCard): Uint8Array[] {
-        return [this.texts.bytesAt(ownFields), commonFields];
+    json(card: StoredCard): Uint8Array[] {
+        return [this.texts.bytesAt(card), this.texts.bytesAt(this.texts.noteAt(card))];
     }
 
-    parse<Card extends Restaurant | Menu>(card: StoredCard): Card {
-        return JSON.parse(Buffer.concat(this.json(card)).toString());
-    }
-
-    private add(own: object, common: object): StoredCard {
-        return {
-            ownFields: this.texts.add(JSON.stringify(own).slice(0, -1)),
-            commonFields: this.common.memo(JSON.stringify(common)),
-        };
+    private add(own: object, others: object): StoredCard {
+        const end = JSON.stringify(others).replace('{', ',');
+        const shared = this.shared.get(end) ?? {address: this.texts.add(end), cards: 0};
+        if (shared.cards++ === 0) {
+            this.shared.set(end, shared);
+        }
+        return this.texts.add(JSON.stringify(own).slice(0, -1), shared.address);
     }
 }

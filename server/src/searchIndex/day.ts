@@ -2,14 +2,38 @@ import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Circle} from '@dailymenu/core/distance';
 import type {Filters} from '@dailymenu/core/filters';
 import {Matcher, withCorrectedWish} from '@dailymenu/core/matching';
-import type {RestaurantEntry} from './band';
-import type {BandRecords} from './bandRecords';
+import type {RestaurantKey} from './band';
 import {dateBit, FACT} from './facts';
 import type {Layer} from './layer';
 import type {Row} from './row';
 
-type ReadOnlyLayer = Readonly<Pick<Layer, 'within' | 'find' | 'rowOf' | 'latestMs'>>;
+type ReadOnlyLayer = Readonly<Pick<Layer, 'around' | 'forEach' | 'rowOf' | 'latestMs'>>;
 type Search = Circle & {filters: Filters};
+
+function findMatching(layer: ReadOnlyLayer, search: Search, isWanted: (row: Row) => boolean): Row[] {
+    const matcher = new Matcher(search.filters);
+    const rows: Row[] = [];
+    for (const records of layer.around(search)) {
+        matcher.matches(records).forEach(index => {
+            const row = records.rowAt(index);
+            if (isWanted(row)) {
+                rows.push(row);
+            }
+        });
+    }
+    return rows;
+}
+
+function* searchableTextsIn(layer: ReadOnlyLayer, circle: Circle, isWanted: (row: Row) => boolean): Generator<string> {
+    for (const records of layer.around(circle)) {
+        for (let index = 0; index < records.length; index++) {
+            const row = records.rowAt(index);
+            if (row.distanceM <= records.radiusM && isWanted(row)) {
+                yield row.searchableText;
+            }
+        }
+    }
+}
 
 /** What any diner may see on one date: the index's face, through which nothing can be changed. */
 export class Day {
@@ -18,8 +42,8 @@ export class Day {
         /** The restaurants that have a menu, with it. */
         readonly menus: ReadOnlyLayer,
         /** Every restaurant, as if none had a menu. */
-        private readonly restaurants: ReadOnlyLayer,
-        private readonly restaurantsById: ReadonlyMap<string, RestaurantEntry>,
+        readonly restaurants: ReadOnlyLayer,
+        private readonly restaurantsById: ReadonlyMap<string, RestaurantKey>,
     ) {}
 
     /** When the latest of its restaurants was added, or of its menus published. */
@@ -50,45 +74,22 @@ export class Day {
     }
 
     matchingMenus(search: Search): Row[] {
-        const matcher = new Matcher(search.filters);
-        return this.menus.find(search, records => matcher.matches(records));
+        return findMatching(this.menus, search, () => true);
     }
 
-    /** Each restaurant within the radius once, with its menu if it has one; and those of them that match. */
-    restaurantsAround(search: Search): {all: Row[]; matching: Row[]} {
-        const matcher = new Matcher(search.filters);
-        const all: Row[] = [];
-        const matching: Row[] = [];
-        for (const {records, passedOver} of this.bandsAround(search)) {
-            const failing = matcher.failing(records);
-            for (let index = 0; index < records.length; index++) {
-                const row = records.rowAt(index);
-                if ((row.get(FACT.menuDates) & passedOver) === 0) {
-                    all.push(row);
-                    if (failing[index] === 0) {
-                        matching.push(row);
-                    }
-                }
-            }
-        }
-        return {all, matching};
+    /** Of the restaurants that have no menu on this day. */
+    matchingWithoutMenu(search: Search): Row[] {
+        return findMatching(this.restaurants, search, this.lacksMenu());
     }
 
+    private lacksMenu(): (restaurant: Row) => boolean {
+        const bit = dateBit(this.date);
+        return restaurant => (restaurant.get(FACT.menuDates) & bit) === 0;
+    }
+
+    /** Of each restaurant within the circle, with its menu if it has one. */
     private *searchableTexts(circle: Circle): Generator<string> {
-        for (const {records, passedOver} of this.bandsAround(circle)) {
-            for (let index = 0; index < records.length; index++) {
-                const row = records.rowAt(index);
-                if ((row.get(FACT.menuDates) & passedOver) === 0) {
-                    yield row.searchableText;
-                }
-            }
-        }
-    }
-
-    /** A restaurant with a menu is in both layers. In the second, its `menuDates` has the bit that is passed over. */
-    private *bandsAround(circle: Circle): Generator<{records: BandRecords; passedOver: number}> {
-        yield* this.menus.within(circle).map(records => ({records, passedOver: 0}));
-        const passedOver = dateBit(this.date);
-        yield* this.restaurants.within(circle).map(records => ({records, passedOver}));
+        yield* searchableTextsIn(this.menus, circle, () => true);
+        yield* searchableTextsIn(this.restaurants, circle, this.lacksMenu());
     }
 }

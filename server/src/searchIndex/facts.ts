@@ -8,6 +8,7 @@ import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
 import {crc32} from 'node:zlib';
 import {DAY_MS, MINUTE_MS} from '../clock';
 import type {Listing} from './listing';
+import {positionsOf} from './numberTable';
 
 export function hashOf(text: string): number {
     return crc32(text) | 0;
@@ -51,11 +52,8 @@ const FACTS = {
     likeCount: (_, menu) => menu?.likeCount ?? 0,
 } satisfies Record<string, (listing: Listing, menu: Menu | null, dates: string[]) => number>;
 
-/** Each fact's position in a row, for `Row.get`. */
-export const FACT = Object.fromEntries(Object.keys(FACTS).map((name, position) => [name, position])) as Record<
-    keyof typeof FACTS,
-    number
->;
+/** Each fact's column, for `Row.get`. */
+export const FACT = positionsOf(FACTS);
 
 const READERS = Object.values(FACTS);
 export const FACT_COUNT = READERS.length;

@@ -1,7 +1,6 @@
 import {EARTH_RADIUS_M, onSphere, RADIANS, radiusInMetres, type Circle} from '@dailymenu/core/distance';
-import type {Records} from '@dailymenu/core/filterKinds';
-import {Band, type MenuEntry, type NewRow, type RestaurantEntry} from './band';
-import {BandRecords, type LongitudeRange} from './bandRecords';
+import {Band, type NewRow, type RestaurantKey} from './band';
+import {BandRecords} from './bandRecords';
 import type {CardStore} from './cardStore';
 import {Row} from './row';
 
@@ -13,7 +12,7 @@ function bandNumberOf(lat: number): number {
 }
 
 /** Two, where they cross the antimeridian. */
-function rangesAround(lon: number, reach: number): LongitudeRange[] {
+function rangesAround(lon: number, reach: number): {west: number; east: number}[] {
     const [west, east] = [lon - reach, lon + reach];
     if (reach >= 180) {
         return [{west: -180, east: 180}];
@@ -40,33 +39,38 @@ export class Layer {
         const band = this.bands.get(number) ?? new Band(this.cards);
         this.bands.set(number, band);
         band.add(row);
-        this.latestMs = Math.max(this.latestMs, row.restaurant.createdAtMs, row.menu?.publishedAtMs ?? 0);
+        this.latestMs = Math.max(this.latestMs, row.createdAtMs, row.publishedAtMs);
     }
 
-    /** Removes the restaurant's row, if it has one, and its menu's card. */
-    remove(restaurant: RestaurantEntry): void {
+    /** Removes the restaurant's row, if it has one. */
+    remove(restaurant: RestaurantKey): void {
         const band = this.bands.get(bandNumberOf(restaurant.lat));
         const index = band?.indexOf(restaurant);
         if (band && index !== undefined) {
-            this.deleteMenuCards(band.menus.slice(index, index + 1));
             band.remove(index);
         }
     }
 
     clear(): void {
-        this.bands.forEach(band => this.deleteMenuCards(band.menus));
-        this.bands.clear();
+        for (const band of this.bands.values()) {
+            while (band.restaurants.length > 0) {
+                band.remove(band.restaurants.length - 1);
+            }
+        }
     }
 
-    rowOf(restaurant: RestaurantEntry): Row | undefined {
+    rowOf(restaurant: RestaurantKey): Row | undefined {
         const band = this.bands.get(bandNumberOf(restaurant.lat));
         const index = band?.indexOf(restaurant);
         return band && index !== undefined ? new Row(band, index, 0) : undefined;
     }
 
-    /** The rows within the circle, its edge included, band by band from the centre's latitude outwards. */
-    within(circle: Circle): BandRecords[] {
-        const found: BandRecords[] = [];
+    /**
+     * The rows within the circle and a few beyond it, band by band from the centre's latitude outwards.
+     * Finish with each batch before taking the next.
+     */
+    *around(circle: Circle): Generator<BandRecords> {
+        const distancesM: number[] = [];
         const {lat, lon} = circle;
         const [centre, radiusM] = [onSphere(circle), radiusInMetres(circle.radiusKm)];
         // Distances are rounded, so a place can lie half a metre beyond the radius.
@@ -79,26 +83,25 @@ export class Layer {
             if (band && gap <= radiusDegrees) {
                 // By the haversine formula, the sine of half the reach is at most this. From 1 up, it may hold a pole.
                 const sine = (Math.sqrt(radiusDegrees ** 2 - gap ** 2) * RADIANS) / 2 / narrowest;
-                for (const range of rangesAround(lon, sine < 1 ? (2 * Math.asin(sine)) / RADIANS : 180)) {
-                    found.push(new BandRecords(band, range, centre, radiusM));
+                for (const {west, east} of rangesAround(lon, sine < 1 ? (2 * Math.asin(sine)) / RADIANS : 180)) {
+                    const first = band.indexFrom(west);
+                    const length = band.indexAfter(east) - first;
+                    if (length > 0) {
+                        yield new BandRecords(band, first, length, radiusM, distancesM).measureFrom(centre);
+                    }
                 }
             }
         }
-        return found.filter(records => records.length > 0);
     }
 
-    /** The rows within the circle at the indexes that `select` gives, in no useful order. */
-    find(circle: Circle, select: (records: Records) => number[]): Row[] {
-        const rows: Row[] = [];
-        for (const records of this.within(circle)) {
-            for (const index of select(records)) {
-                rows.push(records.rowAt(index));
+    /** Visits each row within the circle. */
+    forEach(circle: Circle, visit: (row: Row) => void): void {
+        for (const records of this.around(circle)) {
+            for (let index = 0; index < records.length; index++) {
+                if ((records.distancesM[index] as number) <= records.radiusM) {
+                    visit(records.rowAt(index));
+                }
             }
         }
-        return rows;
-    }
-
-    private deleteMenuCards(menus: (MenuEntry | null)[]): void {
-        menus.forEach(menu => menu && this.cards.delete(menu));
     }
 }

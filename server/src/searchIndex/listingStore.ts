@@ -1,6 +1,6 @@
 import type {Menu} from '@dailymenu/core/api/menus';
 import {columnValues} from '@dailymenu/core/filters';
-import type {MenuEntry, RestaurantEntry} from './band';
+import type {RestaurantKey} from './band';
 import {CardStore} from './cardStore';
 import {Day} from './day';
 import {factsOf} from './facts';
@@ -10,7 +10,7 @@ import type {Listing} from './listing';
 /** Every visible restaurant, with its menus of some dates. It knows of no database and no clock. */
 export class ListingStore {
     private readonly cards = new CardStore();
-    private readonly restaurantsById = new Map<string, RestaurantEntry>();
+    private readonly restaurantsById = new Map<string, RestaurantKey>();
     private readonly restaurants = new Layer(this.cards);
     private readonly menusByDate = new Map<string, Layer>();
     private heldDates: string[] = [];
@@ -45,7 +45,6 @@ export class ListingStore {
         const previous = this.restaurantsById.get(id);
         if (previous) {
             this.restaurantsById.delete(id);
-            this.cards.delete(previous);
             this.restaurants.remove(previous);
             this.menusByDate.forEach(menus => menus.remove(previous));
         }
@@ -56,23 +55,20 @@ export class ListingStore {
 
     private add(listing: Listing): void {
         const {id, lat, lon, createdAt} = listing.restaurant;
-        const {ownFields, commonFields} = this.cards.addRestaurant(listing.restaurant);
-        const restaurant = {id, lat, lon, createdAtMs: Date.parse(createdAt), ownFields, commonFields};
-        const {dates} = this;
+        const restaurant = {id, lat, lon};
+        const restaurantCard = this.cards.addRestaurant(listing.restaurant);
         const addRow = (layer: Layer | undefined, menu: Menu | null): void =>
             layer?.add({
                 restaurant,
-                menu: menu && this.addMenu(menu),
+                restaurantCard,
+                menuCard: menu && this.cards.addMenu(menu),
+                createdAtMs: Date.parse(createdAt),
+                publishedAtMs: menu?.publishedAt ? Date.parse(menu.publishedAt) : 0,
                 columns: columnValues(listing.restaurant, menu),
-                facts: factsOf(listing, menu, dates),
+                facts: factsOf(listing, menu, this.heldDates),
             });
         this.restaurantsById.set(id, restaurant);
         addRow(this.restaurants, null);
         listing.menus.forEach(menu => addRow(this.menusByDate.get(menu.date), menu));
-    }
-
-    private addMenu(menu: Menu): MenuEntry {
-        const {ownFields, commonFields} = this.cards.addMenu(menu);
-        return {publishedAtMs: menu.publishedAt ? Date.parse(menu.publishedAt) : 0, ownFields, commonFields};
     }
 }

@@ -1,11 +1,16 @@
-import type {Menu} from '@dailymenu/core/api/menus';
-import type {Restaurant, RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
+import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import type {Position} from '@dailymenu/core/distance';
 import type {Filters} from '@dailymenu/core/filters';
 import {REGULAR_POSTING} from '@dailymenu/core/searchChoices';
 import {searchableTextOf} from '@dailymenu/core/wishes/searchableText';
-import type {Band, MenuEntry, RestaurantEntry} from './band';
+import {NO_CARD, REAL, type Band, type RestaurantKey} from './band';
 import {FACT, hashOf} from './facts';
+
+const NULL_JSON = [Buffer.from('null')];
+
+function parse<Card>(json: Uint8Array[]): Card {
+    return JSON.parse(Buffer.concat(json).toString());
+}
 
 /** A restaurant that was found, with its menu of that day if it has one. Finish with it before any `await`. */
 export class Row implements Position {
@@ -22,36 +27,44 @@ export class Row implements Position {
     }
 
     get lat(): number {
-        return this.band.latitudes[this.index] as number;
+        return this.band.reals.at(this.index, REAL.lat);
     }
 
     get lon(): number {
-        return this.band.longitudes[this.index] as number;
+        return this.band.reals.at(this.index, REAL.lon);
     }
 
-    get restaurant(): RestaurantEntry {
-        return this.band.restaurants[this.index] as RestaurantEntry;
+    get createdAtMs(): number {
+        return this.band.reals.at(this.index, REAL.createdAtMs);
     }
 
-    get menu(): MenuEntry | null {
-        return this.band.menus[this.index] ?? null;
+    get publishedAtMs(): number {
+        return this.band.reals.at(this.index, REAL.publishedAtMs);
+    }
+
+    get restaurant(): RestaurantKey {
+        return this.band.restaurants[this.index] as RestaurantKey;
+    }
+
+    get hasMenu(): boolean {
+        return this.band.reals.at(this.index, REAL.menuCard) !== NO_CARD;
     }
 
     get searchableText(): string {
         return (this.band.searchableTexts[this.index] ??= searchableTextOf(this.cards()));
     }
 
-    cards(): RestaurantWithMenu {
-        const {cards} = this.band;
-        return {restaurant: cards.parse<Restaurant>(this.restaurant), menu: this.menu && cards.parse<Menu>(this.menu)};
-    }
-
+    /** In pieces, to be joined at once. */
     restaurantJson(): Uint8Array[] {
-        return this.band.cards.json(this.restaurant);
+        return this.band.cards.json(this.band.reals.at(this.index, REAL.restaurantCard));
     }
 
-    menuJson(): Uint8Array[] | null {
-        return this.menu && this.band.cards.json(this.menu);
+    menuJson(): Uint8Array[] {
+        return this.hasMenu ? this.band.cards.json(this.band.reals.at(this.index, REAL.menuCard)) : NULL_JSON;
+    }
+
+    cards(): RestaurantWithMenu {
+        return {restaurant: parse(this.restaurantJson()), menu: parse(this.menuJson())};
     }
 }
 

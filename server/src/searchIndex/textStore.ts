@@ -1,10 +1,16 @@
 const CHUNK_BYTES = 1 << 20;
 /** Blocks come in multiples of this, so that a freed one soon fits another text. */
 const BLOCK_STEP = 16;
-const LENGTH_BYTES = 4;
+/** A block starts with two 32-bit numbers: its text's length, and its note. */
+const HEADER = {length: 0, note: 4, end: 8};
+
+/** Within its chunk. */
+function startOf(address: number): number {
+    return address & (CHUNK_BYTES - 1);
+}
 
 function blockSizeFor(length: number): number {
-    return Math.ceil((LENGTH_BYTES + length) / BLOCK_STEP) * BLOCK_STEP;
+    return Math.ceil((HEADER.end + length) / BLOCK_STEP) * BLOCK_STEP;
 }
 
 /**
@@ -17,20 +23,26 @@ export class TextStore {
     /** Addresses, by the size of their block. */
     private readonly freed = new Map<number, number[]>();
 
-    /** A text must be shorter than a chunk. */
-    add(text: string): number {
+    /** The note is a whole number that is kept with the text. */
+    add(text: string, note = 0): number {
         const length = Buffer.byteLength(text);
         const size = blockSizeFor(length);
         const address = this.freed.get(size)?.pop() ?? this.newBlock(size);
-        const chunk = this.chunkAt(address);
-        chunk.write(text, chunk.writeUInt32LE(length, address % CHUNK_BYTES));
+        const [chunk, start] = [this.chunkAt(address), startOf(address)];
+        chunk.writeUInt32LE(length, start + HEADER.length);
+        chunk.writeUInt32LE(note, start + HEADER.note);
+        chunk.write(text, start + HEADER.end);
         return address;
     }
 
     /** A view, which is good until the text is deleted. */
     bytesAt(address: number): Uint8Array {
-        const start = (address % CHUNK_BYTES) + LENGTH_BYTES;
+        const start = startOf(address) + HEADER.end;
         return new Uint8Array(this.chunkAt(address).buffer, start, this.lengthAt(address));
+    }
+
+    noteAt(address: number): number {
+        return this.chunkAt(address).readUInt32LE(startOf(address) + HEADER.note);
     }
 
     delete(address: number): void {
@@ -57,6 +69,6 @@ export class TextStore {
     }
 
     private lengthAt(address: number): number {
-        return this.chunkAt(address).readUInt32LE(address % CHUNK_BYTES);
+        return this.chunkAt(address).readUInt32LE(startOf(address) + HEADER.length);
     }
 }

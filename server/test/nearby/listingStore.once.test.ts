@@ -35,7 +35,7 @@ test.each(Object.entries(SPOTS))('around %s, the store finds what measuring each
             const latest = new Map(made);
             const day = store.day(TODAY);
 
-            const {all} = day.restaurantsAround({...centre, radiusKm, filters: {}});
+            const all = day.matchingWithoutMenu({...centre, radiusKm, filters: {}});
             const found = all.map(({restaurant, distanceM: metres}) => [restaurant.id, metres]);
             const measured = IDS.filter(id => latest.get(id)).map(id => [id, distanceM(centre, latest.get(id))]);
 

@@ -1,6 +1,7 @@
 import type {Filters, Search} from '@dailymenu/core/api/nearby';
 import {RADIUS_KM} from '@dailymenu/core/limits';
-import {ATMOSPHERES, CUISINES, DISH_TAGS} from '@dailymenu/core/vocabulary';
+import {LIST_ORDERS, type ListOrder} from '@dailymenu/core/searchChoices';
+import {ATMOSPHERES, CUISINES, DIETS, DISH_TAGS, SERVICES} from '@dailymenu/core/vocabulary';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 import {useCentre} from '../services/centre';
@@ -17,34 +18,80 @@ const filtersSchema = v.partial(
         cuisines: v.array(v.picklist(CUISINES)),
         dishTags: v.array(v.picklist(DISH_TAGS)),
         atmospheres: v.array(v.picklist(ATMOSPHERES)),
+        diets: v.array(v.picklist(DIETS)),
+        dietsApart: v.boolean(),
+        services: v.array(v.picklist(SERVICES)),
         maxPrice: v.nullable(v.number()),
+        anyPrice: v.boolean(),
         readyWithin: v.nullable(v.number()),
         mainOnly: v.boolean(),
         text: v.string(),
     }),
 );
-const savedSchema = v.object({radiusKm: v.number(), filters: filtersSchema, date: v.string()});
+const savedSchema = v.object({
+    radiusKm: v.number(),
+    filters: filtersSchema,
+    sort: v.picklist(LIST_ORDERS),
+    laterDay: v.nullable(v.string()),
+    date: v.string(),
+});
 
-const useSavedCriteria = accountStore<Criteria & {date: string}>('wishes', savedSchema, {
+interface Choices extends Criteria {
+    sort: ListOrder;
+    /** The day that is searched, unless it is today. */
+    laterDay: string | null;
+    /** The day on which all this was chosen. */
+    date: string;
+}
+
+const useChoices = accountStore<Choices>('wishes', savedSchema, {
     ...DEFAULT_CRITERIA,
+    sort: 'distance',
+    laterDay: null,
     date: '',
 });
 
 /** Leaves out what restricts nothing, so that equal searches look alike. */
-function withoutEmpty({text, mainOnly, ...groups}: Filters): Filters {
-    const all = {...groups, text: text?.trim(), mainOnly: Boolean(mainOnly && groups.dishTags?.length)};
+function withoutEmpty({text, mainOnly, dietsApart, anyPrice, ...groups}: Filters): Filters {
+    const all = {
+        ...groups,
+        text: text?.trim(),
+        mainOnly: mainOnly && Boolean(groups.dishTags?.length),
+        dietsApart: dietsApart && (groups.diets ?? []).length > 1,
+        anyPrice: anyPrice && typeof groups.maxPrice === 'number',
+    };
     return Object.fromEntries(
         Object.entries(all).filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value || value === 0)),
     );
 }
 
-/** A budget and a diet outlast the day; a craving does not. */
-function keptOvernight({maxPrice, dishTags, mainOnly}: Filters): Filters {
-    return withoutEmpty({maxPrice, dishTags: dishTags?.filter(tag => tag === 'vegetarian'), mainOnly});
+/** What is left once the filters are cleared: a diet goes only when the diner takes it off by name. */
+export function onlyDiets({diets, dietsApart}: Filters): Filters {
+    return withoutEmpty({diets, dietsApart});
+}
+
+/** A budget, a diet and a need outlast the day; a craving does not. */
+function keptOvernight(filters: Filters): Filters {
+    const {maxPrice, anyPrice, dishTags, mainOnly, services} = filters;
+    return withoutEmpty({
+        ...onlyDiets(filters),
+        maxPrice,
+        anyPrice,
+        dishTags: dishTags?.filter(tag => tag === 'vegetarian'),
+        mainOnly,
+        services: services?.filter(service => service !== 'takeaway'),
+    });
+}
+
+function change(changes: Partial<Choices>): void {
+    const {today} = useClock.getState();
+    const {date, filters} = useChoices.getState();
+    const newDay = date !== today && {date: today, filters: keptOvernight(filters), laterDay: null};
+    useChoices.setState({...newDay, ...changes});
 }
 
 export function useCriteria(): Criteria {
-    const {radiusKm, filters, date} = useSavedCriteria();
+    const {radiusKm, filters, date} = useChoices();
     const today = useToday();
     return useMemo(
         () => ({radiusKm, filters: date === today ? filters : keptOvernight(filters)}),
@@ -53,15 +100,38 @@ export function useCriteria(): Criteria {
 }
 
 export function setCriteria({radiusKm, filters}: Criteria): void {
-    useSavedCriteria.setState({radiusKm, filters: withoutEmpty(filters), date: useClock.getState().today});
+    change({radiusKm, filters: withoutEmpty(filters)});
 }
 
-/** The query that the list, the map, Menu match and discovery share. Null until there is a centre. */
+export function setSearchDay(date: string): void {
+    change({laterDay: date > useClock.getState().today ? date : null});
+}
+
+/** Apart from the search, so that another order draws no other cards for Menu match or discovery. */
+export function useListOrder(): ListOrder {
+    return useChoices(choices => choices.sort);
+}
+
+export function setListOrder(sort: ListOrder): void {
+    change({sort});
+}
+
+/**
+ * The query that the list, the map, Menu match and discovery share. It has a `date` only for a later day than today.
+ * Null until there is a centre.
+ */
 export function useSearch(): Search | null {
     const {lat, lon} = useCentre() ?? {};
     const criteria = useCriteria();
+    const today = useToday();
+    const date = useChoices(choices => (choices.date === today ? choices.laterDay : null));
     return useMemo(
-        () => (lat === undefined || lon === undefined ? null : {lat, lon, ...criteria}),
-        [lat, lon, criteria],
+        () => (lat === undefined || lon === undefined ? null : {lat, lon, ...criteria, ...(date && {date})}),
+        [lat, lon, criteria, date],
     );
+}
+
+/** The filters that an answer was really made for. */
+export function useCorrectedFilters(filters: Filters, correctedText: string | undefined): Filters {
+    return useMemo(() => (correctedText ? {...filters, text: correctedText} : filters), [filters, correctedText]);
 }

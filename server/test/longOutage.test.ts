@@ -22,8 +22,9 @@ test('a server that was cut off for days learns of the changes that were pruned 
     const cutOff = await Database.open(readSettings(server.env, {}).database, allTables, () => now);
     onTestFinished(() => cutOff.close());
     const [searchIndex, geocoder] = [new SearchIndex(cutOff, () => now, indexSource), await Geocoder.open(cutOff)];
+    await searchIndex.load();
     const known = async () => [
-        (await searchIndex.today()).card(id)?.restaurant.name,
+        (await searchIndex.dayOn(undefined, {})).card(id)?.restaurant.name,
         (await geocoder.suggest('12 avenue foch nancy')).some(({kind}) => kind === 'address'),
     ];
     await cutOff.changes.catchUp();

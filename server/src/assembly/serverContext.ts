@@ -3,7 +3,7 @@ import {systemClock} from '../clock';
 import type {Context, Surroundings} from '../context';
 import {Database} from '../database/database';
 import {readOpeningCounts} from '../discovery/reading';
-import {readListings, readRestaurantIds} from '../nearby/reading';
+import {readListings, readRestaurantKeys} from '../nearby/reading';
 import {Geocoder} from '../places/geocoder';
 import {SearchIndex, type IndexSource} from '../searchIndex/searchIndex';
 import type {Settings} from '../settings';
@@ -16,7 +16,7 @@ export interface ServerContext extends Context {
     geocoder: Geocoder;
 }
 
-export const indexSource: IndexSource = {readIds: readRestaurantIds, readListings, readOpenings: readOpeningCounts};
+export const indexSource: IndexSource = {readKeys: readRestaurantKeys, readListings, readOpenings: readOpeningCounts};
 
 export async function openContext(settings: Settings, overrides: Partial<Surroundings> = {}): Promise<ServerContext> {
     const {clock = systemClock, print = console.log} = overrides;

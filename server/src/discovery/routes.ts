@@ -1,3 +1,4 @@
+import {RADIUS_KM} from '@dailymenu/core/limits';
 import type {FastifyInstance} from 'fastify';
 import {userOf} from '../accounts/users';
 import type {Context} from '../context';
@@ -21,8 +22,13 @@ export function discoveryRoutes(
     );
 
     route(app, 'GET /discover', async ({caller, query}) => {
-        const today = await searchIndex.today();
-        return discover(await searchIndex.dayOn(query.date), historiesOn(today.date), caller.userId, query);
+        const todays = historiesOn(searchIndex.today);
+        const day = await searchIndex.dayOn(query.date, {
+            circle: {...query, radiusKm: RADIUS_KM.max},
+            restaurantIds: async () =>
+                (await todays.historyOf(caller.userId)).teachingTaste.map(each => each.restaurantId),
+        });
+        return discover(day, todays, caller.userId, query);
     });
     route(app, 'POST /views', ({caller, body, write}) =>
         write(async db => recordView(db, await userOf(db, caller), body.restaurantId)),
@@ -34,7 +40,7 @@ export function discoveryRoutes(
         write(db => undoDismissal(db, caller.userId, params.restaurantId)),
     );
     route(app, 'GET /me/discovery-history/today', async ({caller}) => ({
-        items: await historiesOn((await searchIndex.today()).date).ruledOutToday(caller.userId),
+        items: await historiesOn(searchIndex.today).ruledOutToday(caller.userId),
     }));
     route(app, 'DELETE /me/discovery-history', ({caller, write}) => write(db => clearHistory(db, caller.userId)));
 }

@@ -2,7 +2,12 @@ import type {FastifyInstance} from 'fastify';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 /** Runs a job while the server runs, with a pause between runs. Of a streak of failures, the first is logged. */
-export function repeat(app: FastifyInstance, name: string, pauseMs: number, job: () => Promise<unknown>): void {
+export function repeat(
+    app: FastifyInstance,
+    name: string,
+    pauseMs: number,
+    job: (stop: AbortSignal) => Promise<unknown>,
+): void {
     const closing = new AbortController();
     let running: Promise<void> | undefined;
 
@@ -10,7 +15,7 @@ export function repeat(app: FastifyInstance, name: string, pauseMs: number, job:
         let failing = false;
         while (!closing.signal.aborted) {
             try {
-                await job();
+                await job(closing.signal);
                 failing = false;
             } catch (error) {
                 if (!failing) {

@@ -76,13 +76,19 @@ export async function linkPageRoutes(
         return asLunch(stored, await venuesOn(db, days, placesOf(stored), stored.date), db.now);
     }
 
+    function daysOfLunch(token: string): Promise<Day[]> {
+        return searchIndex.days({
+            restaurantIds: async () => placesOf(await database.read(db => readStoredLunch(db, token))),
+        });
+    }
+
     async function lunchAt(token: string): Promise<Lunch> {
-        const days = await searchIndex.days();
+        const days = await daysOfLunch(token);
         return database.read(db => lunchIn(db, days, token));
     }
 
     async function invitationFor(request: FastifyRequest, attempt?: Attempt): Promise<Page> {
-        const days = await searchIndex.days();
+        const days = await daysOfLunch(keyInPath(request));
         const {lunch, respondent} = await database.read(async db => {
             const lunch = await lunchIn(db, days, keyInPath(request), request);
             return {lunch, respondent: await respondentOf(db, lunch, request)};
@@ -127,7 +133,7 @@ export async function linkPageRoutes(
         request: FastifyRequest,
         id: string,
     ): Promise<{venue?: Venue; date: string; days: Day[]}> {
-        const days = await searchIndex.days();
+        const days = await searchIndex.days({restaurantIds: () => [id]});
         const [today, {date = ''}] = [days[0] as Day, restaurantQuery.parse(request.query)];
         return date > today.date
             ? {venue: (await database.read(db => venuesOn(db, days, [id], date)))[0], date, days}

@@ -7,6 +7,7 @@ import {presentMenu} from '../menus/present';
 import {MENU_IS_ON_SHOW, Menus, type MenuRow} from '../menus/tables';
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants, type RestaurantRow} from '../restaurants/tables';
+import type {RestaurantKey} from '../searchIndex/band';
 import type {Listing} from '../searchIndex/listing';
 
 export function toListing(restaurant: RestaurantRow, menus: MenuRow[]): Listing {
@@ -18,9 +19,8 @@ export function toListing(restaurant: RestaurantRow, menus: MenuRow[]): Listing 
     };
 }
 
-/** Neighbours come together, so that the cards of one answer lie near one another in memory. */
-export async function readRestaurantIds(db: Reader): Promise<string[]> {
-    return (await db.rows<{id: string}>('SELECT id FROM restaurants ORDER BY round(lat * 10), lon')).map(({id}) => id);
+export function readRestaurantKeys(db: Reader): Promise<RestaurantKey[]> {
+    return db.rows('SELECT id, lat, lon FROM restaurants');
 }
 
 /** Of these restaurants, the ones that anyone may see, each with its visible menus of these dates, from today on. */

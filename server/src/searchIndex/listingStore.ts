@@ -15,8 +15,8 @@ export class ListingStore {
     private readonly menusByDate = new Map<string, Layer>();
     private heldDates: string[] = [];
 
-    get ids(): Iterable<string> {
-        return this.restaurantsById.keys();
+    get keys(): Iterable<RestaurantKey> {
+        return this.restaurantsById.values();
     }
 
     get dates(): string[] {

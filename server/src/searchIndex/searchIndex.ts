@@ -1,3 +1,4 @@
+import type {Circle} from '@dailymenu/core/distance';
 import {addDays, parisDate} from '@dailymenu/core/parisTime';
 import {SEARCH_DAYS_AHEAD} from '@dailymenu/core/searchChoices';
 import {setImmediate as letRequestsThrough} from 'node:timers/promises';
@@ -6,9 +7,11 @@ import type {Reader} from '../database/access';
 import {inBatches} from '../database/batches';
 import type {Database} from '../database/database';
 import {Refusal} from '../refusal';
+import type {RestaurantKey} from './band';
 import type {Day} from './day';
 import type {Listing, OpeningCount} from './listing';
 import {ListingStore} from './listingStore';
+import {UnreadRestaurants} from './unreadRestaurants';
 
 /** Few enough restaurants to read in some milliseconds, during which no request is answered. */
 const SLICE = 100;
@@ -19,10 +22,17 @@ const DAYS_HELD = DAYS_SEARCHED + 1;
 /** How the subjects feed the index. */
 export interface IndexSource {
     /** Of every restaurant, visible or not. */
-    readIds(db: Reader): Promise<string[]>;
+    readKeys(db: Reader): Promise<RestaurantKey[]>;
     /** By id, those of these restaurants that anyone may see. The dates run from today. */
     readListings(db: Reader, ids: string[], dates: string[]): Promise<Map<string, Listing>>;
     readOpenings(db: Reader, ids: string[]): Promise<Map<string, OpeningCount>>;
+}
+
+/** What a caller will look at. During a load, it is read ahead of the rest, and the caller waits for nothing more. */
+interface Scope {
+    circle?: Circle;
+    /** Called only during a load. */
+    restaurantIds?: () => string[] | Promise<string[]>;
 }
 
 /** The visible restaurants and their menus, in memory and in step with the database. */
@@ -31,8 +41,8 @@ export class SearchIndex {
     private readonly dateAt = oncePer(MINUTE_MS, parisDate);
     /** The dates whose menus are all in the store. */
     private loadedDates: string[] = [];
-    private lastLoadedOn = '';
-    private loading: Promise<void> | undefined;
+    /** Absent between loads. */
+    private unread: UnreadRestaurants | undefined;
 
     constructor(
         private readonly database: Database,
@@ -46,14 +56,13 @@ export class SearchIndex {
         );
     }
 
-    /** Today's restaurants and menus. Use a day at once: it is no longer kept up when it has passed. */
-    today(): Promise<Day> {
-        return this.dayOn(undefined);
+    get today(): string {
+        return this.dateAt(this.clock());
     }
 
-    /** Refuses a date that cannot be searched. */
-    async dayOn(date: string | undefined): Promise<Day> {
-        const dates = await this.searchedDates();
+    /** Today by default; refuses a date that cannot be searched. Use a day at once: one that has passed is not kept up. */
+    async dayOn(date: string | undefined, scope: Scope): Promise<Day> {
+        const dates = await this.searchedDates(scope);
         if (date && !dates.includes(date)) {
             throw new Refusal(422, 'validation.searchDate', {field: 'date', values: {count: SEARCH_DAYS_AHEAD}});
         }
@@ -61,46 +70,79 @@ export class SearchIndex {
     }
 
     /** Each that can be searched, from today. */
-    async days(): Promise<Day[]> {
-        return (await this.searchedDates()).map(date => this.store.day(date));
+    async days(scope: Scope): Promise<Day[]> {
+        return (await this.searchedDates(scope)).map(date => this.store.day(date));
     }
 
-    /** Reads everything, unless that has been done today. Callers share one load. */
-    async keepUpWithDate(): Promise<void> {
-        const today = this.dateAt(this.clock());
-        if (this.lastLoadedOn !== today) {
-            await (this.loading ??= this.load(today).finally(() => (this.loading = undefined)));
+    /** Reads everything, unless that has been done today. After a failure, it goes on where it was. */
+    async load(stop?: AbortSignal): Promise<void> {
+        await this.startLoad();
+        const [{dates}, {unread}] = [this.store, this];
+        if (unread) {
+            await this.readUnread(unread, unread.all(), stop);
+            if (this.unread === unread && !stop?.aborted) {
+                this.unread = undefined;
+                this.loadedDates = dates;
+            }
         }
     }
 
-    private async searchedDates(): Promise<string[]> {
+    private async searchedDates({circle, restaurantIds}: Scope): Promise<string[]> {
         for (;;) {
-            const first = this.loadedDates.indexOf(this.dateAt(this.clock()));
+            const {today} = this;
+            const first = this.loadedDates.indexOf(today);
             if (first >= 0 && first + DAYS_SEARCHED <= this.loadedDates.length) {
                 return this.loadedDates.slice(first, first + DAYS_SEARCHED);
             }
-            await this.keepUpWithDate();
+            await this.startLoad();
+            if (circle && this.unread) {
+                await this.readUnread(this.unread, this.unread.within(circle));
+            }
+            const ids = (await restaurantIds?.()) ?? [];
+            if (ids.length > 0) {
+                await this.database.changes.exclusively(() => this.refreshInSlices(ids));
+            }
+            if (this.store.dates[0] === today) {
+                return this.store.dates.slice(0, DAYS_SEARCHED);
+            }
         }
     }
 
-    private async load(today: string): Promise<void> {
-        const dates = Array.from({length: DAYS_HELD}, (_, ahead) => addDays(today, ahead));
-        const {changes} = this.database;
-        await changes.exclusively(async () => {
-            this.loadedDates = this.loadedDates.filter(date => dates.includes(date));
-            this.lastLoadedOn = '';
-            this.store.holdDates(dates);
-        });
-        for (const ids of inBatches(await this.database.read(this.source.readIds), SLICE)) {
-            await changes.exclusively(() => this.refresh(ids));
+    /** Once a day, takes every restaurant for unread. */
+    private async startLoad(): Promise<void> {
+        const {store, database} = this;
+        if (store.dates[0] === this.today) {
+            return;
         }
-        this.loadedDates = dates;
-        this.lastLoadedOn = today;
+        await database.changes.exclusively(async () => {
+            const {today} = this;
+            if (store.dates[0] !== today) {
+                const dates = Array.from({length: DAYS_HELD}, (_, ahead) => addDays(today, ahead));
+                // After a whole load, the change feed keeps the store's own list complete.
+                const isComplete = store.dates.length > 0 && !this.unread;
+                const keys = isComplete ? [...store.keys] : await database.read(this.source.readKeys);
+                this.unread = new UnreadRestaurants(keys);
+                this.loadedDates = this.loadedDates.filter(date => dates.includes(date));
+                store.holdDates(dates);
+            }
+        });
+    }
+
+    private async readUnread(unread: UnreadRestaurants, wanted: RestaurantKey[], stop?: AbortSignal): Promise<void> {
+        for (const slice of inBatches(wanted, SLICE)) {
+            if (stop?.aborted) {
+                return;
+            }
+            await this.database.changes.exclusively(async () => {
+                await this.refreshInSlices(unread.among(slice).map(({id}) => id));
+                unread.markAsRead(slice);
+            });
+        }
     }
 
     private async reload(): Promise<void> {
-        const stored = await this.database.read(this.source.readIds);
-        await this.refreshInSlices([...new Set([...stored, ...this.store.ids])]);
+        const stored = await this.database.read(this.source.readKeys);
+        await this.refreshInSlices([...new Set([...stored, ...this.store.keys].map(({id}) => id))]);
     }
 
     private async refreshInSlices(ids: string[]): Promise<void> {

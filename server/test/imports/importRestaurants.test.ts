@@ -55,7 +55,7 @@ test('a running server gets unclaimed restaurants, and the report tells what bec
             defaulted: ['priceBand', 'avgLunchMinutes', 'lunchHours'],
         }),
     );
-    await vi.waitUntil(async () => (await server.context.searchIndex.today()).card(restaurants[0].id), {
+    await vi.waitUntil(async () => (await server.context.searchIndex.dayOn(undefined, {})).card(restaurants[0].id), {
         timeout: 20_000,
     });
 });

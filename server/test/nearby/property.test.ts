@@ -236,7 +236,7 @@ async function checkPins(query, zoom: number, items) {
 test.each(MOMENTS)('at %s every answer equals a brute-force reading of the week from %s', async (instant, today) => {
     const week = weekFrom(today);
     await server.setTime(instant);
-    await server.context.searchIndex.keepUpWithDate();
+    await server.context.searchIndex.load();
     let found = 0;
     await fc.assert(
         fc.asyncProperty(

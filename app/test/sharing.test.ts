@@ -51,7 +51,7 @@ describe('sending', () => {
         const diner = await newDiner(server);
         await rememberCentre(diner, place);
         await startApp(server, {as: diner, ...options});
-        await see('Chez Odile');
+        await waitFor(() => expect(visible().queryAllByTestId('menu-card').length).toBe(1));
     }
 
     test.each(['ios', 'android'])(

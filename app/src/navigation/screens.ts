@@ -3,7 +3,10 @@ import type {ReportInput} from '@dailymenu/core/api/moderation';
 import {defineScreen, type Params, type ScreenDefinition} from './screen';
 
 const screens = {
-    'Bookings/Request': defineScreen<{restaurantId: string}>({path: '/book/:restaurantId', title: 'detail.book'}),
+    'Bookings/Request': defineScreen<{restaurantId: string; date?: string}>({
+        path: '/book/:restaurantId',
+        title: 'detail.book',
+    }),
     'Bookings/Mine': defineScreen({path: '/bookings', tab: 'myMenus', title: 'bookings.title'}),
 
     'Discovery/All': defineScreen({path: '/new-for-you', title: 'discovery.title'}),
@@ -66,9 +69,17 @@ const screens = {
         title: 'detail.report.title',
     }),
 
-    'Sharing/Invite': defineScreen<{restaurantId: string}>({path: '/invite/:restaurantId', title: 'sharing.invite'}),
+    'Sharing/Invite': defineScreen<{restaurantId: string; date?: string}>({
+        path: '/invite/:restaurantId',
+        title: 'sharing.invite',
+    }),
     'Sharing/Invitation': defineScreen<{token: string}>({path: '/i/:token', title: 'sharing.title'}),
     'Sharing/Change': defineScreen<{token: string}>({path: '/change-lunch/:token', title: 'sharing.change.title'}),
+    'Sharing/ChangePlace': defineScreen<{token: string}>({path: '/change-place/:token', title: 'vote.move.title'}),
+    'Sharing/Reply': defineScreen<{token: string}>({path: '/reply/:token', title: 'sharing.reply.title'}),
+    'Sharing/Book': defineScreen<{token: string}>({path: '/book-lunch/:token', title: 'detail.book'}),
+    'Sharing/NewVote': defineScreen<{fill?: 'suggested'; time?: string}>({path: '/vote', title: 'vote.title'}),
+    'Sharing/AddToShortlist': defineScreen<{date?: string}>({path: '/vote/places', title: 'vote.add'}),
 
     'SignIn/Start': defineScreen({title: 'common.appName', topBar: false}),
     'SignIn/Email': defineScreen({title: 'signIn.title', topBar: false}),

@@ -4,9 +4,11 @@ import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {
     useInfiniteQuery,
     useMutation,
+    useQuery,
     type InfiniteData,
     type UseInfiniteQueryResult,
     type UseMutationResult,
+    type UseQueryResult,
 } from '@tanstack/react-query';
 import {api} from '../services/api';
 import {PERSISTED, queryClient} from '../services/queryClient';
@@ -37,6 +39,18 @@ export async function tableLike({restaurantId, date, time}: BookingInput): Promi
         each => each.status === 'accepted' && each.restaurantId === restaurantId && each.date === date,
     );
     return tables.find(table => table.time === time) ?? tables[0];
+}
+
+/** By booking id, what the user has told each restaurant. It presets a form, so it is read afresh each time. */
+export function useBookingNotes(): UseQueryResult<Record<string, string>> {
+    return useQuery({
+        queryKey: [...queryKey, 'notes'],
+        async queryFn({signal}) {
+            const {items} = await api('GET /me/bookings', {query: {limit: MAX_PAGE_SIZE}, signal});
+            return Object.fromEntries(items.map(({id, note}) => [id, note]));
+        },
+        gcTime: 0,
+    });
 }
 
 export async function requestBooking(body: BookingInput): Promise<void> {

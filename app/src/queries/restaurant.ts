@@ -1,6 +1,6 @@
 import type {Menu} from '@dailymenu/core/api/menus';
-import type {Restaurant} from '@dailymenu/core/api/restaurants';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {Restaurant, RestaurantDetail} from '@dailymenu/core/api/restaurants';
+import {useQuery, type UseQueryOptions, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
@@ -35,12 +35,18 @@ function findInLists(id: string, today: string): KnownRestaurant | undefined {
     return latest && {restaurant: latest.restaurant, menu: cards.find(card => card.menu?.date === today)?.menu};
 }
 
+export function restaurantQuery(id: string, today: string): UseQueryOptions<RestaurantDetail | null> {
+    return {
+        queryKey: [...KEYS.restaurant, id, today],
+        queryFn: ({signal}) => unlessGone(api('GET /restaurants/:id', {params: {id}, signal})),
+    };
+}
+
 export function useRestaurant(id: string): RestaurantQuery {
     const today = useToday();
     const userId = useUser().id;
     const {data, error, fetchStatus, refetch} = useQuery({
-        queryKey: [...KEYS.restaurant, id, today],
-        queryFn: ({signal}) => unlessGone(api('GET /restaurants/:id', {params: {id}, signal})),
+        ...restaurantQuery(id, today),
         ...useRenewal(),
     });
     const listed = useMemo(() => findInLists(id, today), [id, today]);

@@ -1,14 +1,16 @@
 import {confirm} from './dialog';
 import {translator} from './language';
+import type {ShareOutcome} from './shareOutcome';
 import {showToast} from './toast';
 
-/** Closing the sheet without sending is an answer too. */
-async function showSheet(title: string, text: string): Promise<boolean> {
+/** Undefined where there is no sheet to show. */
+async function showSheet(title: string, text: string): Promise<ShareOutcome | undefined> {
     try {
         await navigator.share({title, text});
-        return true;
+        return 'sent';
     } catch (error) {
-        return error instanceof DOMException && ['AbortError', 'InvalidStateError'].includes(error.name);
+        const wasShown = error instanceof DOMException && ['AbortError', 'InvalidStateError'].includes(error.name);
+        return wasShown ? 'closed' : undefined;
     }
 }
 
@@ -37,7 +39,7 @@ async function copy(text: string): Promise<boolean> {
 }
 
 /** A browser allows its sheet and its clipboard just after a tap alone, so past that it shows the text and asks for one. */
-export async function share(title: string, text: string): Promise<void> {
+export async function share(title: string, text: string): Promise<ShareOutcome> {
     const askForTap = (): Promise<boolean> =>
         confirm({
             title: translator.t('sharing.readyToSend'),
@@ -45,8 +47,11 @@ export async function share(title: string, text: string): Promise<void> {
             label: translator.t('share' in navigator ? 'sharing.share' : 'sharing.copy'),
             cancelLabel: translator.t('sharing.close'),
         });
-    let sent: boolean;
     do {
-        sent = (await showSheet(title, text)) || (await copy(text));
-    } while (!sent && (await askForTap()));
+        const outcome = (await showSheet(title, text)) ?? ((await copy(text)) && 'sent');
+        if (outcome) {
+            return outcome;
+        }
+    } while (await askForTap());
+    return 'closed';
 }

@@ -121,7 +121,7 @@ export const replyInputSchema = z.object({
 });
 export type ReplyInput = z.infer<typeof replyInputSchema>;
 
-const bookingChoicesSchema = z.object({
+export const bookingChoicesSchema = z.object({
     note: noteField.describe("For the restaurant, such as the guests' notes. If absent, the booking keeps its own"),
     otherTable: z
         .enum(['change', 'keep'])

@@ -14,6 +14,7 @@ import * as notifications from './app/notifications';
 import * as profile from './app/profile';
 import * as sharing from './app/sharing';
 import * as signIn from './app/signIn';
+import * as vote from './app/vote';
 import * as validation from './validation';
 import * as vocabulary from './vocabulary';
 
@@ -36,4 +37,5 @@ export const appTexts = {
     signIn,
     validation,
     vocabulary,
+    vote,
 };

@@ -8,6 +8,7 @@ import {ChoiceField} from '../forms/ChoiceField';
 import {DayLine} from '../forms/DayLine';
 import {FieldFrame} from '../forms/FieldFrame';
 import {useFormField} from '../forms/useFormField';
+import {sharedHours} from './sharedHours';
 import {useLunchDates} from './useLunchDates';
 import {useSlotLabels} from './useSlotLabels';
 
@@ -37,14 +38,15 @@ function DayField({dates, onChange}: {dates: string[]; onChange?: (date: string)
     );
 }
 
-/** The `date` and `time` of the form around it, among the restaurant's lunch times that are still to come. */
-export function SlotFields({restaurant}: {restaurant: Restaurant}): ReactNode {
+/** The `date` and `time` of the form around it, among the restaurants' lunch times that are still to come. */
+export function SlotFields({restaurants}: {restaurants: Restaurant[]}): ReactNode {
     const {t} = useTranslation();
     const now = useNow();
     const date = useFormField<string>('date').value;
     const time = useFormField<string>('time');
-    const dates = useLunchDates(restaurant);
-    const timesOn = (day: string): string[] => (dates.includes(day) ? bookingSlots(restaurant, day, now) : []);
+    const dates = useLunchDates(restaurants);
+    const hours = sharedHours(restaurants);
+    const timesOn = (day: string): string[] => (dates.includes(day) ? bookingSlots(hours, day, now) : []);
     const times = timesOn(date);
     const whyNoTime =
         dates.length === 0

@@ -1,7 +1,5 @@
-import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {bookingDates, bookingSlots} from '@dailymenu/core/bookings';
-
-type LunchHours = Pick<Restaurant, 'lunchOpen' | 'lunchClose'>;
+import type {LunchHours} from './sharedHours';
 
 const USUAL_TIME = '12:30';
 /** The time to get an answer and to walk there. */

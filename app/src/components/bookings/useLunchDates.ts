@@ -1,13 +1,18 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {bookingDates} from '@dailymenu/core/bookings';
 import {servesLunchOn} from '@dailymenu/core/lunchDays';
-import {useRestaurant} from '../../queries/restaurant';
+import {VOTE_OPTIONS} from '@dailymenu/core/lunches';
+import {publishedMenuOn, useRestaurants} from '../../queries/lunchPlaces';
 import {useNow} from '../../services/clock';
 
-/** The days that can be booked or planned for, less the restaurant's closed ones. */
-export function useLunchDates(restaurant: Restaurant): string[] {
-    const {menu, upcomingMenus = []} = useRestaurant(restaurant.id).data ?? {};
-    const hasMenuOn = (date: string): boolean =>
-        [menu, ...upcomingMenus].some(each => each?.date === date && each.status === 'published');
-    return bookingDates(useNow()).filter(date => servesLunchOn(restaurant, date, hasMenuOn(date)));
+/** The days that can be booked or planned for: those on which the one restaurant is open, or enough for a vote. */
+export function useLunchDates(restaurants: Restaurant[]): string[] {
+    const details = useRestaurants(restaurants.map(({id}) => id));
+    const openOn = (date: string): Restaurant[] =>
+        restaurants.filter((restaurant, index) => {
+            const detail = details[index]?.data;
+            return servesLunchOn(restaurant, date, Boolean(detail && publishedMenuOn(detail, date)));
+        });
+    const needed = Math.min(restaurants.length, VOTE_OPTIONS.min);
+    return bookingDates(useNow()).filter(date => openOn(date).length >= needed);
 }

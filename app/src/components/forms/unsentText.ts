@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {accountStore} from '../../services/stores';
 
-type FormName = 'booking' | 'claim' | 'invitation' | 'invitationChange' | 'report';
+type FormName = 'booking' | 'claim' | 'invitation' | 'invitationChange' | 'lunchBooking' | 'reply' | 'report' | 'vote';
 
 /** The latest text of each form, and the id of what it was about. */
 const texts = accountStore(

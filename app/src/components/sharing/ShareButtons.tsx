@@ -19,7 +19,14 @@ export function ShareButton({restaurant, menu}: {restaurant: Restaurant; menu: M
     );
 }
 
-export function InviteButton({restaurant}: {restaurant: Pick<Restaurant, 'id' | 'name'>}): ReactNode {
+/** `date` is the day of the menu beside it. */
+export function InviteButton({
+    restaurant,
+    date,
+}: {
+    restaurant: Pick<Restaurant, 'id' | 'name'>;
+    date?: string;
+}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     return (
@@ -28,7 +35,7 @@ export function InviteButton({restaurant}: {restaurant: Pick<Restaurant, 'id' | 
             size={18}
             color="muted"
             label={t('sharing.inviteNamed', {name: restaurant.name})}
-            onPress={() => navigation.push('Sharing/Invite', {restaurantId: restaurant.id})}
+            onPress={() => navigation.push('Sharing/Invite', {restaurantId: restaurant.id, date})}
         />
     );
 }

@@ -1,11 +1,10 @@
 import {bookingInputSchema, type BookingInput} from '@dailymenu/core/api/bookings';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {PARTY_SIZE, takesBookings} from '@dailymenu/core/bookings';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SlotFields} from '../../components/bookings/SlotFields';
-import {suggestedSlot} from '../../components/bookings/suggestedSlot';
-import {useLunchDates} from '../../components/bookings/useLunchDates';
+import {usePresetSlot} from '../../components/bookings/usePresetSlot';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
 import {EmptyState} from '../../components/EmptyState';
 import {ChoiceField} from '../../components/forms/ChoiceField';
@@ -17,7 +16,6 @@ import {Text} from '../../components/Text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {requestBooking, tableLike} from '../../queries/bookings';
 import {useRestaurant} from '../../queries/restaurant';
-import {serverNow} from '../../services/clock';
 import {choose} from '../../services/dialog';
 import {showToast} from '../../services/toast';
 import {RestaurantState} from '../Restaurant/RestaurantState';
@@ -25,11 +23,10 @@ import {RestaurantState} from '../Restaurant/RestaurantState';
 const USUAL_PARTY = 2;
 const PARTY_SIZES = Array.from({length: PARTY_SIZE.max - PARTY_SIZE.min + 1}, (_, index) => PARTY_SIZE.min + index);
 
-function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
+function RequestForm({restaurant, date}: {restaurant: Restaurant; date?: string}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const dates = useLunchDates(restaurant);
-    const [slot] = useState(() => suggestedSlot(restaurant, serverNow(), dates));
+    const slot = usePresetSlot([restaurant], date);
     const note = unsentText('booking', restaurant.id);
     const labels = useSlotLabels();
 
@@ -70,7 +67,7 @@ function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
             <Text variant="dish" heading={2}>
                 {restaurant.name}
             </Text>
-            <SlotFields restaurant={restaurant} />
+            <SlotFields restaurants={[restaurant]} />
             <ChoiceField
                 name="partySize"
                 label={t('bookings.request.partySize')}
@@ -86,13 +83,14 @@ function RequestForm({restaurant}: {restaurant: Restaurant}): ReactNode {
     );
 }
 
-export default function Request({restaurantId}: {restaurantId: string}): ReactNode {
+/** `date` is the day of the menu that the diner was looking at. */
+export default function Request({restaurantId, date}: {restaurantId: string; date?: string}): ReactNode {
     const {t} = useTranslation();
     return (
         <RestaurantState query={useRestaurant(restaurantId)}>
             {({restaurant}) =>
                 takesBookings(restaurant) ? (
-                    <RequestForm restaurant={restaurant} />
+                    <RequestForm restaurant={restaurant} date={date} />
                 ) : (
                     <EmptyState icon="calendar-xmark" title={t('bookings.request.notBookable')} />
                 )

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RestaurantLine} from '../../components/menus/RestaurantLine';
 import {FavouriteButton} from '../../components/menus/SaveButtons';
+import {ShortlistButton} from '../../components/sharing/ShortlistButton';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import {GUTTER, makeStyles} from '../../styles/theme';
@@ -15,6 +16,7 @@ export function FavouriteRow({restaurant, subtitle}: {restaurant: Restaurant; su
             <Touchable onPress={() => navigation.push('Restaurant/Detail', {id: restaurant.id})} style={styles.body}>
                 <RestaurantLine restaurant={restaurant} size={40} detail={subtitle} />
             </Touchable>
+            <ShortlistButton restaurant={restaurant} />
             <FavouriteButton restaurant={restaurant} />
         </View>
     );

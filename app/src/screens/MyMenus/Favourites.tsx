@@ -1,6 +1,7 @@
 import {formatAddress} from '@dailymenu/core/texts/address';
 import type {ReactNode} from 'react';
 import {PagedList} from '../../components/PagedList';
+import {ShortlistBar} from '../../components/sharing/ShortlistBar';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useFavourites} from '../../queries/myMenus';
 import {SavedListContext} from '../../queries/saved';
@@ -26,6 +27,7 @@ export default function Favourites(): ReactNode {
                 empty={closed.length === 0 && <NothingSaved kind="noFavourite" />}
             />
             <StaleBanner query={query} />
+            <ShortlistBar />
         </SavedListContext>
     );
 }

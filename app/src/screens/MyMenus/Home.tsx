@@ -5,6 +5,7 @@ import {PagedList} from '../../components/PagedList';
 import {Row} from '../../components/Row';
 import {SampleBanner} from '../../components/SampleBanner';
 import {SectionHeader} from '../../components/SectionHeader';
+import {ShortlistBar} from '../../components/sharing/ShortlistBar';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useFavourites} from '../../queries/myMenus';
@@ -59,6 +60,7 @@ export default function Home(): ReactNode {
                 empty={closed.length === 0 && <NothingSaved kind="noFavourite" />}
             />
             <StaleBanner query={query} />
+            <ShortlistBar />
         </SavedListContext>
     );
 }

@@ -32,7 +32,8 @@ function Action({icon, label, main, onPress}: ActionProps): ReactNode {
     );
 }
 
-export function ActionBar({restaurant}: {restaurant: Restaurant}): ReactNode {
+/** `date` is the day of the menu on screen, which the forms start on. */
+export function ActionBar({restaurant, date}: {restaurant: Restaurant; date?: string}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {id: restaurantId, phone} = restaurant;
@@ -43,14 +44,14 @@ export function ActionBar({restaurant}: {restaurant: Restaurant}): ReactNode {
                 <Action
                     icon="calendar-check"
                     label={t('detail.book')}
-                    onPress={ifOnline(() => navigation.push('Bookings/Request', {restaurantId}))}
+                    onPress={ifOnline(() => navigation.push('Bookings/Request', {restaurantId, date}))}
                 />
             )}
             <Action
                 main
                 icon="user-plus"
                 label={t('detail.invite')}
-                onPress={ifOnline(() => navigation.push('Sharing/Invite', {restaurantId}))}
+                onPress={ifOnline(() => navigation.push('Sharing/Invite', {restaurantId, date}))}
             />
         </View>
     );

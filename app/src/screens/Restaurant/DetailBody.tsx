@@ -7,6 +7,7 @@ import {Row} from '../../components/Row';
 import {SampleBanner} from '../../components/SampleBanner';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
+import {ShortlistBar} from '../../components/sharing/ShortlistBar';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useRecordView} from '../../queries/discoveryHistory';
 import type {KnownRestaurant} from '../../queries/restaurant';
@@ -50,7 +51,8 @@ export function DetailBody({
     const today = useToday();
     const isOwner = useUser().id === restaurant.ownerId;
     useRecordView(restaurant.id);
-    const actions = isPublic(restaurant) && <ActionBar restaurant={restaurant} />;
+    const hasOwnActions = footer === undefined;
+    const actions = isPublic(restaurant) && <ActionBar restaurant={restaurant} date={date} />;
 
     function reportRow(targetType: ReportInput['targetType'], targetId: string): ReactNode {
         const open = ifOnline(() => navigation.push('Restaurant/Report', {targetType, targetId}));
@@ -58,12 +60,19 @@ export function DetailBody({
     }
 
     return (
-        <Screen notice={notice} footer={footer === undefined ? actions : footer}>
+        <Screen
+            notice={
+                <>
+                    {notice}
+                    {hasOwnActions && <ShortlistBar inScreen />}
+                </>
+            }
+            footer={hasOwnActions ? actions : footer}>
             <SampleBanner />
             {!isPublic(restaurant) && <Banner tone="warning" icon="eye-slash" message={t('detail.notPublic')} />}
             {top}
             <Photos restaurant={restaurant} />
-            <Heading restaurant={restaurant} menu={menu} />
+            <Heading restaurant={restaurant} menu={menu} gathers={hasOwnActions} />
             <MenuSection restaurant={restaurant} menu={menu} date={date ?? today} loading={loading} />
             <OtherDays
                 title={t('detail.comingMenus')}

@@ -5,16 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DishTagIcons} from '../../components/menus/DishTagIcons';
 import {Text} from '../../components/Text';
-import {useFormat} from '../../components/useFormat';
 import {makeStyles} from '../../styles/theme';
+import {useMenuLabels} from './useMenuLabels';
 
-function Dish({course: {type, name, dishTags, diets = [], supplement}}: {course: Course}): ReactNode {
-    const {t} = useTranslation();
-    const format = useFormat();
-    const notes = [
-        ...diets.map(diet => t(`vocabulary.diet.${diet}`)),
-        ...(supplement ? [t('detail.supplement', {price: format.price(supplement)})] : []),
-    ];
+function Dish({course}: {course: Course}): ReactNode {
+    const {type, name, dishTags} = course;
+    const notes = useMenuLabels().notesOn(course);
     return (
         <View>
             <Text variant={type === 'main' ? 'dish' : 'body'}>
@@ -33,24 +29,8 @@ function Dish({course: {type, name, dishTags, diets = [], supplement}}: {course:
 /** Every course in the order of the meal, then the prices. */
 export function FullMenu({menu}: {menu: Menu}): ReactNode {
     const {t} = useTranslation();
-    const format = useFormat();
     const styles = useStyles();
-
-    function priceLine(field: 'price' | 'formulaPrice' | 'mainPrice'): ReactNode {
-        const [euros, variant] = [menu[field], field === 'price' ? 'dish' : 'body'] as const;
-        const kind = field === 'formulaPrice' && menu.formulaKind;
-        return (
-            euros !== null && (
-                <View accessible style={styles.price}>
-                    <Text variant={variant} style={styles.priceName}>
-                        {kind ? t(`vocabulary.formulaKind.${kind}`) : t(`detail.${field}`)}
-                    </Text>
-                    <Text variant={variant}>{format.price(euros)}</Text>
-                </View>
-            )
-        );
-    }
-
+    const prices = useMenuLabels().pricesOf(menu);
     return (
         <View style={styles.menu}>
             {COURSE_TYPES.map(type => {
@@ -69,9 +49,17 @@ export function FullMenu({menu}: {menu: Menu}): ReactNode {
                 );
             })}
             <View style={styles.prices}>
-                {priceLine('price')}
-                {priceLine('formulaPrice')}
-                {priceLine('mainPrice')}
+                {prices.map(({field, name, price}) => {
+                    const variant = field === 'price' ? 'dish' : 'body';
+                    return (
+                        <View key={field} accessible style={styles.price}>
+                            <Text variant={variant} style={styles.priceName}>
+                                {name}
+                            </Text>
+                            <Text variant={variant}>{price}</Text>
+                        </View>
+                    );
+                })}
             </View>
             {menu.courses.some(course => course.diets?.length) && (
                 <Text variant="caption" color="muted">

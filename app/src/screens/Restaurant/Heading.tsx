@@ -7,6 +7,7 @@ import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
 import {restaurantTags} from '../../components/menus/restaurantTags';
 import {FavouriteButton} from '../../components/menus/SaveButtons';
 import {ShareButton} from '../../components/sharing/ShareButtons';
+import {ShortlistButton} from '../../components/sharing/ShortlistButton';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import type {KnownRestaurant} from '../../queries/restaurant';
@@ -15,7 +16,8 @@ import {GUTTER, TARGET} from '../../styles/theme';
 /** A longer name would fill a small phone's screen as a headline. */
 const SHORT_NAME = 40;
 
-export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
+/** `gathers` offers to put the restaurant to a vote. */
+export function Heading({restaurant, menu, gathers}: KnownRestaurant & {gathers: boolean}): ReactNode {
     const {t} = useTranslation();
     const tags = [
         ...restaurantTags(restaurant, t),
@@ -39,6 +41,7 @@ export function Heading({restaurant, menu}: KnownRestaurant): ReactNode {
                 {isPublic(restaurant) ? (
                     <>
                         <FavouriteButton restaurant={restaurant} />
+                        {gathers && <ShortlistButton restaurant={restaurant} date={menu?.date} />}
                         <ShareButton restaurant={restaurant} menu={menu?.status === 'published' ? menu : null} />
                     </>
                 ) : (

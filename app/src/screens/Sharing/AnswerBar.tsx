@@ -6,24 +6,44 @@ import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {useAnswer} from '../../queries/invitations';
-import {confirm} from '../../services/dialog';
+import {choose} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
 
+interface Props {
+    lunch: Invitation;
+    /** During a vote, the options that are ticked. */
+    votes?: string[];
+}
+
 /** Both answers; then the one given, and the other to change it. */
-export function AnswerBar({lunch: {token, answer: given}}: {lunch: Invitation}): ReactNode {
+export function AnswerBar({lunch: {token, answer: given}, votes}: Props): ReactNode {
     const {t} = useTranslation();
     const answering = useAnswer(token);
+    const labels = {
+        in: t(votes ? (votes.length > 0 ? 'vote.withThese' : 'vote.any') : 'sharing.answer.in'),
+        out: t('sharing.answer.out'),
+    };
 
-    async function askAboutNamesake({namesake: name, answer}: Invitation): Promise<void> {
-        const question = {
-            title: t('sharing.namesake.question'),
-            message: t('sharing.namesake.detail', {name}),
-            label: t('sharing.namesake.yes'),
-            cancelLabel: t('sharing.namesake.no'),
-        };
-        if (name && answer && (await confirm(question))) {
-            answering.mutate({answer, isNamesake: true});
+    async function askAboutNamesakes({namesakes, answer}: Invitation): Promise<void> {
+        if (!answer || namesakes.length === 0) {
+            return;
         }
+        const namesakeId = await choose({
+            title: t('sharing.namesake.question'),
+            message: t('sharing.namesake.detail', {count: namesakes.length, name: namesakes[0]?.name}),
+            choices: namesakes.map(({id, name}) => ({
+                value: id,
+                label: t('sharing.namesake.yes', {count: namesakes.length, name}),
+            })),
+            cancelLabel: t('sharing.namesake.no'),
+        });
+        if (namesakeId) {
+            answering.mutate({answer, namesakeId});
+        }
+    }
+
+    function send(answer: Answer): void {
+        answering.mutate({answer, votes: answer === 'in' ? votes : undefined}, {onSuccess: askAboutNamesakes});
     }
 
     // The answer given keeps its button's place, so that a double tap does not take it back.
@@ -31,10 +51,10 @@ export function AnswerBar({lunch: {token, answer: given}}: {lunch: Invitation}):
         if (answer !== given) {
             return (
                 <Button
-                    label={t(`sharing.answer.${answer}`)}
+                    label={labels[answer]}
                     variant={answer === 'in' && !given ? 'primary' : 'secondary'}
                     busy={answering.isPending && answering.variables.answer === answer}
-                    onPress={ifOnline(() => answering.mutate({answer}, {onSuccess: askAboutNamesake}))}
+                    onPress={ifOnline(() => send(answer))}
                     style={styles.half}
                 />
             );

@@ -12,6 +12,8 @@ import {GUTTER, makeStyles} from '../../styles/theme';
 
 type Reply = Invitation['replies'][number];
 
+const withCompany = (name: string, {plus}: Reply): string => (plus > 0 ? `${name}\u00a0+${plus}` : name);
+
 function Group({
     icon,
     title,
@@ -46,7 +48,12 @@ function Group({
 
 function ForGuest({lunch: {headcount, answer, hostName, replies}}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
-    const names = [hostName, ...replies.map(({name, isYou}) => (isYou ? t('sharing.guests.self', {name}) : name))];
+    const names = [
+        hostName,
+        ...replies.map(reply =>
+            withCompany(reply.isYou ? t('sharing.guests.self', {name: reply.name}) : reply.name, reply),
+        ),
+    ];
     return (
         <Group
             icon="user-group"
@@ -78,7 +85,7 @@ function ForHost({lunch: {token, headcount, replies}}: {lunch: Invitation}): Rea
                     {some.map(reply => (
                         <Chip
                             key={reply.id}
-                            label={reply.name}
+                            label={withCompany(reply.name, reply)}
                             aria-label={t('sharing.guests.removeNamed', {name: reply.name})}
                             endIcon="xmark"
                             onPress={ifOnline(() => remove(reply))}
@@ -87,6 +94,7 @@ function ForHost({lunch: {token, headcount, replies}}: {lunch: Invitation}): Rea
                 </ChipGroup>
             </View>
         );
+    const notes = replies.flatMap(({name, note}) => (note ? t('sharing.notes.line', {name, note}) : []));
     const titleIn = t('sharing.guests.in', {count: headcount});
     const titleOut = t('sharing.guests.out', {count: absent.length});
     return (
@@ -100,6 +108,15 @@ function ForHost({lunch: {token, headcount, replies}}: {lunch: Invitation}): Rea
             {absent.length > 0 && (
                 <Group icon="user-xmark" title={titleOut}>
                     {chips(titleOut, absent)}
+                </Group>
+            )}
+            {notes.length > 0 && (
+                <Group icon="comment" title={t('sharing.notes.title')}>
+                    {notes.map(note => (
+                        <Text key={note} variant="subtitle">
+                            {note}
+                        </Text>
+                    ))}
                 </Group>
             )}
         </>

@@ -1,53 +1,37 @@
+import {useMutation} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {shareInvitation} from '../../components/sharing/messages';
-import {openScreen} from '../../navigation/useNavigation';
-import {useBookHeadcount} from '../../queries/invitations';
+import {openScreen, useNavigation} from '../../navigation/useNavigation';
 import {ApiError, messageOf} from '../../services/apiError';
 import {useNow} from '../../services/clock';
-import {choose} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
+import {translator} from '../../services/language';
 import {dial} from '../../services/otherApps';
 import {showToast} from '../../services/toast';
+import {bookTable} from './bookTable';
 import {bookingFits, bookingObstacle, type OpenLunch} from './lunch';
+import {notesOf} from './notes';
+import {shareInvitation} from './shareInvitation';
+
+function explainRefusal(error: Error): void {
+    const code = error instanceof ApiError && error.code;
+    const toBookings = {label: translator.t('bookings.title'), onPress: () => openScreen('Bookings/Mine')};
+    showToast(messageOf(error), code === 'duplicateBooking' || code === 'alreadyBooked' ? toBookings : undefined);
+}
 
 /** Share again and, until there is a table that fits, the way to get one. */
 export function HostBar({lunch}: {lunch: OpenLunch}): ReactNode {
     const {t} = useTranslation();
     const obstacle = bookingObstacle(lunch, useNow());
-    const request = useBookHeadcount(lunch.token);
+    const navigation = useNavigation();
+    const request = useMutation({mutationFn: () => bookTable(lunch), onError: explainRefusal, meta: {silent: true}});
     const {headcount, booking} = lunch;
     const {phone} = lunch.restaurant;
 
-    async function explainRefusal(error: Error): Promise<void> {
-        const code = error instanceof ApiError && error.code;
-        if (code === 'otherTable') {
-            const otherTable = await choose({
-                title: t('bookings.change.question'),
-                message: error.message,
-                choices: [
-                    {value: 'change', label: t('sharing.table.otherChange')},
-                    {value: 'keep', label: t('sharing.table.otherKeep')},
-                ],
-            });
-            return otherTable && book(otherTable);
-        }
-        const toBookings = {label: t('bookings.title'), onPress: () => openScreen('Bookings/Mine')};
-        showToast(messageOf(error), code === 'duplicateBooking' || code === 'alreadyBooked' ? toBookings : undefined);
-    }
-
-    function book(otherTable?: 'change' | 'keep'): void {
-        request.mutate(
-            {otherTable},
-            {
-                onSuccess: booked =>
-                    (booked.bookingChange ?? booked.booking)?.id !== booking?.id &&
-                    showToast(t('bookings.request.sent')),
-                onError: explainRefusal,
-            },
-        );
+    function book(): void {
+        return notesOf(lunch).length > 0 ? navigation.push('Sharing/Book', {token: lunch.token}) : request.mutate();
     }
 
     const getTable = obstacle
@@ -57,7 +41,7 @@ export function HostBar({lunch}: {lunch: OpenLunch}): ReactNode {
                   ? t('sharing.table.move')
                   : t('sharing.table.book', {size: headcount}),
               busy: request.isPending,
-              onPress: ifOnline(() => book()),
+              onPress: ifOnline(book),
           };
     const next = !bookingFits(lunch) && getTable;
     const sharingComesFirst = headcount === 1 && !booking;

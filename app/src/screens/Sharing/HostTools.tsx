@@ -3,27 +3,28 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Row} from '../../components/Row';
-import {shareInvitation, useUntoldMoves} from '../../components/sharing/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useCancelLunch, useRenewLink} from '../../queries/invitations';
 import {useToday} from '../../services/clock';
 import {choose} from '../../services/dialog';
 import {ifOnline} from '../../services/ifOnline';
 import {askAboutTable} from './askAboutTable';
+import {isStillOn, takesAnswers} from './lunch';
+import {shareInvitation, untoldNews} from './shareInvitation';
 
 /** Guests with an account are notified of a change. The others hear of it from the host alone. */
 export function HostNotices({lunch}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
     const today = useToday();
-    const moved = useUntoldMoves(moves => moves[lunch.token] && lunch.status === 'open');
     const cancelled = lunch.status === 'cancelled' && lunch.date >= today;
+    const news = cancelled ? 'cancelled' : takesAnswers(lunch) && untoldNews(lunch);
     return (
         lunch.isHost &&
-        (moved || cancelled) && (
+        news && (
             <Banner
                 tone="info"
                 icon="bullhorn"
-                message={t(moved ? 'sharing.tell.moved' : 'sharing.tell.cancelled')}
+                message={`${t(`sharing.tell.${news}`)} ${t('sharing.tell.why')}`}
                 action={{label: t('sharing.tell.action'), onPress: () => shareInvitation(lunch)}}
             />
         )
@@ -73,19 +74,26 @@ export function HostRows({lunch}: {lunch: Invitation}): ReactNode {
         }
     }
 
-    if (!isHost || (status !== 'open' && status !== 'hidden')) {
+    if (!isHost || !isStillOn(lunch)) {
         return null;
     }
     return (
         <>
-            {status === 'open' && (
+            {status !== 'voting' && (
+                <Row
+                    icon="store"
+                    title={t('vote.move.title')}
+                    onPress={ifOnline(() => navigation.push('Sharing/ChangePlace', {token}))}
+                />
+            )}
+            {takesAnswers(lunch) && (
                 <Row
                     icon="clock"
                     title={t('sharing.change.title')}
                     onPress={ifOnline(() => navigation.push('Sharing/Change', {token}))}
                 />
             )}
-            {status === 'open' && (
+            {takesAnswers(lunch) && (
                 <Row icon="link" title={t('sharing.renew.title')} chevron={false} onPress={ifOnline(renew)} />
             )}
             <Row icon="calendar-xmark" destructive title={t('sharing.cancel.title')} onPress={ifOnline(cancel)} />

@@ -14,18 +14,24 @@ import {HostBar} from './HostBar';
 import {HostNotices, HostRows} from './HostTools';
 import {isOpen} from './lunch';
 import {LunchHeading} from './LunchHeading';
+import {OwnReplyRow} from './OwnReplyRow';
+import {PassNotesRow} from './PassNotesRow';
 import {Table} from './Table';
 import {UnavailableLunch} from './UnavailableLunch';
+import {Ballot} from './Vote/Ballot';
+import {VotedElsewhereBanner} from './Vote/Outcome';
 
 function OverDetail({lunch, restaurant, notice}: {lunch: Lunch; restaurant: Restaurant; notice: ReactNode}): ReactNode {
     const {data: today, fetchStatus} = useRestaurant(restaurant.id);
     const open = isOpen(lunch);
     const top = (
         <>
-            <LunchHeading lunch={lunch} restaurant={restaurant} />
-            {open && <Guests lunch={lunch} />}
+            <LunchHeading lunch={lunch} />
             <Table lunch={lunch} />
-            {open && lunch.answer === 'in' && <CalendarRow token={lunch.token} />}
+            {open && <Guests lunch={lunch} />}
+            {open && <PassNotesRow lunch={lunch} />}
+            <OwnReplyRow lunch={lunch} />
+            <CalendarRow lunch={lunch} />
             <HostRows lunch={lunch} />
         </>
     );
@@ -42,16 +48,21 @@ function OverDetail({lunch, restaurant, notice}: {lunch: Lunch; restaurant: Rest
 
 export default function Invitation({token}: {token: string}): ReactNode {
     const query = useInvitation(token, useScreenVisible());
+    const notice = <StaleBanner query={query} />;
     return (
         <>
             {query.data && <HostNotices lunch={query.data} />}
+            {query.data && <VotedElsewhereBanner lunch={query.data} />}
             <QueryState query={query}>
                 {lunch =>
-                    lunch?.restaurant ? (
+                    lunch?.status === 'voting' ? (
+                        <Ballot lunch={lunch} notice={notice} />
+                    ) : lunch?.restaurant ? (
                         <OverDetail
+                            key={lunch.restaurant.id}
                             lunch={lunch}
                             restaurant={lunch.restaurant}
-                            notice={<StaleBanner query={query} />}
+                            notice={notice}
                         />
                     ) : (
                         <UnavailableLunch lunch={lunch} />

@@ -1,25 +1,27 @@
 import {invitationInputSchema} from '@dailymenu/core/api/invitations';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {suggestedSlot} from '../../components/bookings/suggestedSlot';
-import {useLunchDates} from '../../components/bookings/useLunchDates';
+import {usePresetSlot} from '../../components/bookings/usePresetSlot';
+import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
-import {shareInvitation} from '../../components/sharing/messages';
+import {addToShortlist} from '../../components/sharing/shortlist';
 import {useNavigation} from '../../navigation/useNavigation';
 import {createInvitation} from '../../queries/invitations';
 import {useRestaurant} from '../../queries/restaurant';
-import {serverNow} from '../../services/clock';
+import {ifOnline} from '../../services/ifOnline';
 import {RestaurantState} from '../Restaurant/RestaurantState';
 import {LunchFields} from './LunchFields';
+import {PlaceOnDay} from './PlaceOnDay';
+import {shareInvitation} from './shareInvitation';
+import {unsentVoteNote} from './Vote/unsentVoteNote';
 
-function InviteForm({restaurant}: {restaurant: Restaurant}): ReactNode {
+function InviteForm({restaurant, date}: {restaurant: Restaurant; date?: string}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const dates = useLunchDates(restaurant);
-    const [slot] = useState(() => suggestedSlot(restaurant, serverNow(), dates));
+    const slot = usePresetSlot([restaurant], date);
     const note = unsentText('invitation', restaurant.id);
     const form = useForm({
         schema: invitationInputSchema,
@@ -31,17 +33,35 @@ function InviteForm({restaurant}: {restaurant: Restaurant}): ReactNode {
             await shareInvitation(invitation);
         },
     });
+
+    function turnIntoVote(): void {
+        addToShortlist(restaurant, form.values.date || undefined);
+        if (form.values.note) {
+            unsentVoteNote.keep(form.values.note);
+            note.forget();
+        }
+        navigation.replace('Sharing/NewVote', {time: form.values.time});
+    }
+
     return (
         <FormScreen form={form} submitLabel={t('sharing.form.send')}>
-            <LunchFields restaurant={restaurant} unsentNote={note} />
+            <PlaceOnDay restaurant={restaurant} date={form.values.date} />
+            <LunchFields restaurants={[restaurant]} unsentNote={note} />
+            <Button
+                variant="plain"
+                icon="check-to-slot"
+                label={t('vote.form.widen')}
+                onPress={ifOnline(turnIntoVote)}
+            />
         </FormScreen>
     );
 }
 
-export default function Invite({restaurantId}: {restaurantId: string}): ReactNode {
+/** `date` is the day of the menu that the host was looking at. */
+export default function Invite({restaurantId, date}: {restaurantId: string; date?: string}): ReactNode {
     return (
         <RestaurantState query={useRestaurant(restaurantId)}>
-            {({restaurant}) => <InviteForm restaurant={restaurant} />}
+            {({restaurant}) => <InviteForm restaurant={restaurant} date={date} />}
         </RestaurantState>
     );
 }

@@ -1,5 +1,4 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
-import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {capitalised} from '@dailymenu/core/format';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +11,7 @@ import {GUTTER, makeStyles} from '../../styles/theme';
 import {DateBadge} from './DateBadge';
 
 /** Who invites, when and where, and their note. */
-export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant: Restaurant}): ReactNode {
+export function LunchHeading({lunch}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const labels = useSlotLabels();
@@ -41,7 +40,7 @@ export function LunchHeading({lunch, restaurant}: {lunch: Invitation; restaurant
                         {capitalised(labels.slot(lunch))}
                     </Text>
                     <Text variant="title" numberOfLines={2}>
-                        {restaurant.name}
+                        {lunch.restaurant?.name ?? t('vote.question')}
                     </Text>
                     {dish ? (
                         <Text variant="subtitle" color="muted">

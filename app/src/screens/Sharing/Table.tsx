@@ -9,6 +9,7 @@ import {Row} from '../../components/Row';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useNow} from '../../services/clock';
 import {bookingFits, bookingObstacle, isOpen, type OpenLunch} from './lunch';
+import {RunnerUpRow} from './Vote/Outcome';
 
 /** What stands between the lunch and a table that fits it. */
 function TableNotices({lunch}: {lunch: OpenLunch}): ReactNode {
@@ -66,6 +67,7 @@ export function Table({lunch}: {lunch: Invitation}): ReactNode {
                 />
             )}
             {isOpen(lunch) && <TableNotices lunch={lunch} />}
+            <RunnerUpRow lunch={lunch} />
         </>
     );
 }

@@ -6,22 +6,24 @@ import {EmptyState} from '../../components/EmptyState';
 import type {IconName} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
 import {useNavigation} from '../../navigation/useNavigation';
+import {CalendarRow} from './CalendarRow';
 import {HostRows} from './HostTools';
 import {Table} from './Table';
 
 const ICONS = {
     unknown: 'link-slash',
+    past: 'hourglass-end',
     expired: 'hourglass-end',
     cancelled: 'calendar-xmark',
     hidden: 'store-slash',
 } satisfies Record<string, IconName>;
 
-/** An invitation with no restaurant to show. Its host may still have a lunch or a table to cancel. */
+/** An invitation with no restaurant to show. Its host may still have a lunch to move, or a table to cancel. */
 export function UnavailableLunch({lunch}: {lunch: Invitation | null}): ReactNode {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const status = lunch?.status ?? 'unknown';
-    const cause = status === 'open' || status === 'voting' || status === 'past' ? 'hidden' : status;
+    const cause = status === 'open' || status === 'voting' ? 'hidden' : status;
     return (
         <Screen>
             <EmptyState
@@ -31,6 +33,7 @@ export function UnavailableLunch({lunch}: {lunch: Invitation | null}): ReactNode
                 <Button variant="secondary" label={t('common.goBack')} onPress={navigation.back} />
             </EmptyState>
             {lunch?.isHost && <Table lunch={lunch} />}
+            {lunch && <CalendarRow lunch={lunch} />}
             {lunch && <HostRows lunch={lunch} />}
         </Screen>
     );

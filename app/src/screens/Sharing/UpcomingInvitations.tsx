@@ -9,47 +9,43 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {StatusLabel} from '../../components/StatusLabel';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useScreenVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
-import {useComingInvitations} from '../../queries/invitations';
+import {useComingInvitations} from '../../queries/comingInvitations';
 import {useToday} from '../../services/clock';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {DateBadge} from './DateBadge';
-import {bookingFits} from './lunch';
+import {useLunchSummary} from './useLunchSummary';
 
 function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const navigation = useNavigation();
     const labels = useSlotLabels();
-    const {token, restaurant, isHost, hostName, headcount, booking} = lunch;
-    const fits = bookingFits(lunch);
-    const facts = [
-        isHost ? t('sharing.yours') : t('sharing.from', {hostName}),
-        t('sharing.guests.in', {count: headcount}),
-        booking && fits && restaurant && t(`sharing.table.${booking.status}`, {size: booking.partySize}),
-    ];
+    const {token, status, isHost, hostName, answer} = lunch;
+    const {place, facts, trouble} = useLunchSummary(lunch);
+    const from = isHost ? t('sharing.yours') : t('sharing.from', {hostName});
     return (
         <Touchable onPress={() => navigation.push('Sharing/Invitation', {token})} style={styles.row}>
-            <DateBadge date={lunch.date} faded={!restaurant} />
+            <DateBadge date={lunch.date} faded={status === 'hidden' || answer === 'out'} />
             <View style={styles.texts}>
-                <Text variant="title">{restaurant?.name ?? t('sharing.ended.hidden')}</Text>
+                <Text variant="title">{place}</Text>
                 <Text>{labels.slot(lunch)}</Text>
                 <Text variant="subtitle" color="muted">
-                    {facts.filter(Boolean).join(' · ')}
+                    {[from, ...facts].join(' · ')}
                 </Text>
-                {booking && !fits && <StatusLabel tone="warning" label={t('sharing.table.misfit')} />}
+                {answer === 'out' && <StatusLabel label={t('sharing.answered.out')} />}
+                {answer === 'in' && trouble ? <StatusLabel tone="warning" label={trouble} /> : null}
             </View>
             <Icon name="chevron-right" size={13} />
         </Touchable>
     );
 }
 
-/** The lunches that the user hosts or is in for. With none, it takes no room. */
+/** The lunches that the user hosts or has answered. With none, it takes no room. */
 export function UpcomingInvitations(): ReactNode {
     const {t} = useTranslation();
     const today = useToday();
-    const {data, isError, refetch} = useComingInvitations(useScreenVisible());
+    const {data, isError, refetch} = useComingInvitations();
     if (!data) {
         const retry = {label: t('common.retry'), onPress: () => refetch()};
         return isError && <Banner tone="warning" message={t('sharing.upcoming.failed')} action={retry} />;

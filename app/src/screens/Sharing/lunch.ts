@@ -8,6 +8,19 @@ export function isOpen(invitation: Invitation): invitation is OpenLunch {
     return invitation.status === 'open' && invitation.restaurant !== null;
 }
 
+export function takesAnswers({status}: Invitation): boolean {
+    return status === 'open' || status === 'voting';
+}
+
+/** A lunch whose restaurant has closed can still go to another. */
+export function isStillOn(lunch: Invitation): boolean {
+    return takesAnswers(lunch) || lunch.status === 'hidden';
+}
+
+export function needsAnotherPlace({status, booking, bookingDeclined, bookingNotConfirmed}: Invitation): boolean {
+    return status === 'hidden' || (status === 'open' && !booking && (bookingDeclined || bookingNotConfirmed));
+}
+
 /** A change that awaits its answer counts: the host has nothing more to do. */
 export function bookingFits({booking, bookingChange}: Invitation): boolean {
     const latest = bookingChange ?? booking;

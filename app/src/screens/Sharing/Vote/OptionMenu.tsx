@@ -1,0 +1,50 @@
+import type {Course, Menu} from '@dailymenu/core/api/menus';
+import {COURSE_TYPES} from '@dailymenu/core/vocabulary';
+import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DishTagIcons} from '../../../components/menus/DishTagIcons';
+import {Text} from '../../../components/Text';
+import {useMenuLabels} from '../../Restaurant/useMenuLabels';
+
+function Dish({course}: {course: Course}): ReactNode {
+    const notes = useMenuLabels().notesOn(course);
+    return (
+        <Text variant={course.type === 'main' ? 'body' : 'subtitle'}>
+            {course.name}
+            <DishTagIcons tags={course.dishTags} size={12} />
+            {notes.length > 0 && <Text variant="caption" color="info">{`\u2002${notes.join(', ')}`}</Text>}
+        </Text>
+    );
+}
+
+/** A whole menu in few lines, to be compared with others: the mains, the other courses, then the smaller prices. */
+export function OptionMenu({menu}: {menu: Menu}): ReactNode {
+    const {t} = useTranslation();
+    const prices = useMenuLabels()
+        .pricesOf(menu)
+        .filter(({field}) => field !== 'price');
+    const coursesOf = (type: Course['type']): Course[] => menu.courses.filter(course => course.type === type);
+    return (
+        <>
+            {coursesOf('main').map((course, index) => (
+                <Dish key={index} course={course} />
+            ))}
+            {COURSE_TYPES.filter(type => type !== 'main' && coursesOf(type).length > 0).map(type => (
+                <Text key={type} variant="subtitle" color="muted">
+                    {t(`vocabulary.course.${type}`)}
+                    {coursesOf(type).map((course, index) => (
+                        <Fragment key={index}>
+                            {index === 0 ? '\u2002' : ' · '}
+                            <Dish course={course} />
+                        </Fragment>
+                    ))}
+                </Text>
+            ))}
+            {prices.length > 0 && (
+                <Text variant="caption" color="muted">
+                    {prices.map(({name, price}) => `${name}\u00a0${price}`).join(' · ')}
+                </Text>
+            )}
+        </>
+    );
+}

@@ -5,6 +5,7 @@ interface RefusalDetails {
     field?: string;
     /** Values for the text's placeholders. */
     values?: Record<string, string | number>;
+    retryAfterSeconds?: number;
 }
 
 /** A request that the product turns down. The last part of its text's key is the error's `code`. */

@@ -1,6 +1,7 @@
 import {fstatSync, statSync} from 'node:fs';
 import {open} from 'node:fs/promises';
 import {join} from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {allTables} from '../src/assembly/tables';
 import {Database} from '../src/database/database';
@@ -24,15 +25,24 @@ async function openOnSlowDisk() {
     const write = () => database.write(async db => db.changed('history', 'someone'));
     const committed = async () =>
         (await database.read(db => db.rows("SELECT id FROM changes WHERE kind = 'history'"))).length;
-    return {database, file, flushes, write, committed};
+    /** Each in a transaction of its own. */
+    async function commitInTurn(count) {
+        const writes: Promise<void>[] = [];
+        while (writes.length < count) {
+            writes.push(write());
+            await vi.waitUntil(async () => (await committed()) === writes.length);
+        }
+        return writes;
+    }
+    return {database, file, flushes, write, committed, commitInTurn};
 }
 
 test('a write is acknowledged once the log is on the disk, and meanwhile holds nothing up', async () => {
-    const {file, flushes, write, committed} = await openOnSlowDisk();
+    const {file, flushes, commitInTurn} = await openOnSlowDisk();
     const acknowledged = vi.fn();
 
-    const writes = [1, 2, 3].map(() => write().then(acknowledged));
-    await vi.waitUntil(async () => (await committed()) === 3);
+    const writes = (await commitInTurn(3)).map(write => write.then(acknowledged));
+    await setImmediate();
     expect(acknowledged).not.toHaveBeenCalled();
 
     flushes[0].resolve();
@@ -44,10 +54,9 @@ test('a write is acknowledged once the log is on the disk, and meanwhile holds n
 });
 
 test('once a flush has failed, no write is acknowledged or taken, though the disk would say yes', async () => {
-    const {database, flushes, write, committed} = await openOnSlowDisk();
+    const {database, flushes, write, committed, commitInTurn} = await openOnSlowDisk();
 
-    const inHand = Promise.allSettled([write(), write()]);
-    await vi.waitUntil(async () => (await committed()) === 2);
+    const inHand = Promise.allSettled(await commitInTurn(2));
     flushes[0].reject(Object.assign(new Error('i/o error'), {code: 'EIO'}));
     (await vi.waitUntil(() => flushes[1])).resolve();
 

@@ -1,10 +1,11 @@
 import {parisDate} from '@dailymenu/core/parisTime';
 import {Mutex} from 'async-mutex';
 import {randomUUID} from 'node:crypto';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {DataSource, EntityManager, EntitySchema, QueryRunner} from 'typeorm';
 import {MINUTE_MS, oncePer, type Clock} from '../clock';
-import type {Reader, Writer} from './access';
-import {ChangeFeed, recordChanges, type Change} from './changeFeed';
+import type {Reader} from './access';
+import {ChangeFeed, recordChanges} from './changeFeed';
 import {createDataSource, describeLocation, type DatabaseLocation} from './dataSource';
 import {postgres, sqlite, type Engine} from './engines';
 import {DatabaseUnavailable, faultCode} from './faults';
@@ -12,6 +13,8 @@ import {Journal} from './journal';
 import {countApplied, migrate} from './migrate';
 import {migrations} from './migrations';
 import {decodeRows} from './table';
+import {runGroup} from './writeGroup';
+import {WriteQueue, type CommittedGroup, type Write} from './writeQueue';
 
 type Work<Access, Result> = (access: Access) => Promise<Result>;
 
@@ -24,17 +27,24 @@ export interface OpenOptions {
 
 const SERVER_PATIENCE_MS = 8000;
 const ENDLESS = 0;
+const LOCK_RETRY_MS = 1;
 
-async function commitOrRollBack<Result>(runner: QueryRunner, work: () => Promise<Result>): Promise<Result> {
+async function orRollBack<Result>(runner: QueryRunner, work: () => Promise<Result>): Promise<Result> {
     try {
-        const result = await work();
-        await runner.query('COMMIT');
-        return result;
+        return await work();
     } catch (error) {
         // After a lost connection or a full disk there is nothing left to roll back.
         await runner.query('ROLLBACK').catch(() => undefined);
         throw error;
     }
+}
+
+function commitOrRollBack<Result>(runner: QueryRunner, work: () => Promise<Result>): Promise<Result> {
+    return orRollBack(runner, async () => {
+        const result = await work();
+        await runner.query('COMMIT');
+        return result;
+    });
 }
 
 /**
@@ -47,8 +57,8 @@ async function commitOrRollBack<Result>(runner: QueryRunner, work: () => Promise
 export class Database {
     readonly changes = new ChangeFeed(this);
     private readonly turn = new Mutex();
+    private readonly writes: WriteQueue;
     private journal: Journal | undefined;
-    private latestOutage: {error: DatabaseUnavailable; at: number} | undefined;
     private mayRefuseWrites = false;
     private readonly dateAt = oncePer(MINUTE_MS, parisDate);
 
@@ -59,7 +69,9 @@ export class Database {
         private readonly engine: Engine,
         private readonly clock: Clock,
         private readonly patienceMs: number,
-    ) {}
+    ) {
+        this.writes = new WriteQueue(writes => this.commitGroup(writes), engine.groupMs);
+    }
 
     static async open(
         location: DatabaseLocation,
@@ -107,25 +119,17 @@ export class Database {
         );
     }
 
-    /** One transaction. By the time that it resolves, it is on the disk and this process has applied its changes. */
-    async write<Result>(work: Work<Writer, Result>): Promise<Result> {
-        const changes: Change[] = [];
-        const result = await this.transact(this.patienceMs, async runner => {
-            const db = Object.assign(this.equip(runner), {
-                changed: (kind: Change['kind'], key: string): void => void changes.push({kind, key}),
-            });
-            const outcome = await work(db);
-            await recordChanges(db, changes);
-            return outcome;
-        }).catch((error: unknown) => {
+    /** So many writes are waiting that one more had better be turned away. */
+    get isOverloaded(): boolean {
+        return this.writes.isTooLong;
+    }
+
+    /** All or nothing. By the time that it resolves, it is on the disk and this process has applied its changes. */
+    write<Result>(work: Write<Result>): Promise<Result> {
+        return this.writes.add(work).catch((error: unknown) => {
             this.mayRefuseWrites ||= error instanceof DatabaseUnavailable;
             throw error;
         });
-        if (changes.length > 0) {
-            // The write stands whatever happens here; the feed's next poll retries, and reports its own failure.
-            await this.changes.catchUp().catch(() => undefined);
-        }
-        return result;
     }
 
     /** Since a write last failed, tries one. A full disk lets reads go on, so nothing else would tell. */
@@ -136,8 +140,9 @@ export class Database {
         }
     }
 
-    close(): Promise<void> {
-        return this.turn.runExclusive(async () => {
+    async close(): Promise<void> {
+        await this.writes.emptied();
+        await this.turn.runExclusive(async () => {
             await this.journal?.close();
             await this.source.destroy();
         });
@@ -149,25 +154,39 @@ export class Database {
         return this.engine === sqlite ? this.turn.runExclusive(run) : run();
     }
 
-    private async transact<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
-        const queuedAt = performance.now();
-        const {result, flushed} = await this.turn.runExclusive(async () => {
-            this.journal?.assertIntact();
-            // Each write in the queue would take as long again to find out the same.
-            if (this.latestOutage && this.latestOutage.at > queuedAt) {
-                throw this.latestOutage.error;
+    private async commitGroup(writes: Iterable<Write>): Promise<CommittedGroup> {
+        const {outcomes, hasChanges} = await this.transact(this.patienceMs, runner =>
+            runGroup(writes, {
+                open: () => this.equip(runner),
+                run: (...statements) => this.engine.runAll(runner, statements),
+            }),
+        );
+        const finish = async (): Promise<void> => {
+            await this.journal?.flush();
+            if (hasChanges) {
+                // The writes stand whatever happens here; the feed's next poll retries, and reports its own failure.
+                await this.changes.catchUp().catch(() => undefined);
             }
-            const result = await this.connected(patienceMs, runner =>
-                commitOrRollBack(runner, async () => {
-                    await this.engine.beginWrite(runner, patienceMs);
-                    return work(runner);
-                }),
-            );
-            // The next turn need not wait for the disk.
-            return {result, flushed: this.journal?.flush()};
-        });
-        await flushed;
-        return result;
+        };
+        return {outcomes, finished: finish()};
+    }
+
+    private async transact<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
+        const deadline = performance.now() + (patienceMs || Infinity);
+        const attempt = async (runner: QueryRunner): Promise<{result: Result} | false> => {
+            this.journal?.assertIntact();
+            const hasBegun = await orRollBack(runner, () => this.engine.beginWrite(runner, patienceMs));
+            return hasBegun && {result: await commitOrRollBack(runner, () => work(runner))};
+        };
+        do {
+            const committed = await this.turn.runExclusive(() => this.connected(patienceMs, attempt));
+            if (committed) {
+                return committed.result;
+            }
+            // Reads have the connection meanwhile.
+            await sleep(LOCK_RETRY_MS);
+        } while (performance.now() < deadline);
+        throw new DatabaseUnavailable({code: 'SQLITE_BUSY', message: 'another process keeps it locked'});
     }
 
     private async connected<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
@@ -179,8 +198,7 @@ export class Database {
         } catch (error) {
             // TypeORM releases a runner by itself when its connection breaks.
             if (!stopWatching || runner.isReleased || faultCode(error)) {
-                this.latestOutage = {error: new DatabaseUnavailable(error), at: performance.now()};
-                throw this.latestOutage.error;
+                throw new DatabaseUnavailable(error);
             }
             throw error;
         } finally {

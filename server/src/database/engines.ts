@@ -1,43 +1,50 @@
 import type {Socket} from 'node:net';
-import {setTimeout as sleep} from 'node:timers/promises';
 import type {Client} from 'pg';
 import type {QueryRunner} from 'typeorm';
 import {faultCode} from './faults';
 
 /** What the two databases do differently. A patience of 0 ms has no end. */
 export interface Engine {
+    /** For how long a transaction takes on further writes. */
+    groupMs: number;
     /** Breaks the runner's connection if it stays silent for that long. Gives the function that stops watching. */
     watch(runner: QueryRunner, patienceMs: number): Promise<() => void>;
-    /** Begins a transaction once no other process is writing. */
-    beginWrite(runner: QueryRunner, patienceMs: number): Promise<unknown>;
+    /** Begins a transaction in which no other process writes. False if one is writing, and this cannot wait for it. */
+    beginWrite(runner: QueryRunner, patienceMs: number): Promise<boolean>;
+    /** Runs statements that have no parameters, in as few round trips as it can. */
+    runAll(runner: QueryRunner, statements: string[]): Promise<unknown>;
     /** Begins a transaction that sees one moment, and holds nobody up. */
     beginSnapshot(runner: QueryRunner): Promise<unknown>;
 }
 
 export const SQLITE_BUSY_TIMEOUT_MS = 10_000;
-const SQLITE_RETRY_MS = 2;
 const POSTGRES_WRITE_LOCK = 12_001_400;
 
 export const sqlite: Engine = {
+    // Its statements run on the thread that answers requests.
+    groupMs: 5,
+
     watch: async () => () => undefined,
 
-    // SQLite's own waiting blocks the thread, and with it the answers that come from memory.
-    async beginWrite(runner, patienceMs) {
-        const deadline = performance.now() + (patienceMs || Infinity);
+    // SQLite's own waiting blocks the thread, and with it every answer.
+    async beginWrite(runner) {
         await runner.query('PRAGMA busy_timeout = 0');
         try {
-            for (;;) {
-                try {
-                    return await runner.query('BEGIN IMMEDIATE');
-                } catch (error) {
-                    if (!faultCode(error)?.startsWith('SQLITE_BUSY') || performance.now() > deadline) {
-                        throw error;
-                    }
-                    await sleep(SQLITE_RETRY_MS);
-                }
+            await runner.query('BEGIN IMMEDIATE');
+            return true;
+        } catch (error) {
+            if (faultCode(error)?.startsWith('SQLITE_BUSY')) {
+                return false;
             }
+            throw error;
         } finally {
             await runner.query(`PRAGMA busy_timeout = ${SQLITE_BUSY_TIMEOUT_MS}`);
+        }
+    },
+
+    async runAll(runner, statements) {
+        for (const statement of statements) {
+            await runner.query(statement);
         }
     },
 
@@ -45,6 +52,8 @@ export const sqlite: Engine = {
 };
 
 export const postgres: Engine = {
+    groupMs: 25,
+
     // A cut cable sends no error, and pg's query_timeout would hand the dead connection back to the pool.
     async watch(runner, patienceMs) {
         const client: Client = await runner.connect();
@@ -55,13 +64,17 @@ export const postgres: Engine = {
     },
 
     // Without the first time-out, a server cut off in mid-write would keep the lock from all the others.
-    beginWrite: (runner, patienceMs) =>
-        runner.query(
+    async beginWrite(runner, patienceMs) {
+        await runner.query(
             `BEGIN ISOLATION LEVEL READ COMMITTED;
              SET LOCAL idle_in_transaction_session_timeout = ${patienceMs};
              SET LOCAL lock_timeout = ${patienceMs};
              SELECT pg_advisory_xact_lock(${POSTGRES_WRITE_LOCK})`,
-        ),
+        );
+        return true;
+    },
+
+    runAll: (runner, statements) => runner.query(statements.join('; ')),
 
     beginSnapshot: runner => runner.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY'),
 };

@@ -9,7 +9,7 @@ import type {Context} from '../context';
 import {Refusal} from '../refusal';
 import type {TokenChecker} from './caller';
 import {addCompression} from './compression';
-import {answerError} from './errors';
+import {answerError, sayWhenToRetry} from './errors';
 import {addGuards} from './guards';
 import {addIdempotentWrites} from './idempotency';
 import {discreetLogger} from './logging';
@@ -42,6 +42,7 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
         };
     });
     app.setSerializerCompiler(serializerCompiler);
+    app.addHook('onError', sayWhenToRetry);
     app.setErrorHandler(answerError);
     app.setNotFoundHandler(() => {
         throw new Refusal(404, 'refusals.notFound');

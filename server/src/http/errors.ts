@@ -42,6 +42,14 @@ export function asRefusal(error: FastifyError): Refusal | null {
     return error.statusCode && error.statusCode < 500 ? new Refusal(422, 'refusals.unreadable') : null;
 }
 
+/** A hook, so that it also holds for the routes that answer their errors with a page. */
+export function sayWhenToRetry(_request: FastifyRequest, reply: FastifyReply, error: Error, done: () => void): void {
+    if (error instanceof Refusal && error.details.retryAfterSeconds) {
+        reply.header('retry-after', error.details.retryAfterSeconds);
+    }
+    done();
+}
+
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
     const t = textsIn[languageOf(request)];
     if (error instanceof ZodError) {

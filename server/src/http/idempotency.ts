@@ -19,7 +19,7 @@ type Write = <Result>(work: (db: Writer) => Promise<Result>, options?: WriteOpti
 
 declare module 'fastify' {
     interface FastifyRequest {
-        /** The request's one transaction. A repeat of the request gets the first result, which must be plain JSON. */
+        /** The request's one write. A repeat of the request gets the first result, which must be plain JSON. */
         write: Write;
     }
     interface FastifyContextConfig {
@@ -54,6 +54,9 @@ function identify(request: FastifyRequest, upload?: string): {id: string; text: 
 
 function writeOnce(database: Database, request: FastifyRequest): Write {
     return async <Result>(work: (db: Writer) => Promise<Result>, options: WriteOptions<Result> = {}) => {
+        if (database.isOverloaded) {
+            throw new Refusal(503, 'refusals.busy', {retryAfterSeconds: 1});
+        }
         const keylessId = request.caller && receiptIdOf(request.caller.userId);
         const isRecognised = request.headers[KEY_HEADER] || (keylessId && options.alsoWithoutKey);
         const own = isRecognised ? identify(request, options.upload) : undefined;

@@ -1,6 +1,7 @@
 export const en = {
     internal: 'Something went wrong on our side. Try again.',
     unavailable: 'The service is unavailable for the moment. Try again shortly.',
+    busy: 'The service is very busy, so this was not saved. Try again in a moment.',
     diskNearlyFull: "The server's disk is nearly full, so it takes no more photos for now.",
     proxyNotTrusted: 'This server is not set up for the proxy in front of it. Its operator must set TRUST_PROXY.',
     notFound: 'There is nothing at this address.',
@@ -34,6 +35,7 @@ export const en = {
 export const fr: typeof en = {
     internal: 'Un problème est survenu de notre côté. Réessayez.',
     unavailable: 'Le service est momentanément indisponible. Réessayez dans un instant.',
+    busy: 'Le service est très sollicité, et rien n’a été enregistré. Réessayez dans un instant.',
     diskNearlyFull: 'Le disque du serveur est presque plein : il n’accepte plus de photos pour le moment.',
     proxyNotTrusted: 'Ce serveur n’est pas configuré pour son proxy. Son exploitant doit définir TRUST_PROXY.',
     notFound: 'Il n’y a rien à cette adresse.',

@@ -85,15 +85,6 @@ h1 {
     font-size: 1.5rem;
     line-height: 1.2;
 }
-main > h2 {
-    padding: 20px 16px 8px;
-    background: var(--canvas);
-    color: var(--muted);
-    font-size: 0.8125rem;
-    font-weight: 600;
-    letter-spacing: 0.03em;
-    text-transform: uppercase;
-}
 ul {
     padding: 0;
     list-style: none;
@@ -103,13 +94,6 @@ small,
     color: var(--muted);
     font-size: 0.875rem;
     font-weight: 400;
-}
-.photo {
-    display: block;
-    width: 100%;
-    aspect-ratio: 2;
-    object-fit: cover;
-    background: var(--fill);
 }
 .block,
 .stack {
@@ -241,15 +225,6 @@ button,
     background: var(--primary);
     color: var(--on-primary);
 }
-button:disabled {
-    background: var(--fill);
-    color: var(--muted);
-    cursor: default;
-}
-button:disabled::before {
-    margin-right: 6px;
-    content: '✓' / '';
-}
 .plain {
     min-height: 44px;
     padding: 0;
@@ -285,38 +260,6 @@ summary {
     font-size: 0.875rem;
     cursor: pointer;
 }
-.courses {
-    display: grid;
-    gap: 12px;
-}
-.courses small {
-    display: block;
-    font-size: 0.8125rem;
-}
-.main {
-    font-size: 1.125rem;
-    font-weight: 700;
-}
-.dish-and-price {
-    display: flex;
-    justify-content: space-between;
-    gap: 16px;
-    font-size: 1.125rem;
-    font-weight: 700;
-}
-.dish-and-price span:first-child {
-    display: -webkit-box;
-    overflow: hidden;
-    -webkit-box-orient: vertical;
-    -webkit-line-clamp: 2;
-}
-.dish-and-price span + span {
-    flex: none;
-}
-.booking {
-    background: none;
-    font-size: 0.875rem;
-}
 .meat {
     color: var(--meat);
 }
@@ -327,33 +270,11 @@ summary {
 .diet {
     color: var(--success);
 }
-.price {
-    display: grid;
-    grid-template-columns: 1fr auto;
-    align-items: baseline;
-    gap: 0 8px;
-}
-.price dt {
-    display: flex;
-    align-items: baseline;
-    gap: 8px;
-}
-.price dt::after {
-    flex: 1;
-    border-bottom: 2px dotted var(--divider);
-    content: '';
-}
-.price dt + dd {
-    font-size: 1.125rem;
-    font-weight: 700;
-    font-variant-numeric: tabular-nums;
-}
-h3 {
-    font-size: 1rem;
-    font-weight: 600;
-}
 .brief {
     font-size: 0.9375rem;
+}
+.brief small {
+    display: inline-block;
 }
 .brief-prices {
     display: grid;
@@ -368,63 +289,6 @@ h3 {
     font-weight: 700;
     text-align: end;
 }
-fieldset {
-    min-width: 0;
-    padding: 0;
-    border: 0;
-}
-legend {
-    padding: 0 0 8px;
-    font-weight: 600;
-}
-.option {
-    position: relative;
-    margin: 0 -16px;
-    padding: 12px 16px;
-    border-top: 1px solid var(--divider);
-}
-.option:last-child {
-    border-bottom: 1px solid var(--divider);
-}
-.option:has(input) {
-    padding-left: 52px;
-}
-.option:has(:checked) {
-    background: var(--primary-tint);
-}
-.option input {
-    position: absolute;
-    z-index: 1;
-    top: 13px;
-    left: 16px;
-    width: 24px;
-    min-height: 24px;
-    accent-color: var(--primary);
-}
-.option label {
-    display: flex;
-    align-items: baseline;
-    justify-content: space-between;
-    gap: 12px;
-    margin: 0;
-    font-size: 1.125rem;
-    font-weight: 700;
-}
-/* The whole row ticks its box. */
-.option label[for]::after {
-    position: absolute;
-    inset: 0;
-    content: '';
-    cursor: pointer;
-}
-.option label small {
-    flex: none;
-    text-align: end;
-}
-.option label strong {
-    display: block;
-    color: var(--success);
-}
 .link {
     position: relative;
     justify-self: start;
@@ -434,9 +298,6 @@ legend {
 }
 .someone-else {
     margin-top: -12px;
-}
-.whole {
-    flex-basis: 100%;
 }
 .off-screen {
     position: absolute;
@@ -467,20 +328,6 @@ legend {
     border-width: 2px 2px 0 0;
     transform: rotate(45deg);
     content: '';
-}
-.notice {
-    justify-items: center;
-    padding: 56px 24px 48px;
-    text-align: center;
-    text-wrap: balance;
-}
-.notice svg {
-    width: 72px;
-    height: 72px;
-    padding: 20px;
-    border-radius: 50%;
-    background: var(--fill);
-    color: var(--muted);
 }
 footer.block {
     padding: 24px 16px 40px;

@@ -24,7 +24,7 @@ import type {Attempt} from './pages/replyForm';
 import {replyFormSchema, typedFormSchema} from './pages/replyFormFields';
 import {respondentOf} from './pages/respondent';
 import {restaurantPage} from './pages/restaurantPage';
-import {CONTENT_SECURITY_POLICY, type Page} from './pages/templates';
+import {CONTENT_SECURITY_POLICY, LOGO, type Page} from './pages/templates';
 import {explain, keyInPath, visitOf} from './pages/visits';
 import {previewOf} from './previews/content';
 import {previewPainter} from './previews/picture';
@@ -209,6 +209,10 @@ export async function linkPageRoutes(
         }
         return reply.type('image/png').send(await paint(preview));
     });
+
+    app.get(LOGO.path, open(), (_request, reply) =>
+        reply.type('image/svg+xml').header('cache-control', 'public, max-age=604800').send(LOGO.svg),
+    );
 
     associationRoutes(app, settings);
 }

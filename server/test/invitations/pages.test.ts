@@ -81,7 +81,7 @@ test('the fullest page is private, has no script or third party, and stays under
         'x-robots-tag': 'noindex',
     });
     const style = hash('sha256', /<style>(.*)<\/style>/s.exec(body)![1], 'base64');
-    expect(headers.get('content-security-policy')).toContain(`default-src 'none'; style-src 'sha256-${style}';`);
+    expect(headers.get('content-security-policy')).toContain(`default-src 'none'; style-src 'sha256-${style}'`);
 });
 
 test('a guest answers with a first name, then sees who is in, and can change answer and name', async () => {

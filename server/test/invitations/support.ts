@@ -52,6 +52,27 @@ export function picturePathOf(html: string) {
     return new URL(metaOf(html, 'og:image')).pathname;
 }
 
+export const LONG_NAMES = [
+    'Le Grand Café des Négociants de la Presqu’île',
+    'Brasserie du Théâtre des Célestins et de la Saône',
+    'Aux Trois Petits Cochons de la Croix-Rousse',
+    'La Cantine Végétale de Marie-Charlotte et Fils',
+    'L’Auberge Savoyarde du Vieux Pont de la Feuillée',
+];
+
+export const RICH_MENU = {
+    courses: [
+        {type: 'starter', name: 'Velouté de potimarron', dishTags: ['vegetarian']},
+        {type: 'main', name: 'Quenelle de brochet sauce Nantua', dishTags: ['fish'], supplement: 2},
+        {type: 'main', name: 'Curry de légumes', dishTags: ['vegetarian'], diets: ['vegan', 'noGluten']},
+        {type: 'dessert', name: 'Tarte aux pralines'},
+    ],
+    price: 21.5,
+    formulaPrice: 17.5,
+    formulaKind: 'either',
+    mainPrice: 13,
+};
+
 /** Hélène's vote for today at 12:30, among new restaurants of one manager that each have a menu. */
 export async function plannedVote(
     server,

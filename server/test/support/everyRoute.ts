@@ -196,6 +196,7 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
             body: new URLSearchParams({name: 'Gaspard', answer: 'out', same: 'yes', key: 'k'.repeat(32)}),
         }),
     ],
+    'GET /logo.svg': [everyone(200)],
     'GET /calendar/:token/lunch.ics': [everyone(200), theInvitation],
     'GET /previews/:language/:kind/:key.png': [
         everyone(200),

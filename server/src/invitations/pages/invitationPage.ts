@@ -85,5 +85,6 @@ export function invitationPage(lunch: Lunch, respondent: Respondent, visit: Visi
             label: linkPages[language][seen.revision > 0 && seen.answer ? 'updateCalendar' : 'addToCalendar'],
         },
     });
-    return {status: 200, html: inLayout(visit, {...head, title: `${invites} · ${head.title}`}, body)};
+    const title = `${invites} · ${head.title}`;
+    return {status: 200, html: inLayout(visit, {...head, title}, body, venue ? 'place' : 'vote')};
 }

@@ -49,6 +49,7 @@ export function replyForm(seen: Invitation, respondent: Respondent, visit: Visit
     const {token, status, own, isHost} = seen;
     const isVoting = status === 'voting';
     const options = isVoting ? optionsOf(seen, attempt?.vote ?? own?.votes ?? [], visit) : [];
+    const hasMarks = seen.options.some(({menu}) => menu?.courses.some(({diets}) => diets));
     const name = attempt?.name || respondent.name;
     const namesake = attempt?.namesake;
     const given = isHost || namesake || attempt?.nameError ? null : seen.answer;
@@ -67,7 +68,7 @@ export function replyForm(seen: Invitation, respondent: Respondent, visit: Visit
         key: randomUUID().replaceAll('-', ''),
         isHost,
         isVoting,
-        optionsHtml: isVoting && render('options', visit, {options, canVote: !isHost}),
+        optionsHtml: isVoting && render('options', visit, {options, hasMarks, canVote: !isHost}),
         name,
         nameFieldHtml,
         detailsHtml: render('replyDetails', visit, {

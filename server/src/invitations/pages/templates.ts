@@ -38,20 +38,27 @@ for (const file of readdirSync(packageFile('server/assets/pages')).filter(name =
     eta.loadTemplate(`@${basename(file, '.eta')}`, readFileSync(packageFile(`server/assets/pages/${file}`), 'utf8'));
 }
 
-const css = readFileSync(packageFile('server/assets/pages/page.css'), 'utf8').replace(
-    /\/\*.*\*\/|\n\s*|(?<=[:,]) | (?=\{)/g,
-    '',
-);
+function readStyle(name: string): string {
+    const css = ['page', name].map(each => readFileSync(packageFile(`server/assets/pages/${each}.css`), 'utf8'));
+    return css.join('').replace(/\/\*.*\*\/|;?\n\s*(?=\})|\n\s*|(?<=[:,]) | (?=\{)/g, '');
+}
 
-const logo = `data:image/svg+xml;base64,${readFileSync(packageFile('server/assets/pages/logo.svg'), 'base64')}`;
+/** A vote's five menus leave no room for rules that it does not use. */
+const STYLES = {place: readStyle('place'), vote: readStyle('vote')};
 
-/** The style and the logo: three quarters of every page, encoded once. */
-const BRAND = Buffer.from(eta.render('@layoutBrand', {css, logo}));
+export const LOGO = {path: '/logo.svg', svg: readFileSync(packageFile('server/assets/pages/logo.svg'))};
+
+const brandWith = (css: string): Buffer => Buffer.from(eta.render('@layoutBrand', {css, logo: LOGO.path}));
+
+/** Half of every page, encoded once. */
+const BRANDS = {place: brandWith(STYLES.place), vote: brandWith(STYLES.vote)};
+
+const styleHashes = Object.values(STYLES).map(css => `'sha256-${hash('sha256', css, 'base64')}'`);
 
 export const CONTENT_SECURITY_POLICY = [
     "default-src 'none'",
-    `style-src 'sha256-${hash('sha256', css, 'base64')}'`,
-    "img-src 'self' data:",
+    `style-src ${styleHashes.join(' ')}`,
+    "img-src 'self'",
     "form-action 'self'",
     "base-uri 'none'",
     "frame-ancestors 'none'",
@@ -62,12 +69,17 @@ export function render(template: string, {language}: Visit, values: object): str
 }
 
 /** Eta's own `layout` and `include` copy all of a template's values, which takes longer than rendering them. */
-export function inLayout(visit: Visit, {title, description, indexable, shared}: Head, body: string): Buffer {
+export function inLayout(
+    visit: Visit,
+    {title, description, indexable, shared}: Head,
+    body: string,
+    style: keyof typeof STYLES = 'place',
+): Buffer {
     const {language, isSample} = visit;
     const head = {language, title, description, indexable, shared, picture: PICTURE_SIZE};
     return Buffer.concat([
         Buffer.from(render('layoutHead', visit, head)),
-        BRAND,
+        BRANDS[style],
         Buffer.from(render('layoutBody', visit, {isSample, shared, body})),
     ]);
 }

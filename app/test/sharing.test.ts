@@ -123,6 +123,21 @@ describe('sending', () => {
     });
 });
 
+test("from a later day's Detail, both forms start on that day, and the invitation's shows each day's menu", async () => {
+    const manager = await newManager(server);
+    const {restaurant} = await manager.openWithMenu();
+    await manager.publish(restaurant, {date: TOMORROW, courses: [{type: 'main', name: 'Aïoli'}], price: 16});
+    await openAs(await newDiner(server), `dailymenu://r/${restaurant.id}?date=${TOMORROW}`);
+    await see('Aïoli');
+    await tap('Request booking');
+    await waitFor(() => visible().getByRole('radio', {name: 'Tomorrow', checked: true}));
+    await goBack();
+    await tap('Invite to lunch');
+    await see('Aïoli · €16.00');
+    await tap('Today');
+    await see('Bœuf bourguignon · €14.50');
+});
+
 test('a guest sees names after answering, can change the answer, and finds the lunch in My menus', async () => {
     const {url, token, answers} = await planLunch(server);
     await answers('in', 'Inès');
@@ -147,6 +162,13 @@ test('a guest sees names after answering, can change the answer, and finds the l
     await see('2 people are in');
     await goBack();
     await see(/Invited by Bea · 2 people are in/);
+
+    linking.initialUrl = null;
+    await startApp(server);
+    await openTab('myMenus');
+    await tap(/Not coming/);
+    await tap("I'm in");
+    await see('3 people are in');
 });
 
 test.each([
@@ -161,6 +183,58 @@ test.each([
     await tap(choice);
     await see(`${headcount} people are in`);
     expect(await host.ok('GET', path)).toMatchObject({headcount});
+});
+
+test('of two namesakes on the page, the user claims their own, and the other stays', async () => {
+    const {host, url, path, answers} = await planLunch(server);
+    await answers('out', 'Zoé');
+    await answers('in', 'Zoé M.');
+    await openAs(await newDiner(server, 'Zoé Martin'), url);
+    await tap("I'm in");
+    await see('3 people are in');
+    await tap('I answered as Zoé M.');
+    await see('2 people are in');
+    const {replies} = await host.ok('GET', path);
+    expect(replies.map(({name, answer}) => `${name}: ${answer}`).sort()).toEqual(['Zoé Martin: in', 'Zoé: out']);
+});
+
+test('the host tells two accounts with one first name apart', async () => {
+    const {host, url, path} = await planLunch(server);
+    for (const name of ['Marc Petit', 'Marc Durand', 'M. Dupont']) {
+        await (await newDiner(server, name)).ok('PUT', `${path}/reply`, {answer: 'in'});
+    }
+    await openAs(host, url);
+    await see('M. Dupont');
+    await tap('Remove Marc Durand');
+    await see("Remove Marc Durand's answer?");
+});
+
+test.each(['ios', 'android'] as const)('on %s "Tell them" outlasts a closed sheet and a restart', async platform => {
+    const {host, url, path} = await planLunch(server);
+    linking.initialUrl = url;
+    await startApp(server, {as: host, platform});
+    await tap('Change time or note');
+    await type('Note (optional)', 'Upstairs');
+    await tap('Save');
+    share.dismisses = true;
+    await tap('Tell them');
+    if (platform === 'android') {
+        await tap('Not yet');
+    }
+
+    linking.initialUrl = null;
+    await startApp(server, {platform});
+    await openTab('myMenus');
+    await tap(/Your invitation/);
+    await see('Tell them');
+    expect((await host.ok('GET', path)).untold).toEqual(['note']);
+    share.dismisses = false;
+    await tap('Share again');
+    expect((await lastShared()).message).toMatch(/^New note .*\nUpstairs\n/);
+    if (platform === 'android') {
+        await tap('Yes, it is sent');
+    }
+    await seeNo('Tell them');
 });
 
 test('the host sees answers come in, books the headcount, and mends the table when it no longer fits', async () => {
@@ -290,7 +364,7 @@ test.each([
     ['Cancel lunch and booking', 'cancelled'],
     ['Cancel lunch, keep booking', 'pending'],
 ])('"%s" leaves the booking %s, and offers to tell the guests', async (choice, status) => {
-    const {host, url, book} = await planLunch(server);
+    const {host, url, token, book} = await planLunch(server);
     await book();
     await openAs(host, url);
     await tap('Cancel lunch');
@@ -301,6 +375,8 @@ test.each([
         `Cancelled: lunch at Le Bouchon des Canuts on Tuesday 9 March at 12:30.\n${url}`,
     );
     expect(await bookingsOf(host)).toEqual([`${status} 12:30 1`]);
+    await tap('Remove from my calendar');
+    expect(linking.opened).toEqual([`${server.url}/calendar/${token}/lunch.ics`]);
 });
 
 test('a past, an expired and a hidden invitation each say so, and take no answer', async () => {

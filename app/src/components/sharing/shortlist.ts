@@ -6,7 +6,10 @@ import {translator} from '../../services/language';
 import {accountStore} from '../../services/stores';
 import {showToast} from '../../services/toast';
 
-export type Place = Pick<Restaurant, 'id' | 'name'>;
+export interface Place extends Pick<Restaurant, 'id' | 'name'> {
+    /** The app chose it, so the next suggestion replaces it. */
+    isSuggested?: boolean;
+}
 
 /** The places that a host is gathering for a vote, and the day that they are looking at. */
 interface Shortlist {
@@ -18,7 +21,10 @@ const EMPTY: Shortlist = {places: [], date: ''};
 
 const useSaved = accountStore<Shortlist>(
     'shortlist',
-    v.object({places: v.array(v.object({id: v.string(), name: v.string()})), date: v.string()}),
+    v.object({
+        places: v.array(v.object({id: v.string(), name: v.string(), isSuggested: v.optional(v.boolean())})),
+        date: v.string(),
+    }),
     EMPTY,
 );
 
@@ -30,7 +36,7 @@ export function useShortlist(): Shortlist {
 }
 
 export function setShortlist({places, date}: Shortlist): void {
-    useSaved.setState({places: places.map(({id, name}) => ({id, name})), date});
+    useSaved.setState({places: places.map(({id, name, isSuggested}) => ({id, name, isSuggested})), date});
 }
 
 export function clearShortlist(): void {

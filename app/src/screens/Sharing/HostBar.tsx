@@ -11,7 +11,7 @@ import {translator} from '../../services/language';
 import {dial} from '../../services/otherApps';
 import {showToast} from '../../services/toast';
 import {bookTable} from './bookTable';
-import {bookingFits, bookingObstacle, type OpenLunch} from './lunch';
+import {bookingFits, bookingObstacle, needsAnotherPlace, type OpenLunch} from './lunch';
 import {notesOf} from './notes';
 import {shareInvitation} from './shareInvitation';
 
@@ -54,7 +54,11 @@ export function HostBar({lunch}: {lunch: OpenLunch}): ReactNode {
                 style={styles.half}
             />
             {next ? (
-                <Button {...next} variant={sharingComesFirst ? 'secondary' : 'primary'} style={styles.half} />
+                <Button
+                    {...next}
+                    variant={sharingComesFirst || needsAnotherPlace(lunch) ? 'secondary' : 'primary'}
+                    style={styles.half}
+                />
             ) : null}
         </View>
     );

@@ -39,7 +39,7 @@ export const en = {
     withThese: "I'm in, with these",
     any: 'Any will do',
     yours: {
-        ticked: 'Your vote is in. You can change it until the host confirms.',
+        ticked: 'Your vote is in. You can still change it.',
         any: 'Any will do for you. Tick a place if you change your mind.',
         dropped: 'The places you ticked have dropped out. Choose again.',
     },
@@ -99,7 +99,7 @@ export const fr: typeof en = {
     withThese: 'J’en suis, avec ces choix',
     any: 'Tout me va',
     yours: {
-        ticked: 'Votre vote est enregistré. Il reste modifiable jusqu’au choix final.',
+        ticked: 'Vote enregistré. Il reste modifiable.',
         any: 'Tout vous va. Cochez un lieu si vous changez d’avis.',
         dropped: 'Vos choix ne sont plus proposés. Choisissez à nouveau.',
     },

@@ -11,6 +11,7 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {Text} from '../../../components/Text';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {idOf} from '../../../queries/answers';
+import {useAnswer} from '../../../queries/invitations';
 import {ifOnline} from '../../../services/ifOnline';
 import {GUTTER} from '../../../styles/theme';
 import {AnswerBar} from '../AnswerBar';
@@ -24,13 +25,17 @@ import {Option} from './Option';
 import {useTicks} from './useTicks';
 
 /** Tells a guest who is in what has been counted for them. */
-function OwnVote({lunch: {isHost, answer, own, options}}: {lunch: Invitation}): ReactNode {
+function OwnVote({lunch: {token, isHost, answer, own, options}}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
+    const answering = useAnswer(token);
     if (isHost || answer !== 'in' || !own || options.length === 0) {
         return null;
     }
-    const state = own.anyWillDo ? 'any' : own.votes.length > 0 ? 'ticked' : 'dropped';
-    return <Banner tone={state === 'dropped' ? 'warning' : 'success'} message={t(`vote.yours.${state}`)} />;
+    if (own.anyWillDo || own.votes.length > 0) {
+        return <Banner tone="success" message={t(own.anyWillDo ? 'vote.yours.any' : 'vote.yours.ticked')} />;
+    }
+    const any = {label: t('vote.any'), onPress: ifOnline(() => answering.mutate({answer, votes: []}))};
+    return <Banner tone="warning" message={t('vote.yours.dropped')} action={any} />;
 }
 
 function AnyWillDoRow({lunch: {isHost, anyVotes, replies}}: {lunch: Invitation}): ReactNode {
@@ -79,6 +84,7 @@ export function Ballot({lunch, notice}: {lunch: Invitation; notice: ReactNode}):
                     {isHost && <OptionControls lunch={lunch} option={option} />}
                 </Option>
             ))}
+            <AnyWillDoRow lunch={lunch} />
             {isHost && options.length < VOTE_OPTIONS.max && (
                 <Row
                     icon="plus"
@@ -93,7 +99,6 @@ export function Ballot({lunch, notice}: {lunch: Invitation; notice: ReactNode}):
             )}
             <SectionHeader title={t('sharing.guests.title')} />
             <Guests lunch={lunch} />
-            <AnyWillDoRow lunch={lunch} />
             <OwnReplyRow lunch={lunch} />
             <CalendarRow lunch={lunch} />
             <HostRows lunch={lunch} />

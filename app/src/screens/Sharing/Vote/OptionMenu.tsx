@@ -2,7 +2,9 @@ import type {Course, Menu} from '@dailymenu/core/api/menus';
 import {COURSE_TYPES} from '@dailymenu/core/vocabulary';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {DishTagIcons} from '../../../components/menus/DishTagIcons';
+import {unbroken} from '../../../components/menus/unbroken';
 import {Text} from '../../../components/Text';
 import {useMenuLabels} from '../../Restaurant/useMenuLabels';
 
@@ -12,7 +14,9 @@ function Dish({course}: {course: Course}): ReactNode {
         <Text variant={course.type === 'main' ? 'body' : 'subtitle'}>
             {course.name}
             <DishTagIcons tags={course.dishTags} size={12} />
-            {notes.length > 0 && <Text variant="caption" color="info">{`\u2002${notes.join(', ')}`}</Text>}
+            {notes.length > 0 && (
+                <Text variant="caption" color="info">{`\u2002${notes.map(unbroken).join(', ')}`}</Text>
+            )}
         </Text>
     );
 }
@@ -40,11 +44,18 @@ export function OptionMenu({menu}: {menu: Menu}): ReactNode {
                     ))}
                 </Text>
             ))}
-            {prices.length > 0 && (
-                <Text variant="caption" color="muted">
-                    {prices.map(({name, price}) => `${name}\u00a0${price}`).join(' · ')}
-                </Text>
-            )}
+            {prices.map(({field, name, price}) => (
+                <View key={field} style={styles.price}>
+                    <Text variant="caption" color="muted" style={styles.priceName}>
+                        {name}
+                    </Text>
+                    <Text variant="caption" color="muted">
+                        {price}
+                    </Text>
+                </View>
+            ))}
         </>
     );
 }
+
+const styles = StyleSheet.create({price: {flexDirection: 'row', columnGap: 12}, priceName: {flex: 1}});

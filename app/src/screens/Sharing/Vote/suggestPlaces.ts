@@ -6,7 +6,7 @@ const SUGGESTED = 3;
 
 /** Fills `gathered` up to three with the nearest places that still serve that day, of different cuisines if it can. */
 export function suggestPlaces(gathered: Place[], nearestFirst: Restaurant[], date: string, now: Date): Place[] {
-    const places = [...gathered];
+    const places = gathered.filter(({isSuggested}) => !isSuggested);
     const isTaken = ({id}: Restaurant): boolean => places.some(place => place.id === id);
     while (places.length < SUGGESTED) {
         const cuisines = nearestFirst.filter(isTaken).flatMap(each => each.cuisines);
@@ -17,7 +17,7 @@ export function suggestPlaces(gathered: Place[], nearestFirst: Restaurant[], dat
         if (!next) {
             break;
         }
-        places.push(next);
+        places.push({...next, isSuggested: true});
     }
     return places;
 }

@@ -20,13 +20,13 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
 
     await button(page, 'Show the map').click();
     await expect(button(page, '2 menus from €12.00')).toBeVisible();
-    await expect(page.getByText(/^25 min · 2\skm$/)).toBeVisible();
+    await expect(page.getByText(/^13 min · 1\skm$/)).toBeVisible();
     await expect(page.getByText(/^7 min · 500\sm$/)).toBeVisible();
     expect((await loaded()).join()).toContain('Leaflet');
     expect((await loaded()).filter(url => !url.startsWith(server.url))).toEqual([]);
 
     await button(page, 'Menu at €19.00').press('Enter');
-    const card = page.getByRole('button', {name: /^Bœuf/}).filter({hasText: MARKUP});
+    const card = page.getByRole('button', {name: /Bœuf/}).filter({hasText: MARKUP});
     await expect(card).toBeVisible();
     await expect(button(page, 'Menu at €19.00')).toBeInViewport({ratio: 1});
     await expectAccessible(page);
@@ -37,10 +37,12 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
     await button(page, 'Close').click();
 
     await button(page, '2 menus from €12.00').click();
+    await expect(page.getByRole('button', {name: /^Chez Voisin.*Bœuf/})).toHaveCount(2);
+    await button(page, 'Zoom in on these menus').click();
     await button(page, 'Menu at €13.00').click();
-    await expect(page.getByRole('button', {name: /^Bœuf.*Chez Voisine/})).toBeVisible();
+    await expect(page.getByRole('button', {name: /^Chez Voisine.*Bœuf/})).toBeVisible();
     await button(page, 'Close').click();
-    await button(page, 'Show the whole search area').click();
+    await button(page, 'Show all the results').click();
     await expect(button(page, 'Menu at €19.00')).toBeInViewport();
 
     // A drag that begins on a pin moves the map, and opens no card.

@@ -47,7 +47,7 @@ test('acceptance check 4: 20 minutes of walk and 20 of lunch are not ready withi
     await button(page, 'Filters').click();
     await option(page, '30 min: 0 menus').click();
     await button(page, 'Show 0 menus').click();
-    await expect(visible(page).getByText('No daily menu posted near you today')).toBeVisible();
+    await expect(visible(page).getByText('No menu matches your filters')).toBeVisible();
     await expect(button(page, 'Without a time limit: 1 menu')).toBeVisible();
     await expect(cards(page)).toHaveCount(0);
     await expectAccessible(page);

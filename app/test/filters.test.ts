@@ -60,7 +60,7 @@ test('acceptance check 4: 20 minutes of walk and 20 of lunch are not ready withi
     await visible().findByLabelText('45 min: 1 menu');
     await tap('30 min: 0 menus');
     await tap('Show 0 menus');
-    await see('No daily menu posted near you today');
+    await see('No menu matches your filters');
     await expectListed();
     await tap('Without a time limit: 1 menu');
     await expectListed('Le Lointain');
@@ -94,12 +94,14 @@ test('a vegetarian dessert is named as such, and "in a main course" leaves it ou
     await district.open('Le Gril', 300, {}, {courses: [main('Entrecôte', 'meat'), dessert]});
     await district.open('Le Potager', 400, {}, {courses: [main('Dahl', 'vegetarian'), dessert]});
     await district.visit();
-    await tap('Vegetarian');
+    await tap('Filters');
+    await tap('Vegetarian: 2 menus');
+    await tap('Show 2 menus');
     await expectListed('Le Gril', 'Le Potager');
     expect([marksOn('Le Gril'), marksOn('Le Potager')]).toEqual([['Vegetarian dessert'], ['Vegetarian']]);
 
     await tap('Filters, 1 set');
-    await see('1 menu');
+    await see('Not only in a starter or a dessert: 1 menu');
     await act(async () => fireEvent(visible().getByLabelText('In a main course'), 'valueChange', true));
     await tap('Show 1 menu');
     await expectListed('Le Potager');
@@ -145,8 +147,12 @@ test('radius, budget and the vegetarian choice outlast the day; the other wishes
     const {restaurant} = await district.open('Chez Paul', 300);
     await district.manager.publish(restaurant, {date: TOMORROW});
     await district.visit();
-    await tap('Filters');
-    await type('Wish of the day', 'couscous');
+    await tap('Wish of the day');
+    await type('Wish of the day', 'boeuf');
+    await tap('Show 1 menu');
+    await tap('Filters, 1 set');
+    await tap(/more, Cuisine$/);
+    await tap(/more, Atmosphere$/);
     for (const option of [/^Vegetarian/, /^Fish/, /^€20/, /^45 min/, /^5\skm/, /^Quiet/, /^Thai/, /^Show/]) {
         await tap(option);
     }
@@ -156,21 +162,12 @@ test('radius, budget and the vegetarian choice outlast the day; the other wishes
             .map(chip => chip.props.accessibilityLabel.replace('Remove ', '').replace(/\s/g, ' '));
 
     await startApp(server);
-    await see('“couscous”');
-    expect(chips()).toEqual([
-        '“couscous”',
-        'Vegetarian',
-        'Fish',
-        'Up to €20',
-        'Within 45 min',
-        'Quiet',
-        'Thai',
-        '5 km',
-    ]);
+    await see('“boeuf”');
+    expect(chips()).toEqual(['“boeuf”', 'Vegetarian', 'Fish', 'Up to €20', 'Within 45 min', 'Quiet', 'Thai', '5 km']);
 
     await server.setTime('2027-03-10T09:00:00Z');
     await startApp(server);
-    await seeNo('“couscous”');
+    await seeNo('“boeuf”');
     expect(chips()).toEqual(['Vegetarian', 'Up to €20', '5 km']);
     await expectListed('Chez Paul');
 });
@@ -196,7 +193,7 @@ test("a wish's small words mark nothing by themselves", async () => {
     const courses = ["Souris d'agneau", 'Daurade', "Dos d'églefin"].map(name => ({type: 'main', name}));
     await open('Le Duc', 100, {}, {courses});
     await visit();
-    await tap('Filters');
+    await tap('Wish of the day');
     await type('Wish of the day', "Souris d'agneau");
     await tap(/^Show/);
     await expectListed('Le Duc');

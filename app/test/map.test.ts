@@ -77,17 +77,34 @@ test('the map shows the radius and the matching menus as pins; a pin shows its c
     await seePins('2 menus from €12.00', '2 menus from €9.00');
 });
 
-test('a cluster splits when tapped, and restaurants at one spot show all their cards', async () => {
+test('a tapped cluster lists its menus, and offers to zoom in if that splits it', async () => {
     await start();
     await tap(toggle);
     await tap('2 menus from €9.00');
-    await see('2 menus at this spot');
+    await see('2 menus here');
     await see('Halle Un');
     await see('Halle Deux');
+    expect(visible().queryByLabelText('Zoom in on these menus')).toBeNull();
 
     await tap('2 menus from €12.00');
-    await seePins('Menu at €12.00', 'Menu at €13.00');
+    await see('Chez Voisin');
+    await see('Chez Voisine');
     await seeNo('Halle Un');
+    await tap('Zoom in on these menus');
+    await visible().findByLabelText('Menu at €12.00');
+    await visible().findByLabelText('Menu at €13.00');
+    await seeNo('Chez Voisin');
+});
+
+test('the map opens fitted to its results, and follows a filter', async () => {
+    const metresInView = () => map().props.region.latitudeDelta * 111_195;
+    await start();
+    await tap(toggle);
+    await waitFor(() => expect(map().props.region.latitude).toBeCloseTo(northOf(CENTRE, 300).lat, 5));
+    expect(metresInView()).toBeGreaterThan(2400);
+    expect(metresInView()).toBeLessThan(3500);
+    await tap('Up to €15');
+    await waitFor(() => expect(metresInView()).toBeLessThan(2400));
 });
 
 test('"Search here" moves the centre of the map and of the list, and leaves the view alone', async () => {

@@ -59,7 +59,7 @@ test('a card shows the menu, the place and the time that lunch takes', async () 
     await expectListed('Chez Paul', 'Le Zinc');
 
     const card = cardOf('Chez Paul');
-    const facts = ['€18.00', 'Formula €15.50', '450 m · French · Cosy · Terrace', '6 min walk + 30 min lunch'];
+    const facts = ['€18.00', 'Formula €15.50', '450 m', 'French · Cosy · Terrace', '6 min walk + 30 min lunch'];
     [...courses.map(course => course.name), ...facts].forEach(text => expect(card.getByText(text)).toBeTruthy());
     ['Meat', 'Fish', 'Vegetarian'].forEach(tag => expect(card.getByLabelText(tag)).toBeTruthy());
     expect(cardOf('Le Zinc').queryByText(/Formula|Service/)).toBeNull();
@@ -125,7 +125,10 @@ test('new menus show at once in an empty list, and on a pull to refresh', async 
 test('pages with no repeat or gap while menus come and go, and saves a bounded part', async () => {
     const district = await newDistrict(server);
     const names = numbered(215);
-    const opened = await Promise.all(names.map((name, index) => district.open(name, 100 + index * 5)));
+    const opened = [];
+    for (const [index, name] of names.entries()) {
+        opened.push(await district.open(name, 100 + index * 5));
+    }
     await district.visit();
     await expectListed(...names.slice(0, 30));
 
@@ -239,7 +242,7 @@ test('offline, the saved menus can be filtered and say that they are partial, un
     await see(/^No connection\. Menus as of 10:0\d\. This list is partial\.$/);
     await tap('Fish');
     await see('No saved menu matches');
-    await tap('Without Fish: 30 menus');
+    await tap('Without Fish main: 30 menus');
     await tap('Filters');
     await see('Only the menus saved on this device are counted.');
     await tap('Terrace: 1 menu');
@@ -269,4 +272,28 @@ test('a server that does not answer leaves the saved list, or an error, with a r
     network.intercept = () => undefined;
     // With no tap.
     await seeNo(/could not be updated/);
+});
+
+test('the list can be ordered by price, likes or favourites, offline too', async () => {
+    const {open, visit, diner} = await newDistrict(server);
+    await open('Near', 100, {}, {price: 20});
+    await open('Cheap', 200, {}, {price: 9});
+    await diner.ok('PUT', `/menus/${(await open('Liked', 300, {}, {price: 15})).menu.id}/like`);
+    await diner.ok('PUT', `/favourites/${(await open('Starred', 400, {}, {price: 25})).restaurant.id}`);
+    await visit();
+    const orders = {
+        'Cheapest first': ['Cheap', 'Liked', 'Near', 'Starred'],
+        'Most liked first': ['Liked', 'Near', 'Cheap', 'Starred'],
+        'Favourites first': ['Starred', 'Near', 'Cheap', 'Liked'],
+        'Nearest first': ['Near', 'Cheap', 'Liked', 'Starred'],
+    };
+    for (const summary of [/^4 menus within/, /^No connection/]) {
+        for (const [order, names] of Object.entries(orders)) {
+            await tap(/^Sort: /);
+            await tap(order);
+            await see(summary);
+            await expectListed(...names);
+        }
+        await network.goOffline();
+    }
 });

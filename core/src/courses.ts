@@ -13,6 +13,11 @@ export function labelsClash(labels: Label[]): boolean {
 /** Nothing else is inferred, and never an allergen: vegan does not imply `noMilk`. */
 const IMPLIED_BY: Partial<Record<Diet, Label[]>> = {vegetarian: ['vegan'], noPork: ['vegan', 'vegetarian']};
 
+/** Its own, and vegetarian if it is marked vegan. */
+export function tagsOf({dishTags, diets}: {dishTags: DishTag[]; diets?: DietMark[]}): DishTag[] {
+    return diets?.includes('vegan') && !dishTags.includes('vegetarian') ? [...dishTags, 'vegetarian'] : dishTags;
+}
+
 /** The diets that a course suits, by its owner's word. What is unmarked is unknown, and is left out. */
 export function dietsOf({dishTags, diets = []}: {dishTags: DishTag[]; diets?: DietMark[]}): Diet[] {
     const labels: Label[] = [...dishTags, ...diets];

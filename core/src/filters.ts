@@ -1,6 +1,6 @@
 import type {Course, Menu} from './api/menus';
 import type {Restaurant} from './api/restaurants';
-import {dietsOf} from './courses';
+import {dietsOf, tagsOf} from './courses';
 import {allInOneCourse, allOf, anyOf, atMost, wishInWords, type Filter, type FilterSetting} from './filterKinds';
 import {assertFitsMask} from './masks';
 import {toCents} from './money';
@@ -9,7 +9,7 @@ import {BUDGET_CHOICES_EUROS} from './searchChoices';
 import {ATMOSPHERES, CUISINES, DIETS, DISH_TAGS, READY_WITHIN_CHOICES, SERVICES, type DishTag} from './vocabulary';
 
 function dishTagsOf(courses: Course[] = []): DishTag[] {
-    return DISH_TAGS.filter(tag => courses.some(course => course.dishTags.includes(tag)));
+    return DISH_TAGS.filter(tag => courses.some(course => tagsOf(course).includes(tag)));
 }
 
 function mainsOf(courses: Course[] = []): Course[] {

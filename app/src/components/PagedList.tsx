@@ -1,7 +1,7 @@
 import type {Page} from '@dailymenu/core/api/fields';
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {notifyManager, type InfiniteData, type UseInfiniteQueryResult} from '@tanstack/react-query';
-import {useMemo, useState, type ReactNode, type Ref} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {messageOf} from '../services/apiError';
 import {isOnline} from '../services/online';
@@ -15,6 +15,8 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
     query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
     keyExtractor: (item: Item) => string;
     empty: ReactNode;
+    /** After the last item of the last page. */
+    end?: ReactElement;
     /** In place of the items of the query's pages. */
     items?: Item[];
     /** After a pull to refresh has succeeded. */
@@ -23,7 +25,7 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
 }
 
 /** An endless list over an infinite query of `{items, nextCursor}` pages, with its states and pull to refresh. */
-export function PagedList<Item>({query, empty, items, onRefreshed, ...list}: Props<Item>): ReactNode {
+export function PagedList<Item>({query, empty, end, items, onRefreshed, ...list}: Props<Item>): ReactNode {
     const {t} = useTranslation();
     const [refreshing, setRefreshing] = useState(false);
     const data = useMemo(() => items ?? query.data?.pages.flatMap(page => page.items), [items, query.data]);
@@ -60,6 +62,8 @@ export function PagedList<Item>({query, empty, items, onRefreshed, ...list}: Pro
         <Skeleton rows={1} />
     ) : query.isFetchNextPageError ? (
         <Banner tone="warning" message={messageOf(query.error)} action={retry} />
+    ) : query.isSuccess && !query.hasNextPage && data?.length ? (
+        end
     ) : null;
 
     return (

@@ -45,7 +45,9 @@ const screens = {
     'MyMenus/Likes': defineScreen({path: '/likes', tab: 'myMenus', title: 'myMenus.likes'}),
 
     'Nearby/List': defineScreen({path: '/', tab: 'nearby', title: 'common.tabs.nearby', topBar: false}),
-    'Nearby/Filters': defineScreen<{focus?: 'wish'}>({path: '/filters', title: 'filters.title'}),
+    'Nearby/Filters': defineScreen({path: '/filters', title: 'filters.title'}),
+    'Nearby/Wish': defineScreen({path: '/search', title: 'filters.wish'}),
+    'Nearby/Others': defineScreen({path: '/other-restaurants', title: 'nearby.others.title'}),
 
     'Profile/Home': defineScreen({path: '/profile', tab: 'profile', title: 'common.tabs.profile'}),
     'Profile/Name': defineScreen({path: '/profile/name', tab: 'profile', title: 'signIn.name'}),

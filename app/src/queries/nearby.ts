@@ -1,4 +1,4 @@
-import type {NearbyItem, NearbyPage, Search} from '@dailymenu/core/api/nearby';
+import type {NearbyItem, NearbyPage} from '@dailymenu/core/api/nearby';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {parisTime} from '@dailymenu/core/parisTime';
 import {useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult} from '@tanstack/react-query';
@@ -11,7 +11,8 @@ import {KEYS} from '../services/queryKeys';
 import {distinctItems} from './answers';
 import {useLatestMenus} from './latestCards';
 import {useRenewal} from './renewal';
-import {reaches, saveListing, searchSaved, useSavedMenus, type Listing} from './savedMenus';
+import {reachedBy, saveListing, searchSaved, type Listing} from './savedMenus';
+import type {ListSearch} from './search';
 
 const PAGE_SIZE = 30;
 
@@ -30,12 +31,12 @@ function listingOf({pages}: Pages): Listing | undefined {
     const [first, last] = [pages[0], pages.at(-1)];
     const items = distinctItems(pages);
     const total = last?.nextCursor ? Math.max(last.total, items.length + 1) : items.length;
-    return first && {date: first.date, time: first.time, items, total};
+    return first && {date: first.date, time: first.time, correctedText: first.correctedText, items, total};
 }
 
 /** A page, lengthened until it goes as far as `shown`: the list would otherwise lose its end to nearer menus. */
 async function readPage(
-    search: Search,
+    search: ListSearch,
     cursor: string | undefined,
     shown: NearbyItem[],
     signal: AbortSignal,
@@ -44,7 +45,7 @@ async function readPage(
         api('GET /restaurants/nearby', {query: {...search, limit, cursor: after}, signal});
     const page = {...(await read(PAGE_SIZE, cursor)), time: parisTime(serverNow())};
     for (let factor = 1; page.nextCursor; factor *= 2) {
-        const missing = shown.filter(item => !reaches(page, item)).length;
+        const missing = shown.length - shown.filter(reachedBy(page, search)).length;
         if (missing === 0) {
             break;
         }
@@ -54,7 +55,7 @@ async function readPage(
     return page;
 }
 
-function usePages(search: Search, savedItems: NearbyItem[]): NearbyList['query'] {
+function usePages(search: ListSearch, savedItems: NearbyItem[]): NearbyList['query'] {
     const query = useInfiniteQuery({
         queryKey: [...KEYS.nearby, useToday(), search],
         queryFn({pageParam: {index, cursor}, client, queryKey, signal}) {
@@ -78,21 +79,21 @@ function usePages(search: Search, savedItems: NearbyItem[]): NearbyList['query']
     return query;
 }
 
-export function useNearbyList(search: Search): NearbyList {
+export function useNearbyList(search: ListSearch): NearbyList {
     const today = useToday();
     const online = useOnline();
     // Read once for each search: from then on, it is this list that writes them.
     const saved = useMemo(() => {
-        const listing = searchSaved(search, useSavedMenus.getState());
-        return {listing, todaysItems: listing.date === today ? listing.items : []};
+        const listing = searchSaved(search);
+        return {listing, itemsOfTheDay: listing.date === (search.date ?? today) ? listing.items : []};
     }, [search, today]);
-    const query = usePages(search, saved.todaysItems.slice(0, MAX_PAGE_SIZE));
+    const query = usePages(search, saved.itemsOfTheDay.slice(0, MAX_PAGE_SIZE));
 
     const answered = useMemo(() => query.data && listingOf(query.data), [query.data]);
     useEffect(() => answered && saveListing(search, answered), [search, answered]);
 
     const failed = answered ? query.isRefetchError : query.errorUpdateCount > 0;
     const staleBecause = online ? (failed ? 'failed' : undefined) : 'offline';
-    const showsSaved = saved.todaysItems.length > 0 || (staleBecause && saved.listing.date !== '');
+    const showsSaved = saved.itemsOfTheDay.length > 0 || (staleBecause && saved.listing.readOn !== '');
     return {query, staleBecause, listing: useLatestMenus(answered ?? (showsSaved ? saved.listing : undefined), search)};
 }

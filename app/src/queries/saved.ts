@@ -14,6 +14,7 @@ import {useUser} from '../services/session';
 import {offerUndo, showToast} from '../services/toast';
 import {watchAnswers} from './answers';
 import {followLike, useLikeCount} from './likeCounts';
+import {IDS_KEY, idsKey} from './savedIds';
 
 const KINDS = {
     likes: {
@@ -41,8 +42,6 @@ interface Toggle {
 const useTaps = create<Record<string, boolean | undefined>>(() => ({}));
 
 const tapKey = (kind: Kind, id: string): string => `${kind}/${id}`;
-const IDS_KEY = ['savedIds'];
-const idsKey = (kind: Kind): string[] => [...IDS_KEY, kind];
 
 // Hearts and stars are renewed with the cards that carry them: another device may have changed them.
 watchAnswers([KEYS.nearby, KEYS.favourites, KEYS.likes, KEYS.restaurant], () => {

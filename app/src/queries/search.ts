@@ -1,15 +1,19 @@
 import type {Filters, Search} from '@dailymenu/core/api/nearby';
+import type {Position} from '@dailymenu/core/distance';
 import {RADIUS_KM} from '@dailymenu/core/limits';
 import {LIST_ORDERS, type ListOrder} from '@dailymenu/core/searchChoices';
 import {ATMOSPHERES, CUISINES, DIETS, DISH_TAGS, SERVICES} from '@dailymenu/core/vocabulary';
 import {useMemo} from 'react';
 import * as v from 'valibot';
-import {useCentre} from '../services/centre';
+import {currentCentre, useCentre} from '../services/centre';
 import {useClock, useToday} from '../services/clock';
 import {accountStore} from '../services/stores';
 
 /** What the diner is looking for, wherever they are. */
 export type Criteria = Pick<Search, 'radiusKm' | 'filters'>;
+
+/** With no `sort`, the nearest come first. */
+export type ListSearch = Search & {sort?: ListOrder};
 
 export const DEFAULT_CRITERIA: Criteria = {radiusKm: RADIUS_KM.default, filters: {}};
 
@@ -83,24 +87,45 @@ function keptOvernight(filters: Filters): Filters {
     });
 }
 
+function choicesOn(today: string, choices: Choices): Choices {
+    return choices.date === today
+        ? choices
+        : {...choices, date: today, filters: keptOvernight(choices.filters), laterDay: null};
+}
+
+function currentChoices(): Choices {
+    return choicesOn(useClock.getState().today, useChoices.getState());
+}
+
+function useCurrentChoices(): Choices {
+    const [today, choices] = [useToday(), useChoices()];
+    return useMemo(() => choicesOn(today, choices), [today, choices]);
+}
+
 function change(changes: Partial<Choices>): void {
-    const {today} = useClock.getState();
-    const {date, filters} = useChoices.getState();
-    const newDay = date !== today && {date: today, filters: keptOvernight(filters), laterDay: null};
-    useChoices.setState({...newDay, ...changes});
+    useChoices.setState({...currentChoices(), ...changes});
+}
+
+function searchAround({lat, lon}: Position, {radiusKm, filters}: Criteria, laterDay: string | null): Search {
+    return {lat, lon, radiusKm, filters, ...(laterDay && {date: laterDay})};
+}
+
+function inOrder(search: Search, sort: ListOrder): ListSearch {
+    return sort === 'distance' ? search : {...search, sort};
 }
 
 export function useCriteria(): Criteria {
-    const {radiusKm, filters, date} = useChoices();
-    const today = useToday();
-    return useMemo(
-        () => ({radiusKm, filters: date === today ? filters : keptOvernight(filters)}),
-        [radiusKm, filters, date, today],
-    );
+    const {radiusKm, filters} = useCurrentChoices();
+    return useMemo(() => ({radiusKm, filters}), [radiusKm, filters]);
 }
 
 export function setCriteria({radiusKm, filters}: Criteria): void {
     change({radiusKm, filters: withoutEmpty(filters)});
+}
+
+/** The searched day, unless it is today. */
+export function useLaterDay(): string | null {
+    return useCurrentChoices().laterDay;
 }
 
 export function setSearchDay(date: string): void {
@@ -110,6 +135,11 @@ export function setSearchDay(date: string): void {
 /** Apart from the search, so that another order draws no other cards for Menu match or discovery. */
 export function useListOrder(): ListOrder {
     return useChoices(choices => choices.sort);
+}
+
+export function useListSearch(search: Search): ListSearch {
+    const sort = useListOrder();
+    return useMemo(() => inOrder(search, sort), [search, sort]);
 }
 
 export function setListOrder(sort: ListOrder): void {
@@ -123,12 +153,17 @@ export function setListOrder(sort: ListOrder): void {
 export function useSearch(): Search | null {
     const {lat, lon} = useCentre() ?? {};
     const criteria = useCriteria();
-    const today = useToday();
-    const date = useChoices(choices => (choices.date === today ? choices.laterDay : null));
+    const date = useLaterDay();
     return useMemo(
-        () => (lat === undefined || lon === undefined ? null : {lat, lon, ...criteria, ...(date && {date})}),
+        () => (lat === undefined || lon === undefined ? null : searchAround({lat, lon}, criteria, date)),
         [lat, lon, criteria, date],
     );
+}
+
+/** The list's search, outside React. */
+export function currentListSearch(): ListSearch | null {
+    const [centre, choices] = [currentCentre(), currentChoices()];
+    return centre && inOrder(searchAround(centre, choices, choices.laterDay), choices.sort);
 }
 
 /** The filters that an answer was really made for. */

@@ -2,6 +2,8 @@
 export const KEYS = {
     nearby: ['nearby'],
     pins: ['pins'],
+    pinMenus: ['pinMenus'],
+    wishResults: ['wishResults'],
     discovery: ['discovery'],
     match: ['match'],
     restaurant: ['restaurant'],

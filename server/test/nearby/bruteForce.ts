@@ -42,7 +42,7 @@ function matches({restaurant, menu, walkMinutes}, filters) {
         anyOf(filters.atmospheres, restaurant.atmospheres) &&
         anyOf(
             filters.dishTags,
-            (filters.mainOnly ? mains : courses).flatMap(course => course.dishTags),
+            (filters.mainOnly ? mains : courses).flatMap(course => DISH_TAGS.filter(tag => suits(course, tag))),
         ) &&
         (filters.dietsApart || diets.length === 0
             ? diets.every(diet => mains.some(main => suits(main, diet)))

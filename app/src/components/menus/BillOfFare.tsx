@@ -1,5 +1,6 @@
 import type {Course, Menu} from '@dailymenu/core/api/menus';
 import type {Filters} from '@dailymenu/core/api/nearby';
+import {tagsOf} from '@dailymenu/core/courses';
 import {COURSE_TYPES, type CourseType, type DishTag} from '@dailymenu/core/vocabulary';
 import {courseAnswersWish} from '@dailymenu/core/wishes/highlighting';
 import {readWish} from '@dailymenu/core/wishes/wish';
@@ -7,11 +8,9 @@ import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../Text';
-import {useFormat} from '../useFormat';
 import {useLargeText} from '../useLargeText';
-import {DishTagIcons} from './DishTagIcons';
-import {Highlighted, Mark} from './Highlighted';
-import {unbroken} from './unbroken';
+import {Dish} from './Dish';
+import {useMenuPrices} from './useMenuPrices';
 
 interface Props {
     menu: Menu;
@@ -19,39 +18,12 @@ interface Props {
     filters?: Filters;
 }
 
-interface DishProps {
-    course: Course;
-    wish?: string;
-    /** The tag for which the menu is listed, if this course is the reason. */
-    wanted?: DishTag;
-}
-
-function Dish({course: {type, name, dishTags}, wish, wanted}: DishProps): ReactNode {
-    const {t} = useTranslation();
-    const isMain = type === 'main';
-    const reason = wanted && t(isMain ? `vocabulary.dishTag.${wanted}` : `nearby.card.wanted.${wanted}.${type}`);
-    return (
-        <>
-            <Text variant={isMain ? 'dish' : 'subtitle'}>
-                <Highlighted text={name} wish={wish} />
-            </Text>
-            <DishTagIcons tags={dishTags} size={isMain ? 14 : 12} />
-            {reason && (
-                <Text variant="caption" style={styles.wanted}>
-                    {'  '}
-                    <Mark>{unbroken(` ${reason} `)}</Mark>
-                </Text>
-            )}
-        </>
-    );
-}
-
-/** Every main course with the prices at its right, then the starters and desserts. A drink shows if it matched. */
+/** The main courses beside the leading price, then the other courses and prices. A drink shows if it matched. */
 export function BillOfFare({menu, filters = {}}: Props): ReactNode {
     const {t} = useTranslation();
-    const format = useFormat();
+    const [price, ...otherPrices] = useMenuPrices(menu, filters);
     const largeText = useLargeText();
-    const tagOf = (course: Course): DishTag | undefined => course.dishTags.find(tag => filters.dishTags?.includes(tag));
+    const tagOf = (course: Course): DishTag | undefined => tagsOf(course).find(tag => filters.dishTags?.includes(tag));
     const mainMatches = menu.courses.some(course => course.type === 'main' && tagOf(course));
     // A matching main course says all. Without one, the card names the lesser course that it is listed for.
     const wantedIn = (course: Course): DishTag | undefined =>
@@ -60,50 +32,75 @@ export function BillOfFare({menu, filters = {}}: Props): ReactNode {
     const matched = (course: Course): boolean => Boolean(wantedIn(course)) || courseAnswersWish(course, wish);
     const coursesOf = (type: CourseType): Course[] =>
         menu.courses.filter(course => course.type === type && (type !== 'drink' || matched(course)));
+    const lesserTypes = COURSE_TYPES.filter(type => type !== 'main' && coursesOf(type).length > 0);
+    const mains = coursesOf('main');
+    // Under a lone main they fill the room beside the price. Under several they have the whole width.
+    const lesserCourses = (
+        <View style={styles.line}>
+            {lesserTypes.map(type => (
+                <Text key={type} variant="caption">
+                    <Text variant="caption" color="muted">
+                        {t(`vocabulary.course.${type}`)}
+                    </Text>
+                    {coursesOf(type).map((course, index) => (
+                        <Fragment key={index}>
+                            {index === 0 ? '\u2002' : ' · '}
+                            <Dish course={course} filters={filters} wanted={wantedIn(course)} />
+                        </Fragment>
+                    ))}
+                </Text>
+            ))}
+        </View>
+    );
 
     return (
         <View style={styles.bill}>
-            <View style={!largeText && styles.head}>
-                <View style={[styles.mains, !largeText && styles.besidePrices]}>
-                    {coursesOf('main').map((course, index) => (
-                        <Text key={index} variant="dish">
-                            <Dish course={course} wish={filters.text} wanted={wantedIn(course)} />
+            <View style={!largeText && styles.columns}>
+                <View style={[styles.bill, !largeText && styles.besidePrice]}>
+                    {mains.map((course, index) => (
+                        <Text key={index} style={styles.main}>
+                            <Dish course={course} filters={filters} wanted={wantedIn(course)} />
+                        </Text>
+                    ))}
+                    {mains.length <= 1 && lesserCourses}
+                </View>
+                {price && (
+                    <View testID="leading-price" style={largeText ? styles.line : styles.price}>
+                        <Text variant="dish" style={styles.amount}>
+                            {price.amount}
+                        </Text>
+                        <Text variant="caption" color="muted" style={!largeText && styles.meal}>
+                            {price.meal}
+                        </Text>
+                    </View>
+                )}
+            </View>
+            {mains.length > 1 && lesserCourses}
+            {otherPrices.length > 0 && (
+                <View style={styles.line}>
+                    {otherPrices.map(({meal, amount}) => (
+                        <Text key={meal} variant="caption" color="muted">
+                            {meal}
+                            {'\u00a0'}
+                            <Text variant="caption" style={styles.otherAmount}>
+                                {amount}
+                            </Text>
                         </Text>
                     ))}
                 </View>
-                <View style={largeText ? styles.pricesBelow : styles.prices}>
-                    {menu.price !== null && <Text variant="dish">{format.price(menu.price)}</Text>}
-                    {menu.formulaPrice !== null && (
-                        <Text variant="caption" color="muted" style={styles.formula}>
-                            {t('nearby.card.formula', {price: format.price(menu.formulaPrice)})}
-                        </Text>
-                    )}
-                </View>
-            </View>
-            <View>
-                {COURSE_TYPES.filter(type => type !== 'main' && coursesOf(type).length > 0).map(type => (
-                    <Text key={type} variant="subtitle" color="muted">
-                        {t(`vocabulary.course.${type}`)}
-                        {coursesOf(type).map((course, index) => (
-                            <Fragment key={index}>
-                                {index === 0 ? '\u2002' : ' · '}
-                                <Dish course={course} wish={filters.text} wanted={wantedIn(course)} />
-                            </Fragment>
-                        ))}
-                    </Text>
-                ))}
-            </View>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    bill: {gap: 4},
-    head: {flexDirection: 'row', gap: 12},
-    mains: {gap: 4},
-    besidePrices: {flex: 1},
-    prices: {alignItems: 'flex-end', maxWidth: '50%'},
-    pricesBelow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12},
-    formula: {textAlign: 'right'},
-    wanted: {fontWeight: '600'},
+    bill: {gap: 2},
+    columns: {flexDirection: 'row', gap: 8},
+    besidePrice: {flex: 1},
+    main: {fontWeight: '700', lineHeight: 20},
+    line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12},
+    price: {alignItems: 'flex-end', maxWidth: 104},
+    amount: {lineHeight: 22},
+    meal: {textAlign: 'right'},
+    otherAmount: {fontWeight: '600'},
 });

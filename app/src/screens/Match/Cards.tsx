@@ -5,8 +5,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {ShortlistButton} from '../../components/sharing/ShortlistButton';
 import {Text} from '../../components/Text';
-import {useNavigation} from '../../navigation/useNavigation';
 import {GUTTER} from '../../styles/theme';
 import {MatchCard} from './MatchCard';
 import {SwipeCard} from './SwipeCard';
@@ -16,13 +16,13 @@ interface Props {
     /** How many menus they were drawn from. */
     total: number;
     filters: Filters;
+    onOpen: (restaurantId: string) => void;
     shuffle: {busy: boolean; onPress: () => void};
 }
 
 /** One draw, from its first card to its end. */
-export function Cards({items, total, filters, shuffle}: Props): ReactNode {
+export function Cards({items, total, filters, onOpen, shuffle}: Props): ReactNode {
     const {t} = useTranslation();
-    const {push} = useNavigation();
     // Ids, not a position: a card may leave the draw at any time.
     const [skipped, setSkipped] = useState<string[]>([]);
     const left = items.filter(item => !skipped.includes(item.restaurant.id));
@@ -45,13 +45,14 @@ export function Cards({items, total, filters, shuffle}: Props): ReactNode {
         );
     }
 
-    const open = (): void => push('Restaurant/Detail', {id: current.restaurant.id});
+    const open = (): void => onOpen(current.restaurant.id);
     return (
         <GestureHandlerRootView style={styles.table}>
             <View style={styles.head}>
                 <Text role="status" variant="title" style={styles.grow}>
                     {t('match.position', {position: items.length - left.length + 1, count: items.length})}
                 </Text>
+                <ShortlistButton restaurant={current.restaurant} date={current.menu.date} />
                 <Button variant="plain" {...shuffleButton} style={styles.shuffle} />
             </View>
             <View style={styles.pile}>

@@ -1,5 +1,6 @@
 import type {Filters} from '@dailymenu/core/api/nearby';
-import {useEffect, useRef, type ReactNode} from 'react';
+import type {DishTag} from '@dailymenu/core/vocabulary';
+import {Fragment, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
@@ -11,17 +12,30 @@ import {HAS_MOUSE} from '../../services/hasMouse';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {useCriteriaLabels} from './useCriteriaLabels';
 
-const COMMON_FILTERS: {icon?: IconName; add: (filters: Filters) => Filters}[] = [
-    {icon: DISH_TAG_ICONS.vegetarian, add: ({dishTags = []}) => ({dishTags: [...dishTags, 'vegetarian']})},
-    {add: ({maxPrice}) => ({maxPrice: maxPrice ?? 15})},
-    {icon: 'clock', add: ({readyWithin}) => ({readyWithin: readyWithin ?? 45})},
+interface CommonFilter {
+    icon?: IconName;
+    add: (filters: Filters) => Filters;
+    /** What a diner means by it: a main course of that type, or any meal for that sum. */
+    switches?: Filters;
+}
+
+const mainCourse = (tag: DishTag): CommonFilter => ({
+    icon: DISH_TAG_ICONS[tag],
+    add: ({dishTags = []}) => ({dishTags: [...dishTags, tag]}),
+    switches: {mainOnly: true},
+});
+
+const COMMON_FILTERS: CommonFilter[] = [
+    mainCourse('vegetarian'),
+    {add: () => ({maxPrice: 15}), switches: {anyPrice: true}},
+    {icon: 'clock', add: () => ({readyWithin: 45})},
     {icon: 'sun', add: ({atmospheres = []}) => ({atmospheres: [...atmospheres, 'terrace']})},
-    {icon: DISH_TAG_ICONS.fish, add: ({dishTags = []}) => ({dishTags: [...dishTags, 'fish']})},
-    {icon: DISH_TAG_ICONS.meat, add: ({dishTags = []}) => ({dishTags: [...dishTags, 'meat']})},
+    mainCourse('fish'),
+    mainCourse('meat'),
 ];
 
-/** The way to Filters, the criteria that are set, each removable, and then the common ones that are not. */
-export function FilterBar(): ReactNode {
+/** The way to Filters, the criteria that are set, each removable, any other chip, then the common criteria. */
+export function FilterBar({children}: {children?: ReactNode}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const {push} = useNavigation();
@@ -29,16 +43,16 @@ export function FilterBar(): ReactNode {
     const criteria = useCriteria();
     const {radiusKm, filters} = criteria;
 
-    const set: {label: string; next: Criteria}[] = [
-        ...labels.setIn(filters).map(({label, without}) => ({label, next: {radiusKm, filters: without}})),
+    const set: {id: string; label: string; next: Criteria}[] = [
+        ...labels.setIn(filters).map(({id, label, without}) => ({id, label, next: {radiusKm, filters: without}})),
         ...(radiusKm === DEFAULT_CRITERIA.radiusKm
             ? []
-            : [{label: labels.radius(radiusKm), next: {...DEFAULT_CRITERIA, filters}}]),
+            : [{id: 'radius', label: labels.radius(radiusKm), next: {...DEFAULT_CRITERIA, filters}}]),
     ];
-    const offered = COMMON_FILTERS.flatMap(({icon, add}) => {
-        const next = {radiusKm, filters: {...filters, ...add(filters)}};
-        const added = labels.setIn(next.filters).find(({label}) => !set.some(other => other.label === label));
-        return added ? [{label: added.label, icon, next}] : [];
+    const offered = COMMON_FILTERS.flatMap(({icon, add, switches}) => {
+        const next = {radiusKm, filters: {...filters, ...add(filters), ...switches}};
+        const added = labels.setIn(add(filters)).find(({id}) => !set.some(other => other.id === id));
+        return added ? [{...added, icon, next}] : [];
     });
 
     const bar = useRef<ScrollView>(null);
@@ -60,9 +74,9 @@ export function FilterBar(): ReactNode {
             />
             {/* One list, so that a chip keeps the focus when it goes from offered to set. */}
             {[
-                ...set.map(({label, next}) => (
+                ...set.map(({id, label, next}) => (
                     <Chip
-                        key={label}
+                        key={id}
                         role="button"
                         selected
                         label={label}
@@ -72,8 +86,9 @@ export function FilterBar(): ReactNode {
                         style={styles.chip}
                     />
                 )),
-                ...offered.map(({label, icon, next}) => (
-                    <Chip key={label} label={label} icon={icon} onPress={() => setCriteria(next)} style={styles.chip} />
+                <Fragment key="other">{children}</Fragment>,
+                ...offered.map(({id, label, icon, next}) => (
+                    <Chip key={id} label={label} icon={icon} onPress={() => setCriteria(next)} style={styles.chip} />
                 )),
             ]}
         </ScrollView>

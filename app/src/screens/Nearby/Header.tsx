@@ -42,11 +42,7 @@ export function Header({summary, children}: Props): ReactNode {
                     {summary}
                 </Text>
             </Touchable>
-            <IconButton
-                icon="magnifying-glass"
-                label={t('filters.wish')}
-                onPress={() => push('Nearby/Filters', {focus: 'wish'})}
-            />
+            <IconButton icon="magnifying-glass" label={t('filters.wish')} onPress={() => push('Nearby/Wish')} />
             {children}
         </View>
     );

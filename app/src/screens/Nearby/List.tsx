@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/Text';
@@ -6,11 +6,13 @@ import {useSearch} from '../../queries/search';
 import {GUTTER} from '../../styles/theme';
 import {LocationPrompt} from '../Location/LocationPrompt';
 import {PostMenuRow} from '../Manager/PostMenuRow';
+import {TodaysLunch} from '../Sharing/TodaysLunch';
 import {Results} from './Results';
 
 export default function List(): ReactNode {
     const {t} = useTranslation();
-    const search = useSearch();
+    // A tapped chip is drawn first, and its results after.
+    const search = useDeferredValue(useSearch());
     if (search) {
         return <Results search={search} />;
     }
@@ -20,6 +22,7 @@ export default function List(): ReactNode {
                 {t('common.tabs.nearby')}
             </Text>
             <PostMenuRow />
+            <TodaysLunch />
             <LocationPrompt />
         </>
     );

@@ -6,39 +6,55 @@ import {StyleSheet, View} from 'react-native';
 import {MenuCard} from '../../components/menus/MenuCard';
 import {PagedList} from '../../components/PagedList';
 import {SampleBanner} from '../../components/SampleBanner';
-import {useNavigation} from '../../navigation/useNavigation';
+import {SuggestVoteRow} from '../../components/sharing/SuggestVoteRow';
 import {idOf} from '../../queries/answers';
 import {reorderSuggestions} from '../../queries/discovery';
 import type {NearbyList} from '../../queries/nearby';
+import {useCorrectedFilters, useListSearch} from '../../queries/search';
 import {useCentre} from '../../services/centre';
 import {useToday} from '../../services/clock';
 import {NewForYouStrip} from '../Discovery/NewForYouStrip';
+import {TodaysLunch} from '../Sharing/TodaysLunch';
 import {NewMenusPill, PILL_ROOM} from './NewMenusPill';
 import {NoMenus} from './NoMenus';
+import {OthersRow} from './OthersRow';
 import {useNewMenus} from './useNewMenus';
+import {useOpenRestaurant} from './useOpenRestaurant';
 import {useStayAtTop} from './useStayAtTop';
 
+const SUGGESTED_VOTE_PLACES = 3;
+
 export function MenuList({search, list: {query, listing}}: {search: Search; list: NearbyList}): ReactNode {
-    const {items, waiting, revealed, reveal} = useNewMenus(
-        hashKey([search, listing?.date]),
-        listing,
-        query.dataUpdatedAt,
-    );
+    const ordered = useListSearch(search);
+    const {items, waiting, revealed, reveal} = useNewMenus(ordered, listing, query.dataUpdatedAt);
     const scroller = useRef<FlashListRef<NearbyItem>>(null);
     const scrollOnceShown = useRef<number>(undefined);
     const centre = useCentre();
     const today = useToday();
+    const date = search.date ?? today;
     // Another search starts from the top. A diner who has only walked on keeps their place.
-    const scrollKey = hashKey([centre?.source === 'manual' && centre, search.radiusKm, search.filters, today]);
+    const scrollKey = hashKey([
+        centre?.source === 'manual' && centre,
+        search.radiusKm,
+        search.filters,
+        ordered.sort,
+        date,
+    ]);
     const {key, onScroll} = useStayAtTop(scrollKey, items?.map(idOf) ?? []);
 
-    const {push} = useNavigation();
-    const open = useCallback((id: string) => push('Restaurant/Detail', {id}), [push]);
+    const open = useOpenRestaurant(search.date);
+    const filters = useCorrectedFilters(search.filters, listing?.correctedText);
     const renderCard = useCallback(
         ({item}: {item: NearbyItem}) => (
-            <MenuCard item={item} filters={search.filters} isNew={revealed.has(item.menu.id)} onOpen={open} />
+            <MenuCard
+                item={item}
+                filters={filters}
+                lowestPriceFirst={ordered.sort === 'price'}
+                isNew={revealed.has(item.menu.id)}
+                onOpen={open}
+            />
         ),
-        [search.filters, revealed, open],
+        [filters, ordered.sort, revealed, open],
     );
 
     function renewAll(): void {
@@ -77,13 +93,16 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
                 onCommitLayoutEffect={scrollToNewMenus}
                 ListHeaderComponent={
                     <>
+                        <TodaysLunch />
                         <SampleBanner />
                         {items?.length !== 0 && strip}
+                        {items && items.length >= SUGGESTED_VOTE_PLACES && <SuggestVoteRow />}
                     </>
                 }
+                end={<OthersRow search={search} />}
                 empty={
                     <>
-                        <NoMenus search={search} savedOnly={listing?.total === undefined || listing.date !== today} />
+                        <NoMenus search={search} savedOnly={listing?.total === undefined || listing.date !== date} />
                         {strip}
                     </>
                 }

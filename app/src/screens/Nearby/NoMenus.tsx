@@ -5,22 +5,26 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Skeleton} from '../../components/Skeleton';
 import {useNavigation} from '../../navigation/useNavigation';
-import {setCriteria} from '../../queries/search';
+import {useOtherRestaurantCount} from '../../queries/restaurantSearch';
 import {useServerConfig} from '../../queries/serverConfig';
 import {centreOnPlace} from '../../services/location';
+import {useEmptyTitle} from './useEmptyTitle';
 import {useWiderSearches} from './useWiderSearches';
 
 interface Props {
     search: Search;
     /** Only the saved menus were searched, so there may be some that match. */
     savedOnly?: boolean;
-    title?: string;
+    /** The title for a day on which nothing is posted yet. */
+    noneToday?: string;
 }
 
 /** An empty list, and the wider searches that have menus. */
-export function NoMenus({search, savedOnly, title}: Props): ReactNode {
+export function NoMenus({search, savedOnly, noneToday}: Props): ReactNode {
     const {t} = useTranslation();
     const {push} = useNavigation();
+    const title = useEmptyTitle(search, noneToday);
+    const otherCount = useOtherRestaurantCount(search);
     const widerSearches = useWiderSearches(search);
     const sampleCities = useServerConfig()?.sampleCities ?? [];
     const cities = widerSearches?.length === 0 && !savedOnly ? sampleCities : [];
@@ -29,17 +33,19 @@ export function NoMenus({search, savedOnly, title}: Props): ReactNode {
     return (
         <EmptyState
             icon="utensils"
-            title={title ?? t(savedOnly ? 'nearby.empty.noneSaved' : 'nearby.empty.title')}
+            title={savedOnly ? t('nearby.empty.noneSaved') : title}
             message={widerSearches && t(savedOnly ? 'common.loadsOnceOnline' : `nearby.empty.${hint}`)}>
             {!widerSearches && <Skeleton rows={1} />}
-            {widerSearches?.map(({label, count, criteria}) => (
-                <Button
-                    key={label}
-                    variant="secondary"
-                    label={t('filters.gives', {label, count})}
-                    onPress={() => setCriteria(criteria)}
-                />
+            {widerSearches?.map(({label, onPress}) => (
+                <Button key={label} variant="secondary" label={label} onPress={onPress} />
             ))}
+            {otherCount > 0 && (
+                <Button
+                    variant="secondary"
+                    label={t('nearby.others.count', {count: otherCount})}
+                    onPress={() => push('Nearby/Others')}
+                />
+            )}
             {cities.map(city => (
                 <Button
                     key={city.name}

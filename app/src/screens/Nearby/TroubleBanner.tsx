@@ -13,12 +13,12 @@ export function TroubleBanner({list: {listing, staleBecause, query}}: {list: Nea
     if (!listing || !staleBecause) {
         return null;
     }
-    const {date, time, items, total} = listing;
+    const {date, readOn = today, time, items, total} = listing;
     const sentences = [
         t(`nearby.trouble.${staleBecause}`),
-        date === today
-            ? t('nearby.trouble.asOf', {time})
-            : t('nearby.trouble.otherDay', {date: format.date(date), time}),
+        date < today
+            ? t('nearby.trouble.otherDay', {date: format.date(date), time})
+            : t(readOn === today ? 'nearby.trouble.asOf' : 'nearby.trouble.asOfDay', {date: format.date(readOn), time}),
         total !== items.length && t('nearby.trouble.partial'),
     ];
     return (

@@ -1,6 +1,8 @@
 import type {NearbyItem} from '@dailymenu/core/api/nearby';
+import {hashKey} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
-import {reaches, type Listing} from '../../queries/savedMenus';
+import {reachedBy, type Listing} from '../../queries/savedMenus';
+import type {ListSearch} from '../../queries/search';
 
 type Ids = ReadonlySet<string>;
 
@@ -23,12 +25,11 @@ const NONE: Ids = new Set();
 const UNREAD_AFTER_MS = 5 * 60_000;
 
 /** The menus that would push others down, and those that were waiting already. */
-function waitingIn(listing: Listing | undefined, {listing: before, waiting}: Seen): Ids {
+function waitingIn(search: ListSearch, listing: Listing | undefined, {listing: before, waiting}: Seen): Ids {
     const items = listing?.items ?? [];
     const known = new Set(before?.items.map(item => item.menu.id));
-    const held = items.filter(
-        item => waiting.has(item.menu.id) || (before && !known.has(item.menu.id) && reaches(before, item)),
-    );
+    const wasReached = before && reachedBy(before, search);
+    const held = items.filter(item => waiting.has(item.menu.id) || (!known.has(item.menu.id) && wasReached?.(item)));
     // With nothing else to show, there is nothing to push.
     return held.length < items.length ? new Set(held.map(item => item.menu.id)) : NONE;
 }
@@ -37,14 +38,15 @@ function waitingIn(listing: Listing | undefined, {listing: before, waiting}: See
  * Holds back the menus that join a list while it is being read. Those that leave it go at once.
  * `answeredAtMs` is when the server last gave the listing: 0 for one that the device had saved.
  */
-export function useNewMenus(listId: string, listing: Listing | undefined, answeredAtMs: number): NewMenus {
+export function useNewMenus(search: ListSearch, listing: Listing | undefined, answeredAtMs: number): NewMenus {
+    const listId = hashKey([search, listing?.date]);
     const afresh: Seen = {listId, listing, answeredAtMs, waiting: NONE, revealed: NONE};
     const [seen, setSeen] = useState(afresh);
     const [revealing, setRevealing] = useState(false);
     if (seen.listId !== listId || answeredAtMs - seen.answeredAtMs >= UNREAD_AFTER_MS) {
         setSeen(afresh);
     } else if (seen.listing !== listing || seen.answeredAtMs !== answeredAtMs) {
-        setSeen({...seen, listing, answeredAtMs, waiting: waitingIn(listing, seen)});
+        setSeen({...seen, listing, answeredAtMs, waiting: waitingIn(search, listing, seen)});
     } else if (revealing) {
         // Last, so that a pull to refresh also reveals what it has just brought.
         setSeen({...seen, waiting: NONE, revealed: seen.waiting});

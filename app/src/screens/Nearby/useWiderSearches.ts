@@ -1,13 +1,15 @@
 import type {Search} from '@dailymenu/core/api/nearby';
 import {useTranslation} from 'react-i18next';
-import type {Criteria} from '../../queries/search';
+import {onlyDiets, setCriteria, type Criteria} from '../../queries/search';
 import {useSearchCounts} from '../../queries/searchCounts';
 import {useCriteriaLabels, type Group} from './useCriteriaLabels';
+import {useOtherDay} from './useOtherDay';
 
 interface WiderSearch {
+    /** With the number of menus that it gives. */
     label: string;
-    count: number;
-    criteria: Criteria;
+    onPress: () => void;
+    dropsWish?: boolean;
 }
 
 /** The smallest choice above the present one that has menus. */
@@ -24,51 +26,62 @@ export function useWiderSearches(search: Search): WiderSearch[] | undefined {
     const {t} = useTranslation();
     const labels = useCriteriaLabels();
     const {radiusKm, filters} = search;
-    const filtered = useSearchCounts(search);
-    const unfiltered = useSearchCounts({...search, filters: {}});
-    if (!filtered.current || !filtered.counts || !unfiltered.current || !unfiltered.counts) {
+    const diets = onlyDiets(filters);
+    const answers = [
+        useSearchCounts(search),
+        useSearchCounts({...search, filters: diets}),
+        useSearchCounts({...search, filters: {}}),
+    ];
+    const [filtered, dietsAlone, unfiltered] = answers.map(({counts, current}) => (current ? counts : undefined));
+    const otherDay = useOtherDay(search, filtered?.days);
+    if (!filtered || !dietsAlone || !unfiltered) {
         return undefined;
     }
+
+    const offer = (label: string, count: number, changes: Partial<Criteria>): WiderSearch => ({
+        label: t('filters.gives', {label, count}),
+        onPress: () => setCriteria({radiusKm, filters, ...changes}),
+        dropsWish: changes.filters && changes.filters.text !== filters.text,
+    });
     const set = labels.setIn(filters);
     const namesIn = (group: Group): string =>
         set.flatMap(filter => (filter.group === group ? filter.label : [])).join(', ');
-    const limitless: Partial<Record<Group, string>> = {
+    const withoutLabels: Partial<Record<Group, string>> = {
         maxPrice: t('nearby.widerSearch.anyPrice'),
         readyWithin: t('nearby.widerSearch.anyTime'),
+        diets: t('nearby.widerSearch.anyDiet'),
     };
 
     const oneChange = [
-        ...nextUp(filtered.counts.radiusKm, radiusKm).map(({choice, count}) => ({
-            label: t('nearby.widerSearch.widen', {radius: labels.radius(choice)}),
-            count,
-            criteria: {radiusKm: choice, filters},
-        })),
-        ...nextUp(filtered.counts.maxPrice, filters.maxPrice ?? Infinity).map(({choice, count}) => ({
-            label: t('filters.upTo', {price: labels.euros(choice)}),
-            count,
-            criteria: {radiusKm, filters: {...filters, maxPrice: choice}},
-        })),
-        ...(Object.entries(filtered.counts.without) as [Group, number][]).map(([group, count]) => ({
-            label: limitless[group] ?? t('nearby.widerSearch.without', {names: namesIn(group)}),
-            count,
-            criteria: {radiusKm, filters: {...filters, [group]: undefined}},
-        })),
+        ...nextUp(filtered.radiusKm, radiusKm).map(({choice, count}) =>
+            offer(t('nearby.widerSearch.widen', {radius: labels.radius(choice)}), count, {radiusKm: choice}),
+        ),
+        ...nextUp(filtered.maxPrice, filters.maxPrice ?? Infinity).map(({choice, count}) =>
+            offer(t('filters.upTo', {price: labels.euros(choice)}), count, {filters: {...filters, maxPrice: choice}}),
+        ),
+        ...(Object.entries(filtered.without) as [Group, number][]).map(([group, count]) =>
+            offer(withoutLabels[group] ?? t('nearby.widerSearch.without', {names: namesIn(group)}), count, {
+                filters: {...filters, [group]: undefined},
+            }),
+        ),
     ];
-    if (oneChange.length > 0) {
-        return oneChange;
+    const keepingDiets =
+        diets.diets && dietsAlone.total > 0
+            ? [offer(t('nearby.widerSearch.onlyDiets'), dietsAlone.total, {filters: diets})]
+            : [];
+    const noFilter =
+        unfiltered.total > 0
+            ? [offer(t('nearby.widerSearch.noFilter'), unfiltered.total, {filters: {}})]
+            : nextUp(unfiltered.radiusKm, radiusKm).map(({choice, count}) =>
+                  offer(t('nearby.widerSearch.widenNoFilter', {radius: labels.radius(choice)}), count, {
+                      radiusKm: choice,
+                      filters: {},
+                  }),
+              );
+    const sameDay = [oneChange, keepingDiets].find(ways => ways.length > 0) ?? noFilter;
+    if (!otherDay) {
+        return sameDay;
     }
-    if (unfiltered.counts.total > 0) {
-        return [
-            {
-                label: t('nearby.widerSearch.noFilter'),
-                count: unfiltered.counts.total,
-                criteria: {radiusKm, filters: {}},
-            },
-        ];
-    }
-    return nextUp(unfiltered.counts.radiusKm, radiusKm).map(({choice, count}) => ({
-        label: t('nearby.widerSearch.widenNoFilter', {radius: labels.radius(choice)}),
-        count,
-        criteria: {radiusKm: choice, filters: {}},
-    }));
+    // With nothing posted, another day is the likeliest way out.
+    return unfiltered.total === 0 ? [otherDay, ...sameDay] : [...sameDay, otherDay];
 }

@@ -1,5 +1,5 @@
 import type {Pin, Search} from '@dailymenu/core/api/nearby';
-import {distanceM, radiusInMetres, type Position} from '@dailymenu/core/distance';
+import {distanceM, radiusInMetres} from '@dailymenu/core/distance';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
@@ -9,25 +9,29 @@ import {MapCanvas} from '../../../components/maps/MapCanvas';
 import {centreMarker} from '../../../components/maps/markers';
 import type {MapMarker} from '../../../components/maps/types';
 import {useFormat} from '../../../components/useFormat';
+import type {PinInView} from '../../../queries/pinMenus';
 import {usePins} from '../../../queries/pins';
 import type {Listing} from '../../../queries/savedMenus';
-import {centreOnPlace} from '../../../services/location';
-import {areaAround, scaled, type Area, type Viewport} from '../../../services/mapArea';
+import {scaled, type Viewport} from '../../../services/mapArea';
 import {RADIUS, TARGET, useColors} from '../../../styles/theme';
 import {NoPins} from './NoPins';
 import {PinCards} from './PinCards';
 import {PinsBanner} from './PinsBanner';
 import {PricePin} from './PricePin';
 import {ringLabels, ringsAround} from './rings';
+import {useCamera} from './useCamera';
 
 /** The share of the radius by which the map must have moved for a search there to be another search. */
 const MOVED = 0.2;
 
-const circleOf = ({lat, lon, radiusKm}: Search): string => [lat, lon, radiusKm].join();
-const wholeCircle = (search: Search): Area => areaAround(search, radiusInMetres(search.radiusKm) * 1.08);
+interface Props {
+    search: Search;
+    /** The list, if it is of the searched day. */
+    listing: Listing | undefined;
+}
 
 /** The whole matching set as price pins. Mount it only where `canShowMap()`. */
-export function NearbyMap({search, listing}: {search: Search; listing: Listing | undefined}): ReactNode {
+export function NearbyMap({search, listing}: Props): ReactNode {
     const {t} = useTranslation();
     const format = useFormat();
     const {primary} = useColors();
@@ -35,32 +39,24 @@ export function NearbyMap({search, listing}: {search: Search; listing: Listing |
     const [viewport, setViewport] = useState<Viewport>();
     const pins = usePins(search, viewport, listing);
 
-    // The map returns to the whole circle when that changes, except through "Search here".
-    const [camera, setCamera] = useState(() => ({circle: circleOf(search), area: wholeCircle(search)}));
-    const show = (area: Area): void => setCamera({circle: circleOf(search), area});
-    if (camera.circle !== circleOf(search)) {
-        show(wholeCircle(search));
-    }
-    const searchAt = ({lat, lon}: Position): void => {
-        setCamera({...camera, circle: circleOf({...search, lat, lon})});
-        centreOnPlace({lat, lon, name: null});
-    };
+    const camera = useCamera(search, pins.extent);
 
-    const [choice, setChoice] = useState<{search: Search; pin: Pin}>();
-    const chosen = choice?.search === search ? choice.pin : undefined;
+    const [choice, setChoice] = useState<PinInView & {search: Search}>();
+    const chosen = choice?.search === search ? choice : undefined;
     const close = (): void => setChoice(undefined);
 
-    const press = (pin: Pin, view: Viewport): void => {
-        if (pin.expansionZoom === null) {
-            setChoice({search, pin});
-        } else {
+    const zoomOn = ({lat, lon, expansionZoom}: Pin): (() => void) | undefined => {
+        if (!viewport || expansionZoom === null) {
+            return undefined;
+        }
+        return () => {
             close();
             // Half a level more, since fitting an area can round the zoom down.
-            show(scaled({...view, lat: pin.lat, lon: pin.lon}, 2 ** (view.zoom - pin.expansionZoom - 0.5)));
-        }
+            camera.show(scaled({...viewport, lat, lon}, 2 ** (viewport.zoom - expansionZoom - 0.5)));
+        };
     };
     const toMarker = (pin: Pin): MapMarker => {
-        const selected = pin.restaurantIds.some(id => chosen?.restaurantIds.includes(id));
+        const selected = pin.lat === chosen?.pin.lat && pin.lon === chosen.pin.lon;
         return {
             id: `${pin.lat},${pin.lon}`,
             lat: pin.lat,
@@ -69,21 +65,21 @@ export function NearbyMap({search, listing}: {search: Search; listing: Listing |
             view: <PricePin pin={pin} selected={selected} />,
             button: {
                 label: t('map.pin', {count: pin.count, price: format.price(pin.price)}),
-                onPress: () => viewport && press(pin, viewport),
+                onPress: () => setChoice({search, pin, view: pins.view}),
             },
         };
     };
 
     const {items} = pins;
     const rings = ringsAround(search, radiusM);
-    const isAway = viewport && distanceM(viewport, search) > radiusM * MOVED;
+    const isAway = viewport && [search, camera.fitted].every(home => distanceM(viewport, home) > radiusM * MOVED);
     return (
         <View style={styles.fill}>
             <View style={styles.fill}>
                 <MapCanvas
                     label={t('map.ofMenus')}
                     area={camera.area}
-                    focus={chosen}
+                    focus={chosen?.pin}
                     rings={rings}
                     markers={[
                         ...(viewport ? ringLabels(rings, [search, ...items], viewport) : []),
@@ -103,18 +99,27 @@ export function NearbyMap({search, listing}: {search: Search; listing: Listing |
                         <Button
                             icon="magnifying-glass"
                             label={t('map.searchHere')}
-                            onPress={() => searchAt(viewport)}
+                            onPress={() => camera.searchAt(viewport)}
                             style={styles.pill}
                         />
                     )}
-                    <MapButton icon="crosshairs" label={t('map.recentre')} onPress={() => show(wholeCircle(search))} />
+                    <MapButton icon="crosshairs" label={t('map.recentre')} onPress={() => camera.show(camera.fitted)} />
                 </View>
                 {/* Over the map: a banner that resized it would ask for other pins, and so remove itself. */}
                 <View style={styles.banner}>
                     <PinsBanner pins={pins} />
                 </View>
             </View>
-            {chosen && <PinCards restaurantIds={chosen.restaurantIds} search={search} onClose={close} />}
+            {chosen && (
+                <PinCards
+                    key={`${chosen.pin.lat},${chosen.pin.lon}`}
+                    search={search}
+                    chosen={chosen}
+                    listed={listing?.items}
+                    onZoom={zoomOn(chosen.pin)}
+                    onClose={close}
+                />
+            )}
             {pins.noneMatches && <NoPins search={search} />}
         </View>
     );

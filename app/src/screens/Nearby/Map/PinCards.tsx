@@ -1,5 +1,4 @@
-import type {Search} from '@dailymenu/core/api/nearby';
-import {distanceM, walkMinutes} from '@dailymenu/core/distance';
+import type {NearbyItem, Search} from '@dailymenu/core/api/nearby';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -9,57 +8,55 @@ import {QueryState} from '../../../components/QueryState';
 import {Row} from '../../../components/Row';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
-import {useNavigation} from '../../../navigation/useNavigation';
-import {useRestaurant} from '../../../queries/restaurant';
+import {idOf} from '../../../queries/answers';
+import {usePinMenus, type PinInView} from '../../../queries/pinMenus';
+import {useCorrectedFilters} from '../../../queries/search';
 import {GUTTER, makeStyles} from '../../../styles/theme';
-
-function PinCard({id, search}: {id: string; search: Search}): ReactNode {
-    const {t} = useTranslation();
-    const {push} = useNavigation();
-    const open = (): void => push('Restaurant/Detail', {id});
-    const query = useRestaurant(id);
-    // A list may have shown the restaurant without saying what its menu is.
-    const data = query.data && query.data.menu === undefined ? undefined : query.data;
-    return (
-        <QueryState query={{...query, data}} skeleton={<Skeleton rows={2} />}>
-            {known => {
-                if (!known?.menu) {
-                    return <Row title={t('map.menuGone')} />;
-                }
-                const {restaurant, menu} = known;
-                const metres = distanceM(search, restaurant);
-                const item = {restaurant, menu, distanceM: metres, walkMinutes: walkMinutes(metres)};
-                return <MenuCard item={item} filters={search.filters} onOpen={open} />;
-            }}
-        </QueryState>
-    );
-}
+import {useOpenRestaurant} from '../useOpenRestaurant';
 
 interface Props {
-    restaurantIds: string[];
     search: Search;
+    chosen: PinInView;
+    listed: NearbyItem[] | undefined;
+    /** Given for a cluster that a closer view splits. */
+    onZoom?: () => void;
     onClose: () => void;
 }
 
-/** The card of a pin, or the cards of restaurants that share one spot. */
-export function PinCards({restaurantIds, search, onClose}: Props): ReactNode {
+/** The menus that a pin stands for. */
+export function PinCards({search, chosen, listed, onZoom, onClose}: Props): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
+    const open = useOpenRestaurant(search.date);
+    const {query, menus} = usePinMenus(search, chosen, listed);
+    const filters = useCorrectedFilters(search.filters, menus?.correctedText);
     return (
         <View style={styles.sheet}>
             <View style={styles.head}>
                 <Text role="status" variant="caption" color="muted" style={styles.title}>
-                    {t('map.menusHere', {count: restaurantIds.length})}
+                    {t('map.menusHere', {count: menus?.total ?? chosen.pin.count})}
                 </Text>
+                {onZoom && (
+                    <IconButton icon="magnifying-glass-plus" size={16} label={t('map.zoomHere')} onPress={onZoom} />
+                )}
                 <IconButton icon="xmark" size={16} color="muted" label={t('map.close')} onPress={onClose} />
             </View>
-            <FlatList
-                data={restaurantIds}
-                initialNumToRender={3}
-                windowSize={3}
-                keyExtractor={id => id}
-                renderItem={({item}) => <PinCard id={item} search={search} />}
-            />
+            <QueryState query={{...query, data: menus}} skeleton={<Skeleton rows={2} />}>
+                {({items}) => (
+                    <FlatList
+                        data={items}
+                        initialNumToRender={3}
+                        windowSize={3}
+                        keyExtractor={idOf}
+                        renderItem={({item}) => (
+                            <MenuCard item={item} filters={filters} lowestPriceFirst onOpen={open} />
+                        )}
+                        onEndReached={() => query.hasNextPage && query.fetchNextPage({cancelRefetch: false})}
+                        ListEmptyComponent={<Row title={t('map.menuGone')} />}
+                        ListFooterComponent={query.isFetchingNextPage ? <Skeleton rows={1} /> : null}
+                    />
+                )}
+            </QueryState>
         </View>
     );
 }
@@ -71,8 +68,8 @@ const useStyles = makeStyles(({colors}) => ({
         alignItems: 'center',
         paddingLeft: GUTTER,
         paddingRight: 4,
-        marginBottom: -12,
-        zIndex: 1,
+        borderBottomWidth: StyleSheet.hairlineWidth,
+        borderColor: colors.divider,
     },
     title: {flex: 1, fontWeight: '600'},
 }));

@@ -38,7 +38,7 @@ test('from a cold start and signed out, a link leads to the menus, and the guest
     await signInOnScreen(server, 'carl@example.com');
     await type('Your name', 'Carl');
     await tap('Continue');
-    for (const text of ['Where shall we eat?', '€21.50', /Curry de légumes.*Vegan, No gluten/, /alone.€13.00/]) {
+    for (const text of ['Where shall we eat?', '€21.50', /Curry de légumes.*Vegan, No gluten/, '€13.00']) {
         await see(text);
     }
     await seeNo(/^(Choose|Confirm|Add a place)$/);

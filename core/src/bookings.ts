@@ -30,9 +30,17 @@ export function slotAt(now: Date): Slot {
     return {date: parisDate(now), time: parisTime(now)};
 }
 
-export function isComing({date, time}: Slot, now: Date): boolean {
-    const present = slotAt(now);
+function isAfter({date, time}: Slot, present: Slot): boolean {
     return date === present.date ? time > present.time : date > present.date;
+}
+
+export function isComing(slot: Slot, now: Date): boolean {
+    return isAfter(slot, slotAt(now));
+}
+
+export function isBookingDate(date: string, now: Date): boolean {
+    const today = parisDate(now);
+    return date >= today && date <= addDays(today, BOOKING_DAYS_AHEAD);
 }
 
 /** Today and the 14 days after it. */
@@ -43,13 +51,14 @@ export function bookingDates(now: Date): string[] {
 
 /** The times that can still be asked for on that date. */
 export function bookingSlots({lunchOpen, lunchClose}: LunchHours, date: string, now: Date): string[] {
-    if (!bookingDates(now).includes(date)) {
+    if (!isBookingDate(date, now)) {
         return [];
     }
     const opening = minutesOfDay(lunchOpen);
     const length = Math.ceil((minutesOfDay(lunchClose) - opening) / SLOT_MINUTES);
     const times = Array.from({length}, (_, index) => timeOfDay(opening + index * SLOT_MINUTES));
-    return times.filter(time => isComing({date, time}, now));
+    const present = slotAt(now);
+    return times.filter(time => isAfter({date, time}, present));
 }
 
 /** Nobody would answer at an unclaimed restaurant. */

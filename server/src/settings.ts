@@ -12,6 +12,7 @@ const environmentSchema = z.object({
     DATA_DIR: z.string().default('dailymenu-data'),
     DATABASE_URL: z.url({protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address'}).optional(),
     DATABASE_MAX_GB: z.coerce.number('must be a number, such as 50').positive('must be over 0').optional(),
+    MAX_WAITING_WRITES: z.coerce.number('must be a number, such as 400').positive('must be over 0').default(400),
     PUBLIC_URL: z
         .url({protocol: /^https?$/, abort: true, error: 'must be an http:// or https:// address'})
         .transform(url => new URL(url))

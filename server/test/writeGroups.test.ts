@@ -7,7 +7,7 @@ import {planLunch} from './support/lunches';
 import {onPostgres} from './support/storage';
 import {useServer} from './support/useServer';
 
-const server = useServer();
+const server = useServer({env: {MAX_WAITING_WRITES: '400'}});
 
 const column = async sql => (await server.database.read(db => db.rows<any>(sql))).map(row => Object.values(row)[0]);
 

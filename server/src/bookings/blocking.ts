@@ -10,7 +10,8 @@ import {AWAITING_ANSWER, bookingsOf, MANAGED} from './queries';
 import {BlockedDiners, type BookingRow} from './tables';
 
 export async function assertNotBlocked(db: Reader, userId: string, {ownerId}: RestaurantRow): Promise<void> {
-    if (ownerId && (await db.existsBy(BlockedDiners, {managerId: ownerId, userId}))) {
+    const sql = 'SELECT 1 FROM blocked_diners WHERE "managerId" = :ownerId AND "userId" = :userId';
+    if (ownerId && (await db.rows(sql, {ownerId, userId})).length > 0) {
         throw new Refusal(403, 'bookingMessages.dinerBlocked');
     }
 }

@@ -1,8 +1,8 @@
 import type {BookingInput} from '@dailymenu/core/api/bookings';
 import {
     BOOKING_DAYS_AHEAD,
-    bookingDates,
     bookingSlots,
+    isBookingDate,
     isComing,
     isHeld,
     takesBookings,
@@ -14,6 +14,8 @@ import {Users} from '../accounts/tables';
 import {userOf} from '../accounts/users';
 import {DAY_MS, timestampBefore} from '../clock';
 import type {Reader, Writer} from '../database/access';
+import {bulkInsert} from '../database/bulkInsert';
+import {readById} from '../database/byId';
 import {readSelection} from '../database/paging';
 import type {Caller} from '../http/caller';
 import {Refusal} from '../refusal';
@@ -36,15 +38,15 @@ type NewBooking = BookingRow & {userId: string};
 
 /** Such an owner could not answer a request. */
 async function ownerHasLeftRole(db: Reader, restaurant: RestaurantRow): Promise<boolean> {
-    const {ownerId} = restaurant;
-    return ownerId !== null && !manages(await db.findOneByOrFail(Users, {id: ownerId}), restaurant);
+    const owner = restaurant.ownerId ? await readById(db, Users, restaurant.ownerId) : undefined;
+    return owner !== undefined && !manages(owner, restaurant);
 }
 
 async function assertBookable(db: Reader, restaurant: RestaurantRow, {date, time}: BookingInput): Promise<void> {
     if (!takesBookings(restaurant) || (await ownerHasLeftRole(db, restaurant))) {
         throw new Refusal(409, 'bookingMessages.notBookable');
     }
-    if (!bookingDates(db.now).includes(date)) {
+    if (!isBookingDate(date, db.now)) {
         throw new Refusal(422, 'bookingMessages.dateNotBookable', {field: 'date', values: {days: BOOKING_DAYS_AHEAD}});
     }
     await assertServesLunch(db, restaurant, date);
@@ -80,17 +82,22 @@ async function tableToReplace(db: Writer, userId: string, input: BookingInput): 
     return table;
 }
 
-async function assertNotHeldAlready(db: Reader, booking: NewBooking): Promise<void> {
-    const {userId, restaurantId, date, time, partySize, note, replacesId} = booking;
-    const tables = await db.findBy(Bookings, {userId, restaurantId, date, time, status: 'accepted'});
+/** The diner's other bookings at that restaurant on that day. */
+function readSameDay(db: Reader, {userId, restaurantId, date}: NewBooking): Promise<BookingRow[]> {
+    const where = `${MADE} AND "restaurantId" = :restaurantId AND date = :date`;
+    return readSelection(db, {table: Bookings, where, parameters: {userId, restaurantId, date}});
+}
+
+function assertNotHeldAlready(sameDay: BookingRow[], {time, partySize, note, replacesId}: NewBooking): void {
+    const tables = sameDay.filter(other => other.status === 'accepted' && other.time === time);
     if (tables.some(table => table.id !== replacesId || (table.partySize === partySize && table.note === note))) {
         throw new Refusal(409, 'bookingMessages.alreadyBooked');
     }
 }
 
 /** A request that was not confirmed can no longer be cancelled, so it must not bar a later slot of its day. */
-async function supersedeUnansweredRequest(db: Writer, {userId, restaurantId, date}: NewBooking): Promise<void> {
-    const pending = await db.findOneBy(Bookings, {userId, restaurantId, date, status: 'pending', superseded: false});
+async function supersedeUnansweredRequest(db: Writer, sameDay: BookingRow[]): Promise<void> {
+    const pending = sameDay.find(other => other.status === 'pending' && !other.superseded);
     if (!pending) {
         return;
     }
@@ -120,9 +127,10 @@ export async function requestBooking(
         superseded: false,
         createdAt: db.now.toISOString(),
     };
-    await supersedeUnansweredRequest(db, booking);
-    await assertNotHeldAlready(db, booking);
-    await db.insert(Bookings, booking);
+    const sameDay = await readSameDay(db, booking);
+    await supersedeUnansweredRequest(db, sameDay);
+    assertNotHeldAlready(sameDay, booking);
+    await bulkInsert(db, Bookings, [booking]);
     if (RATE_LIMITS === 'on') {
         await assertWithinCaps(db, booking);
     }

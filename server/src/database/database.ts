@@ -1,12 +1,12 @@
 import {parisDate} from '@dailymenu/core/parisTime';
-import {Mutex} from 'async-mutex';
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import type {DataSource, EntityManager, EntitySchema, QueryRunner} from 'typeorm';
+import type {EntityManager, EntitySchema, QueryRunner} from 'typeorm';
 import {MINUTE_MS, oncePer, type Clock} from '../clock';
 import type {Reader} from './access';
 import {ChangeFeed, recordChanges} from './changeFeed';
-import {createDataSource, describeLocation, type DatabaseLocation} from './dataSource';
+import {openConnections, type Connections} from './connections';
+import {describeLocation, type DatabaseLocation} from './dataSource';
 import {postgres, sqlite, type Engine} from './engines';
 import {DatabaseUnavailable, faultCode} from './faults';
 import {Journal} from './journal';
@@ -56,7 +56,6 @@ function commitOrRollBack<Result>(runner: QueryRunner, work: () => Promise<Resul
  */
 export class Database {
     readonly changes = new ChangeFeed(this);
-    private readonly turn = new Mutex();
     private readonly writes: WriteQueue;
     private journal: Journal | undefined;
     private mayRefuseWrites = false;
@@ -65,12 +64,12 @@ export class Database {
     private constructor(
         /** Each comes after those that it refers to. */
         readonly tables: EntitySchema[],
-        private readonly source: DataSource,
+        private readonly connections: {reading: Connections; writing: Connections},
         private readonly engine: Engine,
         private readonly clock: Clock,
         private readonly patienceMs: number,
     ) {
-        this.writes = new WriteQueue(writes => this.commitGroup(writes), engine.groupMs);
+        this.writes = new WriteQueue(writes => this.commitGroup(writes), engine === sqlite);
     }
 
     static async open(
@@ -86,9 +85,9 @@ export class Database {
                 `There is no database of dailymenu here (${describeLocation(location)}): check ${settings}`,
             );
         }
-        const source = await createDataSource(location, tables, options.sqliteCacheMb).initialize();
+        const connections = await openConnections(location, tables, options.sqliteCacheMb);
         const patienceMs = options.patient ? ENDLESS : SERVER_PATIENCE_MS;
-        const database = new Database(tables, source, 'url' in location ? postgres : sqlite, clock, patienceMs);
+        const database = new Database(tables, connections, 'url' in location ? postgres : sqlite, clock, patienceMs);
         try {
             if (applied < migrations.length) {
                 await database.transact(ENDLESS, async runner => {
@@ -97,7 +96,7 @@ export class Database {
                 });
             }
             await database.changes.skipToEnd();
-            database.journal = 'file' in location ? await Journal.open(source) : undefined;
+            database.journal = 'file' in location ? await Journal.open(connections.writing.source) : undefined;
             return database;
         } catch (error) {
             await database.close();
@@ -120,8 +119,8 @@ export class Database {
     }
 
     /** So many writes are waiting that one more had better be turned away. */
-    get isOverloaded(): boolean {
-        return this.writes.isTooLong;
+    isOverloaded(maxWaiting: number): boolean {
+        return this.writes.isFull(maxWaiting);
     }
 
     /** All or nothing. By the time that it resolves, it is on the disk and this process has applied its changes. */
@@ -142,19 +141,16 @@ export class Database {
 
     async close(): Promise<void> {
         await this.writes.emptied();
-        await this.turn.runExclusive(async () => {
-            await this.journal?.close();
-            await this.source.destroy();
-        });
+        await this.journal?.close();
+        await this.connections.reading.close();
+        await this.connections.writing.close();
     }
 
     private reading<Result>(work: Work<QueryRunner, Result>): Promise<Result> {
-        const run = (): Promise<Result> => this.connected(this.patienceMs, work);
-        // SQLite has one connection, where a read would see a write's uncommitted rows.
-        return this.engine === sqlite ? this.turn.runExclusive(run) : run();
+        return this.connections.reading.use(runner => this.watched(runner, this.patienceMs, work));
     }
 
-    private async commitGroup(writes: Iterable<Write>): Promise<CommittedGroup> {
+    private async commitGroup(writes: AsyncIterable<Write>): Promise<CommittedGroup> {
         const {outcomes, hasChanges} = await this.transact(this.patienceMs, runner =>
             runGroup(writes, {
                 open: () => this.equip(runner),
@@ -179,7 +175,7 @@ export class Database {
             return hasBegun && {result: await commitOrRollBack(runner, () => work(runner))};
         };
         do {
-            const committed = await this.turn.runExclusive(() => this.connected(patienceMs, attempt));
+            const committed = await this.connections.writing.use(runner => this.watched(runner, patienceMs, attempt));
             if (committed) {
                 return committed.result;
             }
@@ -189,8 +185,11 @@ export class Database {
         throw new DatabaseUnavailable({code: 'SQLITE_BUSY', message: 'another process keeps it locked'});
     }
 
-    private async connected<Result>(patienceMs: number, work: Work<QueryRunner, Result>): Promise<Result> {
-        const runner = this.source.createQueryRunner();
+    private async watched<Result>(
+        runner: QueryRunner,
+        patienceMs: number,
+        work: Work<QueryRunner, Result>,
+    ): Promise<Result> {
         let stopWatching: (() => void) | undefined;
         try {
             stopWatching = await this.engine.watch(runner, patienceMs);
@@ -203,19 +202,18 @@ export class Database {
             throw error;
         } finally {
             stopWatching?.();
-            await runner.release();
         }
     }
 
     private equip(runner: QueryRunner): EntityManager & Reader {
         const now = this.clock();
-        return Object.assign(this.source.createEntityManager(runner), {
+        return Object.assign(runner.dataSource.createEntityManager(runner), {
             now,
             today: this.dateAt(now),
             rows: async <Row>(sql: string, parameters = {}, table?: EntitySchema<Row>): Promise<Row[]> => {
-                const [text, values] = this.source.driver.escapeQueryWithParameters(sql, parameters);
-                const {records} = await runner.query(text, values, true);
-                return table ? decodeRows(table, records) : records;
+                const [text, values] = runner.dataSource.driver.escapeQueryWithParameters(sql, parameters);
+                const records = await this.engine.query(runner, text, values);
+                return table ? decodeRows(table, records) : (records as Row[]);
             },
         });
     }

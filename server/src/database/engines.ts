@@ -1,16 +1,16 @@
 import type {Socket} from 'node:net';
 import type {Client} from 'pg';
-import type {QueryRunner} from 'typeorm';
+import {QueryFailedError, type QueryRunner} from 'typeorm';
 import {faultCode} from './faults';
 
 /** What the two databases do differently. A patience of 0 ms has no end. */
 export interface Engine {
-    /** For how long a transaction takes on further writes. */
-    groupMs: number;
     /** Breaks the runner's connection if it stays silent for that long. Gives the function that stops watching. */
     watch(runner: QueryRunner, patienceMs: number): Promise<() => void>;
     /** Begins a transaction in which no other process writes. False if one is writing, and this cannot wait for it. */
     beginWrite(runner: QueryRunner, patienceMs: number): Promise<boolean>;
+    /** Runs a statement, which stays prepared for the next time, and gives its rows. */
+    query(runner: QueryRunner, text: string, values: unknown[]): Promise<Record<string, unknown>[]>;
     /** Runs statements that have no parameters, in as few round trips as it can. */
     runAll(runner: QueryRunner, statements: string[]): Promise<unknown>;
     /** Begins a transaction that sees one moment, and holds nobody up. */
@@ -21,9 +21,6 @@ export const SQLITE_BUSY_TIMEOUT_MS = 10_000;
 const POSTGRES_WRITE_LOCK = 12_001_400;
 
 export const sqlite: Engine = {
-    // Its statements run on the thread that answers requests.
-    groupMs: 5,
-
     watch: async () => () => undefined,
 
     // SQLite's own waiting blocks the thread, and with it every answer.
@@ -42,6 +39,8 @@ export const sqlite: Engine = {
         }
     },
 
+    query: async (runner, text, values) => (await runner.query(text, values, true)).records,
+
     async runAll(runner, statements) {
         for (const statement of statements) {
             await runner.query(statement);
@@ -51,9 +50,19 @@ export const sqlite: Engine = {
     beginSnapshot: runner => runner.query('BEGIN'),
 };
 
-export const postgres: Engine = {
-    groupMs: 25,
+/** Each connection keeps what it has prepared. Long lists make many texts, which seldom come again. */
+const PREPARED = {statements: 300, valuesEach: 16};
+const statementNames = new Map<string, string>();
 
+function statementName(text: string, values: unknown[]): string | undefined {
+    const isWorthIt = values.length > 0 && values.length <= PREPARED.valuesEach;
+    if (isWorthIt && !statementNames.has(text) && statementNames.size < PREPARED.statements) {
+        statementNames.set(text, `dailymenu_${statementNames.size}`);
+    }
+    return statementNames.get(text);
+}
+
+export const postgres: Engine = {
     // A cut cable sends no error, and pg's query_timeout would hand the dead connection back to the pool.
     async watch(runner, patienceMs) {
         const client: Client = await runner.connect();
@@ -72,6 +81,16 @@ export const postgres: Engine = {
              SELECT pg_advisory_xact_lock(${POSTGRES_WRITE_LOCK})`,
         );
         return true;
+    },
+
+    // TypeORM names no statement, so PostgreSQL would plan each anew, which takes longer than running it.
+    async query(runner, text, values) {
+        const client: Client = await runner.connect();
+        try {
+            return (await client.query({name: statementName(text, values), text, values})).rows;
+        } catch (error) {
+            throw new QueryFailedError(text, values, error as Error);
+        }
     },
 
     runAll: (runner, statements) => runner.query(statements.join('; ')),

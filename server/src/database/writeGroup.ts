@@ -14,12 +14,12 @@ interface Transaction {
  * alone. If it is the first, or if the database is at fault, this throws, and the caller rolls everything back.
  */
 export async function runGroup(
-    writes: Iterable<Write>,
+    writes: AsyncIterable<Write>,
     transaction: Transaction,
 ): Promise<{outcomes: PromiseSettledResult<unknown>[]; hasChanges: boolean}> {
     const outcomes: PromiseSettledResult<unknown>[] = [];
     const kept: Change[][] = [];
-    for (const write of writes) {
+    for await (const write of writes) {
         const isFirst = outcomes.length === 0;
         if (outcomes.length === 1) {
             await transaction.run('SAVEPOINT so_far');

@@ -19,11 +19,13 @@ interface Waiting {
 
 /** Each takes a savepoint, and PostgreSQL slows every reader of a transaction that has over 64. */
 const MAX_GROUP_SIZE = 60;
-/** A queue is too long at `max` writes, or at `few` once the first has waited that long. */
-const BACKLOG = {max: 400, few: 100, waitMs: 400};
-const PAUSE = {turns: 16, maxMs: 10};
+/** A group takes no further write once it has lasted this long. */
+const GROUP_MS = 50;
+/** A queue whose first write has waited this long is full at a share of its limit. */
+const SLOW = {waitMs: 400, share: 0.25};
+const PAUSE = {turns: 8, maxMs: 2, everyMs: 2};
 
-/** Lets requests be read and answered between two groups. Node accepts one new connection a turn, hence several. */
+/** Lets requests be read and answered. Node accepts one new connection a turn, hence several. */
 async function pause(): Promise<void> {
     const end = performance.now() + PAUSE.maxMs;
     for (let turn = 0; turn < PAUSE.turns && performance.now() < end; turn++) {
@@ -41,15 +43,15 @@ export class WriteQueue {
     private running: Promise<void> | undefined;
 
     constructor(
-        private readonly commit: (writes: Iterable<Write>) => Promise<CommittedGroup>,
-        /** A group takes no further write once it has lasted this long. */
-        private readonly groupMs: number,
+        private readonly commit: (writes: AsyncIterable<Write>) => Promise<CommittedGroup>,
+        /** As with SQLite, whose statements run on the thread that answers requests. */
+        private readonly blocksThread: boolean,
     ) {}
 
-    get isTooLong(): boolean {
+    isFull(limit: number): boolean {
         const {length, 0: first} = this.waiting;
         const waitedMs = first ? performance.now() - first.since : 0;
-        return length >= (waitedMs > BACKLOG.waitMs ? BACKLOG.few : BACKLOG.max);
+        return length >= limit * (waitedMs > SLOW.waitMs ? SLOW.share : 1);
     }
 
     async add<Result>(write: Write<Result>): Promise<Result> {
@@ -86,12 +88,17 @@ export class WriteQueue {
         this.running = undefined;
     }
 
-    private *takeInto(group: Waiting[]): Generator<Write> {
-        const end = performance.now() + this.groupMs;
+    private async *takeInto(group: Waiting[]): AsyncGenerator<Write> {
+        const start = performance.now();
+        let busySince = start;
         do {
             const next = this.waiting.shift() as Waiting;
             group.push(next);
             yield next.write;
-        } while (this.waiting.length > 0 && group.length < MAX_GROUP_SIZE && performance.now() < end);
+            if (this.blocksThread && this.waiting.length > 0 && performance.now() - busySince > PAUSE.everyMs) {
+                await pause();
+                busySince = performance.now();
+            }
+        } while (this.waiting.length > 0 && group.length < MAX_GROUP_SIZE && performance.now() - start < GROUP_MS);
     }
 }

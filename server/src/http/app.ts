@@ -22,7 +22,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 /** A server with all that stands before and after a route, and no route yet. */
 export async function buildApp(context: Context, tokens: TokenChecker): Promise<FastifyInstance> {
-    const {settings, clock, print, database} = context;
+    const {settings, clock, print} = context;
     const app = Fastify({
         ...ODD_REQUEST_OPTIONS,
         logger: discreetLogger(print),
@@ -69,6 +69,6 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
     if (settings.RATE_LIMITS === 'on') {
         app.addHook('preValidation', paceCallers());
     }
-    addIdempotentWrites(app, database);
+    addIdempotentWrites(app, context);
     return app;
 }

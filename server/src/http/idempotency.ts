@@ -1,5 +1,6 @@
 import type {FastifyInstance, FastifyRequest, RouteShorthandOptions} from 'fastify';
 import {z} from 'zod';
+import type {Context} from '../context';
 import type {Writer} from '../database/access';
 import type {Database} from '../database/database';
 import {decryptReceipt, deleteReceipt, readReceipts, saveReceipt} from '../database/receipts';
@@ -52,9 +53,9 @@ function identify(request: FastifyRequest, upload?: string): {id: string; text: 
     };
 }
 
-function writeOnce(database: Database, request: FastifyRequest): Write {
+function writeOnce({database, settings}: Context, request: FastifyRequest): Write {
     return async <Result>(work: (db: Writer) => Promise<Result>, options: WriteOptions<Result> = {}) => {
-        if (database.isOverloaded) {
+        if (database.isOverloaded(settings.MAX_WAITING_WRITES)) {
             throw new Refusal(503, 'refusals.busy', {retryAfterSeconds: 1});
         }
         const keylessId = request.caller && receiptIdOf(request.caller.userId);
@@ -90,10 +91,10 @@ function writeOnce(database: Database, request: FastifyRequest): Write {
 }
 
 /** Gives each request its `write`, by which it is safe to send again. */
-export function addIdempotentWrites(app: FastifyInstance, database: Database): void {
+export function addIdempotentWrites(app: FastifyInstance, context: Context): void {
     app.decorateRequest('write', {
         getter() {
-            return writeOnce(database, this);
+            return writeOnce(context, this);
         },
     });
 }

@@ -1,6 +1,6 @@
 import type {BookingChoices, InvitationChanges} from '@dailymenu/core/api/invitations';
 import {isComing, isHeld, PARTY_SIZE} from '@dailymenu/core/bookings';
-import {In, IsNull, MoreThanOrEqual} from 'typeorm';
+import {In, MoreThanOrEqual} from 'typeorm';
 import {setStatus} from '../bookings/changing';
 import {requestBooking, type BookingSettings} from '../bookings/requesting';
 import {Bookings, type BookingRow} from '../bookings/tables';
@@ -18,7 +18,10 @@ async function plansOf(
     hostId: string,
 ): Promise<{lunches: StoredLunch[]; held: BookingRow[]; spare: BookingRow[]}> {
     const fromToday = MoreThanOrEqual(db.today);
-    const hosted = await db.findBy(Invitations, {hostId, date: fromToday, cancelledAt: IsNull()});
+    const hosted = await db.rows<{token: string}>(
+        'SELECT token FROM invitations WHERE "hostId" = :hostId AND date >= :today AND "cancelledAt" IS NULL',
+        {hostId, today: db.today},
+    );
     if (hosted.length === 0) {
         return {lunches: [], held: [], spare: []};
     }

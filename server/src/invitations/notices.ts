@@ -1,8 +1,9 @@
 import {linkPath} from '@dailymenu/core/links';
 import type {Writer} from '../database/access';
+import {readById} from '../database/byId';
 import {expireWith, notify, type Message} from '../notifications/outbox';
 import {Restaurants} from '../restaurants/tables';
-import type {Lunch, Reply, StoredLunch} from './lunch';
+import type {Reply, StoredLunch} from './lunch';
 import {hasVotedElsewhere} from './voting';
 
 type Wording = Pick<Message, 'text' | 'values' | 'personId' | 'replyId'>;
@@ -12,18 +13,21 @@ async function messageAbout(
     {restaurantId, date, time, token}: StoredLunch,
     wording: Wording,
 ): Promise<Message> {
-    const restaurant = restaurantId ? await db.findOneByOrFail(Restaurants, {id: restaurantId}) : null;
+    const restaurant = restaurantId ? ((await readById(db, Restaurants, restaurantId)) ?? null) : null;
     const link = linkPath({kind: 'invitation', token});
     return {kind: 'invitation', restaurant, date, time, link, ...wording};
 }
 
-export async function tellHostOfReply(db: Writer, lunch: Lunch, replyId: string): Promise<void> {
-    const reply = lunch.replies.find(({id}) => id === replyId);
-    if (reply && lunch.hostId) {
+export async function tellHostOfReply(
+    db: Writer,
+    lunch: StoredLunch,
+    reply: Pick<Reply, 'id' | 'answer' | 'userId' | 'guestName'>,
+): Promise<void> {
+    if (lunch.hostId) {
         const message = await messageAbout(db, lunch, {
             text: reply.answer === 'in' ? 'invitationMessages.replyIn' : 'invitationMessages.replyOut',
-            ...(reply.userId ? {personId: reply.userId} : {replyId}),
-            values: {headcount: lunch.headcount, ...(!reply.userId && {name: reply.name})},
+            ...(reply.userId ? {personId: reply.userId} : {replyId: reply.id}),
+            values: {headcount: lunch.headcount, ...(reply.guestName && {name: reply.guestName})},
         });
         await notify(db, [lunch.hostId], message);
     }

@@ -72,6 +72,13 @@ export async function completeLunches(db: Reader, stored: StoredLunch[], guestKe
     return stored.map((lunch, index) => asLunch(lunch, venues[index] ?? [], db.now));
 }
 
+/** The same lunch, once nothing but its replies has changed. */
+export async function withNewReplies(db: Reader, {token, venue, options}: Lunch, guestKey?: string): Promise<Lunch> {
+    const stored = await readStoredLunch(db, token);
+    await addReplies(db, [stored], guestKey);
+    return asLunch(stored, venue ? [venue, ...options] : options, db.now);
+}
+
 export async function readLunch(db: Reader, token: string, guestKey?: string): Promise<Lunch> {
     const [lunch] = await completeLunches(db, [await readStoredLunch(db, token)], guestKey);
     return lunch as Lunch;

@@ -1,13 +1,14 @@
 import type {ReplyInput} from '@dailymenu/core/api/invitations';
 import {randomUUID} from 'node:crypto';
 import type {Writer} from '../database/access';
+import {insertOrUpdate} from '../database/bulkInsert';
 import {Refusal} from '../refusal';
 import {digest} from '../tokens';
 import {assertActive, replyOfBrowser, type ActiveLunch, type Lunch, type Reply} from './lunch';
 import {goesBy, isSameName} from './names';
 import {tellHostOfReply} from './notices';
 import {asMember} from './present';
-import {readLunch} from './reading';
+import {readStoredLunch} from './reading';
 import {Replies, ReplyBrowsers, type ReplyRow} from './tables';
 
 const MAX_REPLIES = 100;
@@ -42,15 +43,13 @@ async function record(
         note: note === undefined ? (earlier?.note ?? '') : (note ?? ''),
         answeredAt: now,
     };
-    if (earlier) {
-        await db.update(Replies, {id}, given);
-    } else if (lunch.replies.length < MAX_REPLIES || author.userId === lunch.hostId) {
-        await db.insert(Replies, {...given, id, invitationId: lunch.id, createdAt: now});
-    } else {
+    if (!earlier && lunch.replies.length >= MAX_REPLIES && author.userId !== lunch.hostId) {
         throw new Refusal(409, 'invitationMessages.invitationFull', {values: {max: MAX_REPLIES}});
     }
+    const columns = Object.keys(given) as (keyof typeof given)[];
+    await insertOrUpdate(db, Replies, {...given, id, invitationId: lunch.id, createdAt: now}, columns);
     if (earlier?.answer !== answer || (answer === 'in' && earlier.plus !== given.plus)) {
-        await tellHostOfReply(db, await readLunch(db, lunch.token), id);
+        await tellHostOfReply(db, await readStoredLunch(db, lunch.token), {...given, id});
     }
     return id;
 }

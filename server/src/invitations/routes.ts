@@ -16,7 +16,7 @@ import {eraseExpiredInvitations} from './expiry';
 import {cancelInvitation, createInvitation, hostedLunch, markShared, removeReply, renewLink} from './hosting';
 import type {Lunch} from './lunch';
 import {asMember, presentInvitation} from './present';
-import {readLunch} from './reading';
+import {readLunch, withNewReplies} from './reading';
 import {remindHosts} from './reminders';
 import {replyAsMember} from './replying';
 import {registerBrowser} from './signedInBrowsers';
@@ -76,14 +76,16 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         app,
         'PUT /invitations/:token/reply',
         request =>
-            writeThenPresent(request, async (db, token) => {
-                const [{userId}, guestKey] = [request.caller, guestKeyOf(request)];
+            request.write(async db => {
+                const [{userId}, {token}, guestKey] = [request.caller, request.params, guestKeyOf(request)];
                 const {namesakeId, isNamesake, ...input} = request.body;
                 await adoptReplies(db, userId, guestKey);
-                await replyAsMember(db, await readLunch(db, token), userId, input);
+                const lunch = await readLunch(db, token);
+                await replyAsMember(db, lunch, userId, input);
                 if (namesakeId || isNamesake) {
                     await claimGuestReply(db, token, {userId, guestKey, replyId: namesakeId});
                 }
+                return present(request, await withNewReplies(db, lunch, guestKey));
             }),
         SPARINGLY,
     );

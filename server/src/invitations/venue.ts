@@ -1,6 +1,5 @@
 import type {RestaurantWithMenu} from '@dailymenu/core/api/restaurants';
 import {ANYONE, maySee} from '@dailymenu/core/visibility';
-import {In} from 'typeorm';
 import type {Reader} from '../database/access';
 import {readByIds} from '../database/byId';
 import {menuOn} from '../menus/lookUp';
@@ -27,7 +26,11 @@ export async function readVenues(db: Reader, lunches: Plan[]): Promise<Venue[][]
     const ids = [...new Set(lunches.flatMap(idsOf))];
     const dates = [...new Set(lunches.map(({date}) => date))];
     const restaurants = await readByIds(db, Restaurants, ids);
-    const menus = await db.findBy(Menus, {restaurantId: In(ids), date: In(dates)});
+    const menus = await db.rows(
+        'SELECT * FROM menus WHERE "restaurantId" IN (:...ids) AND date IN (:...dates)',
+        {ids, dates},
+        Menus,
+    );
     return lunches.map(lunch =>
         idsOf(lunch).flatMap(id => {
             const restaurant = restaurants.get(id);

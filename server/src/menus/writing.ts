@@ -15,6 +15,16 @@ export async function putMenu(db: Writer, menu: MenuRow, columns: (keyof MenuRow
     db.changed('restaurant', menu.restaurantId);
 }
 
+/** Sets those menus' counts to what an SQL query on `menus` gives for each, and returns them. */
+export async function setLikeCounts(db: Writer, ids: string[], countQuery: string): Promise<number[]> {
+    const menus = await db.rows<Pick<MenuRow, 'restaurantId' | 'likeCount'>>(
+        `UPDATE menus SET "likeCount" = (${countQuery}) WHERE id IN (:...ids) RETURNING "restaurantId", "likeCount"`,
+        {ids},
+    );
+    menus.forEach(({restaurantId}) => db.changed('restaurant', restaurantId));
+    return menus.map(({likeCount}) => likeCount);
+}
+
 export async function updateMenu<Known extends MenuKey>(
     db: Writer,
     menu: Known,

@@ -80,19 +80,21 @@ export async function address(db: Writer, notice: NoticeRow, userIds: string[]):
     const time = parisTime(new Date(notice.createdAt));
     const pushAt = pushTime(db, notice);
     for (const batch of inBatches(userIds)) {
-        const devices = await db.rows<Device>(
-            `SELECT s.id, s."pushEndpoint", s."createdAt", u."notifyEnabled", u."quietStart", u."quietEnd"
+        const devices = await db.rows<Device & {lastId: string | null}>(
+            `SELECT s.id, s."pushEndpoint", s."createdAt", u."notifyEnabled", u."quietStart", u."quietEnd",
+                    (SELECT max(id) FROM notifications) AS "lastId"
              FROM users u JOIN sessions s ON s."userId" = u.id WHERE u.id IN (:...batch)`,
             {batch},
         );
         const signedInSince = (device: Device): boolean =>
             notice.fanOutAfter !== null && device.createdAt > notice.createdAt;
-        for (const some of inBatches(devices.filter(each => wantsNotifying(each, time) && !signedInSince(each)))) {
-            const first = await nextIdNumber(db);
+        const willing = devices.filter(each => wantsNotifying(each, time) && !signedInSince(each));
+        if (willing[0]) {
+            const first = nextIdNumber(willing[0].lastId, db.now);
             await bulkInsert(
                 db,
                 Notifications,
-                some.map((device, index) => ({
+                willing.map((device, index) => ({
                     id: asId(first + index),
                     noticeId: notice.id,
                     sessionId: device.id,
@@ -109,7 +111,7 @@ export async function address(db: Writer, notice: NoticeRow, userIds: string[]):
 export async function notify(db: Writer, userIds: string[], message: Message): Promise<void> {
     if (userIds.length > 0) {
         const notice = newNotice(db, message);
-        await db.insert(Notices, notice);
+        await bulkInsert(db, Notices, [notice]);
         await address(db, notice, [...new Set(userIds)]);
     }
 }

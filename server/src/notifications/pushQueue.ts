@@ -33,13 +33,13 @@ async function schedule(db: Writer, ids: string[], at: number | null): Promise<v
 /** Takes the next pushes for this server alone, and drops those that may no longer go out. */
 export async function leasePushes(db: Writer): Promise<Push[]> {
     const rows = await db.find(Notifications, {where: due(db), order: {pushAt: 'ASC'}, take: LEASED_AT_ONCE});
-    const {deliveries, withheldIds} = await prepareDeliveries(db, rows);
+    const {deliveries, withheld} = await prepareDeliveries(db, rows);
     const pushes = deliveries.flatMap(each =>
         each.session.pushEndpoint ? [{...each, endpoint: each.session.pushEndpoint}] : [],
     );
     const leased = pushes.map(push => push.row.id);
     const withoutEndpoint = deliveries.map(each => each.row.id).filter(id => !leased.includes(id));
-    await db.delete(Notifications, {id: In(withheldIds)});
+    await db.delete(Notifications, {id: In(withheld.map(({id}) => id))});
     await schedule(db, withoutEndpoint, null);
     await schedule(db, leased, db.now.getTime() + LEASE_MS);
     return pushes;

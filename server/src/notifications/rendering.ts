@@ -19,17 +19,17 @@ import {Notices, type NoticeRow, type NotificationRow} from './tables';
 /** At 6 bytes a character in the worst case, this leaves room for the rest in Web Push's 3,993 bytes. */
 const MAX_BODY_CHARACTERS = 400;
 
-export interface Delivery {
-    row: NotificationRow;
+export interface Delivery<Row = NotificationRow> {
+    row: Row;
     session: SessionRow;
     expiresAt: string;
     notification: Notification;
 }
 
-interface Prepared {
-    deliveries: Delivery[];
+interface Prepared<Row> {
+    deliveries: Delivery<Row>[];
     /** To be deleted: kept, what quiet hours hold back would come out when they end. */
-    withheldIds: string[];
+    withheld: Row[];
 }
 
 function menuBody(db: Reader, menu: MenuRow, language: Language): string {
@@ -67,7 +67,10 @@ function referredTo<Row extends {id: string}, Column extends string>(
 }
 
 /** What may go out now, in the language asked for or else its device's: the one gate for pushed and fetched alike. */
-export async function prepareDeliveries(db: Reader, rows: NotificationRow[], asked?: Language): Promise<Prepared> {
+export async function prepareDeliveries<Row extends NotificationRow & {language?: Language}>(
+    db: Reader,
+    rows: Row[],
+): Promise<Prepared<Row>> {
     const notices = await referredTo(db, Notices, rows, 'noticeId');
     const sessions = await referredTo(db, Sessions, rows, 'sessionId');
     const users = await referredTo(db, Users, sessions.values(), 'userId');
@@ -92,7 +95,7 @@ export async function prepareDeliveries(db: Reader, rows: NotificationRow[], ask
         ) {
             return [];
         }
-        const language = asked ?? session.language;
+        const language = row.language ?? session.language;
         const body = menu ? menuBody(db, menu, language) : noticeBody(notice, people.get(notice.personId), language);
         // News of a table or a lunch matters all the more at a hidden restaurant, and goes out without its name.
         const isNamed = restaurant && (mayBeNamed(restaurant) || user.id === restaurant.ownerId);
@@ -103,5 +106,5 @@ export async function prepareDeliveries(db: Reader, rows: NotificationRow[], ask
         return [{row, session, expiresAt, notification: {...notification, ...forLater}}];
     });
     const passed = new Set(deliveries.map(delivery => delivery.row));
-    return {deliveries, withheldIds: rows.filter(row => !passed.has(row)).map(row => row.id)};
+    return {deliveries, withheld: rows.filter(row => !passed.has(row))};
 }

@@ -1,5 +1,4 @@
 import type {FastifyInstance} from 'fastify';
-import {setMaxListeners} from 'node:events';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {HOUR_MS} from '../clock';
 import type {Context} from '../context';
@@ -37,24 +36,27 @@ export function notificationRoutes(app: FastifyInstance, context: Context): void
     const {database, settings} = context;
     const inbox = new Inbox(database);
     const closing = new AbortController();
-    setMaxListeners(0, closing.signal);
-    app.addHook('preClose', async () => closing.abort());
+    // Not listeners of that signal, which goes through all that it has to add or remove one.
+    const waits = new Set<() => void>();
+    app.addHook('preClose', async () => {
+        closing.abort();
+        waits.forEach(stop => stop());
+    });
     deliverInBackground(app, context, closing.signal);
 
     route(app, 'GET /me/notifications', async (request, reply) => {
         const {caller, query} = request;
         const wanted = {sessionId: caller.sessionId, language: languageOf(request), after: query.after};
-        const waiting = new AbortController();
-        const stop = (): void => waiting.abort();
+        let stop!: () => void;
+        const timeUp = new Promise<void>(resolve => (stop = () => resolve()));
         const timer = setTimeout(stop, closing.signal.aborted ? 0 : query.waitSeconds * 1000);
-        closing.signal.addEventListener('abort', stop);
+        waits.add(stop);
         reply.raw.once('close', stop);
         try {
-            return {items: await inbox.fetch(wanted, waiting.signal)};
+            return {items: await inbox.fetch(wanted, timeUp)};
         } finally {
-            stop();
             clearTimeout(timer);
-            closing.signal.removeEventListener('abort', stop);
+            waits.delete(stop);
             if (closing.signal.aborted) {
                 // A connection kept alive would hold the shutdown up.
                 reply.header('connection', 'close');

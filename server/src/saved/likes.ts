@@ -8,7 +8,7 @@ import {readPage, type PageRequest} from '../database/paging';
 import {visibleMenu} from '../menus/lookUp';
 import {presentMenu} from '../menus/present';
 import {Menus} from '../menus/tables';
-import {updateMenu} from '../menus/writing';
+import {setLikeCounts} from '../menus/writing';
 import {presentRestaurant} from '../restaurants/present';
 import {Restaurants} from '../restaurants/tables';
 import {Likes} from './tables';
@@ -16,19 +16,13 @@ import {Likes} from './tables';
 const ADD_LIKE = `INSERT INTO likes ("userId", "menuId", "createdAt") VALUES (:userId, :menuId, :createdAt)
     ON CONFLICT DO NOTHING RETURNING 1`;
 const REMOVE_LIKE = 'DELETE FROM likes WHERE "userId" = :userId AND "menuId" = :menuId RETURNING 1';
+/** The owner's does not count. */
+const COUNT_LIKES = `SELECT count(*) FROM likes WHERE likes."menuId" = menus.id
+    AND likes."userId" <> (SELECT coalesce(r."ownerId", '') FROM restaurants r WHERE r.id = menus."restaurantId")`;
 
-/** Counts the likes of those menus again, leaving out the owner's. */
 export async function recountLikes(db: Writer, menuIds: string[]): Promise<void> {
     for (const batch of inBatches(menuIds)) {
-        const menus = await db.rows<{id: string; restaurantId: string; likes: string}>(
-            `SELECT m.id, m."restaurantId", (
-                SELECT count(*) FROM likes WHERE likes."menuId" = m.id AND likes."userId" <> coalesce(r."ownerId", '')
-             ) AS likes FROM menus m JOIN restaurants r ON r.id = m."restaurantId" WHERE m.id IN (:...batch)`,
-            {batch},
-        );
-        for (const menu of menus) {
-            await updateMenu(db, menu, {likeCount: Number(menu.likes)});
-        }
+        await setLikeCounts(db, batch, COUNT_LIKES);
     }
 }
 
@@ -49,8 +43,8 @@ export async function setLiked(db: Writer, user: Viewer, menuId: string, liked: 
         return menu.likeCount;
     }
     db.changed('history', user.id);
-    await recountLikes(db, [menuId]);
-    return (await visibleMenu(db, user, menuId)).menu.likeCount;
+    const [likeCount = 0] = await setLikeCounts(db, [menuId], COUNT_LIKES);
+    return likeCount;
 }
 
 export async function likedMenuIds(db: Reader, userId: string): Promise<string[]> {

@@ -21,7 +21,7 @@ export async function startTestServer({env, storage, time = START, ...mode}: Tes
     const printed: string[] = [];
     let offset = Date.parse(time) - Date.now();
     const server = await startServer(
-        readSettings({RATE_LIMITS: 'off', ...databaseEnv, ...env}, mode),
+        readSettings({RATE_LIMITS: 'off', MAX_WAITING_WRITES: '100000', ...databaseEnv, ...env}, mode),
         {host: '127.0.0.1', port: 0},
         {clock: () => new Date(Date.now() + offset), print: line => printed.push(line)},
     );

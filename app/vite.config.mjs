@@ -1,17 +1,19 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig, normalizePath} from 'vite';
+import {firstFiles} from './web/plugins/firstFiles.mjs';
 import {icons} from './web/plugins/icons.mjs';
 import {installable} from './web/plugins/installable.mjs';
 import {precompress} from './web/plugins/precompress.mjs';
 import {worklets} from './web/plugins/worklets.mjs';
 
-const source = normalizePath(fileURLToPath(new URL('src', import.meta.url)));
+const pathOf = name => normalizePath(fileURLToPath(new URL(name, import.meta.url)));
+const source = pathOf('src');
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
 export default defineConfig({
     root: 'web',
     base: '/app/',
-    plugins: [worklets(source), icons(source), installable(), precompress()],
+    plugins: [worklets(source), icons(source), firstFiles(pathOf('web/startApp.ts')), installable(), precompress()],
     define: {__DEV__: 'false', global: 'globalThis', 'process.env': '{}'},
     resolve: {
         alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
@@ -25,8 +27,6 @@ export default defineConfig({
         assetsInlineLimit: 0,
         reportCompressedSize: false,
         rolldownOptions: {
-            // On a slow network, each file before the first menu costs a round trip, and compresses less well alone.
-            output: {codeSplitting: {groups: [{name: 'start', tags: ['$initial']}]}},
             // @rneui's own Icon, which is not used, would have whole fonts copied into the build.
             external: [/^@react-native-vector-icons/],
             // 'use client' means nothing without server components.

@@ -70,3 +70,54 @@ textarea {
         opacity: 0.5;
     }
 }
+
+/* Laid out as the cards that take their place, with grey blocks for what has yet to come. */
+.early-menus {
+    --block: #8882;
+    width: 100%;
+    max-width: 560px;
+    margin: 0 auto;
+    padding: 0;
+    overflow: hidden;
+    list-style: none;
+
+    &::before {
+        content: '';
+        display: block;
+        height: 320px;
+        background:
+            linear-gradient(var(--block) 0 0) 16px 14px / 45% 32px no-repeat,
+            linear-gradient(var(--block) 0 0) 16px 58px / calc(100% - 32px) 36px no-repeat,
+            linear-gradient(var(--block) 0 0) 0 102px / 100% 174px no-repeat;
+    }
+
+    li {
+        padding: 12px 16px;
+        border-top: 1px solid var(--block);
+    }
+
+    li::after {
+        content: '';
+        display: block;
+        width: 45%;
+        height: 44px;
+        background: repeating-linear-gradient(var(--block) 0 10px, transparent 0 17px);
+    }
+
+    p {
+        display: flex;
+        justify-content: space-between;
+        gap: 12px;
+        margin: 0 0 8px;
+        white-space: pre-line;
+        overflow-wrap: anywhere;
+    }
+
+    p + p {
+        font-weight: 700;
+    }
+
+    span + span {
+        flex: none;
+    }
+}

@@ -1,10 +1,10 @@
 import {serverTexts} from '@dailymenu/core/texts/serverTexts';
-import {createTranslator} from '@dailymenu/core/texts/translator';
+import {createTranslator, withTexts} from '@dailymenu/core/texts/translator';
 import type {Language} from '@dailymenu/core/vocabulary';
 import type {TFunction} from 'i18next';
 
 /** A translator each: those of `getFixedT` take five times as long over a text. */
 export const textsIn: Record<Language, TFunction> = {
-    en: createTranslator(serverTexts, 'en').t,
-    fr: createTranslator(serverTexts, 'fr').t,
+    en: withTexts(createTranslator('en'), serverTexts).t,
+    fr: withTexts(createTranslator('fr'), serverTexts).t,
 };

@@ -1,4 +1,3 @@
-import {appTexts} from '@dailymenu/core/texts/appTexts';
 import {createTranslator} from '@dailymenu/core/texts/translator';
 import {LANGUAGES, type Language} from '@dailymenu/core/vocabulary';
 import {useTranslation} from 'react-i18next';
@@ -18,9 +17,13 @@ function wantedLanguage(): Language {
 }
 
 /** For texts outside React. Components call `useTranslation()`. */
-export const translator = createTranslator(appTexts, wantedLanguage());
+export const translator = createTranslator(wantedLanguage());
 
 useLanguageChoice.subscribe(() => void translator.changeLanguage(wantedLanguage()));
+
+export function currentLanguage(): Language {
+    return translator.language as Language;
+}
 
 export function useLanguage(): Language {
     return useTranslation().i18n.language as Language;

@@ -11,17 +11,23 @@ declare module 'i18next' {
     }
 }
 
-/** Each side passes its own areas, so that the app does not carry the server's texts. */
-export function createTranslator(areas: Record<string, Record<Language, object>>, language: Language): i18n {
-    const textsIn = (wanted: Language): object =>
-        Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[wanted]]));
+export function createTranslator(language: Language): i18n {
     const translator = createInstance();
     void translator.init({
         lng: language,
         initAsync: false,
-        resources: Object.fromEntries(LANGUAGES.map(each => [each, {translation: textsIn(each)}])),
+        resources: Object.fromEntries(LANGUAGES.map(each => [each, {translation: {}}])),
         // React and the page templates escape what they show.
         interpolation: {escapeValue: false},
     });
+    return translator;
+}
+
+/** Each side adds its own areas, so that the app does not carry the server's texts. */
+export function withTexts(translator: i18n, areas: Record<string, Record<Language, object>>): i18n {
+    for (const language of LANGUAGES) {
+        const texts = Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
+        translator.addResourceBundle(language, 'translation', texts);
+    }
     return translator;
 }

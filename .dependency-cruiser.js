@@ -1,6 +1,6 @@
 // The directions of imports, as docs/architecture.md draws them.
 
-const PLATFORM = ['database', 'http', 'inputFiles', '(?!server\\.ts)\\w+\\.ts'];
+const PLATFORM = ['database', 'http', 'inputFiles', 'workers', '(?!server\\.ts)\\w+\\.ts'];
 
 const SUBJECTS = [
     'accounts',
@@ -42,7 +42,7 @@ export default {
         },
         {
             name: 'database-below-http',
-            from: {path: '^server/src/(database|inputFiles|\\w+\\.ts)', pathNot: inServer(['server\\.ts'])},
+            from: {path: '^server/src/(database|inputFiles|workers|\\w+\\.ts)', pathNot: inServer(['server\\.ts'])},
             to: {path: '^server/src/http/'},
         },
         {name: 'no-circle', from: {}, to: {circular: true}},

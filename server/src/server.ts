@@ -18,6 +18,8 @@ export interface RunningServer {
 
 const SHUTDOWN_GRACE_MS = 20_000;
 const IDLE_SWEEP_MS = 50;
+/** Past Node's 511, a new connection is dropped, and its client waits a second or more to try again. */
+const WAITING_CONNECTIONS = 4096;
 
 function trackConnections(app: FastifyInstance): Set<Socket> {
     const open = new Set<Socket>();
@@ -51,14 +53,15 @@ export async function startServer(
     for (const subject of subjects) {
         await app.register(async scope => subject(scope, context));
     }
-    if (settings.METRICS_PORT) {
-        addMetrics(app, settings.METRICS_PORT);
-    }
+    const {database, peers} = context;
+    const readMetrics = settings.METRICS_PORT ? addMetrics(app, settings.METRICS_PORT, peers) : undefined;
     const connections = trackConnections(app);
     let stopped: Promise<void> | undefined;
-    const stop = (): Promise<void> => (stopped ??= drain(app, connections).finally(() => context.database.close()));
+    const stop = (): Promise<void> => (stopped ??= drain(app, connections).finally(() => database.close()));
     try {
-        return {url: await app.listen(address), app, context, stop};
+        await peers.join({catchUp: () => database.changes.catchUp(), readMetrics: async () => readMetrics?.() ?? []});
+        await database.changes.catchUp();
+        return {url: await app.listen({...address, backlog: WAITING_CONNECTIONS}), app, context, stop};
     } catch (error) {
         await stop();
         throw error;

@@ -21,8 +21,8 @@ async function newSettings() {
 }
 
 /** A real process with a manager and today's menu. */
-async function openCity(env) {
-    const server = await serve(env);
+async function openCity(env, args: string[] = []) {
+    const server = await serve(env, args);
     onTestFinished(async () => void (await server.stop('SIGKILL')));
     const manager = await newManager(server);
     const restaurant = await manager.createRestaurant();
@@ -42,46 +42,56 @@ async function behindRelay(env) {
 // A killed process can only damage a database that lives inside it.
 const KILLS = onPostgres ? 5 : 20;
 
-test('kill -9 in mid-write loses no acknowledged menu, and each one is told once', {timeout: 600_000}, async () => {
-    const env = await newSettings();
-    const city = await openCity(env);
-    const {manager, date} = city;
-    const fan = await newDiner(city.server);
-    const acknowledged: string[] = [];
-    let {server} = city;
-    onTestFinished(async () => void (await server.stop()));
+const LAYOUTS = [
+    {name: 'one process', args: [], kills: KILLS},
+    {name: 'workers', args: ['--workers', '2'], kills: 4},
+];
 
-    for (let round = 0; round < KILLS; round++) {
-        const restaurants = await Promise.all([1, 2, 3].map(() => manager.createRestaurant()));
-        await Promise.all(restaurants.map(({id}) => fan.ok('PUT', `/favourites/${id}`)));
-        const killAt = acknowledged.length + 1 + (round % 7);
-        await Promise.allSettled(
-            restaurants.map(async restaurant => {
-                for (let day = 1; day <= 7; day++) {
-                    acknowledged.push((await manager.publish(restaurant, {date: addDays(date, day)})).id);
-                    if (acknowledged.length === killAt) {
-                        process.kill(server.pid, 'SIGKILL');
+test.each(LAYOUTS)(
+    'kill -9 of $name in mid-write loses no acknowledged menu, and tells each once',
+    async ({args, kills}) => {
+        const env = await newSettings();
+        const city = await openCity(env, args);
+        const {manager, date} = city;
+        const fan = await newDiner(city.server);
+        const acknowledged: string[] = [];
+        let {server} = city;
+        onTestFinished(async () => void (await server.stop()));
+
+        for (let round = 0; round < kills; round++) {
+            const restaurants = await Promise.all([1, 2, 3, 4, 5, 6].map(() => manager.createRestaurant()));
+            await Promise.all(restaurants.map(({id}) => fan.ok('PUT', `/favourites/${id}`)));
+            const pids = [...server.workerPids(), server.pid];
+            const killAt = acknowledged.length + 1 + (round % 7);
+            await Promise.allSettled(
+                restaurants.map(async restaurant => {
+                    for (let day = 1; day <= 7; day++) {
+                        acknowledged.push((await manager.publish(restaurant, {date: addDays(date, day)})).id);
+                        if (acknowledged.length === killAt) {
+                            pids.forEach(pid => process.kill(pid, 'SIGKILL'));
+                        }
                     }
-                }
-            }),
+                }),
+            );
+            expect(await server.stop('SIGKILL')).toBe(null);
+            manager.backend = fan.backend = server = await serve(env, args);
+        }
+
+        const stored = await inDatabase(env, database =>
+            database.read(db => db.rows<{id: string}>('SELECT id FROM menus WHERE date > :date', {date})),
         );
-        expect(await server.stop('SIGKILL')).toBe(null);
-        manager.backend = fan.backend = server = await serve(env);
-    }
+        expect(acknowledged.length).toBeGreaterThan(kills * 2);
+        expect(stored.map(({id}) => id)).toEqual(expect.arrayContaining(acknowledged));
+        const told: any[] = [];
+        await until(async () => told.push(...(await fetched(fan, `after=${told.at(-1)?.id ?? 0}`))) >= stored.length);
+        expect(new Set(told.map(({restaurantId, body}) => restaurantId + body)).size).toBe(stored.length);
+        expect(told).toHaveLength(stored.length);
+    },
+    600_000,
+);
 
-    const stored = await inDatabase(env, database =>
-        database.read(db => db.rows<{id: string}>('SELECT id FROM menus WHERE date > :date', {date})),
-    );
-    expect(acknowledged.length).toBeGreaterThan(KILLS * 2);
-    expect(stored.map(({id}) => id)).toEqual(expect.arrayContaining(acknowledged));
-    const told: any[] = [];
-    await until(async () => told.push(...(await fetched(fan, `after=${told.at(-1)?.id ?? 0}`))) >= stored.length);
-    expect(new Set(told.map(({restaurantId, body}) => restaurantId + body)).size).toBe(stored.length);
-    expect(told).toHaveLength(stored.length);
-});
-
-test('SIGTERM, even sent twice, finishes the request in hand, then closes its connection and exits', async () => {
-    const {server, manager} = await openCity(await newSettings());
+test.each(LAYOUTS)('SIGTERM to $name, even twice, finishes the request in hand, then exits', async ({args}) => {
+    const {server, manager} = await openCity(await newSettings(), args);
     const body = Buffer.from(JSON.stringify(restaurantInput({name: 'Le Dernier Service'})));
     const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
     socket.write(

@@ -23,6 +23,8 @@ export interface OpenOptions {
     /** A command waits for as long as it takes; a server owes its callers an answer. */
     patient?: boolean;
     sqliteCacheMb?: number;
+    /** A write that recorded changes also waits for this. */
+    afterChanges?: () => Promise<unknown>;
 }
 
 const SERVER_PATIENCE_MS = 8000;
@@ -68,6 +70,7 @@ export class Database {
         private readonly engine: Engine,
         private readonly clock: Clock,
         private readonly patienceMs: number,
+        private readonly afterChanges: OpenOptions['afterChanges'],
     ) {
         this.writes = new WriteQueue(writes => this.commitGroup(writes), engine === sqlite);
     }
@@ -87,7 +90,8 @@ export class Database {
         }
         const connections = await openConnections(location, tables, options.sqliteCacheMb);
         const patienceMs = options.patient ? ENDLESS : SERVER_PATIENCE_MS;
-        const database = new Database(tables, connections, 'url' in location ? postgres : sqlite, clock, patienceMs);
+        const engine = 'url' in location ? postgres : sqlite;
+        const database = new Database(tables, connections, engine, clock, patienceMs, options.afterChanges);
         try {
             if (applied < migrations.length) {
                 await database.transact(ENDLESS, async runner => {
@@ -161,7 +165,7 @@ export class Database {
             await this.journal?.flush();
             if (hasChanges) {
                 // The writes stand whatever happens here; the feed's next poll retries, and reports its own failure.
-                await this.changes.catchUp().catch(() => undefined);
+                await Promise.allSettled([this.afterChanges?.(), this.changes.catchUp()]);
             }
         };
         return {outcomes, finished: finish()};
@@ -179,7 +183,6 @@ export class Database {
             if (committed) {
                 return committed.result;
             }
-            // Reads have the connection meanwhile.
             await sleep(LOCK_RETRY_MS);
         } while (performance.now() < deadline);
         throw new DatabaseUnavailable({code: 'SQLITE_BUSY', message: 'another process keeps it locked'});

@@ -22,7 +22,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 /** A server with all that stands before and after a route, and no route yet. */
 export async function buildApp(context: Context, tokens: TokenChecker): Promise<FastifyInstance> {
-    const {settings, clock, print} = context;
+    const {settings, clock, print, peers} = context;
     const app = Fastify({
         ...ODD_REQUEST_OPTIONS,
         logger: discreetLogger(print),
@@ -33,6 +33,7 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
         pluginTimeout: 0,
         trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     });
+    app.decorate('isFirstWorker', (peers.workerNumber ?? 1) === 1);
     acceptJsonOrNothing(app);
     app.setValidatorCompiler<ZodType>(({schema}) => {
         let compiled: ZodType | undefined;
@@ -65,7 +66,7 @@ export async function buildApp(context: Context, tokens: TokenChecker): Promise<
             security: [{accessToken: []}],
         },
     });
-    await addGuards(app, settings, tokens);
+    await addGuards(app, context, tokens);
     if (settings.RATE_LIMITS === 'on') {
         app.addHook('preValidation', paceCallers());
     }

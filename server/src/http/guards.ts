@@ -1,10 +1,11 @@
 import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest, onRequestHookHandler} from 'fastify';
 import {MINUTE_MS} from '../clock';
+import type {Context} from '../context';
 import {Refusal} from '../refusal';
-import type {Settings} from '../settings';
 import type {Caller, TokenChecker} from './caller';
 import {addProxyGuards} from './proxyGuards';
+import {rateStore} from './rateStore';
 import {clientOf} from './request';
 
 declare module 'fastify' {
@@ -59,10 +60,10 @@ function requireSignIn(tokens: TokenChecker, badTokens?: Counter): onRequestHook
 }
 
 /** Limits every route, and gives a counter of its own for bad tokens. */
-async function limitRates(app: FastifyInstance): Promise<Counter> {
+async function limitRates(app: FastifyInstance, {peers}: Context): Promise<Counter> {
     await app.register(rateLimit, {
         timeWindow: MINUTE_MS,
-        cache: 100_000,
+        store: rateStore(peers.countCalls),
         keyGenerator: request => request.caller?.userId ?? clientOf(request),
         max: request => (request.caller ? REQUESTS_A_MINUTE.account : REQUESTS_A_MINUTE.client),
         errorResponseBuilder: () => new Refusal(429, 'refusals.tooManyRequests'),
@@ -71,9 +72,13 @@ async function limitRates(app: FastifyInstance): Promise<Counter> {
 }
 
 /** What stands before every route: who may reach this server, who is calling, and how often. */
-export async function addGuards(app: FastifyInstance, settings: Settings, tokens: TokenChecker): Promise<void> {
+export async function addGuards(app: FastifyInstance, context: Context, tokens: TokenChecker): Promise<void> {
+    const {settings} = context;
     addProxyGuards(app, settings);
-    const signInGuard = requireSignIn(tokens, settings.RATE_LIMITS === 'on' ? await limitRates(app) : undefined);
+    const signInGuard = requireSignIn(
+        tokens,
+        settings.RATE_LIMITS === 'on' ? await limitRates(app, context) : undefined,
+    );
     app.decorateRequest('caller', null);
     app.addHook('onRoute', route => {
         if (!route.config?.public) {

@@ -1,11 +1,13 @@
 import type {FastifyInstance} from 'fastify';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
-import {collectDefaultMetrics, Histogram, Registry} from 'prom-client';
+import {AggregatorRegistry, collectDefaultMetrics, Histogram, Registry} from 'prom-client';
+import type {Peers, Services} from '../workers/peers';
 
 /** Measures every route, and serves the figures on a loopback port of their own, which no proxy of the API reaches. */
-export function addMetrics(app: FastifyInstance, port: number): void {
+export function addMetrics(app: FastifyInstance, port: number, peers: Peers): Services['readMetrics'] {
     const registry = new Registry();
+    registry.setDefaultLabels(peers.workerNumber ? {worker: peers.workerNumber} : {});
     collectDefaultMetrics({register: registry});
     const durations = new Histogram({
         name: 'dailymenu_request_duration_seconds',
@@ -21,13 +23,20 @@ export function addMetrics(app: FastifyInstance, port: number): void {
         done();
     });
 
+    const readOwn = (): Promise<object[]> => registry.getMetricsAsJSON();
+    const readAll = async (): Promise<Registry> =>
+        peers.workerNumber
+            ? AggregatorRegistry.aggregate([await readOwn(), ...(await peers.readOthersMetrics())])
+            : registry;
+
     const server = createServer(async (request, response) => {
         if (request.url === '/metrics') {
-            response.setHeader('content-type', registry.contentType).end(await registry.metrics());
+            response.setHeader('content-type', registry.contentType).end(await (await readAll()).metrics());
         } else {
             response.writeHead(404).end();
         }
     });
     app.addHook('onReady', async () => void (await once(server.listen(port, '127.0.0.1'), 'listening')));
     app.addHook('onClose', async () => void server.close());
+    return readOwn;
 }

@@ -5,7 +5,7 @@ import {pruneChanges} from '../database/changeFeed';
 import {pruneReceipts} from '../database/receipts';
 import {isDownToReserve} from '../database/reserve';
 import {Refusal} from '../refusal';
-import {repeat} from './repeat';
+import {repeat, repeatInEachWorker} from './repeat';
 
 const CHANGE_POLL_MS = 200;
 
@@ -25,7 +25,7 @@ export function operationRoutes(app: FastifyInstance, {database, settings}: Cont
     });
     app.get('/openapi.json', {config: {public: true}, schema: {hide: true}}, () => app.swagger());
 
-    repeat(app, 'follow changes', CHANGE_POLL_MS, () => database.changes.catchUp());
+    repeatInEachWorker(app, 'follow changes', CHANGE_POLL_MS, () => database.changes.catchUp());
     repeat(app, 'prune changes', HOUR_MS, () => database.write(pruneChanges));
     repeat(app, 'prune receipts', MINUTE_MS, () => database.write(pruneReceipts));
 }

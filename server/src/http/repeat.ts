@@ -1,8 +1,22 @@
 import type {FastifyInstance} from 'fastify';
 import {setTimeout as sleep} from 'node:timers/promises';
 
+declare module 'fastify' {
+    interface FastifyInstance {
+        /** Also true in a server of one process. */
+        isFirstWorker: boolean;
+    }
+}
+
+/** For a job on the database, which one worker does for all. Other servers may run it at the same moment. */
+export const repeat: typeof repeatInEachWorker = (app, ...job) => {
+    if (app.isFirstWorker) {
+        repeatInEachWorker(app, ...job);
+    }
+};
+
 /** Runs a job while the server runs, with a pause between runs. Of a streak of failures, the first is logged. */
-export function repeat(
+export function repeatInEachWorker(
     app: FastifyInstance,
     name: string,
     pauseMs: number,

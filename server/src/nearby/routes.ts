@@ -3,7 +3,7 @@ import {RADIUS_KM} from '@dailymenu/core/limits';
 import type {FastifyInstance} from 'fastify';
 import {MINUTE_MS} from '../clock';
 import type {Context} from '../context';
-import {repeat} from '../http/repeat';
+import {repeatInEachWorker} from '../http/repeat';
 import {route} from '../http/route';
 import type {Day} from '../searchIndex/day';
 import type {SearchIndex} from '../searchIndex/searchIndex';
@@ -20,7 +20,7 @@ export async function nearbyRoutes(
 ): Promise<void> {
     const dayOf = (search: Circle & {date?: string}): Promise<Day> => searchIndex.dayOn(search.date, {circle: search});
 
-    repeat(app, "load the day's menus", MINUTE_MS, stop => searchIndex.load(stop));
+    repeatInEachWorker(app, "load the day's menus", MINUTE_MS, stop => searchIndex.load(stop));
 
     route(app, 'GET /restaurants/nearby', async ({caller, query}) => {
         const rankOf = await rankingFor(database, caller.userId, query);

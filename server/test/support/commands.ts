@@ -1,6 +1,6 @@
-import {execFile, spawn} from 'node:child_process';
+import {execFile, spawn, spawnSync} from 'node:child_process';
 import {once} from 'node:events';
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 import {createInterface} from 'node:readline';
 import {vi} from 'vitest';
 import {packageFile} from '../../src/packageFile';
@@ -32,6 +32,12 @@ export function dailymenu(args: string[], env: Record<string, string>) {
     );
 }
 
+function childrenOf(pid: number) {
+    const listed = `/proc/${pid}/task/${pid}/children`;
+    const pids = existsSync(listed) ? readFileSync(listed) : spawnSync('pgrep', ['-P', String(pid)]).stdout;
+    return (String(pids).match(/\d+/g) ?? []).map(Number);
+}
+
 /** `dailymenu serve` as an operator runs it. */
 export async function serve(env: Record<string, string>, args: string[] = []) {
     const child = spawn(process.execPath, [...COMMAND, 'serve', '--port', '0', ...args], {
@@ -55,6 +61,7 @@ export async function serve(env: Record<string, string>, args: string[] = []) {
         url,
         printed,
         pid: child.pid!,
+        workerPids: () => childrenOf(child.pid!),
         makeModerator: (email: string) => dailymenu(['grant', 'moderator', email], env),
         codeFor: (email: string) => vi.waitUntil(() => lastCodeIn(printed, email), {timeout: 60_000, interval: 5}),
         async stop(signal: NodeJS.Signals = 'SIGTERM') {

@@ -8,7 +8,7 @@ import {renewSample} from './renew';
 const CHECK_MS = 1000;
 
 export async function keepSampleAlive(app: FastifyInstance, {settings, database, clock}: Context): Promise<void> {
-    if (settings.mode === 'live') {
+    if (settings.mode === 'live' || !app.isFirstWorker) {
         return;
     }
     let renewedOn = '';

@@ -1,14 +1,13 @@
 import type {Course, Menu} from '@dailymenu/core/api/menus';
+import {pricesOnOffer} from '@dailymenu/core/prices';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../components/useFormat';
-
-const PRICES = ['price', 'formulaPrice', 'mainPrice'] as const;
 
 interface MenuLabels {
     /** Its diet marks, then its supplement. */
     notesOn(course: Course): string[];
     /** The prices that it has, each with what it buys. */
-    pricesOf(menu: Menu): {field: (typeof PRICES)[number]; name: string; price: string}[];
+    pricesOf(menu: Menu): {field: keyof Menu; name: string; price: string}[];
 }
 
 export function useMenuLabels(): MenuLabels {
@@ -20,11 +19,10 @@ export function useMenuLabels(): MenuLabels {
             ...(supplement ? [t('detail.supplement', {price: format.price(supplement)})] : []),
         ],
         pricesOf: menu =>
-            PRICES.flatMap(field => {
-                const euros = menu[field];
+            pricesOnOffer(menu, {anyPrice: true}).map(({field, euros}) => {
                 const kind = field === 'formulaPrice' && menu.formulaKind;
                 const name = kind ? t(`vocabulary.formulaKind.${kind}`) : t(`detail.${field}`);
-                return euros === null ? [] : {field, name, price: format.price(euros)};
+                return {field, name, price: format.price(euros)};
             }),
     };
 }

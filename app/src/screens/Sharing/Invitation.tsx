@@ -1,11 +1,13 @@
 import type {Invitation as Lunch} from '@dailymenu/core/api/invitations';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
-import type {ReactNode} from 'react';
+import {linkPath} from '@dailymenu/core/links';
+import {useEffect, type ReactNode} from 'react';
 import {QueryState} from '../../components/QueryState';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useInvitation} from '../../queries/invitations';
 import {useRestaurant} from '../../queries/restaurant';
+import {hideToastsLeadingTo} from '../../services/push/showMessage';
 import {DetailBody} from '../Restaurant/DetailBody';
 import {AnswerBar} from './AnswerBar';
 import {CalendarRow} from './CalendarRow';
@@ -47,7 +49,13 @@ function OverDetail({lunch, restaurant, notice}: {lunch: Lunch; restaurant: Rest
 }
 
 export default function Invitation({token}: {token: string}): ReactNode {
-    const query = useInvitation(token, useScreenVisible());
+    const visible = useScreenVisible();
+    const query = useInvitation(token, visible);
+    useEffect(() => {
+        if (visible) {
+            hideToastsLeadingTo(linkPath({kind: 'invitation', token}));
+        }
+    }, [visible, token]);
     const notice = <StaleBanner query={query} />;
     return (
         <>

@@ -37,14 +37,15 @@ function Tally({lunch, option}: Pick<Props, 'lunch' | 'option'>): ReactNode {
         ...(lunch.own?.votes.includes(id) ? [t('vote.you')] : []),
         ...lunch.replies.filter(({answer, votes}) => answer === 'in' && votes.includes(id)).map(({name}) => name),
     ];
+    const showsVoters = lunch.isHost && voters.length > 0;
     return (
-        <View style={styles.tally}>
+        <View style={[styles.tally, showsVoters && styles.wholeLine]}>
             <Text variant="subtitle" color={option.votes > 0 ? 'text' : 'muted'} style={styles.count}>
                 {t('vote.votes', {count: option.votes})}
             </Text>
             {standing && <StatusLabel tone="success" label={t(`vote.${standing}`)} />}
-            {lunch.isHost && voters.length > 0 && (
-                <Text variant="subtitle" color="muted" style={styles.voters}>
+            {showsVoters && (
+                <Text variant="subtitle" color="muted">
                     {voters.join(', ')}
                 </Text>
             )}
@@ -119,6 +120,6 @@ const useStyles = makeStyles(({colors}) => ({
     foot: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: INDENT, paddingRight: 4},
     tally: {flexGrow: 1, flexBasis: 80, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
     count: {fontWeight: '600'},
-    voters: {width: '100%'},
+    wholeLine: {flexBasis: '100%', paddingTop: 6, paddingRight: GUTTER - 4},
     actions: {flexDirection: 'row', alignItems: 'center', marginLeft: 'auto'},
 }));

@@ -49,7 +49,11 @@ test('without tiles the map draws pins and rings, leads to Detail, and searches 
     await button(page, 'Menu at €19.00').hover();
     const {x, y} = (await button(page, 'Menu at €19.00').boundingBox())!;
     await page.mouse.down();
-    await page.mouse.move(x + 30, y + 200, {steps: 10});
+    await page.mouse.move(x + 30, y + 100, {steps: 10});
+    await page.mouse.up();
+    await page.mouse.move(40, 250);
+    await page.mouse.down();
+    await page.mouse.move(40, 750, {steps: 10});
     await page.mouse.up();
     await button(page, 'Search here').click();
     await expect(button(page, 'Menu at €22.00')).toBeVisible();

@@ -6,12 +6,15 @@ export class ApiError extends Error {
     readonly status: number;
     readonly code: string;
     readonly fields: Record<string, string>;
+    /** When the server has asked to be tried again, or 0. */
+    readonly retryAfterMs: number;
 
-    constructor(status: number, {code, message, fields = {}}: ErrorBody) {
+    constructor(status: number, {code, message, fields = {}}: ErrorBody, retryAfterMs = 0) {
         super(message);
         this.status = status;
         this.code = code;
         this.fields = fields;
+        this.retryAfterMs = retryAfterMs;
     }
 }
 

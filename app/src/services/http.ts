@@ -1,5 +1,6 @@
 import type {ErrorBody} from '@dailymenu/core/api/fields';
 import {ApiError, noAnswer} from './apiError';
+import {resendWhileBusy} from './busyServer';
 import {noteServerTime} from './clock';
 import {translator} from './language';
 import {isOnline} from './online';
@@ -47,7 +48,7 @@ function transmit(request: XMLHttpRequest, body: string | FormData | undefined, 
  * One request to "METHOD /path", and its JSON answer. Every failure is an ApiError. It does not use `fetch`, which
  * React Native settles inside a timer: Android runs none while the app is in the background.
  */
-export async function send(endpoint: string, call: Call, accessToken?: string): Promise<unknown> {
+async function sendOnce(endpoint: string, call: Call, accessToken?: string): Promise<unknown> {
     const [method, path] = endpoint.split(' ') as [string, string];
     if (method !== 'GET' && !isOnline()) {
         throw noAnswer('offline');
@@ -76,7 +77,16 @@ export async function send(endpoint: string, call: Call, accessToken?: string): 
     }
     noteServerTime(request.getResponseHeader('Date'), sentAtMs);
     if (request.status >= 300) {
-        throw new ApiError(request.status, answer as ErrorBody);
+        throw new ApiError(
+            request.status,
+            answer as ErrorBody,
+            1000 * Number(request.getResponseHeader('Retry-After')),
+        );
     }
     return answer;
+}
+
+export function send(endpoint: string, call: Call, accessToken?: string): Promise<unknown> {
+    const attempt = (): Promise<unknown> => sendOnce(endpoint, call, accessToken);
+    return endpoint.startsWith('GET ') ? attempt() : resendWhileBusy(attempt);
 }

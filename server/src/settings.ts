@@ -9,7 +9,7 @@ const commaList = z
     .transform(list => list.split(/[,\s]+/).filter(Boolean));
 
 const environmentSchema = z.object({
-    DATA_DIR: z.string().default('dailymenu-data'),
+    DATA_DIR: z.string().optional(),
     DATABASE_URL: z.url({protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address'}).optional(),
     DATABASE_MAX_GB: z.coerce.number('must be a number, such as 50').positive('must be over 0').optional(),
     MAX_WAITING_WRITES: z.coerce.number('must be a number, such as 400').positive('must be over 0').default(400),
@@ -88,8 +88,10 @@ export function readSettings(environment: NodeJS.ProcessEnv, options: CommandOpt
         throw new Error(parsed.error.issues.map(issue => `${String(issue.path[0])} ${issue.message}`).join('; '));
     }
     const {DATA_DIR, DATABASE_URL, ...rest} = parsed.data;
-    if (DATABASE_URL && options.data !== undefined) {
-        throw new Error('--data and DATABASE_URL name two databases: drop --data, or unset DATABASE_URL');
+    const folder = options.data ?? DATA_DIR;
+    if (DATABASE_URL && folder !== undefined) {
+        const name = options.data === undefined ? 'DATA_DIR' : '--data';
+        throw new Error(`${name} and DATABASE_URL name two databases: drop ${name}, or unset DATABASE_URL`);
     }
-    return {...rest, mode, database: locateDatabase(mode, resolve(options.data ?? DATA_DIR), DATABASE_URL)};
+    return {...rest, mode, database: locateDatabase(mode, resolve(folder ?? 'dailymenu-data'), DATABASE_URL)};
 }

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {writeBackup} from '../src/workflows/backup/writing';
-import {Member, TOMORROW} from './support/cast';
+import {Member, newDiner, newManager, TODAY, TOMORROW} from './support/cast';
 import {dailymenu} from './support/commands';
 import {contentsOf, emptyTablesOf, inDatabase, NOT_BACKED_UP} from './support/contents';
 import {addFavouriters} from './support/favouriters';
@@ -47,6 +47,29 @@ test('a backup names its database, is private, and overwrites nothing', async ()
     expect(readFileSync(file).equals(bytes)).toBe(true);
 });
 
+test('a far-off menu is still announced after a restore, unless its morning has come since the backup', async () => {
+    const source = await startTestServer({time: '2027-02-20T09:00:00Z'});
+    onTestFinished(source.stop);
+    const [manager, fan] = [await newManager(source), await newDiner(source)];
+    const restaurant = await manager.createRestaurant();
+    await fan.ok('PUT', `/favourites/${restaurant.id}`);
+    await manager.publish(restaurant, {date: TODAY, price: 11});
+    await manager.publish(restaurant, {date: TOMORROW, price: 12});
+    const storage = await emptyStorage();
+    const backup = join(storage.folder, 'ahead.backup');
+
+    await writeBackup(source.database, backup, new AbortController().signal);
+    await dailymenu(['restore', backup], storage.env);
+
+    const restored = (fan.backend = await startTestServer({storage}));
+    onTestFinished(restored.stop);
+    await settled(restored);
+    expect(await fetched(fan)).toEqual([]);
+    await restored.setTime(`${TOMORROW}T09:00:00+01:00`);
+    await settled(restored);
+    expect(await fetched(fan)).toMatchObject([{body: expect.stringContaining('€12.00')}]);
+});
+
 test('restored into the other kind of database, it gives the same rows and answers, and no old notification', async () => {
     const storage = await emptyStorage(Boolean(process.env.TEST_DATABASE_URL) && !onPostgres);
     const [old] = await fetched(people.host);
@@ -55,7 +78,7 @@ test('restored into the other kind of database, it gives the same rows and answe
 
     expect(emptyTablesOf(original)).toEqual(['skipped_twins', 'streets', 'address_towns']);
     expect(await contentsOf(storage.env)).toEqual({...original, ...NOT_BACKED_UP});
-    const moved = await startTestServer({storage, env: SCENE_SETTINGS, time: server.context.clock().toISOString()});
+    const moved = await startTestServer({storage, env: SCENE_SETTINGS, time: `${TODAY}T09:10:00Z`});
     onTestFinished(moved.stop);
     const [host, owner] = [people.host, people.owner].map(({headers}) => Object.assign(new Member(moved), {headers}));
     expect(await hostsView(host, scene)).toEqual(await hostsView(people.host, scene));

@@ -70,6 +70,7 @@ test.each([
     [['serve', '--stand-in', '--host', '0.0.0.0'], {}, 'loopback only'],
     [['serve', '--sample', '--host', '0.0.0.0'], {RATE_LIMITS: 'off'}, 'loopback only'],
     [['serve'], {DATABASE_URL: 'mysql://localhost/menus'}, 'DATABASE_URL'],
+    [['serve'], {DATABASE_URL: 'postgres://localhost/live'}, 'DATA_DIR and DATABASE_URL'],
     [['serve', '--data', 'trial'], {DATABASE_URL: 'postgres://localhost/live'}, 'two databases'],
     [['restore', RELEASED_BACKUP, '--data', 'trial'], {DATABASE_URL: 'postgres://localhost/live'}, 'two databases'],
     [['serve'], {...MAIL, PUBLIC_URL: 'https://menus.example.com'}, 'TRUST_PROXY'],

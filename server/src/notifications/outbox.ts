@@ -40,6 +40,9 @@ type Device = Preferences & {id: string; pushEndpoint: string | null; createdAt:
 const ANNOUNCED_DAYS_AHEAD = 7;
 const MORNING = '09:00';
 
+/** A condition on `notices`: the announcements that wait for a morning after `:now`. */
+export const SCHEDULED = '"fanOutAfter" IS NOT NULL AND "createdAt" > :now';
+
 /** Pushes go out longest due first, so these times rank them: news of one's own, today's menus, then later days'. */
 function pushTime(db: Writer, {kind, date}: NoticeRow): string {
     return kind === 'menu' ? timestampBefore(db.now, date === db.today ? DAY_MS : 0) : new Date(0).toISOString();
@@ -125,6 +128,11 @@ export async function expireWith(db: Writer, message: Message): Promise<void> {
 /** For a link that no longer leads anywhere. */
 export async function forgetNotices(db: Writer, link: string): Promise<void> {
     await db.delete(Notices, {link});
+}
+
+/** After a restore: what has fallen due since the backup may have been sent. */
+export async function keepOnlyScheduled(db: Writer): Promise<void> {
+    await db.rows(`DELETE FROM notices WHERE NOT (${SCHEDULED})`, {now: db.now.toISOString()});
 }
 
 function menuNotice(db: Writer, restaurant: RestaurantRow, {id, date}: MenuRow): NoticeRow {

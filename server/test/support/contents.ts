@@ -28,6 +28,7 @@ export const emptyTablesOf = (contents: Record<string, string[]>) =>
 export const NOT_BACKED_UP = {streets: [], address_towns: [], notices: [], notifications: []};
 
 const EVERY_ROW = backedUpTables(allTables)
+    .filter(({name}) => !(name in NOT_BACKED_UP))
     .map(({name, columns}) => `SELECT concat_ws('|', ${columns.map(each => `"${each.name}"`)}) AS line FROM ${name}`)
     .join(' UNION ALL ');
 

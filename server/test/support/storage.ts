@@ -24,10 +24,11 @@ export async function createdIn({env}: {env: Record<string, string>}) {
 export async function newStorage(postgres = onPostgres) {
     const folder = mkdtempSync(join(tmpdir(), 'dailymenu-'));
     const name = `dailymenu_${randomUUID().replaceAll('-', '')}`;
-    const env: Record<string, string> = {DATA_DIR: join(folder, 'data')};
+    const env: Record<string, string> = postgres
+        ? {DATABASE_URL: new URL(`/${name}`, process.env.TEST_DATABASE_URL).href}
+        : {DATA_DIR: join(folder, 'data')};
     if (postgres) {
         await administer(`CREATE DATABASE ${name}`);
-        env.DATABASE_URL = new URL(`/${name}`, process.env.TEST_DATABASE_URL).href;
     }
     async function remove() {
         rmSync(folder, {recursive: true, force: true});

@@ -2,7 +2,7 @@ import {findOrCreateUser, grantRole} from '../../src/accounts/users';
 import {startServer} from '../../src/server';
 import {readSettings} from '../../src/settings';
 import {lastCodeIn, START} from './cast';
-import {newStorage} from './storage';
+import {newStorage, onPostgres} from './storage';
 
 export interface TestServerOptions {
     /** Settings. Rate limits are off unless they say `RATE_LIMITS: 'on'`. */
@@ -16,7 +16,7 @@ export interface TestServerOptions {
 
 /** The real server in this process, with a clock that runs on from wherever a test sets it. */
 export async function startTestServer({env, storage, time = START, ...mode}: TestServerOptions = {}) {
-    const own = storage ? undefined : await newStorage();
+    const own = storage ? undefined : await newStorage(onPostgres && !mode.sample);
     const databaseEnv = (storage ?? own)!.env;
     const printed: string[] = [];
     let offset = Date.parse(time) - Date.now();

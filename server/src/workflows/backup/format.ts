@@ -2,6 +2,7 @@
 import type {EntitySchema} from 'typeorm';
 import {z} from 'zod';
 import {migrations} from '../../database/migrations';
+import {SCHEDULED} from '../../notifications/outbox';
 import {Notices, Notifications} from '../../notifications/tables';
 import {placeTables} from '../../places/tables';
 
@@ -27,6 +28,8 @@ export interface Column {
 export interface Table {
     name: string;
     columns: Column[];
+    /** The rows that are saved, as a condition that may use `:now`. */
+    saved: string;
     rowsAtOnce: number;
 }
 
@@ -42,7 +45,8 @@ const BY_TYPE: Record<string, Conversions> = {
     },
 };
 
-function describe({options}: EntitySchema): Table {
+function describe(table: EntitySchema): Table {
+    const {options} = table;
     const columns = Object.entries(options.columns);
     return {
         name: options.name,
@@ -51,12 +55,13 @@ function describe({options}: EntitySchema): Table {
             isKey: column?.primary ?? false,
             ...(BY_TYPE[String(column?.type)] ?? AS_IT_IS),
         })),
+        saved: table === Notices ? SCHEDULED : 'true',
         rowsAtOnce: columns.some(([, column]) => column?.type === 'blob') ? 10 : 500,
     };
 }
 
 /** Addresses can be imported again, and a restore must send no old notification. */
-const LEFT_OUT: EntitySchema[] = [...placeTables, Notices, Notifications];
+const LEFT_OUT: EntitySchema[] = [...placeTables, Notifications];
 
 export function backedUpTables(tables: EntitySchema[]): Table[] {
     return tables.filter(table => !LEFT_OUT.includes(table)).map(describe);

@@ -1,5 +1,6 @@
 import type {EntitySchema} from 'typeorm';
 import type {Writer} from '../../database/access';
+import {keepOnlyScheduled} from '../../notifications/outbox';
 import {backedUpTables, columnList} from './format';
 import {readBackup, type Batch} from './reading';
 
@@ -33,5 +34,6 @@ export async function restoreBackup(db: Writer, path: string, tables: EntitySche
     for await (const batch of readBackup(path, tables)) {
         await insert(db, batch);
     }
+    await keepOnlyScheduled(db);
     db.changed('everything', '');
 }

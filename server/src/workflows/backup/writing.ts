@@ -13,14 +13,15 @@ type StoredRow = Record<string, unknown>;
 
 const line = (value: unknown): string => `${JSON.stringify(value)}\n`;
 
-async function* pagesOf(db: Reader, {name, columns, rowsAtOnce}: Table): AsyncGenerator<StoredRow[]> {
+async function* pagesOf(db: Reader, {name, columns, saved, rowsAtOnce}: Table): AsyncGenerator<StoredRow[]> {
     const key = columns.filter(column => column.isKey);
     let last: StoredRow | undefined;
     do {
         const page: StoredRow[] = await db.rows(
-            `SELECT ${columnList(columns)} FROM ${name} ${last ? `WHERE (${columnList(key)}) > (:...after)` : ''}
+            `SELECT ${columnList(columns)} FROM ${name}
+             WHERE ${saved} ${last ? `AND (${columnList(key)}) > (:...after)` : ''}
              ORDER BY ${columnList(key)} LIMIT ${rowsAtOnce}`,
-            {after: key.map(column => last?.[column.name])},
+            {now: db.now.toISOString(), after: key.map(column => last?.[column.name])},
         );
         yield page;
         last = page[rowsAtOnce - 1];

@@ -31,6 +31,7 @@ async function openAndComeBack(page: Page, name: string) {
 async function dinerAmong(server, names: string[]) {
     const [manager, diner] = await Promise.all([newManager(server), signIn(server, EMAIL)]);
     diner.user = await diner.ok('PATCH', '/me', {displayName: 'Bea', roles: ['diner']});
+    await diner.ok('PUT', '/me/tastes', {cuisines: []});
     for (const [index, name] of names.entries()) {
         await manager.openWithMenu({name, ...northOf(CENTRE, 200 + 100 * index)});
     }

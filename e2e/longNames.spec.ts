@@ -34,6 +34,7 @@ test('names of the greatest length, with no space, stay on a small screen', asyn
     await guest.ok('POST', '/bookings', {...lunch, partySize: 2});
     await guest.ok('PUT', `/favourites/${restaurant.id}`);
     await guest.ok('PUT', `/menus/${menu.id}/like`);
+    await host.ok('PUT', '/me/tastes', {cuisines: []});
     const viewport = {width: 320, height: 640};
 
     for (const [member, paths] of [

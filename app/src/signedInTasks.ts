@@ -1,5 +1,6 @@
 import {keepUserFresh} from './queries/account';
 import {keepSendingViews} from './queries/discoveryHistory';
+import {keepSendingShown} from './queries/discoveryShown';
 import {adoptGuestReplies} from './queries/guestReplies';
 import {followNotifications} from './queries/notifications';
 import {followDevice} from './services/location';
@@ -11,4 +12,5 @@ export const signedInTasks: (() => () => void)[] = [
     adoptGuestReplies,
     followNotifications,
     keepSendingViews,
+    keepSendingShown,
 ];

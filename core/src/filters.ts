@@ -12,7 +12,7 @@ function dishTagsOf(courses: Course[] = []): DishTag[] {
     return DISH_TAGS.filter(tag => courses.some(course => tagsOf(course).includes(tag)));
 }
 
-function mainsOf(courses: Course[] = []): Course[] {
+export function mainsOf(courses: Course[] = []): Course[] {
     return courses.filter(course => course.type === 'main');
 }
 

@@ -1,42 +1,15 @@
 import {describe, expect, test} from 'vitest';
-import {Restaurants} from '../src/restaurants/tables';
-import {updateRestaurant} from '../src/restaurants/writing';
-import {CENTRE, newDiner, newManager, northOf, searching, signIn, START, TOMORROW} from './support/cast';
+import {newDiner, searching, signIn, START, TOMORROW} from './support/cast';
 import {startTestServer} from './support/testServer';
+import {cuisinesOf, idsOf, newTown, open} from './support/town';
 import {useServer} from './support/useServer';
 
 const server = useServer();
 const NEXT_DAY = '2027-03-10T09:00:00Z';
-const LAST_MONTH = '2027-02-01T09:00:00Z';
-const SIX_CUISINES = ['french', 'italian', 'japanese', 'indian', 'thai', 'greek'];
-
-const idsOf = page => page.items.map(item => item.restaurant.id);
-const cuisinesOf = page => page.items.map(item => item.restaurant.cuisines[0]);
-const open = (diner, {id}) => diner.ok('POST', '/views', {restaurantId: id});
-
-let towns = 0;
-
-/** A place of its own for one test, whose restaurants are a month old unless said otherwise. */
-async function newTown() {
-    const centre = {lat: CENTRE.lat, lon: CENTRE.lon + ++towns / 2};
-    const [manager, diner] = [await newManager(server), await newDiner(server)];
-    const rewrite = ({id}, changes) =>
-        server.database.write(async db => updateRestaurant(db, await db.findOneByOrFail(Restaurants, {id}), changes));
-    async function add({metres = 500, menu = {} as any, row = {}, ...fields} = {}) {
-        const restaurant = await manager.createRestaurant({...northOf(centre, metres), ...fields});
-        const published = menu && (await manager.publish(restaurant, menu));
-        await rewrite(restaurant, {createdAt: LAST_MONTH, ...row});
-        return {...restaurant, menu: published};
-    }
-    const addMany = (count, cuisines = SIX_CUISINES) =>
-        Promise.all(Array.from({length: count}, (_, index) => add({cuisines: [cuisines[index % cuisines.length]]})));
-    const discover = (search = {}, who = diner) => who.ok('GET', `/discover?${searching({...centre, ...search})}`);
-    return {centre, manager, diner, add, addMany, discover};
-}
 
 describe('history', () => {
     test('an opening belongs to the account, counts once, and is not made by reading Detail', async () => {
-        const {centre, add, discover} = await newTown();
+        const {centre, add, discover} = await newTown(server);
         const [phone, laptop] = [await signIn(server, 'two@example.com'), await signIn(server, 'two@example.com')];
         const place = await add();
         await phone.ok('GET', `/restaurants/${place.id}`);
@@ -58,7 +31,7 @@ describe('history', () => {
     });
 
     test('undo puts a dismissed place back where it was, and clearing keeps only favourites out', async () => {
-        const {diner, addMany, discover} = await newTown();
+        const {diner, addMany, discover} = await newTown(server);
         await addMany(6);
         const before = idsOf(await discover());
         await diner.ok('PUT', `/dismissals/${before[2]}`);
@@ -74,7 +47,7 @@ describe('history', () => {
     });
 
     test("today's history names what was opened, dismissed or favourited since midnight, once each", async () => {
-        const {diner, addMany} = await newTown();
+        const {diner, addMany} = await newTown(server);
         const [opened, dismissed, favourite, liked] = await addMany(4);
         const today = async () => (await diner.ok('GET', '/me/discovery-history/today')).items.sort();
         await open(diner, opened);
@@ -89,7 +62,7 @@ describe('history', () => {
     });
 
     test('a deleted account leaves no opening and no dismissal', async () => {
-        const {diner, add} = await newTown();
+        const {diner, add} = await newTown(server);
         const place = await add();
         await open(diner, place);
         await diner.ok('PUT', `/dismissals/${place.id}`);
@@ -104,7 +77,7 @@ describe('history', () => {
     });
 
     test("refuses a hidden restaurant, a made-up cursor and yesterday's cursor", async () => {
-        const {centre, diner, add, addMany, discover} = await newTown();
+        const {centre, diner, add, addMany, discover} = await newTown(server);
         const hidden = await add({row: {hidden: true}});
         await addMany(2);
         const {nextCursor} = await discover({limit: 1});
@@ -118,7 +91,7 @@ describe('history', () => {
     });
 
     test('asked about some cards only, it gives those that are still suggestions, with their reasons of now', async () => {
-        const {diner, add, discover} = await newTown();
+        const {diner, add, discover} = await newTown(server);
         const [kept, silent, opened, far] = [
             await add(),
             await add({menu: null}),
@@ -140,7 +113,7 @@ describe('history', () => {
     });
 
     test('when all are seen, it names the nearest radius that has more under the same filters', async () => {
-        const {diner, add, discover} = await newTown();
+        const {diner, add, discover} = await newTown(server);
         const [near, seen] = [await add(), await add({metres: 2500})];
         await add({metres: 4000, cuisines: ['thai']});
         await add({metres: 9000});
@@ -156,7 +129,7 @@ describe('history', () => {
 
 describe('order', () => {
     test('with no history the strip mixes cuisines, and the next day brings another', async () => {
-        const {manager, addMany, discover} = await newTown();
+        const {manager, addMany, discover} = await newTown(server);
         const places = [...(await addMany(12, ['french'])), ...(await addMany(18))];
         await Promise.all(places.map(place => manager.publish(place, {date: TOMORROW})));
         const today = await discover();
@@ -177,11 +150,12 @@ describe('order', () => {
     ])(
         'a %s teaches a cuisine at once, and the fourth card is still something different',
         async (_interaction, act) => {
-            const {diner, add, addMany, discover} = await newTown();
-            await addMany(10, ['japanese', 'greek']);
+            const {diner, add, addMany, discover} = await newTown(server);
+            const menu = {courses: [{type: 'main', name: 'Ramen', dishTags: []}]};
+            await addMany(20, ['japanese', 'greek']);
             await discover();
-            await act(diner, await add({metres: 5000, cuisines: ['japanese']}));
-            await act(diner, await add({metres: 5000, cuisines: ['japanese']}));
+            await act(diner, await add({metres: 5000, cuisines: ['japanese'], menu}));
+            await act(diner, await add({metres: 5000, cuisines: ['japanese'], menu}));
 
             const {items} = await discover();
 
@@ -193,7 +167,7 @@ describe('order', () => {
     test('paging gives each once while menus, likes, favourites and restaurants arrive between pages', async () => {
         // Later than anything that the other tests have stamped.
         await server.setTime('2027-03-09T11:00:00Z');
-        const {manager, diner, add, addMany, discover} = await newTown();
+        const {manager, diner, add, addMany, discover} = await newTown(server);
         const places = await addMany(18);
         const silent = await Promise.all([1, 2, 3].map(() => add({menu: null})));
         const other = await newDiner(server);
@@ -211,7 +185,7 @@ describe('order', () => {
     });
 
     test("a server started later gives the same answer, whatever was opened or cleared since, and hears of the other's openings", async () => {
-        const {centre, diner, addMany, discover} = await newTown();
+        const {centre, diner, addMany, discover} = await newTown(server);
         const places = await addMany(18);
         const other = await newDiner(server);
         await Promise.all(places.slice(0, 6).map(place => open(other, place)));
@@ -234,7 +208,7 @@ describe('order', () => {
 });
 
 test('"New this week" lasts seven calendar days, and is never said of an import, even once claimed', async () => {
-    const {add, discover} = await newTown();
+    const {add, discover} = await newTown(server);
     const fresh = await add({row: {createdAt: '2027-03-02T23:00:00.000Z'}});
     await add({row: {createdAt: '2027-03-02T22:59:59.000Z'}});
     await add({menu: null, row: {createdAt: START, claimed: false, sourceKey: 'one'}});

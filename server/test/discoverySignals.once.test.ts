@@ -3,6 +3,7 @@ import {toHistory} from '../src/discovery/history';
 import {suggest} from '../src/discovery/suggest';
 import {toListing} from '../src/nearby/reading';
 import {newRestaurant} from '../src/restaurants/editing';
+import {dishKindHash} from '../src/searchIndex/facts';
 import {ListingStore} from '../src/searchIndex/listingStore';
 import {CENTRE, northOf, restaurantInput, START, TODAY} from './support/cast';
 
@@ -12,16 +13,17 @@ const FISH = 0b010;
 function dayOf(places: Record<string, any>) {
     const store = new ListingStore();
     store.holdDates([TODAY]);
-    for (const [id, {metres = 1000, openings = 20, likeCount = 0, dish = 'meat', ...fields}] of Object.entries(
-        places,
-    )) {
+    for (const [
+        id,
+        {metres = 1000, openings = 20, likeCount = 0, dish = 'meat', main = 'Plat', priceCents = 1400, ...fields},
+    ] of Object.entries(places)) {
         const input = restaurantInput(northOf(CENTRE, metres));
         const row = {...newRestaurant(input, 'owner', new Date(0)), id, ...fields};
-        const courses = [{type: 'main', name: 'Plat', dishTags: [dish]}];
+        const courses = [{type: 'main', name: main, dishTags: [dish]}];
         const menu: any = {
             date: TODAY,
             courses,
-            priceCents: 1400,
+            priceCents,
             formulaPriceCents: null,
             publishedAt: START,
             likeCount,
@@ -33,9 +35,9 @@ function dayOf(places: Record<string, any>) {
 }
 
 /** The strips of 400 diners who all did the same. */
-function strips(places, interactions: any[] = []) {
+function strips(places, interactions: any[] = [], more = {}) {
     const day = dayOf(places);
-    const history = toHistory({rulingOut: interactions, teachingTaste: interactions}, TODAY);
+    const history = toHistory({rulingOut: interactions, teachingTaste: interactions, ...more}, TODAY);
     const search = {...CENTRE, radiusKm: 2, filters: {}};
     return Array.from({length: 400}, (_, diner) =>
         suggest(day, {history, search, userId: `diner ${diner}`}, {limit: 10}).cards.map(card => card.restaurant.id),
@@ -43,9 +45,9 @@ function strips(places, interactions: any[] = []) {
 }
 
 /** How often `special` comes before a place that differs in nothing else. `known` is out of range. */
-function lead(special, interaction?, known = special) {
+function lead(special, interaction?, known = special, more = {}) {
     const interactions = interaction ? [{restaurantId: 'known', dishTags: 0, ...interaction}] : [];
-    const all = strips({special, plain: {}, known: {...known, metres: 9000}}, interactions);
+    const all = strips({special, plain: {}, known: {...known, metres: 9000}}, interactions, more);
     return all.filter(([first]) => first === 'special').length / all.length;
 }
 
@@ -57,6 +59,8 @@ test.each([
     ['a liked atmosphere', {atmospheres: ['terrace']}, favourite],
     ['a liked price band', {priceBand: 1}, favourite],
     ['a liked kind of dish', {dish: 'fish'}, {kind: 'like', atMs: 1, dishTags: FISH}],
+    ['a liked dish', {main: 'Couscous royal'}, {kind: 'like', atMs: 1, dishes: [{kindHash: dishKindHash('Couscous')}]}],
+    ['a lower price', {priceCents: 900}, undefined],
     ['a cuisine opened yesterday', thai, {kind: 'opening', date: YESTERDAY}],
     ['a shorter walk', {metres: 200}, undefined],
     ["today's likes", {likeCount: 3}, undefined],
@@ -64,6 +68,12 @@ test.each([
     ['being little seen', {openings: 0}, undefined],
 ])('%s brings a place forward', (_signal, special, interaction) => {
     expect(lead(special, interaction)).toBeGreaterThan(lead({}) + 0.08);
+});
+
+test('a place that peers like comes forward, and one ignored last week falls back', () => {
+    const shown = [{date: '2027-03-01', restaurantIds: ['special']}];
+    expect(lead({}, undefined, {}, {likedByPeers: ['special']})).toBeGreaterThan(0.7);
+    expect(lead({}, undefined, {}, {shown})).toBeLessThan(0.3);
 });
 
 test('a cuisine dismissed yesterday falls back', () => {

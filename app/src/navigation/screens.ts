@@ -10,6 +10,7 @@ const screens = {
     'Bookings/Mine': defineScreen({path: '/bookings', tab: 'myMenus', title: 'bookings.title'}),
 
     'Discovery/All': defineScreen({path: '/new-for-you', title: 'discovery.title'}),
+    'Discovery/Tastes': defineScreen({path: '/tastes', title: 'discovery.tastes.title'}),
 
     'Location/Change': defineScreen({path: '/place', title: 'location.change.title'}),
 

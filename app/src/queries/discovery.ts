@@ -2,6 +2,7 @@ import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import type {Search} from '@dailymenu/core/api/nearby';
 import {matchesSearch} from '@dailymenu/core/cardSearch';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
+import type {ListOrder} from '@dailymenu/core/searchChoices';
 import {useInfiniteQuery, type InfiniteData, type QueryState, type UseInfiniteQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api} from '../services/api';
@@ -10,12 +11,16 @@ import {queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
 import {idOf, inOrder, nextSequence} from './answers';
 import {forgetHistory, setDismissed, useIsRemovedSince} from './discoveryHistory';
+import {forgetShown} from './discoveryShown';
 import {useLatestCards} from './latestCards';
 import {PAGED} from './paging';
 import {useRenewal} from './renewal';
+import {useCorrectedFilters, useListOrder} from './search';
 
 export type Suggestion = DiscoveryPage['items'][number];
-export type SuggestionTotals = Pick<DiscoveryPage, 'total' | 'progress' | 'widerRadiusKm'>;
+/** A suggestion, or a place already discovered. */
+export type Place = Omit<Suggestion, 'reason'> & Partial<Suggestion>;
+export type SuggestionTotals = Pick<DiscoveryPage, 'total' | 'progress' | 'widerRadiusKm' | 'askTastes'>;
 
 interface OrderedPage extends DiscoveryPage {
     /** Restaurant ids. One that has left keeps its place, in case it comes back. */
@@ -29,6 +34,8 @@ export interface Suggestions {
     /** Undefined until there are some, or it is known that there are none. */
     cards: Suggestion[] | undefined;
     totals: SuggestionTotals | undefined;
+    /** The search, with its wish as the server corrected it. */
+    answered: Search;
 }
 
 export const STRIP_LENGTH = 10;
@@ -48,7 +55,7 @@ function heldOrder({data, dataUpdatedAt = 0}: Partial<QueryState<Pages>> = {}): 
 
 /** A page of the present ranking, behind the cards in `held`, which are read again wherever they rank now. */
 async function readPage(
-    search: Search,
+    search: Search & {sort: ListOrder},
     cursor: string | undefined,
     held: string[],
     signal: AbortSignal,
@@ -65,13 +72,18 @@ async function readPage(
     return {...page, items, order: [...new Set([...held, ...ranked])], askedAt};
 }
 
-/** A renewal changes what the cards say and which are left, and moves none: newcomers join at the end. */
+function menusFirst(cards: Suggestion[]): Suggestion[] {
+    return [...cards.filter(card => card.menu), ...cards.filter(card => !card.menu)];
+}
+
+/** A renewal changes what the cards say and which are left, and moves no menu: a new one joins behind the others. */
 export function useSuggestions(search: Search): Suggestions {
     const today = useToday();
+    const sort = useListOrder();
     const query = useInfiniteQuery({
         queryKey: [...KEYS.discovery, today, search],
         queryFn: ({pageParam: cursor, client, queryKey, signal}) =>
-            readPage(search, cursor, cursor ? [] : heldOrder(client.getQueryState<Pages>(queryKey)), signal),
+            readPage({...search, sort}, cursor, cursor ? [] : heldOrder(client.getQueryState<Pages>(queryKey)), signal),
         ...PAGED,
         ...useRenewal(),
     });
@@ -88,12 +100,15 @@ export function useSuggestions(search: Search): Suggestions {
             )
         );
     }, [data, isRemoved]);
-    const cards = useLatestCards(
+    const latest = useLatestCards(
         left,
-        today,
+        search.date ?? today,
         useMemo(() => matchesSearch(search), [search]),
     );
-    return {query, totals: first, cards: cards?.length === 0 && hasNextPage ? undefined : cards};
+    const cards = useMemo(() => latest && menusFirst(latest), [latest]);
+    const filters = useCorrectedFilters(search.filters, first?.correctedText);
+    const answered = useMemo(() => ({...search, filters}), [search, filters]);
+    return {query, answered, totals: first, cards: cards?.length === 0 && hasNextPage ? undefined : cards};
 }
 
 export function reorderSuggestions(): void {
@@ -102,15 +117,21 @@ export function reorderSuggestions(): void {
 }
 
 export async function undoDismissal(restaurantId: string): Promise<void> {
-    const shown = queryClient.getQueriesData<Pages>({queryKey: KEYS.discovery, type: 'active'});
+    // An order that was made since the dismissal, even while its Undo was on the way, has no place for it.
+    const hasNoPlace = (): boolean =>
+        queryClient
+            .getQueriesData<Pages>({queryKey: KEYS.discovery, type: 'active'})
+            .some(([, data]) => !orderOf(data).includes(restaurantId));
+    const hadNoPlace = hasNoPlace();
     await setDismissed(restaurantId, false);
-    // An order that was made in the meantime has no place for it.
-    if (shown.some(([, data]) => !orderOf(data).includes(restaurantId))) {
+    if (hadNoPlace || hasNoPlace()) {
         reorderSuggestions();
     }
 }
 
 export async function clearHistory(): Promise<void> {
+    forgetShown();
     await forgetHistory();
     void queryClient.resetQueries({queryKey: KEYS.discovery});
+    void queryClient.resetQueries({queryKey: KEYS.tastes});
 }

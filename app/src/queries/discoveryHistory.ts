@@ -18,7 +18,7 @@ const useUnsentViews = accountStore('unsentViews', v.object({ids: v.array(v.stri
 const useRemovals = create<Record<string, {savedAt: number} | undefined>>(() => ({}));
 
 /** One write at a time, so that an Undo never overtakes its dismissal, nor an opening the clearing after it. */
-const writes = new Mutex();
+export const historyWrites = new Mutex();
 
 function renewSuggestions(): void {
     void queryClient.invalidateQueries({queryKey: KEYS.discovery});
@@ -38,7 +38,7 @@ async function sendOldestView(): Promise<void> {
 }
 
 function sendViews(): void {
-    writes.runExclusive(sendOldestView).catch(() => undefined);
+    historyWrites.runExclusive(sendOldestView).catch(() => undefined);
 }
 
 /** Sends the openings that are waiting, whenever the server may have come within reach. */
@@ -73,7 +73,7 @@ export async function setDismissed(restaurantId: string, dismissed: boolean): Pr
     const endpoint = dismissed ? 'PUT /dismissals/:restaurantId' : 'DELETE /dismissals/:restaurantId';
     let savedAt = 0;
     try {
-        await writes.runExclusive(() => api(endpoint, {params: {restaurantId}}));
+        await historyWrites.runExclusive(() => api(endpoint, {params: {restaurantId}}));
         savedAt = nextSequence();
     } finally {
         if (removal && useRemovals.getState()[restaurantId] === removal) {
@@ -94,7 +94,7 @@ export function useIsRemovedSince(askedAt: number): (restaurantId: string) => bo
 }
 
 export function forgetHistory(): Promise<unknown> {
-    return writes.runExclusive(async () => {
+    return historyWrites.runExclusive(async () => {
         await api('DELETE /me/discovery-history');
         useUnsentViews.setState({ids: []});
         useRemovals.setState({}, true);

@@ -5,6 +5,7 @@ export const screenLoaders: ScreenLoaders = {
     'Bookings/Request': () => import('./Bookings/Request'),
     'Bookings/Mine': () => import('./Bookings/Mine'),
     'Discovery/All': () => import('./Discovery/All'),
+    'Discovery/Tastes': () => import('./Discovery/Tastes'),
     'Location/Change': () => import('./Location/Change'),
     'Manager/Dashboard': () => import('./Manager/Dashboard'),
     'Manager/Requests': () => import('./Manager/Requests'),

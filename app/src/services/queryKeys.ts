@@ -5,6 +5,7 @@ export const KEYS = {
     pinMenus: ['pinMenus'],
     wishResults: ['wishResults'],
     discovery: ['discovery'],
+    tastes: ['tastes'],
     match: ['match'],
     restaurant: ['restaurant'],
     likes: ['likes'],

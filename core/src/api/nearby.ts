@@ -142,7 +142,7 @@ const pinsQuery = searchQuery.extend({
 });
 
 const pageFields = {limit: limitField(30), cursor: cursorField};
-const sortField = z
+export const sortField = z
     .enum(LIST_ORDERS)
     .default('distance')
     .describe("Nearest, cheapest, most liked or the caller's favourites first; then by distance");

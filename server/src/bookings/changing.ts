@@ -25,6 +25,9 @@ async function storeStatus(db: Writer, booking: BookingRow, status: BookingChang
         await db.update(Bookings, {id: replacesId}, {status: 'cancelled'});
     } else if (status === 'cancelled') {
         await db.update(Bookings, {restaurantId, replacesId: id, status: 'pending'}, {status});
+        if (booking.userId) {
+            db.changed('history', booking.userId);
+        }
     }
     return {...booking, status};
 }

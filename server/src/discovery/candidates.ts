@@ -1,6 +1,7 @@
 // Who is in "New for you".
 import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import type {Search} from '@dailymenu/core/api/nearby';
+import type {ListOrder} from '@dailymenu/core/searchChoices';
 import type {Day} from '../searchIndex/day';
 import {dateBit, FACT} from '../searchIndex/facts';
 import {ownedBy, type Row} from '../searchIndex/row';
@@ -10,16 +11,19 @@ import {ruledOutAt, type History} from './history';
 export interface SuggestionRequest {
     userId: string;
     history: History;
-    search: Search;
+    search: Search & {sort?: ListOrder};
 }
 
-/** The places to rank. */
-export function findCandidates(day: Day, {userId, history, search}: SuggestionRequest): Row[] {
+/** The places to rank. `listed` are the menus that match, for a caller that has found them already. */
+export function findCandidates(
+    day: Day,
+    {userId, history, search}: SuggestionRequest,
+    listed: Row[] = day.matchingMenus(search),
+): Row[] {
     const isOwn = ownedBy(userId);
     const bit = dateBit(day.date);
     const openWithoutMenu = day.matchingWithoutMenu(search).filter(place => (place.get(FACT.closedDates) & bit) === 0);
-    return day
-        .matchingMenus(search)
+    return listed
         .concat(openWithoutMenu)
         .filter(place => !isOwn(place) && (ruledOutAt(place, history)?.isStillRanked ?? true));
 }

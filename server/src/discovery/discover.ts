@@ -8,13 +8,14 @@ import {listAnswer} from '../searchIndex/answers';
 import type {Day} from '../searchIndex/day';
 import {countSuggestions, findCandidates, type SuggestionRequest} from './candidates';
 import type {HistoryCache} from './historyCache';
-import {BEST_LIKED_COUNT, suggest, type PageStart} from './suggest';
+import {standoutsSchema} from './standouts';
+import {suggest, type PageStart} from './suggest';
 
 const cursorSchema = z.object({
     date: z.string(),
     offset: z.number().int().min(0),
     asOfMs: z.number(),
-    bestLiked: z.array(z.number()).max(BEST_LIKED_COUNT),
+    standouts: standoutsSchema,
 });
 
 function readCursor(cursor: string, day: Day): PageStart {
@@ -49,6 +50,7 @@ export async function discover(
             correctedText,
             total,
             progress,
+            askTastes: history.named === undefined,
             widerRadiusKm: total === 0 ? widerRadiusKm(day, request) : null,
             nextCursor: next && encodeCursor({date, ...next}),
         },

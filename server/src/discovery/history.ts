@@ -1,25 +1,49 @@
 import {parisInstant} from '@dailymenu/core/parisTime';
-import {FACT, hashOf} from '../searchIndex/facts';
+import {dayNumber, FACT, hashOf} from '../searchIndex/facts';
 import type {Row} from '../searchIndex/row';
+import type {NamedTastes} from './tables';
+
+export const SHOWN_KEPT_DAYS = 28;
 
 /** Something that a diner did about a restaurant. */
 export type Interaction = {
     restaurantId: string;
     /** Of the main courses on the menu that it concerned, as a mask. */
     dishTags: number;
-} & ({kind: 'opening' | 'dismissal'; date: string} | {kind: 'favourite' | 'like' | 'booking'; atMs: number});
+    /** The main courses of a menu that was liked, each with its `dishKindHash`. */
+    dishes?: {name: string; kindHash: number}[];
+} & (
+    | {kind: 'opening' | 'dismissal'; date: string; openedAtMs?: number}
+    | {kind: 'favourite' | 'like' | 'booking'; atMs: number}
+);
 
 /** A diner's interactions, by what they are used for. One can be in both lists. */
 export interface Interactions {
     /** Its openings, dismissals and favourites take their restaurants out of the suggestions. */
     rulingOut: Interaction[];
     teachingTaste: Interaction[];
+    /** Absent until they have answered the question, or skipped it. */
+    named?: NamedTastes;
+    /** The cards that were on screen before today. */
+    shown?: {date: string; restaurantIds: string[]}[];
+    /** Restaurant ids. */
+    likedByPeers?: string[];
+}
+
+/** Of a card that was on screen before today. */
+export interface Shown {
+    /** Since the latest time. */
+    daysAgo: number;
+    /** On how many days. */
+    times: number;
 }
 
 /** What is known of a restaurant that is no longer suggested. */
 export interface RuledOut {
     /** Opened or favourited, rather than only dismissed. */
     isDiscovered: boolean;
+    /** The first time that it was. */
+    discoveredAtMs: number;
     /** Ruled out so lately that it is still ranked, and then left out: its going moves no other card. */
     isStillRanked: boolean;
 }
@@ -32,6 +56,10 @@ export interface History {
     /** The hashes of those ids, which a row gives without a wait for memory. */
     ruledOutHashes: Set<number>;
     teachingTaste: Interaction[];
+    named: NamedTastes | undefined;
+    /** By the hash of the restaurant's id. */
+    shown: Map<number, Shown>;
+    likedByPeers: string[];
     /** When the latest favourite, like or booking that bears on the order was made. */
     latestMs: number;
 }
@@ -40,20 +68,47 @@ function rulesOut({kind}: Interaction): boolean {
     return kind === 'opening' || kind === 'dismissal' || kind === 'favourite';
 }
 
+function summariseShown({shown = []}: Interactions, today: string): Map<number, Shown> {
+    const byHash = new Map<number, Shown>();
+    for (const {date, restaurantIds} of shown) {
+        const age = dayNumber(today) - dayNumber(date);
+        for (const hash of restaurantIds.map(hashOf)) {
+            const {daysAgo = age, times = 0} = byHash.get(hash) ?? {};
+            byHash.set(hash, {daysAgo: Math.min(daysAgo, age), times: times + 1});
+        }
+    }
+    return byHash;
+}
+
 /** Openings and dismissals bear on the order from the next day; the rest do unless they came after `asOfMs`. */
 export function toHistory(interactions: Interactions, today: string, asOfMs = Infinity): History {
     const bearsOnOrder = (each: Interaction): boolean => ('date' in each ? each.date < today : each.atMs <= asOfMs);
     const ruledOut = new Map<string, RuledOut>();
     for (const interaction of interactions.rulingOut.filter(rulesOut)) {
-        const {isDiscovered = false, isStillRanked = true} = ruledOut.get(interaction.restaurantId) ?? {};
+        const {
+            isDiscovered = false,
+            discoveredAtMs = Infinity,
+            isStillRanked = true,
+        } = ruledOut.get(interaction.restaurantId) ?? {};
+        const atMs = 'atMs' in interaction ? interaction.atMs : interaction.openedAtMs;
         ruledOut.set(interaction.restaurantId, {
             isDiscovered: isDiscovered || interaction.kind !== 'dismissal',
+            discoveredAtMs: Math.min(discoveredAtMs, atMs ?? Infinity),
             isStillRanked: isStillRanked && !bearsOnOrder(interaction),
         });
     }
     const teachingTaste = interactions.teachingTaste.filter(bearsOnOrder);
     const latestMs = teachingTaste.reduce((latest, each) => Math.max(latest, 'atMs' in each ? each.atMs : 0), 0);
-    return {today, ruledOut, ruledOutHashes: new Set([...ruledOut.keys()].map(hashOf)), teachingTaste, latestMs};
+    return {
+        today,
+        ruledOut,
+        ruledOutHashes: new Set([...ruledOut.keys()].map(hashOf)),
+        teachingTaste,
+        named: interactions.named,
+        shown: summariseShown(interactions, today),
+        likedByPeers: interactions.likedByPeers ?? [],
+        latestMs,
+    };
 }
 
 export function ruledOutAt(place: Row, {ruledOut, ruledOutHashes}: History): RuledOut | undefined {

@@ -1,4 +1,5 @@
 import {LRUCache} from 'lru-cache';
+import {MINUTE_MS} from '../clock';
 import type {Database} from '../database/database';
 import {ruledOutOn, toHistory, type History, type Interactions} from './history';
 import {readInteractions} from './reading';
@@ -6,18 +7,25 @@ import {readInteractions} from './reading';
 const INTERACTIONS_HELD = 100_000;
 /** What a user with no history costs, in interactions. */
 const INTERACTIONS_PER_USER = 5;
+/** A diner's own acts empty their entry at once. What their peers like is only read again after so long. */
+const HELD_MS = 5 * MINUTE_MS;
 
 interface Cached {
     interactions: Interactions;
     history: History;
 }
 
+function sizeOf({rulingOut, teachingTaste, shown = [], likedByPeers = []}: Interactions): number {
+    const lists = [rulingOut, teachingTaste, likedByPeers, ...shown.map(day => day.restaurantIds)];
+    return lists.reduce((size, list) => size + list.length, INTERACTIONS_PER_USER);
+}
+
 /** Diners' histories as they stand on one day, read when first asked for. Any other server would read the same. */
 export class HistoryCache {
     private readonly cached = new LRUCache<string, Cached>({
         maxSize: INTERACTIONS_HELD,
-        sizeCalculation: ({interactions: {rulingOut, teachingTaste}}) =>
-            rulingOut.length + teachingTaste.length + INTERACTIONS_PER_USER,
+        sizeCalculation: ({interactions}) => sizeOf(interactions),
+        ttl: HELD_MS,
     });
     /** Requests that come while a history is being read share that read. */
     private readonly beingRead = new Map<string, Promise<Cached>>();

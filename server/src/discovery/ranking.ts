@@ -1,29 +1,27 @@
-import {CUISINES} from '@dailymenu/core/vocabulary';
-import FlatQueue from 'flatqueue';
+// A restaurant's score for a diner.
 import {MINUTE_MS} from '../clock';
 import {FACT} from '../searchIndex/facts';
-import type {Row} from '../searchIndex/row';
-import {likingFor, preferredIn, priceBandMask, type Taste} from './taste';
+import {type Row} from '../searchIndex/row';
+import type {Shown} from './history';
+import type {Standouts} from './standouts';
+import {likingFor, priceBandMask, type Taste} from './taste';
 
 /** What each signal adds to a score at its strongest. */
 const WEIGHT = {
-    cuisine: 3,
+    cuisine: 4,
     atmosphere: 0.4,
-    dish: 0.5,
+    dish: 1,
+    likedDish: 0.8,
     price: 0.7,
+    value: 1,
     walk: 1,
     likes: 0.4,
+    peers: 1,
     arrival: 0.4,
-    littleSeen: 1,
-    luck: 1.5,
+    littleSeen: 0.7,
+    ignored: -0.9,
+    luck: 0.8,
 };
-
-/** A cuisine that has just had a card loses this much, and wins some of it back with each card that follows. */
-const REPEAT_PENALTY = 1.3;
-const PENALTY_KEPT = 0.65;
-
-/** The fourth card of every five is kept for a cuisine outside the diner's habits. */
-const UNUSUAL_CARD = {every: 5, position: 3};
 
 /** All that the order depends on, besides the restaurants. */
 export interface RankingInputs {
@@ -33,13 +31,13 @@ export interface RankingInputs {
     newSinceMs: number;
     taste: Taste;
     radiusM: number;
-    /** The id hashes of the best-liked menus' restaurants, first to last. */
-    bestLiked: number[];
+    standouts: Standouts;
+    shown: Map<number, Shown>;
     /** Differs by diner and by day. */
     seed: number;
 }
 
-export function isNew(place: Row, {newSinceMs}: RankingInputs): boolean {
+export function isNew(place: Row, {newSinceMs}: Pick<RankingInputs, 'newSinceMs'>): boolean {
     return place.get(FACT.addedAtMinute) * MINUTE_MS >= newSinceMs;
 }
 
@@ -58,79 +56,45 @@ function luck(idHash: number, seed: number): number {
 interface Group {
     haveMenus: boolean;
     meanOpenings: number;
+    meanPriceCents: number;
 }
 
-function score(place: Row, {haveMenus, meanOpenings}: Group, inputs: RankingInputs): number {
-    const {today, taste, radiusM, bestLiked, seed} = inputs;
+export function describeGroup(candidates: Row[], haveMenus: boolean, today: number): Group {
+    const openings = candidates.reduce((sum, place) => sum + openingsBefore(place, today), 0);
+    const prices = candidates.reduce((sum, place) => sum + place.get(FACT.priceCents), 0);
+    return {haveMenus, meanOpenings: openings / candidates.length, meanPriceCents: prices / candidates.length};
+}
+
+function hasLikedDish(place: Row, {likedDishes}: Taste): boolean {
+    return (
+        likedDishes.size > 0 &&
+        (likedDishes.has(place.get(FACT.firstDishKind)) || likedDishes.has(place.get(FACT.secondDishKind)))
+    );
+}
+
+/** 0 up to the mean price, and -1 from half as much again. */
+function value(place: Row, meanPriceCents: number): number {
+    const excess = place.get(FACT.priceCents) - meanPriceCents;
+    return excess > 0 ? Math.max(-1, (-2 * excess) / meanPriceCents) : 0;
+}
+
+export function score(place: Row, {haveMenus, meanOpenings, meanPriceCents}: Group, inputs: RankingInputs): number {
+    const {today, taste, radiusM, standouts, shown, seed} = inputs;
     const idHash = place.get(FACT.idHash);
-    const likesRank = bestLiked.indexOf(idHash);
+    const likesRank = standouts.bestLiked.indexOf(idHash);
     return (
         WEIGHT.cuisine * likingFor(taste.cuisines, place.get(FACT.cuisines)) +
         WEIGHT.atmosphere * likingFor(taste.atmospheres, place.get(FACT.atmospheres)) +
         WEIGHT.dish * likingFor(taste.dishTags, haveMenus ? place.get(FACT.mainDishTags) : 0) +
+        WEIGHT.likedDish * Number(haveMenus && hasLikedDish(place, taste)) +
         WEIGHT.price * likingFor(taste.priceBands, priceBandMask(place)) +
+        WEIGHT.value * (haveMenus ? value(place, meanPriceCents) : 0) +
         WEIGHT.walk * (1 - place.distanceM / radiusM) +
         WEIGHT.likes * (likesRank < 0 ? 0 : 1 / (1 + likesRank)) +
+        WEIGHT.peers * Number(standouts.likedByPeers.includes(idHash)) +
         WEIGHT.arrival * Number(isNew(place, inputs)) +
         WEIGHT.littleSeen / (1 + openingsBefore(place, today) / (1 + meanOpenings)) +
+        WEIGHT.ignored * (shown.get(idHash)?.times ?? 0) +
         WEIGHT.luck * luck(idHash, seed)
     );
-}
-
-/** The cuisine that a restaurant stands for in this diner's eyes, by position; -1 when it names none. */
-export function leadCuisine(place: Row, taste: Taste): number {
-    const cuisines = place.get(FACT.cuisines);
-    return preferredIn(taste.cuisines, cuisines & taste.habits || cuisines);
-}
-
-/** The candidates of one cuisine, by their index, best first. */
-interface CuisineQueue {
-    /** It gives its lowest priority first, so it holds negated scores. */
-    queue: FlatQueue<number>;
-    outsideHabits: boolean;
-    penalty: number;
-}
-
-function bestOf(queues: CuisineQueue[]): CuisineQueue | undefined {
-    let best: CuisineQueue | undefined;
-    let bestScore = -Infinity;
-    for (const each of queues) {
-        const nextScore = -(each.queue.peekValue() ?? Infinity) - each.penalty;
-        if (nextScore > bestScore) {
-            best = each;
-            bestScore = nextScore;
-        }
-    }
-    return best;
-}
-
-function queueByCuisine(candidates: Row[], haveMenus: boolean, inputs: RankingInputs): CuisineQueue[] {
-    const {taste, today} = inputs;
-    const openings = candidates.reduce((sum, place) => sum + openingsBefore(place, today), 0);
-    const group = {haveMenus, meanOpenings: openings / candidates.length};
-    // The first is for restaurants that name no cuisine.
-    const queues = Array.from({length: 1 + CUISINES.length}, () => new FlatQueue<number>());
-    candidates.forEach((candidate, index) => {
-        queues[1 + leadCuisine(candidate, taste)]?.push(index, -score(candidate, group, inputs));
-    });
-    return queues.map((queue, index) => ({
-        queue,
-        outsideHabits: taste.habits !== 0 && index > 0 && (taste.habits & (1 << (index - 1))) === 0,
-        penalty: 0,
-    }));
-}
-
-/** Every candidate once, best first, with cuisines mixed. It works out only as many as are taken. */
-export function* rank(candidates: Row[], {haveMenus}: Pick<Group, 'haveMenus'>, inputs: RankingInputs): Generator<Row> {
-    const queues = queueByCuisine(candidates, haveMenus, inputs);
-    const unusual = queues.filter(({outsideHabits}) => outsideHabits);
-    for (let position = 0; position < candidates.length; position++) {
-        const isUnusualCard = position % UNUSUAL_CARD.every === UNUSUAL_CARD.position;
-        const chosen = ((isUnusualCard && bestOf(unusual)) || bestOf(queues)) as CuisineQueue;
-        for (const each of queues) {
-            each.penalty *= PENALTY_KEPT;
-        }
-        chosen.penalty += REPEAT_PENALTY;
-        yield candidates[chosen.queue.pop() as number] as Row;
-    }
 }

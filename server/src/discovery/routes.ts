@@ -1,12 +1,16 @@
 import {RADIUS_KM} from '@dailymenu/core/limits';
 import type {FastifyInstance} from 'fastify';
 import {userOf} from '../accounts/users';
+import {HOUR_MS} from '../clock';
 import type {Context} from '../context';
+import {repeat} from '../http/repeat';
 import {route} from '../http/route';
 import type {SearchIndex} from '../searchIndex/searchIndex';
 import {discover} from './discover';
+import {listDiscovered} from './discovered';
 import {HistoryCache} from './historyCache';
-import {clearHistory, dismiss, recordView, undoDismissal} from './recording';
+import {readTastes} from './reading';
+import {clearHistory, dismiss, pruneShown, recordShown, recordView, saveTastes, undoDismissal} from './recording';
 
 export function discoveryRoutes(
     app: FastifyInstance,
@@ -20,6 +24,7 @@ export function discoveryRoutes(
         userIds => histories?.forget(userIds),
         () => (histories = undefined),
     );
+    repeat(app, 'prune shown cards', HOUR_MS, () => database.write(pruneShown));
 
     route(app, 'GET /discover', async ({caller, query}) => {
         const todays = historiesOn(searchIndex.today);
@@ -30,6 +35,19 @@ export function discoveryRoutes(
         });
         return discover(day, todays, caller.userId, query);
     });
+    route(app, 'GET /discovered', async ({caller: {userId}, query}) => {
+        const history = await historiesOn(searchIndex.today).historyOf(userId);
+        return listDiscovered(await searchIndex.dayOn(query.date, {circle: query}), history, userId, query);
+    });
+    route(app, 'POST /discover/shown', ({caller, body, write}) =>
+        write(async db => recordShown(db, (await userOf(db, caller)).id, body.restaurantIds)),
+    );
+    route(app, 'GET /me/tastes', async ({caller: {userId}}) => ({
+        cuisines: (await database.read(db => readTastes(db, userId)))?.cuisines ?? [],
+    }));
+    route(app, 'PUT /me/tastes', ({caller, body, write}) =>
+        write(async db => saveTastes(db, (await userOf(db, caller)).id, body.cuisines)),
+    );
     route(app, 'POST /views', ({caller, body, write}) =>
         write(async db => recordView(db, await userOf(db, caller), body.restaurantId)),
     );

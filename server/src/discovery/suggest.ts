@@ -7,19 +7,20 @@ import {dayNumber, FACT, hashOf} from '../searchIndex/facts';
 import {amongIds, type Row} from '../searchIndex/row';
 import {countProgress, countSuggestions, findCandidates, type SuggestionRequest} from './candidates';
 import {ruledOutAt, type History} from './history';
-import {bestLiked, mostLiked} from './likes';
-import {rank, type RankingInputs} from './ranking';
+import {surveyNeighbours} from './neighbours';
+import {inOrder} from './order';
+import type {RankingInputs} from './ranking';
 import {reasonFor} from './reasons';
+import {findStandouts, type Standouts} from './standouts';
 import {learnTaste} from './taste';
 
-export const BEST_LIKED_COUNT = 3;
 const NEW_FOR_DAYS = 7;
 
 /** Where a page starts, and what the first page's order rested on that can change during the day. */
 export interface PageStart {
     offset: number;
     asOfMs: number;
-    bestLiked: number[];
+    standouts: Standouts;
 }
 
 /** A page, or those of some restaurants that are still suggestions. */
@@ -36,17 +37,6 @@ const newSinceMs = new LRUCache<string, number>({
     max: 10,
     memoMethod: today => parisInstant(addDays(today, 1 - NEW_FOR_DAYS), '00:00').getTime(),
 });
-
-/** Those with a menu first. A menu published after `asOfMs` is ranked as if it were not there yet. */
-function* inOrder(candidates: Row[], inputs: RankingInputs, asOfMs: number): Generator<Row> {
-    const hadMenu = (place: Row): boolean => place.hasMenu && place.publishedAtMs <= asOfMs;
-    yield* rank(candidates.filter(hadMenu), {haveMenus: true}, inputs);
-    yield* rank(
-        candidates.filter(place => !hadMenu(place)),
-        {haveMenus: false},
-        inputs,
-    );
-}
 
 function takePage(
     ordered: Iterable<Row>,
@@ -78,28 +68,36 @@ function pickNamed(candidates: Row[], history: History, ids: string[]): Row[] {
 export function suggest(day: Day, request: SuggestionRequest, wanted: Wanted): Suggestions {
     const {userId, history, search} = request;
     const given = 'only' in wanted ? undefined : wanted.start;
+    const listed = day.matchingMenus(search);
+    const found = findCandidates(day, request, listed);
     // What came after the first page waits for the next first page.
-    const candidates = findCandidates(day, request).filter(place => !given || place.createdAtMs <= given.asOfMs);
+    const candidates = given ? found.filter(place => place.createdAtMs <= given.asOfMs) : found;
     const start = given ?? {
         offset: 0,
         asOfMs: Math.max(day.latestMs, history.latestMs),
-        bestLiked: bestLiked(candidates, BEST_LIKED_COUNT).map(place => place.get(FACT.idHash)),
+        standouts: findStandouts(listed, candidates, request),
     };
     const inputs: RankingInputs = {
         today: dayNumber(history.today),
         newSinceMs: newSinceMs.memo(history.today),
-        taste: learnTaste(userId, history.teachingTaste, day),
+        taste: learnTaste(userId, history, day),
         radiusM: radiusInMetres(search.radiusKm),
-        bestLiked: start.bestLiked,
+        standouts: start.standouts,
+        shown: history.shown,
         seed: hashOf(`${userId} ${day.date}`),
     };
-    const mostLikedPlace = mostLiked(day, search);
+    const reasonInputs = {
+        ...inputs,
+        neighbours: surveyNeighbours(day, search),
+        likedByPeers: history.likedByPeers,
+        filters: search.filters,
+    };
     return {
         ...('only' in wanted
             ? {cards: pickNamed(candidates, history, wanted.only)}
             : takePage(inOrder(candidates, inputs, start.asOfMs), history, start, wanted.limit)),
         total: countSuggestions(candidates, history),
         progress: countProgress(day, request),
-        reasonOf: card => reasonFor(card, inputs, mostLikedPlace),
+        reasonOf: card => reasonFor(card, reasonInputs),
     };
 }

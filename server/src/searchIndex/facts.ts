@@ -1,5 +1,6 @@
 import type {Menu} from '@dailymenu/core/api/menus';
-import {mainDishTagsOf} from '@dailymenu/core/filters';
+import {dishKind} from '@dailymenu/core/dishKind';
+import {mainDishTagsOf, mainsOf} from '@dailymenu/core/filters';
 import {servesLunchOn} from '@dailymenu/core/lunchDays';
 import {maskOf} from '@dailymenu/core/masks';
 import {toCents} from '@dailymenu/core/money';
@@ -12,6 +13,11 @@ import {positionsOf} from './numberTable';
 
 export function hashOf(text: string): number {
     return crc32(text) | 0;
+}
+
+/** 0 for no dish, or one whose name tells nothing. */
+export function dishKindHash(name: string | undefined): number {
+    return name ? hashOf(dishKind(name)) : 0;
 }
 
 export function dayNumber(date: string): number {
@@ -47,6 +53,8 @@ const FACTS = {
     lastOpeningDay: ({openings}) => (openings ? dayNumber(openings.lastDate) : 0),
     openingsBeforeThatDay: ({openings}) => openings?.beforeLastDate ?? 0,
     mainDishTags: (_, menu) => maskOf(DISH_TAGS, mainDishTagsOf(menu?.courses)),
+    firstDishKind: (_, menu) => dishKindHash(mainsOf(menu?.courses)[0]?.name),
+    secondDishKind: (_, menu) => dishKindHash(mainsOf(menu?.courses)[1]?.name),
     priceCents: (_, menu) => toCents(menu?.price ?? 0),
     lowestPriceCents: (_, menu) => toCents((menu && comparedPrice(menu, {anyPrice: true})) ?? 0),
     likeCount: (_, menu) => menu?.likeCount ?? 0,

@@ -62,6 +62,8 @@ export async function useEverything(people: People) {
     const scene = await newScene(people);
     await host.ok('PUT', `/menus/${scene.menu.id}/like`);
     await host.ok('POST', '/views', {restaurantId: scene.restaurant.id});
+    await host.ok('POST', '/discover/shown', {restaurantIds: [scene.restaurant.id]});
+    await host.ok('PUT', '/me/tastes', {cuisines: ['thai']});
     await host.ok('GET', '/push-key');
     await host.ok('PATCH', '/me', {quietStart: '22:00', quietEnd: '08:00'});
     await addPasskey(host);

@@ -1,54 +1,47 @@
 import type {Search} from '@dailymenu/core/api/nearby';
 import {hashKey} from '@tanstack/react-query';
-import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
+import {useState, type ReactNode} from 'react';
 import {OfflineBanner} from '../../components/OfflineBanner';
-import {PagedList} from '../../components/PagedList';
-import {QueryState} from '../../components/QueryState';
-import {idOf} from '../../queries/answers';
-import {reorderSuggestions, useSuggestions, type Suggestion} from '../../queries/discovery';
+import {ShortlistBar} from '../../components/sharing/ShortlistBar';
+import {useSuggestions} from '../../queries/discovery';
 import {useSearch} from '../../queries/search';
 import {LocationPrompt} from '../Location/LocationPrompt';
 import {FilterBar} from '../Nearby/FilterBar';
+import {DiscoveredList} from './DiscoveredList';
+import {ListTabs, type ListName} from './ListTabs';
 import {Progress} from './Progress';
-import {SuggestionRow} from './SuggestionRow';
-import {useEmptyNotice} from './useEmptyNotice';
+import {SuggestionList} from './SuggestionList';
 
-const renderRow = ({item}: {item: Suggestion}): ReactElement => <SuggestionRow suggestion={item} />;
-
-function SuggestionList({search}: {search: Search}): ReactNode {
-    const {t} = useTranslation();
-    const {query, cards, totals} = useSuggestions(search);
-    const {icon, title, action} = useEmptyNotice(search, totals);
-    const empty = (
-        <EmptyState icon={icon} title={title} message={action ? undefined : t('discovery.empty.later')}>
-            {action && <Button variant="secondary" {...action} />}
-        </EmptyState>
-    );
+function Lists({search}: {search: Search}): ReactNode {
+    const [list, setList] = useState<ListName>('fresh');
+    const suggestions = useSuggestions(search);
+    const {totals, cards} = suggestions;
+    // "0 of 2,012" helps nobody where no place has anything to show.
+    const showsProgress = totals && (totals.progress.discovered > 0 || cards?.[0]?.menu);
+    const header = <>{showsProgress && <Progress {...totals.progress} radiusKm={search.radiusKm} />}</>;
     return (
         <>
-            <FilterBar />
-            <PagedList
-                key={hashKey([search.radiusKm, search.filters])}
-                testID="suggestions"
-                query={query}
-                items={cards ?? []}
-                keyExtractor={idOf}
-                onRefreshed={reorderSuggestions}
-                renderItem={renderRow}
-                ListHeaderComponent={
-                    totals?.progress.places ? <Progress {...totals.progress} radiusKm={search.radiusKm} /> : null
-                }
-                empty={<QueryState query={{...query, data: cards}}>{() => empty}</QueryState>}
-            />
+            <ListTabs selected={list} onSelect={setList} />
+            {list === 'fresh' ? (
+                <>
+                    <FilterBar />
+                    <SuggestionList
+                        key={hashKey([search.radiusKm, search.filters, search.date])}
+                        search={search}
+                        suggestions={suggestions}
+                        header={header}
+                    />
+                </>
+            ) : (
+                <DiscoveredList search={search} header={header} />
+            )}
             <OfflineBanner />
+            <ShortlistBar />
         </>
     );
 }
 
 export default function All(): ReactNode {
     const search = useSearch();
-    return search ? <SuggestionList search={search} /> : <LocationPrompt />;
+    return search ? <Lists search={search} /> : <LocationPrompt />;
 }

@@ -1,16 +1,19 @@
 import type {Search} from '@dailymenu/core/api/nearby';
-import {memo, type ReactNode} from 'react';
+import {memo, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNavigation} from '../../navigation/useNavigation';
 import {STRIP_LENGTH, useSuggestions} from '../../queries/discovery';
+import {TASTE_QUESTION, useIsQuestionOpen} from '../../queries/discoveryShown';
 import {GUTTER, makeStyles, TARGET} from '../../styles/theme';
 import {StripCard} from './StripCard';
 import {StripNotice} from './StripNotice';
 import {CARD_GAP, useStripSize} from './stripSize';
-import {useArrows} from './useArrows';
+import {TasteCard} from './TasteCard';
+import {useRecordShown} from './useRecordShown';
+import {useStripScroll} from './useStripScroll';
 
 /** One height in every state, so that it never moves the list below it. */
 export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Search}): ReactNode {
@@ -19,8 +22,12 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
     const {push} = useNavigation();
     const {width, height} = useStripSize();
     const suggestions = useSuggestions(search);
-    const cards = suggestions.cards?.slice(0, STRIP_LENGTH) ?? [];
-    const {arrows, scrolling} = useArrows(width + CARD_GAP, cards.length);
+    const cards = suggestions.cards?.[0]?.menu ? suggestions.cards.slice(0, STRIP_LENGTH) : [];
+    const asks = useIsQuestionOpen() && suggestions.totals?.askTastes && cards.length > 0;
+    const slots = [...(asks ? [TASTE_QUESTION] : []), ...cards.map(({menu}) => menu?.restaurantId)];
+    const {arrows, scrolling, index} = useStripScroll(width + CARD_GAP, slots.length);
+    const frame = useRef<View>(null);
+    useRecordShown([slots[index]], frame);
     // A new order starts from its first card.
     const order = suggestions.query.data?.pages[0]?.order[0];
 
@@ -37,7 +44,7 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
                     </Text>
                 </Touchable>
             </View>
-            <View style={{height}}>
+            <View ref={frame} collapsable={false} style={{height}}>
                 {cards.length === 0 ? (
                     <StripNotice search={search} suggestions={suggestions} />
                 ) : (
@@ -49,8 +56,13 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
                         snapToInterval={width + CARD_GAP}
                         decelerationRate="fast"
                         contentContainerStyle={styles.cards}>
+                        {asks && <TasteCard />}
                         {cards.map(suggestion => (
-                            <StripCard key={suggestion.restaurant.id} suggestion={suggestion} />
+                            <StripCard
+                                key={suggestion.restaurant.id}
+                                suggestion={suggestion}
+                                search={suggestions.answered}
+                            />
                         ))}
                     </ScrollView>
                 )}

@@ -1,3 +1,4 @@
+import type {Search} from '@dailymenu/core/api/nearby';
 import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {CuisineArtwork} from '../../components/menus/CuisineArtwork';
@@ -15,19 +16,25 @@ import {useSuggestionTexts} from './useSuggestionTexts';
 const TEXTS_WIDTH = 226;
 const ARTWORK_WIDTH = {min: 52, max: 88};
 
-export const StripCard = memo(function StripCard({suggestion}: {suggestion: Suggestion}): ReactNode {
+export const StripCard = memo(function StripCard({
+    suggestion,
+    search,
+}: {
+    suggestion: Suggestion;
+    search: Search;
+}): ReactNode {
     const styles = useStyles();
     const {push} = useNavigation();
     const {width, height, largeText, lines} = useStripSize();
     const {restaurant, reason} = suggestion;
-    const {dish, price, walk, place} = useSuggestionTexts(suggestion);
+    const {dish, price, walk, place} = useSuggestionTexts(suggestion, search);
     const artworkWidth = Math.min(Math.max(ARTWORK_WIDTH.min, width - TEXTS_WIDTH), ARTWORK_WIDTH.max);
     return (
         <View testID="suggestion" style={{width, height}}>
             <Touchable
                 feedback="dim"
                 style={styles.card}
-                onPress={() => push('Restaurant/Detail', {id: restaurant.id})}>
+                onPress={() => push('Restaurant/Detail', {id: restaurant.id, date: search.date})}>
                 <View style={styles.top}>
                     {!largeText && (
                         <CuisineArtwork restaurant={restaurant} size={artworkWidth} style={styles.artwork} />
@@ -56,7 +63,7 @@ export const StripCard = memo(function StripCard({suggestion}: {suggestion: Sugg
                     </View>
                 </View>
                 <View style={styles.reason}>
-                    <ReasonLine reason={reason} lines={lines.reason} />
+                    <ReasonLine reason={reason} date={search.date} lines={lines.reason} />
                 </View>
             </Touchable>
             <DismissButton restaurant={restaurant} />

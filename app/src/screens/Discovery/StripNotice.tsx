@@ -6,20 +6,27 @@ import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Shimmer} from '../../components/Shimmer';
 import {Text} from '../../components/Text';
+import {useNavigation} from '../../navigation/useNavigation';
 import type {Suggestions} from '../../queries/discovery';
 import {GUTTER, makeStyles, RADIUS, TARGET} from '../../styles/theme';
 import {useEmptyNotice, type Notice} from './useEmptyNotice';
 
 const BARS = (['50%', '80%', '65%'] as const).map(width => ({width, height: 14, marginVertical: 6, borderRadius: 4}));
 
-/** Takes the cards' place while they load, when they cannot, and when there are none. */
+/** Takes the cards' place while they load, when they cannot, and when none has a menu. */
 export function StripNotice({search, suggestions}: {search: Search; suggestions: Suggestions}): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
+    const {push} = useNavigation();
     const {query, cards, totals} = suggestions;
     const empty = useEmptyNotice(search, totals);
 
     function currentNotice(): Notice | undefined {
+        if (cards?.length) {
+            const label = t('discovery.empty.browse', {count: totals?.total});
+            const title = t(search.date ? 'discovery.empty.noMenuThatDay' : 'discovery.empty.noMenu');
+            return {icon: 'compass', title, action: {label, onPress: () => push('Discovery/All')}};
+        }
         if (cards) {
             return empty;
         }

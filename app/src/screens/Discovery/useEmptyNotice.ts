@@ -2,7 +2,7 @@ import type {Search} from '@dailymenu/core/api/nearby';
 import {useTranslation} from 'react-i18next';
 import type {IconName} from '../../components/Icon';
 import type {SuggestionTotals} from '../../queries/discovery';
-import {setCriteria} from '../../queries/search';
+import {onlyDiets, setCriteria} from '../../queries/search';
 import {useCriteriaLabels} from '../Nearby/useCriteriaLabels';
 
 export interface Notice {
@@ -25,7 +25,11 @@ export function useEmptyNotice({radiusKm, filters}: Search, totals: SuggestionTo
         : undefined;
 
     if (Object.keys(filters).length > 0 && places - discovered > (totals?.total ?? 0)) {
-        const clear = {label: t('discovery.empty.clearFilters'), onPress: () => setCriteria({radiusKm, filters: {}})};
+        const kept = onlyDiets(filters);
+        const clear =
+            Object.keys(kept).length < Object.keys(filters).length
+                ? {label: t('discovery.empty.clearFilters'), onPress: () => setCriteria({radiusKm, filters: kept})}
+                : undefined;
         return {icon: 'sliders', title: t('discovery.empty.filtered'), action: widen ?? clear};
     }
     return places > 0

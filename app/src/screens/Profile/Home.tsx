@@ -7,6 +7,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {usePermission} from '../../services/push/permission';
 import {useUser} from '../../services/session';
 import {ClearHistoryRow} from '../Discovery/ClearHistoryRow';
+import {TastesRow} from '../Discovery/TastesRow';
 import {ManagerRow} from '../Manager/ManagerRow';
 import {AccountHeader} from './AccountHeader';
 import {BecomeManagerRow} from './BecomeManagerRow';
@@ -36,6 +37,7 @@ export default function Home(): ReactNode {
                 onPress={() => push('Profile/Notifications')}
             />
             <LanguageRow />
+            <TastesRow />
             <ClearHistoryRow />
             <Row icon="circle-info" title={t('profile.about.title')} onPress={() => push('Profile/About')} />
 

@@ -12,6 +12,7 @@ import LunchDetails from './011-LunchDetails';
 import Tables from './012-Tables';
 import Receipts from './013-Receipts';
 import FairUse from './014-FairUse';
+import Tastes from './015-Tastes';
 
 export const migrations = [
     Accounts,
@@ -28,4 +29,5 @@ export const migrations = [
     Tables,
     Receipts,
     FairUse,
+    Tastes,
 ];

@@ -84,7 +84,8 @@ test("a later day's notification opens that day's menu, and today's then opens t
     await notifications.tap(await shown(2));
 
     await see("Today's menu");
-    await seeNo('Aligot');
+    await see(/^Bœuf bourguignon/);
+    await seeNo("See today's menu");
 });
 
 test('acceptance check 5 on Android, after Home: a wait that ends empty, a failure and a wake stop nothing', async () => {

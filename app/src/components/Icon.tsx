@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useColors, type ColorName} from '../styles/theme';
 import {Glyph, type GlyphProps} from './Glyph';
 
@@ -14,6 +14,6 @@ interface Props {
 }
 
 /** Decoration: the control or the text beside it carries the name. */
-export function Icon({size = 18, color = 'muted', ...props}: Props): ReactNode {
+export const Icon = memo(function Icon({size = 18, color = 'muted', ...props}: Props): ReactNode {
     return <Glyph size={size} color={useColors()[color]} {...props} />;
-}
+});

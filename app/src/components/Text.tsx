@@ -1,6 +1,6 @@
 import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo, Text as NativeText, StyleSheet, type TextProps} from 'react-native';
-import {LIMITED_SCALE, typography, useColors, type ColorName} from '../styles/theme';
+import {LIMITED_SCALE, makeStyles, palettes, typography, type ColorName} from '../styles/theme';
 
 interface Props extends TextProps {
     variant?: keyof typeof typography;
@@ -17,7 +17,7 @@ function Announcement({text}: {text: string}): null {
 }
 
 export function Text({variant = 'body', color = 'text', centred, heading, style, ...props}: Props): ReactNode {
-    const colors = useColors();
+    const inks = useInks();
     const {flex, flexShrink} = StyleSheet.flatten(style) ?? {};
     const width = flex || flexShrink ? styles.shrinking : styles.bounded;
     return (
@@ -26,12 +26,22 @@ export function Text({variant = 'body', color = 'text', centred, heading, style,
             <NativeText
                 {...(heading && {role: 'heading', 'aria-level': heading})}
                 maxFontSizeMultiplier={variant === 'headline' ? LIMITED_SCALE : undefined}
-                style={[width, typography[variant], {color: colors[color]}, centred && {textAlign: 'center'}, style]}
+                style={[width, styles[variant], inks[color], centred && styles.centred, style]}
                 {...props}
             />
         </>
     );
 }
 
-// In a browser, a word longer than its line would widen the text, and push it or its neighbour off the screen.
-const styles = StyleSheet.create({bounded: {maxWidth: '100%'}, shrinking: {maxWidth: '100%', minWidth: 0}});
+// Made ahead: in a browser, an inline style is compiled again at each render.
+const useInks = makeStyles(({colors}) =>
+    Object.fromEntries((Object.keys(palettes.light) as ColorName[]).map(name => [name, {color: colors[name]}])),
+);
+
+const styles = StyleSheet.create({
+    ...typography,
+    centred: {textAlign: 'center'},
+    // In a browser, a word longer than its line would widen the text, and push it or its neighbour off the screen.
+    bounded: {maxWidth: '100%'},
+    shrinking: {maxWidth: '100%', minWidth: 0},
+});

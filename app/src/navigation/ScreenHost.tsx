@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState, type ComponentType, type ReactNode} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState, type ComponentType, type ReactNode} from 'react';
 import {ErrorBoundary, useErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -60,6 +60,8 @@ export function ScreenHost({entry, visible, onBack, Bar}: Props): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const [{title, buttons}, setTopBar] = useState<Partial<TopBar>>({});
+    // The screen that a tap opens is drawn before the one that it covers hears of it.
+    const knownVisible = useDeferredValue(visible);
     const context = useMemo(() => ({id: entry.id, setTopBar}), [entry.id]);
     const screen = useMemo(() => <LazyScreen name={entry.name} params={entry.params} />, [entry.name, entry.params]);
     return (
@@ -71,7 +73,7 @@ export function ScreenHost({entry, visible, onBack, Bar}: Props): ReactNode {
                 buttons={buttons ?? NO_BUTTONS}
             />
             <ScreenContext value={context}>
-                <VisibleContext value={visible}>
+                <VisibleContext value={knownVisible}>
                     <ErrorBoundary
                         onError={reportCrash}
                         fallbackRender={({resetErrorBoundary}) => (

@@ -125,7 +125,8 @@ export function setCriteria({radiusKm, filters}: Criteria): void {
 
 /** The searched day, unless it is today. */
 export function useLaterDay(): string | null {
-    return useCurrentChoices().laterDay;
+    const today = useToday();
+    return useChoices(choices => choicesOn(today, choices).laterDay);
 }
 
 export function setSearchDay(date: string): void {

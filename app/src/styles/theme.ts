@@ -1,9 +1,7 @@
 import type {Colors} from '@rneui/themed';
 // The package's index would bring every one of its components into the first bundle.
 import {createTheme, useTheme} from '@rneui/themed/dist/config/ThemeProvider';
-import type {TextStyle} from 'react-native';
-
-export {makeStyles} from '@rneui/themed/dist/config/makeStyles';
+import {StyleSheet, type TextStyle} from 'react-native';
 
 const light = {
     background: '#FFFFFF',
@@ -89,6 +87,18 @@ export const TARGET = 44;
 /** From this text scale up, a card makes room for its texts. */
 export const LARGE_TEXT = 1.2;
 export const COLUMN_WIDTH = 560;
+
+/** A hook for styles that follow the theme. They are compiled once, where @rneui's own does so for each instance. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+    describe: (theme: {colors: Colors}) => Styles,
+): () => Styles {
+    const byMode: Partial<Record<keyof typeof themes, Styles>> = {};
+    const stylesOf = ({mode, colors}: ReturnType<typeof useTheme>['theme']): Styles =>
+        (byMode[mode] ??= StyleSheet.create(describe({colors})));
+    return function useStyles() {
+        return stylesOf(useTheme().theme);
+    };
+}
 
 export function useColors(): Colors {
     return useTheme().theme.colors;

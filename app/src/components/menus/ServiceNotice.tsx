@@ -1,6 +1,6 @@
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {minutesOfDay, parisTime} from '@dailymenu/core/parisTime';
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useNow, useToday} from '../../services/clock';
@@ -19,7 +19,8 @@ interface Props {
 /** Says when lunch service is about to end, or has ended. */
 export function ServiceNotice({restaurant: {lunchClose, defaulted}, date, walkMinutes = 0}: Props): ReactNode {
     const {t} = useTranslation();
-    const left = minutesOfDay(lunchClose) - minutesOfDay(parisTime(useNow()));
+    const now = useNow();
+    const left = useMemo(() => minutesOfDay(lunchClose) - minutesOfDay(parisTime(now)), [lunchClose, now]);
     if (date !== useToday() || defaulted.includes('lunchHours') || left - walkMinutes > ENDING_MINUTES) {
         return null;
     }

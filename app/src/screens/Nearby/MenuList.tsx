@@ -1,7 +1,7 @@
 import type {NearbyItem, Search} from '@dailymenu/core/api/nearby';
 import type {FlashListRef} from '@shopify/flash-list';
 import {hashKey} from '@tanstack/react-query';
-import {useCallback, useRef, type ReactNode} from 'react';
+import {useCallback, useMemo, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MenuCard} from '../../components/menus/MenuCard';
 import {PagedList} from '../../components/PagedList';
@@ -76,7 +76,7 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
     }
 
     // In an empty list, the wider searches come first.
-    const strip = <NewForYouStrip search={search} />;
+    const strip = useMemo(() => <NewForYouStrip search={search} />, [search]);
     return (
         <View style={styles.list}>
             <PagedList

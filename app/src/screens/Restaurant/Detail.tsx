@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row} from '../../components/Row';
 import {StaleBanner} from '../../components/StaleBanner';
@@ -16,6 +16,10 @@ export default function Detail({id, date}: {id: string; date?: string}): ReactNo
     const today = useToday();
     const query = useRestaurant(id);
     useTopBar({title: query.data?.restaurant.name});
+    // The top bar answers the tap at once, and the body follows.
+    if (!useDeferredValue(true, false)) {
+        return null;
+    }
     const upcoming = query.data?.upcomingMenus;
     const menu = upcoming?.find(each => each.date === date);
     const toToday = (

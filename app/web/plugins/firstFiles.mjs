@@ -1,4 +1,5 @@
 import {transformAsync} from '@babel/core';
+import importEachPart from 'babel-plugin-react-native-web';
 
 const APP_CHUNK = 'app';
 
@@ -33,7 +34,7 @@ export function firstFiles(appEntry) {
                 filename,
                 configFile: false,
                 sourceMaps: true,
-                plugins: ['react-native-web'],
+                plugins: [importEachPart],
             });
             return {code: result.code, map: result.map};
         },

@@ -2,6 +2,9 @@ import {Mutex} from 'async-mutex';
 import type {DataSource, EntitySchema, QueryRunner} from 'typeorm';
 import {createDataSource, type DatabaseLocation} from './dataSource';
 
+/** Each length of a list of ids makes a statement of its own. */
+const READS_KEPT_PREPARED = 500;
+
 /** PostgreSQL's pool, or one connection to SQLite, whose users take turns. */
 export class Connections {
     private readonly turn = new Mutex();
@@ -27,8 +30,9 @@ export async function openConnections(
     tables: EntitySchema[],
     sqliteCacheMb?: number,
 ): Promise<{reading: Connections; writing: Connections}> {
-    const open = async (cacheMb?: number): Promise<Connections> =>
-        new Connections(await createDataSource(location, tables, cacheMb).initialize());
-    const writing = await open(sqliteCacheMb);
-    return {writing, reading: 'file' in location && location.file !== ':memory:' ? await open() : writing};
+    const open = async (sizes: Parameters<typeof createDataSource>[2]): Promise<Connections> =>
+        new Connections(await createDataSource(location, tables, sizes).initialize());
+    const writing = await open({sqliteCacheMb});
+    const isFile = 'file' in location && location.file !== ':memory:';
+    return {writing, reading: isFile ? await open({statementCacheSize: READS_KEPT_PREPARED}) : writing};
 }

@@ -41,7 +41,7 @@ function createPrivately(file: string): void {
 export function createDataSource(
     location: DatabaseLocation,
     tables: EntitySchema[],
-    sqliteCacheMb = SQLITE_CACHE_MB,
+    {sqliteCacheMb = SQLITE_CACHE_MB, statementCacheSize}: {sqliteCacheMb?: number; statementCacheSize?: number} = {},
 ): DataSource {
     if ('url' in location) {
         return new DataSource({
@@ -60,12 +60,17 @@ export function createDataSource(
         type: 'better-sqlite3',
         database: location.file,
         timeout: SQLITE_BUSY_TIMEOUT_MS,
+        statementCacheSize,
         prepareDatabase: (connection: SqliteConnection) => {
             connection.pragma('journal_mode = WAL');
             // Alone, this could lose the latest writes in a power cut: `Journal` flushes each before its answer.
             connection.pragma('synchronous = NORMAL');
             // Otherwise a deleted account stays readable in the file's free space.
             connection.pragma('secure_delete = ON');
+            // Emptying the log into the file waits for the disk on this thread, so it is done every 16 MB, not every 4.
+            connection.pragma('wal_autocheckpoint = 4000');
+            // What a savepoint may have to undo would otherwise go to a temporary file.
+            connection.pragma('temp_store = MEMORY');
             // A negative size is in KiB.
             connection.pragma(`cache_size = ${-1000 * sqliteCacheMb}`);
         },

@@ -1,4 +1,3 @@
-import {IsNull, LessThanOrEqual, Not} from 'typeorm';
 import type {Reader, Writer} from '../database/access';
 import type {Database} from '../database/database';
 import {address} from './outbox';
@@ -6,12 +5,14 @@ import {Notices, type NoticeRow} from './tables';
 
 const FAVOURITERS_AT_ONCE = 200;
 
-/** Today's menus go first. */
-function nextToFanOut(db: Reader): Promise<NoticeRow | null> {
-    return db.findOne(Notices, {
-        where: {fanOutAfter: Not(IsNull()), createdAt: LessThanOrEqual(db.now.toISOString())},
-        order: {date: 'ASC', createdAt: 'ASC'},
-    });
+/** Today's menus go first. As a finder words this, SQLite would read every notice, five times a second. */
+async function nextToFanOut(db: Reader): Promise<NoticeRow | null> {
+    const [notice] = await db.rows(
+        'SELECT * FROM notices WHERE "fanOutAfter" IS NOT NULL AND "createdAt" <= :now ORDER BY date, "createdAt" LIMIT 1',
+        {now: db.now.toISOString()},
+        Notices,
+    );
+    return notice ?? null;
 }
 
 async function tellNextFavouriters(db: Writer): Promise<void> {

@@ -99,3 +99,21 @@ test('a devotee of one cuisine still gets others in three cards out of ten, and 
     expect(Math.max(...thaiCards)).toBeLessThanOrEqual(7);
     expect(Math.min(...variety)).toBeGreaterThanOrEqual(5);
 });
+
+test('among very many menus the nearest come first, and paging still gives each once', () => {
+    const day = dayOf(
+        Object.fromEntries(Array.from({length: 900}, (_, step) => [`place ${step}`, {metres: 2 * step}])),
+    );
+    const history = toHistory({rulingOut: [], teachingTaste: []}, TODAY);
+    const request = {history, search: {...CENTRE, radiusKm: 2, filters: {}}, userId: 'diner'};
+    const distances: number[] = [];
+    let start;
+    do {
+        const {cards, next} = suggest(day, request, {limit: 70, start});
+        distances.push(...cards.map(card => card.distanceM));
+        start = next;
+    } while (start);
+
+    expect([distances.length, new Set(distances).size]).toEqual([900, 900]);
+    expect(Math.max(...distances.slice(0, 600))).toBeLessThanOrEqual(1200);
+});

@@ -17,7 +17,7 @@ export function useDiscovered({lat, lon, radiusKm, date}: Search): Discovered {
     const today = useToday();
     const around = {lat, lon, radiusKm, date};
     const query = useInfiniteQuery({
-        queryKey: [...KEYS.discovery, 'discovered', today, around],
+        queryKey: [...KEYS.discovered, today, around],
         queryFn: ({pageParam: cursor, signal}) => api('GET /discovered', {query: {...around, cursor}, signal}),
         ...PAGED,
         ...useRenewal(),

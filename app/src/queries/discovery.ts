@@ -132,6 +132,5 @@ export async function undoDismissal(restaurantId: string): Promise<void> {
 export async function clearHistory(): Promise<void> {
     forgetShown();
     await forgetHistory();
-    void queryClient.resetQueries({queryKey: KEYS.discovery});
-    void queryClient.resetQueries({queryKey: KEYS.tastes});
+    [KEYS.discovery, KEYS.discovered, KEYS.tastes].forEach(queryKey => void queryClient.resetQueries({queryKey}));
 }

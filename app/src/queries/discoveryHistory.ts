@@ -22,6 +22,7 @@ export const historyWrites = new Mutex();
 
 function renewSuggestions(): void {
     void queryClient.invalidateQueries({queryKey: KEYS.discovery});
+    void queryClient.invalidateQueries({queryKey: KEYS.discovered});
 }
 
 async function sendOldestView(): Promise<void> {

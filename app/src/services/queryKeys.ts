@@ -5,6 +5,7 @@ export const KEYS = {
     pinMenus: ['pinMenus'],
     wishResults: ['wishResults'],
     discovery: ['discovery'],
+    discovered: ['discovered'],
     tastes: ['tastes'],
     match: ['match'],
     restaurant: ['restaurant'],

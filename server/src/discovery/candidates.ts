@@ -1,10 +1,9 @@
 // Who is in "New for you".
-import type {DiscoveryPage} from '@dailymenu/core/api/discovery';
 import type {Search} from '@dailymenu/core/api/nearby';
 import type {ListOrder} from '@dailymenu/core/searchChoices';
 import type {Day} from '../searchIndex/day';
 import {dateBit, FACT} from '../searchIndex/facts';
-import {ownedBy, type Row} from '../searchIndex/row';
+import {amongIds, ownedBy, type Row} from '../searchIndex/row';
 import {ruledOutAt, type History} from './history';
 
 /** Who asks, where, and for what. */
@@ -14,33 +13,19 @@ export interface SuggestionRequest {
     search: Search & {sort?: ListOrder};
 }
 
-/** The places to rank. `listed` are the menus that match, for a caller that has found them already. */
-export function findCandidates(
-    day: Day,
-    {userId, history, search}: SuggestionRequest,
-    listed: Row[] = day.matchingMenus(search),
-): Row[] {
+/** Of the places that match, those to rank. */
+export function candidatesAmong(matching: Row[], {date}: Day, {userId, history}: SuggestionRequest): Row[] {
     const isOwn = ownedBy(userId);
-    const bit = dateBit(day.date);
-    const openWithoutMenu = day.matchingWithoutMenu(search).filter(place => (place.get(FACT.closedDates) & bit) === 0);
-    return listed
-        .concat(openWithoutMenu)
-        .filter(place => !isOwn(place) && (ruledOutAt(place, history)?.isStillRanked ?? true));
+    const bit = dateBit(date);
+    const isOpen = (place: Row): boolean => (place.get(FACT.closedDates) & bit) === 0 || place.hasMenu;
+    return matching.filter(
+        place => !isOwn(place) && isOpen(place) && (ruledOutAt(place, history)?.isStillRanked ?? true),
+    );
 }
 
-export function countSuggestions(candidates: Row[], history: History): number {
-    return candidates.reduce((count, place) => (ruledOutAt(place, history) ? count : count + 1), 0);
-}
-
-export function countProgress(day: Day, {userId, history, search}: SuggestionRequest): DiscoveryPage['progress'] {
-    const isOwn = ownedBy(userId);
-    const progress = {places: 0, discovered: 0};
-    day.restaurants.forEach(search, place => {
-        const ruledOut = ruledOutAt(place, history);
-        if (!isOwn(place) && (!ruledOut || ruledOut.isDiscovered)) {
-            progress.places++;
-            progress.discovered += ruledOut ? 1 : 0;
-        }
-    });
-    return progress;
+/** Those of these restaurants that are suggestions. */
+export function suggestionsAmong(ids: string[], day: Day, request: SuggestionRequest): Row[] {
+    const {search, history} = request;
+    const named = day.matchingMenus(search).concat(day.matchingWithoutMenu(search)).filter(amongIds(ids));
+    return candidatesAmong(named, day, request).filter(place => !ruledOutAt(place, history));
 }

@@ -6,15 +6,17 @@ import {decodeCursor, encodeCursor} from '../database/paging';
 import {Refusal} from '../refusal';
 import {listAnswer} from '../searchIndex/answers';
 import type {Day} from '../searchIndex/day';
-import {countSuggestions, findCandidates, type SuggestionRequest} from './candidates';
+import type {SuggestionRequest} from './candidates';
 import type {HistoryCache} from './historyCache';
 import {standoutsSchema} from './standouts';
 import {suggest, type PageStart} from './suggest';
+import {survey} from './survey';
 
 const cursorSchema = z.object({
     date: z.string(),
     offset: z.number().int().min(0),
     asOfMs: z.number(),
+    nearM: z.number().int().min(1),
     standouts: standoutsSchema,
 });
 
@@ -28,7 +30,7 @@ function readCursor(cursor: string, day: Day): PageStart {
 
 function widerRadiusKm(day: Day, request: SuggestionRequest): number | null {
     const hasSuggestions = (radiusKm: number): boolean =>
-        countSuggestions(findCandidates(day, {...request, search: {...request.search, radiusKm}}), request.history) > 0;
+        survey(day, {...request, search: {...request.search, radiusKm}}).total > 0;
     return RADIUS_CHOICES_KM.find(choice => choice > request.search.radiusKm && hasSuggestions(choice)) ?? null;
 }
 

@@ -4,6 +4,7 @@ import type {Row} from '../searchIndex/row';
 import type {NamedTastes} from './tables';
 
 export const SHOWN_KEPT_DAYS = 28;
+const FILTER_SLOTS_PER_ID = 32;
 
 /** Something that a diner did about a restaurant. */
 export type Interaction = {
@@ -53,8 +54,8 @@ export interface History {
     today: string;
     /** By restaurant id. */
     ruledOut: Map<string, RuledOut>;
-    /** The hashes of those ids, which a row gives without a wait for memory. */
-    ruledOutHashes: Set<number>;
+    /** A Bloom filter of those ids' hashes, which spares nearly every other restaurant a look-up. */
+    ruledOutFilter: Uint8Array;
     teachingTaste: Interaction[];
     named: NamedTastes | undefined;
     /** By the hash of the restaurant's id. */
@@ -66,6 +67,12 @@ export interface History {
 
 function rulesOut({kind}: Interaction): boolean {
     return kind === 'opening' || kind === 'dismissal' || kind === 'favourite';
+}
+
+function bloomFilterOf(ids: string[]): Uint8Array {
+    const filter = new Uint8Array(2 ** Math.ceil(Math.log2(1 + FILTER_SLOTS_PER_ID * ids.length)));
+    ids.forEach(id => (filter[hashOf(id) & (filter.length - 1)] = 1));
+    return filter;
 }
 
 function summariseShown({shown = []}: Interactions, today: string): Map<number, Shown> {
@@ -102,7 +109,7 @@ export function toHistory(interactions: Interactions, today: string, asOfMs = In
     return {
         today,
         ruledOut,
-        ruledOutHashes: new Set([...ruledOut.keys()].map(hashOf)),
+        ruledOutFilter: bloomFilterOf([...ruledOut.keys()]),
         teachingTaste,
         named: interactions.named,
         shown: summariseShown(interactions, today),
@@ -111,8 +118,12 @@ export function toHistory(interactions: Interactions, today: string, asOfMs = In
     };
 }
 
-export function ruledOutAt(place: Row, {ruledOut, ruledOutHashes}: History): RuledOut | undefined {
-    return ruledOutHashes.has(place.get(FACT.idHash)) ? ruledOut.get(place.restaurant.id) : undefined;
+export function mayBeRuledOut(idHash: number, {ruledOutFilter}: History): boolean {
+    return ruledOutFilter[idHash & (ruledOutFilter.length - 1)] === 1;
+}
+
+export function ruledOutAt(place: Row, history: History): RuledOut | undefined {
+    return mayBeRuledOut(place.get(FACT.idHash), history) ? history.ruledOut.get(place.restaurant.id) : undefined;
 }
 
 /** The restaurants that may have left the suggestions since a device asked for today's. */

@@ -1,31 +1,35 @@
-import type {Circle} from '@dailymenu/core/distance';
-import type {Day} from '../searchIndex/day';
+import type {BandRecords} from '../searchIndex/bandRecords';
 import {FACT} from '../searchIndex/facts';
 import type {Row} from '../searchIndex/row';
 
-/** All the day's menus within the radius, whatever the filters and the diner's history. */
-export interface Neighbours {
+/** Sums up all the day's menus within the radius, whatever the filters and the diner's history. */
+export class Neighbours {
+    readonly pricesCents: number[] = [];
     /** The one with more likes than any other. */
     mostLiked: Row | undefined;
-    /** The cuisines that exactly one of them has, as a mask. */
-    loneCuisines: number;
-    pricesCents: number[];
-}
+    private mostLikes = 0;
+    private offered = 0;
+    private offeredTwice = 0;
 
-export function surveyNeighbours(day: Day, circle: Circle): Neighbours {
-    const pricesCents: number[] = [];
-    let mostLiked: Row | undefined;
-    let [mostLikes, offered, offeredTwice] = [0, 0, 0];
-    day.menus.forEach(circle, place => {
-        const likes = place.get(FACT.likeCount);
-        if (likes >= mostLikes) {
-            mostLiked = likes > mostLikes ? place : undefined;
-            mostLikes = likes;
+    add(records: BandRecords): void {
+        const [likeCounts, cuisines] = [records.facts(FACT.likeCount), records.facts(FACT.cuisines)];
+        const prices = records.facts(FACT.priceCents);
+        for (let index = 0; index < records.length; index++) {
+            if ((records.distancesM[index] as number) <= records.radiusM) {
+                const likes = likeCounts[index] as number;
+                if (likes >= this.mostLikes) {
+                    this.mostLiked = likes > this.mostLikes ? records.rowAt(index) : undefined;
+                    this.mostLikes = likes;
+                }
+                this.offeredTwice |= this.offered & (cuisines[index] as number);
+                this.offered |= cuisines[index] as number;
+                this.pricesCents.push(prices[index] as number);
+            }
         }
-        const cuisines = place.get(FACT.cuisines);
-        offeredTwice |= offered & cuisines;
-        offered |= cuisines;
-        pricesCents.push(place.get(FACT.priceCents));
-    });
-    return {mostLiked, loneCuisines: offered & ~offeredTwice, pricesCents};
+    }
+
+    /** The cuisines that exactly one of them has, as a mask. */
+    get loneCuisines(): number {
+        return this.offered & ~this.offeredTwice;
+    }
 }

@@ -1,6 +1,8 @@
 // Which candidates come before which, whatever their scores.
+import type {Day} from '../searchIndex/day';
 import {FACT} from '../searchIndex/facts';
 import {postsRegularly, type Row} from '../searchIndex/row';
+import {candidatesAmong, type SuggestionRequest} from './candidates';
 import {mixed} from './mixing';
 import type {RankingInputs} from './ranking';
 
@@ -14,18 +16,39 @@ function groupsOf(places: Row[], numberOf: (place: Row) => number): Row[][] {
     return groups.filter(Boolean);
 }
 
+/** The cards that rest come last, and yesterday's last of all. */
+function* restedFirst(places: Row[], haveMenus: boolean, inputs: RankingInputs): Generator<Row> {
+    const restLeft = (place: Row): number => {
+        const shown = inputs.shown.get(place.get(FACT.idHash));
+        return shown ? Math.max(0, REST_DAYS + 1 - shown.daysAgo) : 0;
+    };
+    for (const group of groupsOf(places, restLeft)) {
+        yield* mixed(group, haveMenus, inputs);
+    }
+}
+
 /**
- * Menus, then regular posters, then the silent. Within each, the cards that rest come last, and yesterday's last of all.
+ * The `near` menus, the other menus, regular posters, then the silent, each looked for only when its turn comes.
  * A menu published after `asOfMs` is ranked as if it were not there yet.
  */
-export function* inOrder(candidates: Row[], inputs: RankingInputs, asOfMs: number): Generator<Row> {
-    const hadMenu = (place: Row): boolean => place.hasMenu && place.publishedAtMs <= asOfMs;
-    const groupOf = (place: Row): number => {
-        const daysAgo = inputs.shown.get(place.get(FACT.idHash))?.daysAgo ?? Infinity;
-        const posting = hadMenu(place) ? 0 : postsRegularly(place) ? 1 : 2;
-        return posting * (REST_DAYS + 1) + Math.max(0, REST_DAYS + 1 - daysAgo);
-    };
-    for (const group of groupsOf(candidates, groupOf)) {
-        yield* mixed(group, hadMenu(group[0] as Row), inputs);
+export function* inOrder(
+    day: Day,
+    request: SuggestionRequest,
+    inputs: RankingInputs,
+    {near, nearM, asOfMs}: {near: Row[]; nearM: number; asOfMs: number},
+): Generator<Row> {
+    const existed = (place: Row): boolean => place.createdAtMs <= asOfMs;
+    const hadMenu = (place: Row): boolean => place.publishedAtMs <= asOfMs && existed(place);
+    yield* restedFirst(near.filter(hadMenu), true, inputs);
+    const withMenu = candidatesAmong(day.matchingMenus(request.search), day, request);
+    yield* restedFirst(
+        withMenu.filter(place => place.distanceM > nearM && hadMenu(place)),
+        true,
+        inputs,
+    );
+    const withoutMenu = candidatesAmong(day.matchingWithoutMenu(request.search), day, request);
+    const others = withoutMenu.concat(withMenu.filter(place => !hadMenu(place))).filter(existed);
+    for (const group of groupsOf(others, place => (postsRegularly(place) ? 0 : 1))) {
+        yield* restedFirst(group, false, inputs);
     }
 }

@@ -65,7 +65,8 @@ export function describeGroup(candidates: Row[], haveMenus: boolean, today: numb
     return {haveMenus, meanOpenings: openings / candidates.length, meanPriceCents: prices / candidates.length};
 }
 
-function hasLikedDish(place: Row, {likedDishes}: Taste): boolean {
+/** Among its first two main courses. */
+export function hasLikedDish(place: Row, {likedDishes}: Taste): boolean {
     return (
         likedDishes.size > 0 &&
         (likedDishes.has(place.get(FACT.firstDishKind)) || likedDishes.has(place.get(FACT.secondDishKind)))

@@ -10,7 +10,7 @@ import {readWish} from '@dailymenu/core/wishes/wish';
 import {dishKindHash, FACT} from '../searchIndex/facts';
 import {postsRegularly, type Row} from '../searchIndex/row';
 import type {Neighbours} from './neighbours';
-import {isNew, type RankingInputs} from './ranking';
+import {hasLikedDish, isNew, type RankingInputs} from './ranking';
 import {leadCuisine} from './taste';
 
 const CLOSE_BY_MINUTES = 5;
@@ -33,9 +33,9 @@ function suits(course: Course, {dishTags = [], diets = [], text}: Filters): bool
     return hasWantedTag && answersWish && diets.every(diet => dietsOf(course).includes(diet));
 }
 
-const likedDish: Rule = (place, {taste: {likedDishes}, filters}) => {
-    for (const course of likedDishes.size > 0 ? mainsOf(place.cards().menu?.courses) : []) {
-        const liked = likedDishes.get(dishKindHash(course.name));
+const likedDish: Rule = (place, {taste, filters}) => {
+    for (const course of hasLikedDish(place, taste) ? mainsOf(place.cards().menu?.courses) : []) {
+        const liked = taste.likedDishes.get(dishKindHash(course.name));
         if (liked && liked.place.restaurant !== place.restaurant && suits(course, filters)) {
             const {id, name} = liked.place.cards().restaurant;
             return {kind: 'dish', dish: course.name, likedDish: liked.name, likedAt: {id, name}};

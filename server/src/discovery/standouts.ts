@@ -9,7 +9,7 @@ const MOST = {bestLiked: 3, likedByPeers: 5, topOfList: 4};
 
 const idHashes = (most: number): z.ZodArray<z.ZodNumber> => z.array(z.number()).max(most);
 
-/** The few restaurants that others' acts set apart. A cursor carries them, since they can change between two pages. */
+/** The few menus that others' acts set apart. A cursor carries them, since they can change between two pages. */
 export const standoutsSchema = z.object({
     /** First to last. */
     bestLiked: idHashes(MOST.bestLiked),

@@ -3,15 +3,15 @@ import {radiusInMetres} from '@dailymenu/core/distance';
 import {addDays, parisInstant} from '@dailymenu/core/parisTime';
 import {LRUCache} from 'lru-cache';
 import type {Day} from '../searchIndex/day';
-import {dayNumber, FACT, hashOf} from '../searchIndex/facts';
-import {amongIds, type Row} from '../searchIndex/row';
-import {countProgress, countSuggestions, findCandidates, type SuggestionRequest} from './candidates';
+import {dayNumber, hashOf} from '../searchIndex/facts';
+import type {Row} from '../searchIndex/row';
+import {candidatesAmong, suggestionsAmong, type SuggestionRequest} from './candidates';
 import {ruledOutAt, type History} from './history';
-import {surveyNeighbours} from './neighbours';
 import {inOrder} from './order';
 import type {RankingInputs} from './ranking';
 import {reasonFor} from './reasons';
 import {findStandouts, type Standouts} from './standouts';
+import {survey} from './survey';
 import {learnTaste} from './taste';
 
 const NEW_FOR_DAYS = 7;
@@ -20,6 +20,7 @@ const NEW_FOR_DAYS = 7;
 export interface PageStart {
     offset: number;
     asOfMs: number;
+    nearM: number;
     standouts: Standouts;
 }
 
@@ -59,45 +60,48 @@ function takePage(
     return {cards};
 }
 
-function pickNamed(candidates: Row[], history: History, ids: string[]): Row[] {
-    const isNamed = amongIds(ids);
-    return candidates.filter(place => isNamed(place) && !ruledOutAt(place, history));
-}
-
 /** "New for you". It reads nothing but its arguments. */
 export function suggest(day: Day, request: SuggestionRequest, wanted: Wanted): Suggestions {
     const {userId, history, search} = request;
     const given = 'only' in wanted ? undefined : wanted.start;
-    const listed = day.matchingMenus(search);
-    const found = findCandidates(day, request, listed);
-    // What came after the first page waits for the next first page.
-    const candidates = given ? found.filter(place => place.createdAtMs <= given.asOfMs) : found;
+    const found = survey(day, request);
+    const radiusM = radiusInMetres(search.radiusKm);
+    const nearM = Math.min(radiusM, given?.nearM ?? found.nearM);
+    const listed = day.matchingMenus({...search, radiusKm: nearM / 1000});
+    const near = candidatesAmong(listed, day, request);
+    // What comes after the first page waits for the next first page.
     const start = given ?? {
         offset: 0,
         asOfMs: Math.max(day.latestMs, history.latestMs),
-        standouts: findStandouts(listed, candidates, request),
+        nearM,
+        standouts: findStandouts(listed, near, request),
     };
     const inputs: RankingInputs = {
         today: dayNumber(history.today),
         newSinceMs: newSinceMs.memo(history.today),
         taste: learnTaste(userId, history, day),
-        radiusM: radiusInMetres(search.radiusKm),
+        radiusM,
         standouts: start.standouts,
         shown: history.shown,
         seed: hashOf(`${userId} ${day.date}`),
     };
     const reasonInputs = {
         ...inputs,
-        neighbours: surveyNeighbours(day, search),
+        neighbours: found.neighbours,
         likedByPeers: history.likedByPeers,
         filters: search.filters,
     };
     return {
         ...('only' in wanted
-            ? {cards: pickNamed(candidates, history, wanted.only)}
-            : takePage(inOrder(candidates, inputs, start.asOfMs), history, start, wanted.limit)),
-        total: countSuggestions(candidates, history),
-        progress: countProgress(day, request),
+            ? {cards: suggestionsAmong(wanted.only, day, request)}
+            : takePage(
+                  inOrder(day, request, inputs, {near, nearM, asOfMs: start.asOfMs}),
+                  history,
+                  start,
+                  wanted.limit,
+              )),
+        total: found.total,
+        progress: found.progress,
         reasonOf: card => reasonFor(card, reasonInputs),
     };
 }

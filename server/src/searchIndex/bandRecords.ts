@@ -31,6 +31,11 @@ export class BandRecords implements Records {
         return this.band.columns.column(position, this.first, this.first + this.length);
     }
 
+    /** The column of one of `FACT`. */
+    facts(fact: number): Int32Array {
+        return this.band.facts.column(fact, this.first, this.first + this.length);
+    }
+
     searchableTextAt(index: number): string {
         return this.band.searchableTexts[this.first + index] ?? this.rowAt(index).searchableText;
     }

@@ -27,7 +27,7 @@ export const NewForYouStrip = memo(function NewForYouStrip({search}: {search: Se
     const slots = [...(asks ? [TASTE_QUESTION] : []), ...cards.map(({menu}) => menu?.restaurantId)];
     const {arrows, scrolling, index} = useStripScroll(width + CARD_GAP, slots.length);
     const frame = useRef<View>(null);
-    useRecordShown([slots[index]], frame);
+    useRecordShown(search, [slots[index]], frame);
     // A new order starts from its first card.
     const order = suggestions.query.data?.pages[0]?.order[0];
 

@@ -47,6 +47,8 @@ export function ReasonLine({reason, date, lines}: Props): ReactNode {
                 return t(`discovery.reason.${reason.cheaperThanPercent === 100 ? 'cheapest' : 'goodValue'}`, {
                     percent: reason.cheaperThanPercent,
                 });
+            case 'mostLiked':
+                return t(`discovery.reason.${date ? 'mostLikedThatDay' : 'mostLiked'}`);
             default:
                 return t(`discovery.reason.${reason.kind}`);
         }

@@ -23,7 +23,10 @@ interface Props {
 export function SuggestionList({search, suggestions: {query, cards, totals, answered}, header}: Props): ReactNode {
     const {t} = useTranslation();
     const [inView, setInView] = useState<number[]>([]);
-    useRecordShown(inView.map(index => cards?.[index]?.menu?.restaurantId));
+    useRecordShown(
+        search,
+        inView.map(index => cards?.[index]?.menu?.restaurantId),
+    );
     const firstWithoutMenu = cards?.find(card => !card.menu);
     const {icon, title, action} = useEmptyNotice(search, totals);
     const empty = (

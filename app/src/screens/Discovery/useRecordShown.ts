@@ -1,3 +1,4 @@
+import type {Search} from '@dailymenu/core/api/nearby';
 import {focusManager} from '@tanstack/react-query';
 import {useEffect, type RefObject} from 'react';
 import {Dimensions, type View} from 'react-native';
@@ -11,8 +12,13 @@ const GLANCE_MS = 1000;
  * Notes these cards once they have stayed on display, and in the window if they are in a `frame` that can scroll away.
  * One with no menu is undefined: it offered nothing to ignore.
  */
-export function useRecordShown(restaurantIds: (string | undefined)[], frame?: RefObject<View | null>): void {
-    const joined = useScreenVisible() && restaurantIds.filter(Boolean).join();
+export function useRecordShown(
+    {date}: Search,
+    restaurantIds: (string | undefined)[],
+    frame?: RefObject<View | null>,
+): void {
+    // A look at tomorrow's menu must not make it rest tomorrow.
+    const joined = useScreenVisible() && !date && restaurantIds.filter(Boolean).join();
     useEffect(() => {
         if (!joined) {
             return undefined;

@@ -4,7 +4,6 @@ import type {Call} from './http';
 const BACKGROUND_WRITES = new Set([
     'POST /views',
     'POST /discover/shown',
-    'POST /discover/shown',
     'PUT /me/push-endpoint',
     'POST /me/invitations/adopt',
 ]);

@@ -3,15 +3,12 @@ import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {formatDate, formatPrice} from '@dailymenu/core/format';
 import {webLink} from '@dailymenu/core/links';
 import {formatAddress} from '@dailymenu/core/texts/address';
-import type {Language} from '@dailymenu/core/vocabulary';
 import {publicUrl} from '../../queries/serverConfig';
-import {translator} from '../../services/language';
+import {currentLanguage, translator} from '../../services/language';
 import {share} from '../../services/share';
 import type {ShareOutcome} from '../../services/shareOutcome';
 
 // A message stays in a chat for days, so it names the date and never says "today".
-
-export const messageLanguage = (): Language => translator.language as Language;
 
 /** An owner also sees their drafts and hidden menus, which are not for their friends. */
 export function dishAndPrice(menu: Menu | null): string | undefined {
@@ -19,7 +16,7 @@ export function dishAndPrice(menu: Menu | null): string | undefined {
         return undefined;
     }
     const mains = menu.courses.filter(({type}) => type === 'main').map(({name}) => name);
-    return `${mains.join(' / ')} · ${formatPrice(menu.price, messageLanguage())}`;
+    return `${mains.join(' / ')} · ${formatPrice(menu.price, currentLanguage())}`;
 }
 
 export function sendMessage(title: string, lines: (string | undefined)[]): Promise<ShareOutcome> {
@@ -31,7 +28,7 @@ export function shareRestaurant({id, name, address}: Restaurant, menu: Menu | nu
     const dish = dishAndPrice(menu);
     const lines =
         menu && dish
-            ? [translator.t('sharing.message.menu', {name, day: formatDate(menu.date, messageLanguage())}), dish]
-            : [name, formatAddress(address, messageLanguage())];
+            ? [translator.t('sharing.message.menu', {name, day: formatDate(menu.date, currentLanguage())}), dish]
+            : [name, formatAddress(address, currentLanguage())];
     return sendMessage(name, [...lines, webLink(publicUrl(), {kind: 'restaurant', id})]);
 }

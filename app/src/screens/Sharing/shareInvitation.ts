@@ -1,10 +1,10 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
 import {formatDate} from '@dailymenu/core/format';
-import {dishAndPrice, messageLanguage, sendMessage} from '../../components/sharing/messages';
+import {dishAndPrice, sendMessage} from '../../components/sharing/messages';
 import {markShared} from '../../queries/invitations';
 import {messageOf} from '../../services/apiError';
 import {confirm} from '../../services/dialog';
-import {translator} from '../../services/language';
+import {currentLanguage, translator} from '../../services/language';
 import {showToast} from '../../services/toast';
 
 type News = Invitation['untold'][number] | 'placeAndTime';
@@ -18,7 +18,7 @@ export function untoldNews({untold}: Invitation): News | undefined {
 
 function titleOf(lunch: Invitation): string {
     const {status, restaurant, date, time} = lunch;
-    const when = {day: formatDate(date, messageLanguage()), time};
+    const when = {day: formatDate(date, currentLanguage()), time};
     const news = untoldNews(lunch);
     if (restaurant) {
         const kind = status === 'cancelled' ? status : (news ?? 'invitation');

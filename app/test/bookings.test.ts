@@ -232,6 +232,9 @@ test("a manager blocks and unblocks a diner, and a deleted account's row reads C
     await tap('1 blocked diner');
     await tap('Unblock Bea');
     await seeNo('1 blocked diner');
+    await tap('Undo');
+    await tap('Unblock Bea');
+    await see('Bea can request tables again');
     await book(TODAY);
     await diner.ok('DELETE', '/me');
     await openRequests(manager);

@@ -84,6 +84,7 @@ test('the moderator calls the listed number and approves; a claim decided by ano
     await second.decide('decline');
 
     await tap('Decline: Chez Deux');
+    await tap('Decline');
     await see('This claim has already been decided.');
     await seeNo('Chez Deux');
 

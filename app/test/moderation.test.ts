@@ -92,3 +92,21 @@ test('a menu reads as it was reported; Suspend asks first, says how much it hide
     await see('No longer suspended: Sam');
     expect(await statusForDiners()).toBe(200);
 });
+
+test('Undo brings back a dismissed or hidden report, and the queue is read again on returning to it', async () => {
+    const diner = await newDiner(server);
+    const {id} = await (await newManager(server)).createRestaurant({name: 'Chez Lulu'});
+    await openQueue();
+    await see('Nothing to review');
+    await openTab('myMenus');
+    await diner.ok('POST', '/reports', {targetType: 'restaurant', targetId: id, reason: 'Fermé'});
+    await openTab('profile');
+
+    for (const verdict of ['Dismiss', 'Hide']) {
+        await tap(`${verdict}: Chez Lulu`);
+        await see('Nothing to review');
+        await tap('Undo');
+        await see('“Fermé”');
+    }
+    expect((await diner.get(`/restaurants/${id}`)).status).toBe(200);
+});

@@ -21,6 +21,7 @@ import {api} from '../services/api';
 import {queryClient} from '../services/queryClient';
 import {KEYS} from '../services/queryKeys';
 import {PAGED} from './paging';
+import {useRenewal} from './renewal';
 
 export type QueueItem = QueuedClaim | QueuedReport;
 export type QueueAction = ClaimAction | ModerationAction;
@@ -30,6 +31,10 @@ export interface Verdict {
     action: QueueAction;
     /** What it is about, in words. */
     name: string;
+    /** Whether it was still to review. */
+    wasOpen?: boolean;
+    /** For an Undo, which also brings the report back. */
+    alsoReopen?: boolean;
 }
 
 const QUEUE_KEY = ['moderationQueue'];
@@ -61,16 +66,22 @@ export function useQueue(status: Report['status']): UseInfiniteQueryResult<Infin
         queryKey: [...QUEUE_KEY, status],
         queryFn: ({pageParam: cursor, signal}) => fetchQueue(status, cursor, signal),
         ...PAGED,
-        staleTime: 0,
+        ...useRenewal(),
     });
 }
 
-export function useVerdict(onDone: (verdict: Verdict) => void): UseMutationResult<unknown, Error, Verdict> {
+async function sendVerdict({id, action, alsoReopen}: Verdict): Promise<void> {
+    await (action === 'approve' || action === 'decline'
+        ? api('PATCH /claims/:id', {params: {id}, body: {action}})
+        : api('PATCH /reports/:id', {params: {id}, body: {action}}));
+    if (alsoReopen) {
+        await api('PATCH /reports/:id', {params: {id}, body: {action: 'reopen'}});
+    }
+}
+
+export function useVerdict(onDone: (verdict: Verdict) => void): UseMutationResult<void, Error, Verdict> {
     return useMutation({
-        mutationFn: ({id, action}): Promise<unknown> =>
-            action === 'approve' || action === 'decline'
-                ? api('PATCH /claims/:id', {params: {id}, body: {action}})
-                : api('PATCH /reports/:id', {params: {id}, body: {action}}),
+        mutationFn: sendVerdict,
         // After a refusal too: another moderator may have been first.
         async onSettled(_answer, error, verdict) {
             // Any list may hold what was hidden.
@@ -97,7 +108,7 @@ export function useClaim(id: string): UseQueryResult<Claim | null> {
             }
             return claim;
         },
-        staleTime: 0,
+        ...useRenewal(),
     });
 }
 

@@ -33,7 +33,7 @@ const queuedReportSchema = reportSchema.extend({
 });
 export type QueuedReport = z.infer<typeof queuedReportSchema>;
 
-const verdictSchema = z.object({action: z.enum(['hide', 'dismiss', 'unhide', 'suspend', 'unsuspend'])});
+const verdictSchema = z.object({action: z.enum(['hide', 'dismiss', 'reopen', 'unhide', 'suspend', 'unsuspend'])});
 export type ModerationAction = z.infer<typeof verdictSchema>['action'];
 
 export const claimInputSchema = z.object({message: textField(1, MAX_LENGTH.reason)});
@@ -64,7 +64,7 @@ export const moderationEndpoints = {
         response: listOf(queuedReportSchema),
     },
     'PATCH /reports/:id': {
-        summary: 'For a moderator: dismiss the report, hide what was reported, suspend its manager, or undo either',
+        summary: 'For a moderator: dismiss the report, hide what was reported, suspend its manager, or undo each',
         params: idParams,
         body: verdictSchema,
         response: reportSchema,

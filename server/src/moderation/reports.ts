@@ -105,9 +105,10 @@ export async function listReports(
     return {items, nextCursor};
 }
 
-export async function resolveReports(
+export async function setReportStatus(
     db: Writer,
     which: {id: string} | {targetId: string} | {ownerId: string},
+    status: Report['status'],
 ): Promise<void> {
-    await db.update(Reports, which, {status: 'resolved'});
+    await db.update(Reports, which, {status});
 }

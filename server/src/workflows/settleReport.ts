@@ -4,7 +4,7 @@ import {setSuspended} from '../accounts/users';
 import type {Writer} from '../database/access';
 import {updateMenu} from '../menus/writing';
 import {declineClaimsOf} from '../moderation/claims';
-import {reportById, reportedManager, resolveReports} from '../moderation/reports';
+import {reportById, reportedManager, setReportStatus} from '../moderation/reports';
 import {addSuspendedRestaurants, removeSuspendedRestaurants} from '../moderation/suspensions';
 import type {ReportRow} from '../moderation/tables';
 import {Refusal} from '../refusal';
@@ -30,9 +30,10 @@ async function managerIdFor(db: Writer, report: ReportRow): Promise<string> {
 
 const ACTIONS: Record<ModerationAction, (db: Writer, report: ReportRow) => Promise<unknown>> = {
     dismiss: async () => undefined,
+    reopen: async () => undefined,
     async hide(db, report) {
         await setHidden(db, report, true);
-        await resolveReports(db, {targetId: report.targetId});
+        await setReportStatus(db, {targetId: report.targetId}, 'resolved');
     },
     unhide: (db, report) => setHidden(db, report, false),
     async suspend(db, report) {
@@ -41,7 +42,7 @@ const ACTIONS: Record<ModerationAction, (db: Writer, report: ReportRow) => Promi
         await endSessions(db, userId);
         await changeAvailability(db, await addSuspendedRestaurants(db, userId), {hidden: true});
         await declineClaimsOf(db, userId);
-        await resolveReports(db, {ownerId: userId});
+        await setReportStatus(db, {ownerId: userId}, 'resolved');
     },
     async unsuspend(db, report) {
         const userId = await managerIdFor(db, report);
@@ -54,6 +55,7 @@ const ACTIONS: Record<ModerationAction, (db: Writer, report: ReportRow) => Promi
 export async function settleReport(db: Writer, id: string, action: ModerationAction): Promise<Report> {
     const report = await reportById(db, id);
     await ACTIONS[action](db, report);
-    await resolveReports(db, {id});
-    return {...report, status: 'resolved'};
+    const status = action === 'reopen' ? 'open' : 'resolved';
+    await setReportStatus(db, {id}, status);
+    return {...report, status};
 }

@@ -6,13 +6,22 @@ import {Row} from '../../components/Row';
 import {useScreenVisible} from '../../navigation/screenContext';
 import {useBlockedDiners, useSetBlocked} from '../../queries/managerRequests';
 import {ifOnline} from '../../services/ifOnline';
+import {offerUndo} from '../../services/toast';
 
 /** Folded into one row, above the requests. With nobody blocked, it takes no room. */
 export function BlockedDiners(): ReactNode {
     const {t} = useTranslation();
     const diners = useBlockedDiners(useScreenVisible());
-    const unblock = useSetBlocked();
+    const blocking = useSetBlocked();
     const [expanded, setExpanded] = useState(false);
+
+    function unblock(id: string, name: string): void {
+        blocking.mutateAsync({id, blocked: false}).then(
+            () => offerUndo(t('bookings.block.undone', {name}), () => blocking.mutate({id, blocked: true})),
+            () => undefined,
+        );
+    }
+
     return (
         diners.length > 0 && (
             <>
@@ -34,8 +43,8 @@ export function BlockedDiners(): ReactNode {
                                     variant="plain"
                                     label={t('bookings.block.undo')}
                                     aria-label={t('bookings.block.undoFor', {name})}
-                                    busy={unblock.isPending && unblock.variables.id === id}
-                                    onPress={ifOnline(() => unblock.mutate({id, blocked: false}))}
+                                    busy={blocking.isPending && blocking.variables.id === id}
+                                    onPress={ifOnline(() => unblock(id, name))}
                                 />
                             }
                         />

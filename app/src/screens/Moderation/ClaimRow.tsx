@@ -26,14 +26,20 @@ export function ClaimRow({claim, underWay, onAction}: VerdictProps & {claim: Que
     const {id, name, address, phone, claimed} = claim.restaurant;
     const claimant = claim.claimantName || t('moderation.unnamed');
 
-    /** A claim is decided once, and an approval hands over the restaurant's bookings. */
+    /** A claim is decided once and its author is told, so it gets a question in place of Undo. */
     async function act(action: QueueAction): Promise<void> {
-        const question = {
+        const approval = {
             title: t('moderation.approve.title', {name, claimant}),
             message: t(claimed ? 'moderation.approve.fromManager' : 'moderation.approve.message'),
             label: t('moderation.actions.approve'),
         };
-        if (action !== 'approve' || (await confirm(question))) {
+        const refusal = {
+            title: t('moderation.decline.title', {name}),
+            message: t('moderation.decline.message', {claimant}),
+            label: t('moderation.actions.decline'),
+            destructive: true,
+        };
+        if (await confirm(action === 'approve' ? approval : refusal)) {
             onAction(action);
         }
     }

@@ -14,17 +14,19 @@ import {ReportRow} from './ReportRow';
 import type {VerdictProps} from './Verdicts';
 
 const STATUSES = ['open', 'resolved'] as const;
-const UNDOING: Partial<Record<QueueAction, QueueAction>> = {hide: 'unhide', suspend: 'unsuspend'};
+const UNDOING: Partial<Record<QueueAction, QueueAction>> = {dismiss: 'reopen', hide: 'unhide', suspend: 'unsuspend'};
 
 export default function Queue(): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const [status, setStatus] = useState<Report['status']>('open');
     const query = useQueue(status);
-    const verdict = useVerdict(({id, action, name}) => {
+    const verdict = useVerdict(({id, action, name, wasOpen}) => {
         const [message, undoing] = [t(`moderation.done.${action}`, {name}), UNDOING[action]];
         if (undoing) {
-            offerUndo(message, () => verdict.mutate({id, action: undoing, name}));
+            offerUndo(message, () =>
+                verdict.mutate({id, action: undoing, name, alsoReopen: wasOpen && undoing !== 'reopen'}),
+            );
         } else {
             showToast(message);
         }
@@ -45,7 +47,7 @@ export default function Queue(): ReactNode {
         const {id} = item;
         const props: VerdictProps = {
             underWay: verdict.isPending && verdict.variables.id === id && verdict.variables.action,
-            onAction: action => verdict.mutate({id, action, name: nameOf(item, action)}),
+            onAction: action => verdict.mutate({id, action, name: nameOf(item, action), wasOpen: status === 'open'}),
         };
         return 'target' in item ? <ReportRow report={item} {...props} /> : <ClaimRow claim={item} {...props} />;
     }

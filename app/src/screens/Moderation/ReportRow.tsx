@@ -68,7 +68,7 @@ export function ReportRow({report, underWay, onAction}: VerdictProps & {report: 
                 <Verdicts
                     name={restaurant.name}
                     actions={[
-                        isOpen && 'dismiss',
+                        isOpen ? 'dismiss' : 'reopen',
                         isHidden ? 'unhide' : 'hide',
                         !!manager && (manager.suspended ? 'unsuspend' : 'suspend'),
                     ]}

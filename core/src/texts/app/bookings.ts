@@ -39,6 +39,7 @@ export const en = {
         list_other: '{{count}} blocked diners',
         undo: 'Unblock',
         undoFor: 'Unblock {{name}}',
+        undone: '{{name}} can request tables again',
     },
     request: {
         day: 'Day',
@@ -104,6 +105,7 @@ export const fr: typeof en = {
         list_other: '{{count}} clients bloqués',
         undo: 'Débloquer',
         undoFor: 'Débloquer {{name}}',
+        undone: '{{name}} peut de nouveau demander une table',
     },
     request: {
         day: 'Jour',

@@ -9,6 +9,7 @@ export const en = {
     actions: {
         hide: 'Hide',
         dismiss: 'Dismiss',
+        reopen: 'Reopen',
         unhide: 'Undo Hide',
         suspend: 'Suspend',
         unsuspend: 'Undo Suspend',
@@ -36,6 +37,7 @@ export const en = {
         message: 'They will post its menus and receive its bookings.',
         fromManager: 'They will post its menus and receive its bookings. Its present manager loses it, and is told.',
     },
+    decline: {title: 'Decline the claim to {{name}}?', message: 'We will tell {{claimant}}, who can send another.'},
     claim: {
         section: 'For its owner',
         action: 'This is my restaurant',
@@ -53,6 +55,7 @@ export const en = {
     done: {
         hide: 'Hidden from diners: {{name}}',
         dismiss: 'Report dismissed: {{name}}',
+        reopen: 'To review again: {{name}}',
         unhide: 'No longer hidden: {{name}}',
         suspend: 'Suspended: {{name}}',
         unsuspend: 'No longer suspended: {{name}}',
@@ -76,6 +79,7 @@ export const fr: typeof en = {
     actions: {
         hide: 'Masquer',
         dismiss: 'Classer',
+        reopen: 'Rouvrir',
         unhide: 'Rétablir',
         suspend: 'Suspendre',
         unsuspend: 'Lever la suspension',
@@ -104,6 +108,10 @@ export const fr: typeof en = {
         fromManager:
             'Cette personne publiera ses menus et recevra ses réservations. Le responsable actuel le perd, et en est averti.',
     },
+    decline: {
+        title: 'Refuser la demande pour {{name}} ?',
+        message: 'Nous préviendrons {{claimant}}, qui pourra en envoyer une autre.',
+    },
     claim: {
         section: 'Pour le restaurateur',
         action: 'C’est mon restaurant',
@@ -121,6 +129,7 @@ export const fr: typeof en = {
     done: {
         hide: 'Masqué aux clients : {{name}}',
         dismiss: 'Signalement classé : {{name}}',
+        reopen: 'De nouveau à traiter : {{name}}',
         unhide: 'De nouveau visible : {{name}}',
         suspend: 'Compte suspendu : {{name}}',
         unsuspend: 'Suspension levée : {{name}}',

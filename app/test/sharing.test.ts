@@ -418,3 +418,37 @@ test("an accepted lunch and its address are there offline after a restart, and a
     await see("You're offline");
     expect(visible().getByText("You're in")).toBeTruthy();
 });
+
+test('a cancelled lunch leaves Nearby, and stays in My menus, which leads to its calendar file', async () => {
+    const {host, path, token} = await planLunch(server);
+    const guest = await newDiner(server);
+    await guest.ok('PUT', `${path}/reply`, {answer: 'in'});
+    await rememberCentre(guest, {lat: 43.3, lon: 5.37});
+    await startApp(server, {as: guest});
+    await see(/^12:30 · /);
+    await host.ok('DELETE', path);
+    await openTab('myMenus');
+    await tap(/This lunch was cancelled/);
+    await tap('Remove from my calendar');
+    expect(linking.opened).toEqual([`${server.url}/calendar/${token}/lunch.ics`]);
+    await openTab('nearby');
+    await seeNo(/^12:30 · /);
+});
+
+test('an open form does not write back the time or the company that another device has changed', async () => {
+    const {host, url, path} = await planLunch(server);
+    await openAs(host, url);
+    await tap('Change time or note');
+    await type('Note (optional)', 'By the lifts');
+    await host.ok('PATCH', path, {time: '13:00'});
+    await waitFor(() => expect(visible().queryAllByRole('radio', {name: '13:00', checked: true}).length).toBe(1));
+    await host.ok('PATCH', path, {time: '13:15'});
+    await tap('Save');
+
+    await tap('Bring someone or leave a note');
+    await type('Note (optional)', 'no nuts');
+    await host.ok('PUT', `${path}/reply`, {answer: 'in', plus: 2});
+    await tap('Save');
+    await see('You bring 2 people · no nuts');
+    expect(await host.ok('GET', path)).toMatchObject({time: '13:15', note: 'By the lifts'});
+});

@@ -8,13 +8,13 @@ import {useRenewal} from './renewal';
 
 export const COMING = [...KEYS.invitations, 'coming'];
 
-/** The lunches that the user hosts or has answered, soonest first. */
+/** The lunches that the user hosts or has answered, soonest first. A cancelled one may still be in calendars. */
 export function useComingInvitations(): UseQueryResult<Invitation[]> {
     return useQuery({
         queryKey: COMING,
         async queryFn({signal}) {
             await guestRepliesAdopted();
-            return (await api('GET /me/invitations', {signal})).items;
+            return (await api('GET /me/invitations', {query: {withCancelled: true}, signal})).items;
         },
         ...PERSISTED,
         ...useRenewal(),

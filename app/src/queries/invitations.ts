@@ -39,8 +39,7 @@ async function keep(invitation: Invitation): Promise<Invitation> {
     queryClient.setQueryData(queryKey, invitation);
     queryClient.setQueryData<Invitation[]>(COMING, (coming = []) => {
         const others = coming.filter(({id}) => id !== invitation.id);
-        const stays = invitation.answer !== null && invitation.status !== 'cancelled';
-        return (stays ? [...others, invitation] : others).sort((a, b) =>
+        return (invitation.answer ? [...others, invitation] : others).sort((a, b) =>
             (a.date + a.time).localeCompare(b.date + b.time),
         );
     });

@@ -184,6 +184,7 @@ export const invitationEndpoints = {
     },
     'GET /me/invitations': {
         summary: 'Coming lunches that the caller hosts or has answered, soonest first',
+        query: z.object({withCancelled: z.stringbool().default(false)}),
         response: listOf(invitationSchema),
     },
     'POST /me/invitations/adopt': {

@@ -117,7 +117,7 @@ export async function invitationRoutes(app: FastifyInstance, {database, settings
         writeThenPresent(request, (db, token) => markShared(db, request.caller, token, request.body.revision)),
     );
     route(app, 'GET /me/invitations', async request => {
-        const lunches = await database.read(db => readComingLunches(db, request.caller.userId));
+        const lunches = await database.read(db => readComingLunches(db, request.caller.userId, request.query));
         return {items: lunches.map(lunch => present(request, lunch))};
     });
     route(app, 'POST /me/invitations/adopt', async (request, reply) => {

@@ -15,14 +15,22 @@ async function readUnended(db: Reader, found: {token: string}[]): Promise<Lunch[
     return lunches.filter(lunch => !hasEnded(lunch, db.now));
 }
 
-/** The lunches that a user hosts or has answered, cancelled ones aside, soonest first. */
-export async function readComingLunches(db: Reader, userId: string): Promise<Lunch[]> {
+/** The lunches that a user hosts or has answered, soonest first. */
+export async function readComingLunches(
+    db: Reader,
+    userId: string,
+    {withCancelled}: {withCancelled: boolean},
+): Promise<Lunch[]> {
+    // Cancelled lunches take only the room that the others leave.
     const found = await db.rows<{token: string}>(
         `SELECT token FROM (
-             SELECT * FROM invitations WHERE "hostId" = :userId
-             UNION
-             SELECT i.* FROM replies r JOIN invitations i ON i.id = r."invitationId" WHERE r."userId" = :userId
-         ) mine WHERE date >= :today AND "cancelledAt" IS NULL ORDER BY date, time, id LIMIT ${MAX_LISTED}`,
+             SELECT * FROM (
+                 SELECT * FROM invitations WHERE "hostId" = :userId
+                 UNION
+                 SELECT i.* FROM replies r JOIN invitations i ON i.id = r."invitationId" WHERE r."userId" = :userId
+             ) mine WHERE date >= :today ${withCancelled ? '' : 'AND "cancelledAt" IS NULL'}
+             ORDER BY "cancelledAt" IS NOT NULL, date, time, id LIMIT ${MAX_LISTED}
+         ) listed ORDER BY date, time, id`,
         {userId, today: db.today},
     );
     return readUnended(db, found);

@@ -152,8 +152,10 @@ test('coming lunches are those sent and answered, soonest first', async () => {
     }
     await declined.host.ok('PATCH', declined.api, {time: '12:15'});
     await cancelled.host.ok('DELETE', cancelled.api);
-    const coming = async () => (await sent.host.ok('GET', '/me/invitations')).items.map(({token}) => token);
+    const coming = async (query = '') =>
+        (await sent.host.ok('GET', `/me/invitations${query}`)).items.map(({token}) => token);
 
+    expect(await coming('?withCancelled=true')).toContain(cancelled.token);
     expect(await coming()).toEqual([declined.token, accepted.token, sent.token]);
     await server.setTime('2027-03-09T12:30:00Z');
     expect(await coming()).toEqual([sent.token]);

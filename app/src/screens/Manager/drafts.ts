@@ -1,4 +1,3 @@
-import {hashKey} from '@tanstack/react-query';
 import * as v from 'valibot';
 import {accountStore} from '../../services/stores';
 
@@ -7,14 +6,6 @@ export const useDrafts = accountStore<Record<string, object>>('drafts', v.record
 
 export const restaurantDraftKey = (id: string): string => `restaurant/${id}`;
 export const menuDraftKey = (restaurantId: string, date: string): string => `menu/${restaurantId}/${date}`;
-
-/** The fields of `values` that differ from `base`. */
-export function changedFields<Values extends object>(values: Values, base: Values): Partial<Values> {
-    const names = (Object.keys(base) as (keyof Values)[]).filter(
-        name => hashKey([values[name]]) !== hashKey([base[name]]),
-    );
-    return Object.fromEntries(names.map(name => [name, values[name]])) as Partial<Values>;
-}
 
 export function readDraft<Values>(key: string): Partial<Values> | undefined {
     return useDrafts.getState()[key];

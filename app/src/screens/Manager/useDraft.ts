@@ -1,7 +1,8 @@
 import {hashKey} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
+import {changedFields, followSaved} from '../../components/forms/changedFields';
 import type {Form} from '../../components/forms/useForm';
-import {changedFields, dropDraft, keepDraft, readDraft, useDrafts} from './drafts';
+import {dropDraft, keepDraft, readDraft, useDrafts} from './drafts';
 
 export interface Draft<Values> {
     /** Whether the form holds changes that the server has not. */
@@ -31,13 +32,8 @@ export function useDraft<Values extends object>(key: string, form: Form<Values>,
     const {values} = form;
 
     useEffect(() => {
-        const merged = {...saved, ...changedFields(values, base.current)};
+        const changes = changedFields(followSaved(form, base.current, saved), saved);
         base.current = saved;
-        const followed = changedFields(merged, values);
-        if (!isEmpty(followed)) {
-            void form.setValues({...values, ...followed});
-        }
-        const changes = changedFields(merged, saved);
         if (isEmpty(changes)) {
             dropDraft(key);
             setRestored(false);

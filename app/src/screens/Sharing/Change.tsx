@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSlotLabels} from '../../components/bookings/useSlotLabels';
+import {changedFields, useFollowSaved} from '../../components/forms/changedFields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {unsentText} from '../../components/forms/unsentText';
 import {useForm} from '../../components/forms/useForm';
@@ -44,19 +45,21 @@ function ChangeForm({lunch}: {lunch: Invitation}): ReactNode {
     }
 
     const newNote = unsentText('invitationChange', token);
+    const saved = {date, time, note};
     const form = useForm({
         schema: lunchFieldsSchema,
-        initialValues: {date, time, note},
-        async onSubmit(changes) {
-            const decision = await askAboutBooking(changes);
+        initialValues: saved,
+        async onSubmit(fields) {
+            const decision = await askAboutBooking(fields);
             if (!decision) {
                 return;
             }
-            await changeInvitation(token, {...changes, booking: decision});
+            await changeInvitation(token, {...changedFields(fields, saved), booking: decision});
             newNote.forget();
             navigation.back();
         },
     });
+    useFollowSaved(form, saved);
     return (
         <FormScreen form={form} submitLabel={t('common.save')}>
             <View>

@@ -2,6 +2,7 @@ import {replyInputSchema, type Invitation} from '@dailymenu/core/api/invitations
 import {MAX_PLUS} from '@dailymenu/core/lunches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {changedFields, useFollowSaved} from '../../components/forms/changedFields';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {KeptTextField} from '../../components/forms/KeptTextField';
@@ -16,15 +17,17 @@ function ReplyForm({lunch: {token, own, isHost}}: {lunch: Invitation}): ReactNod
     const {t} = useTranslation();
     const navigation = useNavigation();
     const note = unsentText('reply', token);
+    const saved = {answer: 'in' as const, plus: own?.plus ?? 0, note: own?.note ?? ''};
     const form = useForm({
         schema: replyInputSchema,
-        initialValues: {answer: 'in', plus: own?.plus ?? 0, note: own?.note ?? ''},
+        initialValues: saved,
         async onSubmit(reply) {
-            await sendReply(token, reply);
+            await sendReply(token, {answer: 'in', ...changedFields(reply, saved)});
             note.forget();
             navigation.back();
         },
     });
+    useFollowSaved(form, saved);
     return (
         <FormScreen form={form} submitLabel={t('common.save')}>
             <ChoiceField

@@ -46,7 +46,7 @@ function LunchLine({lunch}: {lunch: Invitation}): ReactNode {
 export function TodaysLunch(): ReactNode {
     const today = useToday();
     return useComingInvitations()
-        .data?.filter(({date, answer}) => date === today && answer === 'in')
+        .data?.filter(({date, answer, status}) => date === today && answer === 'in' && status !== 'cancelled')
         .map(lunch => <LunchLine key={lunch.id} lunch={lunch} />);
 }
 

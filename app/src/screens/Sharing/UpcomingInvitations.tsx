@@ -14,6 +14,7 @@ import {useComingInvitations} from '../../queries/comingInvitations';
 import {useToday} from '../../services/clock';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {DateBadge} from './DateBadge';
+import {takesAnswers} from './lunch';
 import {useLunchSummary} from './useLunchSummary';
 
 function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
@@ -21,17 +22,17 @@ function LunchRow({lunch}: {lunch: Invitation}): ReactNode {
     const styles = useStyles();
     const navigation = useNavigation();
     const labels = useSlotLabels();
-    const {token, status, isHost, hostName, answer} = lunch;
+    const {token, isHost, hostName, answer} = lunch;
     const {place, facts, trouble} = useLunchSummary(lunch);
-    const from = isHost ? t('sharing.yours') : t('sharing.from', {hostName});
+    const from = isHost ? t('sharing.yours') : hostName && t('sharing.from', {hostName});
     return (
         <Touchable onPress={() => navigation.push('Sharing/Invitation', {token})} style={styles.row}>
-            <DateBadge date={lunch.date} faded={status === 'hidden' || answer === 'out'} />
+            <DateBadge date={lunch.date} faded={!takesAnswers(lunch) || answer === 'out'} />
             <View style={styles.texts}>
                 <Text variant="title">{place}</Text>
                 <Text>{labels.slot(lunch)}</Text>
                 <Text variant="subtitle" color="muted">
-                    {[from, ...facts].join(' · ')}
+                    {[from, ...facts].filter(Boolean).join(' · ')}
                 </Text>
                 {answer === 'out' && <StatusLabel label={t('sharing.answered.out')} />}
                 {answer === 'in' && trouble ? <StatusLabel tone="warning" label={trouble} /> : null}
@@ -51,7 +52,9 @@ export function UpcomingInvitations(): ReactNode {
         return isError && <Banner tone="warning" message={t('sharing.upcoming.failed')} action={retry} />;
     }
     // The saved list may be from another day.
-    const coming = data.filter(({date}) => date >= today);
+    const coming = data.filter(
+        ({date, status, answer}) => date >= today && (status !== 'cancelled' || answer === 'in'),
+    );
     return (
         coming.length > 0 && (
             <>

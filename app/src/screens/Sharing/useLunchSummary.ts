@@ -6,7 +6,7 @@ interface LunchSummary {
     place: string;
     /** The headcount, then the table if it fits. */
     facts: string[];
-    /** What is wrong with the table. */
+    /** What is wrong with the lunch or its table. */
     trouble?: string;
 }
 
@@ -24,6 +24,13 @@ function troubleOf(lunch: Invitation): 'misfit' | 'declinedShort' | 'notConfirme
 export function useLunchSummary(lunch: Invitation): LunchSummary {
     const {t} = useTranslation();
     const {status, restaurant, headcount, booking} = lunch;
+    if (status === 'cancelled') {
+        return {
+            place: restaurant?.name ?? t('sharing.upcoming.anywhere'),
+            facts: [],
+            trouble: t('sharing.ended.cancelled'),
+        };
+    }
     const trouble = troubleOf(lunch);
     return {
         place: restaurant?.name ?? t(status === 'voting' ? 'vote.question' : 'sharing.ended.hidden'),

@@ -156,6 +156,7 @@ export const en = {
     },
     upcoming: {
         title: 'Upcoming lunches',
+        anywhere: 'Lunch',
         failed: 'Your invitations could not be loaded.',
     },
     todaysLunch: "Today's lunch",
@@ -330,6 +331,7 @@ export const fr: typeof en = {
     },
     upcoming: {
         title: 'Déjeuners à venir',
+        anywhere: 'Déjeuner',
         failed: 'Vos invitations n’ont pas pu être chargées.',
     },
     todaysLunch: 'Votre déjeuner du jour',

@@ -4,6 +4,7 @@ import {setIn} from 'formik';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
+import {changedFields} from '../../../components/forms/changedFields';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {TextField} from '../../../components/forms/TextField';
@@ -13,7 +14,7 @@ import {NO_PHOTO_CHANGES, sendPhotoChanges} from '../../../queries/managerPhotos
 import {useToday} from '../../../services/clock';
 import {useLanguage} from '../../../services/language';
 import {showToast} from '../../../services/toast';
-import {changedFields, keepDraft, readDraft, restaurantDraftKey} from '../drafts';
+import {keepDraft, readDraft, restaurantDraftKey} from '../drafts';
 import {EditorBody} from '../EditorBody';
 import {useDraft} from '../useDraft';
 import {AddressField} from './AddressField';

@@ -16,6 +16,7 @@ import {
     unreachable,
     visible,
 } from './support';
+import {gate} from './support/nearby';
 
 const server = serverForFile();
 
@@ -173,6 +174,25 @@ test('when the chosen restaurant closes, the host is offered the runner-up', asy
     await see('Restaurant unavailable');
     await tap(/Go to La Cantine instead/);
     await see('Book for 2');
+});
+
+test('on a slow server, the picker shows no list under the wrong chip, and takes one pick', async () => {
+    const vote = await plannedVote(server);
+    const {manager, host, api, ids} = vote;
+    await manager.openWithMenu({name: 'Le Voisin', lat: vote.restaurants[0].lat, lon: vote.restaurants[0].lon});
+    await host.ok('PATCH', api, {restaurantId: ids[0]});
+    await openAs(host, vote);
+    await tap('Change restaurant');
+    await see('Le Voisin');
+    const slow = gate();
+    network.intercept = request => (/^PATCH|favourites$/.test(request) ? slow.wait : undefined);
+    await tap('Favourites');
+    await seeNo('Le Voisin');
+    await tap(/Le Bistrot/);
+    await tap(/La Cantine/);
+    slow.open();
+    await see('Tell them');
+    expect((await host.ok('GET', api)).restaurant.id).toBe(ids[1]);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import type {RestaurantDetail} from '@dailymenu/core/api/restaurants';
 import {MAX_PAGE_SIZE} from '@dailymenu/core/limits';
 import {addDays} from '@dailymenu/core/parisTime';
 import {SEARCH_DAYS_AHEAD} from '@dailymenu/core/searchChoices';
-import {keepPreviousData, useQueries, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useQueries, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {api} from '../services/api';
 import {useToday} from '../services/clock';
 import type {Card} from './latestCards';
@@ -55,7 +55,9 @@ export function usePlacesToPick(source: PlaceSource, search: Search, date: strin
             const page = await readPlaces(source, {...search, date: isSearchable ? date : undefined}, signal);
             return page.date === date ? page.items : page.items.map(item => ({...item, menu: undefined}));
         },
-        placeholderData: keepPreviousData,
+        // The rows stay while a name is typed, but never stand under another list's chip.
+        placeholderData: (previous, query) => (query?.queryKey[1] === source ? previous : undefined),
         ...useRenewal(),
+        gcTime: 0,
     });
 }

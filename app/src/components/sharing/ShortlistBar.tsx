@@ -10,6 +10,7 @@ import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {clearShortlist, setShortlist, useShortlist} from './shortlist';
+import {useGatheredPlaces} from './useGatheredPlaces';
 
 /**
  * At the foot of a screen while places are being gathered; otherwise it takes no room. `inScreen` says that it is a
@@ -20,7 +21,7 @@ export function ShortlistBar({inScreen}: {inScreen?: boolean}): ReactNode {
     const styles = useStyles();
     const navigation = useNavigation();
     const shortlist = useShortlist();
-    const {places} = shortlist;
+    const {places} = useGatheredPlaces();
     const [height, setHeight] = useState(0);
     const liftsToasts = useScreenVisible() && places.length > 0 && !inScreen;
     useEffect(() => (liftsToasts ? keepToastsAbove(height) : undefined), [liftsToasts, height]);

@@ -1,5 +1,5 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTopBar} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -14,20 +14,25 @@ function AddOption({lunch: {token, date, options}}: {lunch: Invitation}): ReactN
     const {t} = useTranslation();
     const navigation = useNavigation();
     const changing = useChangeOptions(token);
+    const [pickedId, setPickedId] = useState<string>();
     useTopBar({title: t('vote.add')});
     return (
         <PlacePicker
             date={date}
             around={options[0]?.restaurant}
             taken={options.map(idOf)}
-            onPick={({id}) => changing.mutate(ids => [...ids, id], {onSuccess: navigation.back})}
+            pendingId={changing.isPending ? pickedId : undefined}
+            onPick={({id}) => {
+                setPickedId(id);
+                changing.mutate(ids => [...ids, id], {onSuccess: navigation.back});
+            }}
         />
     );
 }
 
 function OtherRestaurant({lunch}: {lunch: Invitation}): ReactNode {
     const navigation = useNavigation();
-    const goTo = useChangeRestaurant(lunch, navigation.back);
+    const {goTo, pendingId} = useChangeRestaurant(lunch, navigation.back);
     const {date, restaurant, options} = lunch;
     const others = options.filter(option => idOf(option) !== restaurant?.id).sort((a, b) => b.votes - a.votes);
     return (
@@ -36,6 +41,7 @@ function OtherRestaurant({lunch}: {lunch: Invitation}): ReactNode {
             around={restaurant ?? others[0]?.restaurant}
             taken={restaurant ? [restaurant.id] : []}
             fromVote={others}
+            pendingId={pendingId}
             onPick={goTo}
         />
     );

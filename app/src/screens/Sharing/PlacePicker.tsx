@@ -4,7 +4,7 @@ import {MAX_LENGTH} from '@dailymenu/core/limits';
 import {servesLunchOn} from '@dailymenu/core/lunchDays';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useDebounce} from 'use-debounce';
 import {Chip, ChipGroup} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -19,7 +19,7 @@ import {usePlacesToPick, type PlaceSource} from '../../queries/lunchPlaces';
 import {useCriteria} from '../../queries/search';
 import {useCentre} from '../../services/centre';
 import {ifOnline} from '../../services/ifOnline';
-import {GUTTER, makeStyles} from '../../styles/theme';
+import {GUTTER, makeStyles, useColors} from '../../styles/theme';
 import {LocationPrompt} from '../Location/LocationPrompt';
 import {PlaceSummary} from './PlaceSummary';
 
@@ -34,19 +34,41 @@ interface Props {
     taken: string[];
     /** The other options of the vote, which come first. */
     fromVote?: Card[];
+    /** The pick that is being sent. Meanwhile, no other is taken. */
+    pendingId?: string;
     onPick: (restaurant: Restaurant) => void;
 }
 
-function Places({cards, date, onPick}: {cards: Card[]} & Pick<Props, 'date' | 'onPick'>): ReactNode {
+function Places({
+    cards,
+    date,
+    pendingId,
+    onPick,
+}: {cards: Card[]} & Pick<Props, 'date' | 'pendingId' | 'onPick'>): ReactNode {
+    const colors = useColors();
     const styles = useStyles();
     return cards.map(({restaurant, menu}) => (
-        <Touchable key={restaurant.id} onPress={ifOnline(() => onPick(restaurant))} style={styles.place}>
+        <Touchable
+            key={restaurant.id}
+            disabled={Boolean(pendingId)}
+            aria-busy={restaurant.id === pendingId}
+            onPress={ifOnline(() => onPick(restaurant))}
+            style={styles.place}>
             <PlaceSummary restaurant={restaurant} menu={menu} date={date} />
+            {restaurant.id === pendingId && <ActivityIndicator aria-hidden color={colors.primary} />}
         </Touchable>
     ));
 }
 
-function Lists({lat, lon, date, taken, fromVote = [], onPick}: Props & Pick<Search, 'lat' | 'lon'>): ReactNode {
+function Lists({
+    lat,
+    lon,
+    date,
+    taken,
+    fromVote = [],
+    pendingId,
+    onPick,
+}: Props & Pick<Search, 'lat' | 'lon'>): ReactNode {
     const {t} = useTranslation();
     const styles = useStyles();
     const {radiusKm} = useCriteria();
@@ -72,7 +94,7 @@ function Lists({lat, lon, date, taken, fromVote = [], onPick}: Props & Pick<Sear
                 />
             </View>
             {first.length > 0 && <SectionHeader title={t('vote.places.fromVote')} />}
-            <Places cards={first} date={date} onPick={onPick} />
+            <Places cards={first} date={date} pendingId={pendingId} onPick={onPick} />
             {!text && (
                 <View style={styles.sources}>
                     <ChipGroup single label={t('vote.places.source')}>
@@ -91,7 +113,7 @@ function Lists({lat, lon, date, taken, fromVote = [], onPick}: Props & Pick<Sear
             <QueryState query={query}>
                 {cards =>
                     cards.some(isOffered) ? (
-                        <Places cards={cards.filter(isOffered)} date={date} onPick={onPick} />
+                        <Places cards={cards.filter(isOffered)} date={date} pendingId={pendingId} onPick={onPick} />
                     ) : (
                         <EmptyState
                             icon="utensils"

@@ -8,8 +8,14 @@ import {serverNow} from '../../services/clock';
 import {choose} from '../../services/dialog';
 import {bookingObstacle} from './lunch';
 
+interface RestaurantChange {
+    goTo: (restaurant: Restaurant) => Promise<void>;
+    /** The id of the restaurant that is being sent. */
+    pendingId: string | undefined;
+}
+
 /** Takes the lunch elsewhere with its answers, once the host has said what becomes of a table that it holds. */
-export function useChangeRestaurant(lunch: Invitation, onSuccess?: () => void): (to: Restaurant) => Promise<void> {
+export function useChangeRestaurant(lunch: Invitation, onSuccess?: () => void): RestaurantChange {
     const {t} = useTranslation();
     const labels = useSlotLabels();
     const changing = useChangeLunch(lunch.token);
@@ -31,10 +37,12 @@ export function useChangeRestaurant(lunch: Invitation, onSuccess?: () => void): 
         });
     }
 
-    return async restaurant => {
-        const booking = await askAboutBooking(restaurant);
+    async function goTo(restaurant: Restaurant): Promise<void> {
+        const booking = !changing.isPending && (await askAboutBooking(restaurant));
         if (booking) {
             changing.mutate({restaurantId: restaurant.id, booking}, {onSuccess});
         }
-    };
+    }
+
+    return {goTo, pendingId: changing.isPending ? changing.variables.restaurantId : undefined};
 }

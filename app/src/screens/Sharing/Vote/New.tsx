@@ -9,14 +9,15 @@ import {FormScreen} from '../../../components/forms/FormScreen';
 import {useForm} from '../../../components/forms/useForm';
 import {QueryState} from '../../../components/QueryState';
 import {clearShortlist, setShortlist, useShortlist} from '../../../components/sharing/shortlist';
+import {useGatheredPlaces, type GatheredPlace} from '../../../components/sharing/useGatheredPlaces';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {createInvitation} from '../../../queries/invitations';
-import {publishedMenuOn, useNearestMenus, useRestaurants} from '../../../queries/lunchPlaces';
+import {publishedMenuOn, useNearestMenus} from '../../../queries/lunchPlaces';
 import {useSearch} from '../../../queries/search';
 import {serverNow} from '../../../services/clock';
 import {LunchFields} from '../LunchFields';
 import {shareInvitation} from '../shareInvitation';
-import {PlacesField, type GatheredPlace} from './PlacesField';
+import {PlacesField} from './PlacesField';
 import {suggestPlaces} from './suggestPlaces';
 import {unsentVoteNote} from './unsentVoteNote';
 
@@ -58,9 +59,7 @@ function VoteForm({places, time}: {places: GatheredPlace[]; time?: string}): Rea
 
 /** Waits for the places once, since their hours preset the form. One that is added later leaves the form standing. */
 function FromShortlist({time}: {time?: string}): ReactNode {
-    const {places} = useShortlist();
-    const details = useRestaurants(places.map(({id}) => id));
-    const awaited = details.find(({data}) => data === undefined);
+    const {places, awaited} = useGatheredPlaces();
     const [isReady, setReady] = useState(false);
     if (!isReady) {
         if (awaited) {
@@ -68,7 +67,7 @@ function FromShortlist({time}: {time?: string}): ReactNode {
         }
         setReady(true);
     }
-    return <VoteForm places={places.map((place, index) => ({...place, known: details[index]?.data}))} time={time} />;
+    return <VoteForm places={places} time={time} />;
 }
 
 function Suggested({search}: {search: Search}): ReactNode {

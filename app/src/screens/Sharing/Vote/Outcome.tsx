@@ -30,7 +30,7 @@ export function VotedElsewhereBanner({lunch}: {lunch: Invitation}): ReactNode {
 /** For a host whose restaurant has no table for them, or has closed. */
 export function RunnerUpRow({lunch}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
-    const goTo = useChangeRestaurant(lunch);
+    const {goTo} = useChangeRestaurant(lunch);
     const next = lunch.options.find(option => idOf(option) === lunch.runnerUpId);
     return (
         lunch.isHost &&

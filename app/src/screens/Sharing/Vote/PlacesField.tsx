@@ -1,24 +1,20 @@
 import {VOTE_OPTIONS} from '@dailymenu/core/lunches';
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FieldFrame} from '../../../components/forms/FieldFrame';
 import {useFormField} from '../../../components/forms/useFormField';
 import {IconButton} from '../../../components/IconButton';
-import {removeFromShortlist, type Place} from '../../../components/sharing/shortlist';
+import {addToShortlist, removeFromShortlist} from '../../../components/sharing/shortlist';
+import type {GatheredPlace} from '../../../components/sharing/useGatheredPlaces';
 import {Text} from '../../../components/Text';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {publishedMenuOn} from '../../../queries/lunchPlaces';
-import type {KnownRestaurant} from '../../../queries/restaurant';
 import {ifOnline} from '../../../services/ifOnline';
+import {offerUndo} from '../../../services/toast';
 import {makeStyles} from '../../../styles/theme';
 import {PlaceSummary} from '../PlaceSummary';
-
-export interface GatheredPlace extends Place {
-    /** Null once it is hidden or closed; undefined until the server has said. */
-    known: KnownRestaurant | null | undefined;
-}
 
 /** The shortlist with each place's menu on `date`. It shows the errors of the form's `restaurantIds`. */
 export function PlacesField({places, date}: {places: GatheredPlace[]; date: string}): ReactNode {
@@ -27,6 +23,15 @@ export function PlacesField({places, date}: {places: GatheredPlace[]; date: stri
     const navigation = useNavigation();
     const {error} = useFormField('restaurantIds');
     const tooFew = t('vote.form.tooFew', VOTE_OPTIONS);
+    // Once the form has gone, Undo would start a new shortlist and leave the vote as it is.
+    const [undoOffers] = useState<(() => void)[]>([]);
+    useEffect(() => () => undoOffers.forEach(withdraw => withdraw()), [undoOffers]);
+
+    function remove(id: string, name: string): void {
+        removeFromShortlist(id);
+        undoOffers.push(offerUndo(t('vote.removed', {name}), () => addToShortlist({id, name})));
+    }
+
     return (
         <FieldFrame
             label={t('vote.form.places')}
@@ -43,7 +48,7 @@ export function PlacesField({places, date}: {places: GatheredPlace[]; date: stri
                             />
                         ) : (
                             <Text color="muted" style={styles.unknown}>
-                                {known === null ? t('detail.unavailable.title') : name}
+                                {name}
                             </Text>
                         )}
                         <IconButton
@@ -51,7 +56,7 @@ export function PlacesField({places, date}: {places: GatheredPlace[]; date: stri
                             size={16}
                             color="muted"
                             label={t('vote.removeNamed', {name})}
-                            onPress={() => removeFromShortlist(id)}
+                            onPress={() => remove(id, name)}
                             style={styles.remove}
                         />
                     </View>

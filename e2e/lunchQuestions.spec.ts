@@ -29,6 +29,8 @@ test('a diner types a wish, looks at tomorrow, keeps a diet and finds a place wi
     });
 
     await button(page, 'Wish of the day').click();
+    // react-native-web resets the caret just after a field appears, which only a script types fast enough to meet.
+    await expect(button(page, 'French')).toBeVisible();
     await expect(page.getByRole('textbox')).toBeFocused();
     await page.keyboard.type('couscouss');
     await expect(found(page)).toHaveText([/Le Souk/]);

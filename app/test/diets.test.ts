@@ -71,6 +71,19 @@ test('diets and services narrow one another, and each count is what a tap gives'
     await expectListed('Each');
 });
 
+test('beside a diet, the vegetarian chip asks for one main course that suits both', async () => {
+    const {open, visit} = await newDistrict(server);
+    await open('Both', 100, {}, {courses: [main('Dahl', 'vegan', 'noGluten')]});
+    await open('Each', 200, {}, {courses: [main('Seitan', 'vegan'), main('Dorade', 'noGluten')]});
+    await visit();
+    await expectListed('Both', 'Each');
+    await tap('Filters');
+    await tap('No gluten: 2 menus');
+    await tap('Show 2 menus');
+    await tap('No meat or fish');
+    await expectListed('Both');
+});
+
 test('a diet outlasts Reset and the night, stays in sight, and is blamed for an empty list', async () => {
     const {open, visit, manager} = await newDistrict(server);
     await open('Le Potager', 100, {}, {courses: [main('Dahl', 'noGluten')]});

@@ -59,7 +59,7 @@ test('a card shows the menu, the place and the time that lunch takes', async () 
     await expectListed('Chez Paul', 'Le Zinc');
 
     const card = cardOf('Chez Paul');
-    const facts = ['€18.00', 'Formula €15.50', '450 m', 'French · Cosy · Terrace', '6 min walk + 30 min lunch'];
+    const facts = ['€18.00', 'Formula €15.50', '450 m · French · Cosy · Terrace', '6 min walk + 30 min lunch'];
     [...courses.map(course => course.name), ...facts].forEach(text => expect(card.getByText(text)).toBeTruthy());
     ['Meat', 'Fish', 'Vegetarian'].forEach(tag => expect(card.getByLabelText(tag)).toBeTruthy());
     expect(cardOf('Le Zinc').queryByText(/Formula|Service/)).toBeNull();

@@ -52,7 +52,8 @@ export const MenuCard = memo(function MenuCard({
     const largeText = useLargeText();
     const {restaurant, menu, distanceM, walkMinutes} = item;
     const cuisines = restaurant.cuisines.slice(0, Math.max(0, TAGS_ON_A_LINE - restaurant.atmospheres.length));
-    const tags = restaurantTags({...restaurant, cuisines}, t);
+    const distance = distanceM !== undefined && format.distance(distanceM);
+    const tags = [largeText && distance, ...restaurantTags({...restaurant, cuisines}, t)];
     const times = [
         walkMinutes !== undefined && t('nearby.card.walk', {minutes: walkMinutes}),
         !restaurant.defaulted.includes('avgLunchMinutes') &&
@@ -72,9 +73,9 @@ export const MenuCard = memo(function MenuCard({
                     <Text variant="title" color="primary" style={styles.name}>
                         <Highlighted text={restaurant.name} wish={filters.text} />
                     </Text>
-                    {distanceM !== undefined && (
+                    {distance && !largeText && (
                         <Text variant="caption" color="muted">
-                            {format.distance(distanceM)}
+                            {distance}
                         </Text>
                     )}
                 </View>
@@ -84,7 +85,7 @@ export const MenuCard = memo(function MenuCard({
                 />
                 <ServiceNotice restaurant={restaurant} date={menu.date} walkMinutes={walkMinutes} />
                 <View style={[styles.foot, largeText ? styles.aboveActions : styles.besideActions]}>
-                    {tags.length > 0 && (
+                    {tags.some(Boolean) && (
                         <Text variant="caption" color="muted">
                             <Highlighted text={joined(tags, '·')} wish={filters.text} />
                         </Text>

@@ -25,8 +25,14 @@ const mainCourse = (tag: DishTag): CommonFilter => ({
     switches: {mainOnly: true},
 });
 
+/** Beside a diet it is one too, so that the same main course suits both. */
+const VEGETARIAN: CommonFilter = {
+    ...mainCourse('vegetarian'),
+    add: filters => (filters.diets ? {diets: [...filters.diets, 'vegetarian']} : mainCourse('vegetarian').add(filters)),
+};
+
 const COMMON_FILTERS: CommonFilter[] = [
-    mainCourse('vegetarian'),
+    VEGETARIAN,
     {add: () => ({maxPrice: 15}), switches: {anyPrice: true}},
     {icon: 'clock', add: () => ({readyWithin: 45})},
     {icon: 'sun', add: ({atmospheres = []}) => ({atmospheres: [...atmospheres, 'terrace']})},

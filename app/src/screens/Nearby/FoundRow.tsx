@@ -13,6 +13,7 @@ import {useMenuPrices} from '../../components/menus/useMenuPrices';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormat} from '../../components/useFormat';
+import {useLargeText} from '../../components/useLargeText';
 import type {FoundRestaurant} from '../../queries/restaurantSearch';
 import {GUTTER, makeStyles} from '../../styles/theme';
 import {useWhyNoMenu} from '../Restaurant/useWhyNoMenu';
@@ -20,13 +21,14 @@ import {useWhyNoMenu} from '../Restaurant/useWhyNoMenu';
 /** The dish that answers the wish, or else the first main course, and the price. */
 function MenuLine({menu, filters}: {menu: Menu; filters: Filters}): ReactNode {
     const styles = useStyles();
+    const largeText = useLargeText();
     const [price] = useMenuPrices(menu, filters);
     const wish = readWish(filters.text ?? '');
     const mains = menu.courses.filter(({type}) => type === 'main');
     const dish = [...mains, ...menu.courses].find(course => courseAnswersWish(course, wish)) ?? mains[0];
     return (
-        <View style={styles.line}>
-            <Text variant="subtitle" style={styles.grow}>
+        <View style={!largeText && styles.line}>
+            <Text variant="subtitle" style={!largeText && styles.grow}>
                 <Highlighted text={dish?.name ?? ''} wish={filters.text} />
                 <DishTagIcons tags={dish?.dishTags ?? []} size={12} />
             </Text>

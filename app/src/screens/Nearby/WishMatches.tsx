@@ -25,7 +25,9 @@ function NoMatch({search, text}: {search: Search; text?: string}): ReactNode {
     return (
         <>
             <Text role="status" style={styles.noMatch}>
-                {t('nearby.search.noMenu', {text})}
+                {Object.keys(search.filters).length > 1
+                    ? t('nearby.empty.filtered')
+                    : t('nearby.search.noMenu', {text})}
             </Text>
             <ScrollView
                 horizontal

@@ -1,9 +1,11 @@
 import {once} from 'node:events';
 import {createServer, type AddressInfo} from 'node:net';
 import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
+import {noPeers} from '../src/workers/peers';
 import {newDiner, newManager, searching, TOMORROW, Visitor} from './support/cast';
 import {dailymenu, serve} from './support/commands';
 import {newStorage, onPostgres} from './support/storage';
+import {startTestServer} from './support/testServer';
 import {fetched, until} from './support/useNotifications';
 
 const TWO = ['--workers', '2'];
@@ -103,6 +105,21 @@ describe('a server of two workers', () => {
         await expectOwnWritesRead();
         expect(await fetched(fan, 'waitSeconds=30')).toMatchObject([{restaurantId: favourite.id}]);
     });
+});
+
+test('a worker that is not the first leaves the outbox to that one', async () => {
+    const second = await startTestServer({peers: {...noPeers(), workerNumber: 2}});
+    onTestFinished(second.stop);
+    const [manager, fan] = [await newManager(second), await newDiner(second)];
+    const restaurant = await manager.createRestaurant();
+    await fan.ok('PUT', `/favourites/${restaurant.id}`);
+    await manager.publish(restaurant);
+    expect(await fetched(fan, 'waitSeconds=1')).toEqual([]);
+
+    const first = await startTestServer({storage: second, time: second.context.clock().toISOString()});
+    onTestFinished(first.stop);
+
+    expect(await fetched(fan, 'waitSeconds=30')).toHaveLength(1);
 });
 
 describe.skipIf(onPostgres)('starting and ending workers', () => {

@@ -23,7 +23,7 @@ const MAX_GROUP_SIZE = 60;
 const GROUP_MS = 50;
 /** A queue whose first write has waited this long is full at a share of its limit. */
 const SLOW = {waitMs: 400, share: 0.25};
-const PAUSE = {turns: 8, maxMs: 2, everyMs: 2};
+const PAUSE = {turns: 8, maxMs: 10, everyMs: 2};
 
 /** Lets requests be read and answered. Node accepts one new connection a turn, hence several. */
 async function pause(): Promise<void> {

@@ -1,6 +1,7 @@
 import {findOrCreateUser, grantRole} from '../../src/accounts/users';
 import {startServer} from '../../src/server';
 import {readSettings} from '../../src/settings';
+import type {Peers} from '../../src/workers/peers';
 import {lastCodeIn, START} from './cast';
 import {newStorage, onPostgres} from './storage';
 
@@ -12,10 +13,11 @@ export interface TestServerOptions {
     time?: string;
     sample?: boolean;
     standIn?: boolean;
+    peers?: Peers;
 }
 
 /** The real server in this process, with a clock that runs on from wherever a test sets it. */
-export async function startTestServer({env, storage, time = START, ...mode}: TestServerOptions = {}) {
+export async function startTestServer({env, storage, time = START, peers, ...mode}: TestServerOptions = {}) {
     const own = storage ? undefined : await newStorage(onPostgres && !mode.sample);
     const databaseEnv = (storage ?? own)!.env;
     const printed: string[] = [];
@@ -23,7 +25,7 @@ export async function startTestServer({env, storage, time = START, ...mode}: Tes
     const server = await startServer(
         readSettings({RATE_LIMITS: 'off', MAX_WAITING_WRITES: '100000', ...databaseEnv, ...env}, mode),
         {host: '127.0.0.1', port: 0},
-        {clock: () => new Date(Date.now() + offset), print: line => printed.push(line)},
+        {clock: () => new Date(Date.now() + offset), print: line => printed.push(line), peers},
     );
     const {database} = server.context;
     return {

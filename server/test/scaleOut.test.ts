@@ -1,5 +1,5 @@
 import {addDays} from '@dailymenu/core/parisTime';
-import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
 import {migrations} from '../src/database/migrations';
 import {Member, newDiner, newManager, Visitor} from './support/cast';
 import {serve} from './support/commands';
@@ -80,14 +80,16 @@ describe.runIf(onPostgres)('two servers on one PostgreSQL', () => {
 
     test('the limits on codes and on tries hold across both', async () => {
         const email = 'shared@example.com';
-        const visitors = servers.map(server => new Visitor(server));
+        const limited = await Promise.all([1, 2].map(() => serve(storage.env)));
+        onTestFinished(async () => void (await Promise.all(limited.map(server => server.stop()))));
+        const visitors = limited.map(server => new Visitor(server));
         const onEachInTurn = async (count, path, body) => {
             const calls = Array.from({length: count}, (_, index) => visitors[index % 2].post(path, body));
             return (await Promise.all(calls)).map(answer => answer.status).sort();
         };
 
         await visitors[0].ok('POST', '/auth/otp/request', {email});
-        const code = await servers[0].codeFor(email);
+        const code = await limited[0].codeFor(email);
         expect(await onEachInTurn(6, '/auth/otp/request', {email})).toEqual([204, 204, 204, 204, 429, 429]);
         await onEachInTurn(5, '/auth/otp/verify', {email, code: '000000'});
         expect(await onEachInTurn(2, '/auth/otp/verify', {email, code})).toEqual([401, 401]);

@@ -35,7 +35,7 @@ export async function sendPhotoChanges(restaurant: Restaurant, {added, removed}:
     }
     for (const photo of added) {
         const form = new FormData();
-        form.append('photo', fileOf(photo));
+        form.append('photo', await fileOf(photo));
         await attempt(api('POST /restaurants/:id/photos', {params: {id}, form}), () =>
             left.added.push({...photo, failed: true}),
         );

@@ -32,10 +32,14 @@ export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
     }));
 }
 
-/** A phone tells only by failing to show it. */
-export const isKnownLost = (_photo: PickedPhoto): boolean => false;
+/** Undefined if it is known to be lost. A phone tells only by failing to show it. */
+export const previewOf = async ({uri}: PickedPhoto): Promise<string | undefined> => uri;
+
+// On a phone, the picker's copies are in the app's cache folder, which the system looks after.
+export async function keepPhotos(_now: PickedPhoto[], _before: PickedPhoto[]): Promise<void> {}
+export async function wipePhotos(): Promise<void> {}
 
 /** What FormData takes. React Native's reads the file from its URI. */
-export function fileOf({uri, name, type}: PickedPhoto): Blob {
+export async function fileOf({uri, name, type}: PickedPhoto): Promise<Blob> {
     return {uri, name, type} as unknown as Blob;
 }

@@ -1,6 +1,7 @@
 import {startClock} from './clock';
 import {watchConnection} from './connection';
 import {reportCrash} from './crashReports';
+import {wipePhotos} from './photoPicker';
 import {openQueryCache} from './queryClient';
 import {currentSession, hasLeft, loadSession, useSession, vault} from './session';
 import {reportEarlierSignOuts, signOut} from './signOuts';
@@ -17,6 +18,7 @@ function followAccount(): void {
     }
     if (account && hasLeft()) {
         wipeAccountStores(account.id).catch(reportCrash);
+        wipePhotos().catch(reportCrash);
     }
     account?.close();
     account = id ? {id, ...openQueryCache(id)} : undefined;

@@ -1,8 +1,16 @@
 import * as v from 'valibot';
+import type {PhotoChanges} from '../../queries/managerPhotos';
+import {reportCrash} from '../../services/crashReports';
+import {keepPhotos, type PickedPhoto} from '../../services/photoPicker';
 import {accountStore} from '../../services/stores';
 
 /** The fields that were changed in an editor and not sent, by key. */
 export const useDrafts = accountStore<Record<string, object>>('drafts', v.record(v.string(), v.object({})), {});
+
+const photosIn = (drafts: Record<string, {photos?: PhotoChanges}>): PickedPhoto[] =>
+    Object.values(drafts).flatMap(({photos}) => photos?.added ?? []);
+
+useDrafts.subscribe((now, before) => void keepPhotos(photosIn(now), photosIn(before)).catch(reportCrash));
 
 export const restaurantDraftKey = (id: string): string => `restaurant/${id}`;
 export const menuDraftKey = (restaurantId: string, date: string): string => `menu/${restaurantId}/${date}`;

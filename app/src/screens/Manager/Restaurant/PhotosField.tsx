@@ -10,14 +10,14 @@ import {Icon} from '../../../components/Icon';
 import {StatusLabel} from '../../../components/StatusLabel';
 import {Touchable} from '../../../components/Touchable';
 import type {PhotoChanges} from '../../../queries/managerPhotos';
-import {isKnownLost, pickPhotos} from '../../../services/photoPicker';
+import {pickPhotos, previewOf} from '../../../services/photoPicker';
 import {SERVER_URL} from '../../../services/serverUrl';
 import {makeStyles, RADIUS} from '../../../styles/theme';
 
 const TONES = {toSend: 'info', toRemove: 'warning', failed: 'error'} as const;
 
 interface ThumbnailProps {
-    uri: string;
+    uri: string | undefined;
     number: number;
     state?: keyof typeof TONES;
     /** Removes it, or takes its removal back. */
@@ -31,12 +31,14 @@ function Thumbnail({uri, number, state, onPress, onError}: ThumbnailProps): Reac
     const leaving = state === 'toRemove';
     return (
         <View style={styles.thumbnail}>
-            <Image
-                source={{uri}}
-                aria-label={t('manager.photos.photo', {number})}
-                onError={onError}
-                style={[StyleSheet.absoluteFill, leaving && styles.faded]}
-            />
+            {uri ? (
+                <Image
+                    source={{uri}}
+                    aria-label={t('manager.photos.photo', {number})}
+                    onError={onError}
+                    style={[StyleSheet.absoluteFill, leaving && styles.faded]}
+                />
+            ) : null}
             <Touchable
                 feedback="dim"
                 aria-label={t(leaving ? 'manager.photos.keep' : 'manager.photos.remove', {number})}
@@ -69,7 +71,14 @@ export function PhotosField({photoUrls, onPick, onLost}: Props): ReactNode {
     const [trouble, setTrouble] = useState<string>();
     const {count} = PHOTO_LIMITS;
     const room = count - photoUrls.filter(url => !removed.includes(url)).length - added.length;
-    useEffect(() => added.filter(isKnownLost).forEach(({uri}) => onLost(uri)), [added, onLost]);
+    const [previews, setPreviews] = useState<Record<string, string>>({});
+    useEffect(() => {
+        for (const photo of added.filter(({uri}) => !previews[uri])) {
+            void previewOf(photo).then(preview =>
+                preview ? setPreviews(known => ({...known, [photo.uri]: preview})) : onLost(photo.uri),
+            );
+        }
+    }, [added, previews, onLost]);
 
     function change(changes: Partial<PhotoChanges>): void {
         setTrouble(undefined);
@@ -103,7 +112,7 @@ export function PhotosField({photoUrls, onPick, onLost}: Props): ReactNode {
                     {added.map((photo, index) => (
                         <Thumbnail
                             key={photo.uri}
-                            uri={photo.uri}
+                            uri={previews[photo.uri]}
                             number={photoUrls.length + index + 1}
                             state={photo.failed ? 'failed' : 'toSend'}
                             onPress={() => change({added: toggled(added, photo)})}

@@ -110,6 +110,8 @@ test('another day shows its menus and leaves out a closed place, and one place i
         await tap('Add a place');
         await tap(name);
     }
+    await tap(/^Remove from the vote: .*Eiko/);
+    await tap('Undo');
     await tap('Tomorrow');
     await see('Aïoli · €16.00');
     await see('Closed that day');

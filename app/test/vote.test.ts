@@ -195,6 +195,29 @@ test('on a slow server, the picker shows no list under the wrong chip, and takes
     expect((await host.ok('GET', api)).restaurant.id).toBe(ids[1]);
 });
 
+test('when their answers are lost, a confirmation, a new restaurant and a new link each show all the same', async () => {
+    const vote = await plannedVote(server);
+    await openAs(vote.host, vote);
+    await tap('Remove from the vote: Chez Ana');
+    await see('Undo');
+    network.loseAnswerTo = `PATCH ${vote.api}`;
+    await tap('Choose: Le Bistrot');
+    await see('Book for 1');
+    expect(visible().queryAllByText('Undo').length).toBe(0);
+
+    await tap('Change restaurant');
+    network.loseAnswerTo = `PATCH ${vote.api}`;
+    await tap(/La Cantine/);
+    await tap('Renew the link');
+    network.loseAnswerTo = `POST ${vote.api}/link`;
+    await tap(/keep/i);
+    await see('The server is not answering.');
+    const [renewed] = (await vote.host.ok('GET', '/me/invitations')).items;
+    await waitFor(() => expect(network.requests).toContain(`GET /invitations/${renewed.token}`));
+    await tap('Tell them');
+    await waitFor(() => expect(share.sent[0]?.message).toMatch(new RegExp(`La Cantine.*${renewed.token}$`, 's')));
+});
+
 test.each([
     ['counts a note that two people left', '', ['no gluten', 'vegan', 'no gluten'], 'no gluten ×2\nvegan'],
     [

@@ -1,8 +1,7 @@
 import type {Invitation} from '@dailymenu/core/api/invitations';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTopBar} from '../../navigation/screenContext';
-import {useNavigation} from '../../navigation/useNavigation';
 import {idOf} from '../../queries/answers';
 import {useChangeOptions} from '../../queries/invitations';
 import {EditableLunch} from './EditableLunch';
@@ -12,27 +11,21 @@ import {useChangeRestaurant} from './useChangeRestaurant';
 
 function AddOption({lunch: {token, date, options}}: {lunch: Invitation}): ReactNode {
     const {t} = useTranslation();
-    const navigation = useNavigation();
     const changing = useChangeOptions(token);
-    const [pickedId, setPickedId] = useState<string>();
     useTopBar({title: t('vote.add')});
     return (
         <PlacePicker
             date={date}
             around={options[0]?.restaurant}
             taken={options.map(idOf)}
-            pendingId={changing.isPending ? pickedId : undefined}
-            onPick={({id}) => {
-                setPickedId(id);
-                changing.mutate(ids => [...ids, id], {onSuccess: navigation.back});
-            }}
+            busy={changing.isPending}
+            onPick={({id}) => changing.mutate(ids => [...ids, id])}
         />
     );
 }
 
 function OtherRestaurant({lunch}: {lunch: Invitation}): ReactNode {
-    const navigation = useNavigation();
-    const {goTo, pendingId} = useChangeRestaurant(lunch, navigation.back);
+    const {goTo, isPending} = useChangeRestaurant(lunch);
     const {date, restaurant, options} = lunch;
     const others = options.filter(option => idOf(option) !== restaurant?.id).sort((a, b) => b.votes - a.votes);
     return (
@@ -41,7 +34,7 @@ function OtherRestaurant({lunch}: {lunch: Invitation}): ReactNode {
             around={restaurant ?? others[0]?.restaurant}
             taken={restaurant ? [restaurant.id] : []}
             fromVote={others}
-            pendingId={pendingId}
+            busy={isPending}
             onPick={goTo}
         />
     );

@@ -1,7 +1,7 @@
 import type {Invitation as Lunch} from '@dailymenu/core/api/invitations';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {linkPath} from '@dailymenu/core/links';
-import {useEffect, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {QueryState} from '../../components/QueryState';
 import {StaleBanner} from '../../components/StaleBanner';
 import {useScreenVisible} from '../../navigation/screenContext';
@@ -11,6 +11,7 @@ import {hideToastsLeadingTo} from '../../services/push/showMessage';
 import {DetailBody} from '../Restaurant/DetailBody';
 import {AnswerBar} from './AnswerBar';
 import {CalendarRow} from './CalendarRow';
+import {FollowRenewedLink} from './FollowRenewedLink';
 import {Guests} from './Guests';
 import {HostBar} from './HostBar';
 import {HostNotices, HostRows} from './HostTools';
@@ -51,6 +52,10 @@ function OverDetail({lunch, restaurant, notice}: {lunch: Lunch; restaurant: Rest
 export default function Invitation({token}: {token: string}): ReactNode {
     const visible = useScreenVisible();
     const query = useInvitation(token, visible);
+    const [lunchId, setLunchId] = useState<string>();
+    if (query.data && query.data.id !== lunchId) {
+        setLunchId(query.data.id);
+    }
     useEffect(() => {
         if (visible) {
             hideToastsLeadingTo(linkPath({kind: 'invitation', token}));
@@ -59,6 +64,7 @@ export default function Invitation({token}: {token: string}): ReactNode {
     const notice = <StaleBanner query={query} />;
     return (
         <>
+            {query.data === null && lunchId ? <FollowRenewedLink lunchId={lunchId} oldToken={token} /> : null}
             {query.data && <HostNotices lunch={query.data} />}
             {query.data && <VotedElsewhereBanner lunch={query.data} />}
             <QueryState query={query}>

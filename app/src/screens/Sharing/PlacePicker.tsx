@@ -2,7 +2,7 @@ import type {Search} from '@dailymenu/core/api/nearby';
 import type {Restaurant} from '@dailymenu/core/api/restaurants';
 import {MAX_LENGTH} from '@dailymenu/core/limits';
 import {servesLunchOn} from '@dailymenu/core/lunchDays';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useDebounce} from 'use-debounce';
@@ -13,6 +13,8 @@ import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Touchable} from '../../components/Touchable';
+import {useScreenVisible} from '../../navigation/screenContext';
+import {useNavigation} from '../../navigation/useNavigation';
 import {idOf} from '../../queries/answers';
 import type {Card} from '../../queries/latestCards';
 import {usePlacesToPick, type PlaceSource} from '../../queries/lunchPlaces';
@@ -127,11 +129,32 @@ function Lists({
     );
 }
 
-/** A whole screen to pick one place that serves lunch on `date`. */
-export function PlacePicker(props: Props): ReactNode {
+/**
+ * A whole screen to pick one place that serves lunch on `date`. It closes once the pick is among those `taken`, which
+ * holds for a pick whose answer was lost too.
+ */
+export function PlacePicker({busy, onPick, ...props}: Omit<Props, 'pendingId'> & {busy?: boolean}): ReactNode {
+    const navigation = useNavigation();
+    const [pickedId, setPickedId] = useState<string>();
+    const isDone = useScreenVisible() && props.taken.some(id => id === pickedId);
+    useEffect(() => {
+        if (isDone) {
+            navigation.back();
+        }
+    }, [isDone, navigation]);
+
+    function pick(restaurant: Restaurant): void {
+        setPickedId(restaurant.id);
+        onPick(restaurant);
+    }
+
     const own = useCentre();
     const centre = props.around ?? own;
-    return centre ? <Lists {...props} lat={centre.lat} lon={centre.lon} /> : <LocationPrompt />;
+    return centre ? (
+        <Lists {...props} lat={centre.lat} lon={centre.lon} pendingId={busy ? pickedId : undefined} onPick={pick} />
+    ) : (
+        <LocationPrompt />
+    );
 }
 
 const useStyles = makeStyles(({colors}) => ({

@@ -10,12 +10,11 @@ import {bookingObstacle} from './lunch';
 
 interface RestaurantChange {
     goTo: (restaurant: Restaurant) => Promise<void>;
-    /** The id of the restaurant that is being sent. */
-    pendingId: string | undefined;
+    isPending: boolean;
 }
 
 /** Takes the lunch elsewhere with its answers, once the host has said what becomes of a table that it holds. */
-export function useChangeRestaurant(lunch: Invitation, onSuccess?: () => void): RestaurantChange {
+export function useChangeRestaurant(lunch: Invitation): RestaurantChange {
     const {t} = useTranslation();
     const labels = useSlotLabels();
     const changing = useChangeLunch(lunch.token);
@@ -40,9 +39,9 @@ export function useChangeRestaurant(lunch: Invitation, onSuccess?: () => void): 
     async function goTo(restaurant: Restaurant): Promise<void> {
         const booking = !changing.isPending && (await askAboutBooking(restaurant));
         if (booking) {
-            changing.mutate({restaurantId: restaurant.id, booking}, {onSuccess});
+            changing.mutate({restaurantId: restaurant.id, booking});
         }
     }
 
-    return {goTo, pendingId: changing.isPending ? changing.variables.restaurantId : undefined};
+    return {goTo, isPending: changing.isPending};
 }

@@ -9,6 +9,7 @@ import {SampleBanner} from '../../../components/SampleBanner';
 import {Screen} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Text} from '../../../components/Text';
+import {useUndoOffer} from '../../../components/useUndoOffer';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {idOf} from '../../../queries/answers';
 import {useAnswer} from '../../../queries/invitations';
@@ -57,6 +58,7 @@ export function Ballot({lunch, notice}: {lunch: Invitation; notice: ReactNode}):
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {ticked, toggle} = useTicks(lunch);
+    const offerUndo = useUndoOffer();
     const {token, options, isHost} = lunch;
     return (
         <Screen
@@ -81,7 +83,7 @@ export function Ballot({lunch, notice}: {lunch: Invitation; notice: ReactNode}):
                     option={option}
                     ticked={ticked.includes(idOf(option))}
                     onToggle={ifOnline(() => toggle(idOf(option)))}>
-                    {isHost && <OptionControls lunch={lunch} option={option} />}
+                    {isHost && <OptionControls lunch={lunch} option={option} offerUndo={offerUndo} />}
                 </Option>
             ))}
             <AnyWillDoRow lunch={lunch} />

@@ -9,13 +9,18 @@ import {Text} from '../../../components/Text';
 import {idOf} from '../../../queries/answers';
 import {useChangeLunch, useChangeOptions} from '../../../queries/invitations';
 import {ifOnline} from '../../../services/ifOnline';
-import {offerUndo} from '../../../services/toast';
 import {LIMITED_SCALE, TARGET} from '../../../styles/theme';
 import {shareInvitation} from '../shareInvitation';
 import {standingOf, type VoteOption} from './standing';
 
+interface OptionProps {
+    lunch: Invitation;
+    option: VoteOption;
+    offerUndo: (message: string, undo: () => void) => void;
+}
+
 /** Under an option: take it out of the vote, or end the vote on it. */
-export function OptionControls({lunch, option}: {lunch: Invitation; option: VoteOption}): ReactNode {
+export function OptionControls({lunch, option, offerUndo}: OptionProps): ReactNode {
     const {t} = useTranslation();
     const choosing = useChangeLunch(lunch.token);
     const changing = useChangeOptions(lunch.token);

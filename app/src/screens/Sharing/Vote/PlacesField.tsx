@@ -1,5 +1,5 @@
 import {VOTE_OPTIONS} from '@dailymenu/core/lunches';
-import {useEffect, useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -9,10 +9,10 @@ import {IconButton} from '../../../components/IconButton';
 import {addToShortlist, removeFromShortlist} from '../../../components/sharing/shortlist';
 import type {GatheredPlace} from '../../../components/sharing/useGatheredPlaces';
 import {Text} from '../../../components/Text';
+import {useUndoOffer} from '../../../components/useUndoOffer';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {publishedMenuOn} from '../../../queries/lunchPlaces';
 import {ifOnline} from '../../../services/ifOnline';
-import {offerUndo} from '../../../services/toast';
 import {makeStyles} from '../../../styles/theme';
 import {PlaceSummary} from '../PlaceSummary';
 
@@ -23,13 +23,11 @@ export function PlacesField({places, date}: {places: GatheredPlace[]; date: stri
     const navigation = useNavigation();
     const {error} = useFormField('restaurantIds');
     const tooFew = t('vote.form.tooFew', VOTE_OPTIONS);
-    // Once the form has gone, Undo would start a new shortlist and leave the vote as it is.
-    const [undoOffers] = useState<(() => void)[]>([]);
-    useEffect(() => () => undoOffers.forEach(withdraw => withdraw()), [undoOffers]);
+    const offerUndo = useUndoOffer();
 
     function remove(id: string, name: string): void {
         removeFromShortlist(id);
-        undoOffers.push(offerUndo(t('vote.removed', {name}), () => addToShortlist({id, name})));
+        offerUndo(t('vote.removed', {name}), () => addToShortlist({id, name}));
     }
 
     return (

@@ -69,9 +69,17 @@ function rulesOut({kind}: Interaction): boolean {
     return kind === 'opening' || kind === 'dismissal' || kind === 'favourite';
 }
 
+/** A second hash, for the filter. */
+function swapHalves(hash: number): number {
+    return (hash << 16) | (hash >>> 16);
+}
+
 function bloomFilterOf(ids: string[]): Uint8Array {
     const filter = new Uint8Array(2 ** Math.ceil(Math.log2(1 + FILTER_SLOTS_PER_ID * ids.length)));
-    ids.forEach(id => (filter[hashOf(id) & (filter.length - 1)] = 1));
+    const last = filter.length - 1;
+    for (const hash of ids.map(hashOf)) {
+        filter[hash & last] = filter[swapHalves(hash) & last] = 1;
+    }
     return filter;
 }
 
@@ -119,7 +127,8 @@ export function toHistory(interactions: Interactions, today: string, asOfMs = In
 }
 
 export function mayBeRuledOut(idHash: number, {ruledOutFilter}: History): boolean {
-    return ruledOutFilter[idHash & (ruledOutFilter.length - 1)] === 1;
+    const last = ruledOutFilter.length - 1;
+    return ruledOutFilter[idHash & last] === 1 && ruledOutFilter[swapHalves(idHash) & last] === 1;
 }
 
 export function ruledOutAt(place: Row, history: History): RuledOut | undefined {

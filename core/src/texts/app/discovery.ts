@@ -56,7 +56,7 @@ export const en = {
     tastes: {
         title: 'Cuisines you like',
         question: 'What do you like to eat?',
-        pitch: 'Pick a few cuisines for better suggestions.',
+        pitch: 'Get suggestions to your taste.',
         hint: 'Pick a few. What you then like, favourite and book counts for more and more.',
         choose: 'Choose',
         skip: 'Skip',

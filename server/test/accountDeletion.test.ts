@@ -64,16 +64,18 @@ test("a manager's restaurants are left unclaimed, and a hidden one stays hidden"
     expect((await diner.ok('GET', '/me/bookings')).items).toMatchObject([{status: 'declined'}]);
 });
 
-test.skipIf(onPostgres)('the address cannot be read in the free space of the SQLite file', async () => {
+test.skipIf(onPostgres)('the address cannot be read in the SQLite file, nor in its log', async () => {
     const diner = await signIn(server, 'gone@example.com');
     const isInFile = async () => {
-        await server.database.read(db => db.rows('PRAGMA wal_checkpoint(TRUNCATE)'));
-        return readFileSync(join(server.env.DATA_DIR, 'dailymenu.sqlite')).includes('gone@example.com');
+        await server.database.eraseDeleted();
+        return ['dailymenu.sqlite', 'dailymenu.sqlite-wal'].some(name =>
+            readFileSync(join(server.env.DATA_DIR, name)).includes('gone@example.com'),
+        );
     };
 
     expect(await isInFile()).toBe(true);
     await diner.ok('DELETE', '/me');
-    expect(await isInFile()).toBe(false);
+    await expect.poll(isInFile).toBe(false);
 });
 
 test('a device of a deleted account is told so at its next refresh, unlike one whose sign-in merely ended', async () => {

@@ -7,7 +7,7 @@ import type {Reader} from './access';
 import {ChangeFeed, recordChanges} from './changeFeed';
 import {openConnections, type Connections} from './connections';
 import {describeLocation, type DatabaseLocation} from './dataSource';
-import {postgres, sqlite, type Engine} from './engines';
+import {emptySqliteLog, postgres, sqlite, type Engine} from './engines';
 import {DatabaseUnavailable, faultCode} from './faults';
 import {Journal} from './journal';
 import {countApplied, migrate} from './migrate';
@@ -140,6 +140,14 @@ export class Database {
         if (this.mayRefuseWrites) {
             await this.write(async db => db.changed('nothing', ''));
             this.mayRefuseWrites = false;
+        }
+    }
+
+    /** SQLite's log keeps old copies of what was deleted, on a quiet server for days. */
+    async eraseDeleted(): Promise<void> {
+        if (this.journal) {
+            this.journal.assertIntact();
+            await this.connections.writing.use(emptySqliteLog);
         }
     }
 

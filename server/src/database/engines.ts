@@ -20,22 +20,32 @@ export interface Engine {
 export const SQLITE_BUSY_TIMEOUT_MS = 10_000;
 const POSTGRES_WRITE_LOCK = 12_001_400;
 
+/** SQLite's own waiting blocks the thread, and with it every answer. */
+async function withoutWaiting(runner: QueryRunner, statement: string): Promise<void> {
+    await runner.query('PRAGMA busy_timeout = 0');
+    try {
+        await runner.query(statement);
+    } finally {
+        await runner.query(`PRAGMA busy_timeout = ${SQLITE_BUSY_TIMEOUT_MS}`);
+    }
+}
+
+/** While another connection uses the log, this leaves it for the next time. */
+export const emptySqliteLog = (runner: QueryRunner): Promise<void> =>
+    withoutWaiting(runner, 'PRAGMA wal_checkpoint(TRUNCATE)');
+
 export const sqlite: Engine = {
     watch: async () => () => undefined,
 
-    // SQLite's own waiting blocks the thread, and with it every answer.
     async beginWrite(runner) {
-        await runner.query('PRAGMA busy_timeout = 0');
         try {
-            await runner.query('BEGIN IMMEDIATE');
+            await withoutWaiting(runner, 'BEGIN IMMEDIATE');
             return true;
         } catch (error) {
             if (faultCode(error)?.startsWith('SQLITE_BUSY')) {
                 return false;
             }
             throw error;
-        } finally {
-            await runner.query(`PRAGMA busy_timeout = ${SQLITE_BUSY_TIMEOUT_MS}`);
         }
     },
 

@@ -28,4 +28,5 @@ export function operationRoutes(app: FastifyInstance, {database, settings}: Cont
     repeatInEachWorker(app, 'follow changes', CHANGE_POLL_MS, () => database.changes.catchUp());
     repeat(app, 'prune changes', HOUR_MS, () => database.write(pruneChanges));
     repeat(app, 'prune receipts', MINUTE_MS, () => database.write(pruneReceipts));
+    repeat(app, 'erase deleted rows', MINUTE_MS, () => database.eraseDeleted());
 }

@@ -66,7 +66,7 @@ export function describeGroup(candidates: Row[], haveMenus: boolean, today: numb
 }
 
 /** Among its first two main courses. */
-export function hasLikedDish(place: Row, {likedDishes}: Taste): boolean {
+function hasLikedDish(place: Row, {likedDishes}: Taste): boolean {
     return (
         likedDishes.size > 0 &&
         (likedDishes.has(place.get(FACT.firstDishKind)) || likedDishes.has(place.get(FACT.secondDishKind)))

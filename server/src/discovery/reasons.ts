@@ -7,10 +7,10 @@ import {firstPosition} from '@dailymenu/core/masks';
 import {CUISINES} from '@dailymenu/core/vocabulary';
 import {courseAnswersWish} from '@dailymenu/core/wishes/highlighting';
 import {readWish} from '@dailymenu/core/wishes/wish';
-import {dishKindHash, FACT} from '../searchIndex/facts';
+import {FACT} from '../searchIndex/facts';
 import {postsRegularly, type Row} from '../searchIndex/row';
 import type {Neighbours} from './neighbours';
-import {hasLikedDish, isNew, type RankingInputs} from './ranking';
+import {isNew, type RankingInputs} from './ranking';
 import {leadCuisine} from './taste';
 
 const CLOSE_BY_MINUTES = 5;
@@ -34,10 +34,11 @@ function suits(course: Course, {dishTags = [], diets = [], text}: Filters): bool
 }
 
 const likedDish: Rule = (place, {taste, filters}) => {
-    for (const course of hasLikedDish(place, taste) ? mainsOf(place.cards().menu?.courses) : []) {
-        const liked = taste.likedDishes.get(dishKindHash(course.name));
-        if (liked && liked.place.restaurant !== place.restaurant && suits(course, filters)) {
-            const {id, name} = liked.place.cards().restaurant;
+    for (const [position, fact] of [FACT.firstDishKind, FACT.secondDishKind].entries()) {
+        const liked = taste.likedDishes.get(place.get(fact));
+        const course = liked && mainsOf(place.menuCard()?.courses)[position];
+        if (course && liked.place.restaurant !== place.restaurant && suits(course, filters)) {
+            const {id, name} = liked.place.restaurantCard();
             return {kind: 'dish', dish: course.name, likedDish: liked.name, likedAt: {id, name}};
         }
     }

@@ -63,8 +63,16 @@ export class Row implements Position {
         return this.hasMenu ? this.band.cards.json(this.band.reals.at(this.index, REAL.menuCard)) : NULL_JSON;
     }
 
+    restaurantCard(): RestaurantWithMenu['restaurant'] {
+        return parse(this.restaurantJson());
+    }
+
+    menuCard(): RestaurantWithMenu['menu'] {
+        return parse(this.menuJson());
+    }
+
     cards(): RestaurantWithMenu {
-        return {restaurant: parse(this.restaurantJson()), menu: parse(this.menuJson())};
+        return {restaurant: this.restaurantCard(), menu: this.menuCard()};
     }
 }
 

@@ -31,6 +31,12 @@ import {useSummary} from './useSummary';
 /** Fetched once the list is on screen, so that the browser can open them offline. */
 const NEXT_SCREENS: ScreenName[] = ['Nearby/Filters', 'Nearby/Wish', 'Restaurant/Detail', 'Location/Change'];
 const SETTLING_MS = 1000;
+/** Made once, so that a page of menus that arrives during a scroll does not draw them again. */
+const CHIPS = (
+    <FilterBar>
+        <OrderChip />
+    </FilterBar>
+);
 
 /** Nearby, once there is a centre. */
 export const Results = memo(function Results({search}: {search: Search}): ReactNode {
@@ -67,9 +73,7 @@ export const Results = memo(function Results({search}: {search: Search}): ReactN
             </Header>
             <PostMenuRow />
             {days.isShown && <DayBar search={search} />}
-            <FilterBar>
-                <OrderChip />
-            </FilterBar>
+            {CHIPS}
             <LocationBanner />
             <CorrectionBanner typed={search.filters.text} corrected={list.listing?.correctedText} />
             <LunchOverBanner search={search} items={listingOfTheDay?.items} />

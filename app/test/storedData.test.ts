@@ -1,6 +1,7 @@
 import asyncStorage from '@react-native-async-storage/async-storage/jest';
 import {waitFor} from '@testing-library/react-native';
-import release from './releases/0.1.0.json';
+import first from './releases/0.1.0.json';
+import latest from './releases/0.2.0.json';
 import {
     appModule,
     crashlytics,
@@ -19,7 +20,8 @@ import {
 import {expectTyped, openDashboard} from './support/manager';
 import {expectListed} from './support/nearby';
 
-const {signingIn, signedIn} = release;
+const RELEASES = {'0.1.0': first, '0.2.0': latest};
+const {signedIn} = latest;
 const realNow = Date.now;
 const mapValues = (saved, change) =>
     Object.fromEntries(Object.entries(saved).map(([key, text]) => [key, change(text)]));
@@ -27,8 +29,8 @@ const mapValues = (saved, change) =>
 afterEach(() => jest.restoreAllMocks());
 
 /** Offline and with no server, a moment after the data was saved. */
-async function startFrom(device) {
-    const behind = realNow() - Date.parse(release.savedAt);
+async function startFrom(device, savedAt = latest.savedAt) {
+    const behind = realNow() - Date.parse(savedAt);
     jest.spyOn(Date, 'now').mockImplementation(() => realNow() - behind);
     Object.assign(keychain, device.keychain);
     await asyncStorage.setMany(device.storage);
@@ -48,11 +50,11 @@ async function sentOnceOnline(path: string) {
     return sent.join();
 }
 
-describe('what 0.1.0 stored', () => {
+describe.each(Object.entries(RELEASES))('what %s stored', (_version, {savedAt, signingIn, signedIn}) => {
     beforeEach(() => void (locale.language = 'fr'));
 
     test('in the middle of signing in keeps the code step, the link and the sign-out to report', async () => {
-        await startFrom(signingIn);
+        await startFrom(signingIn, savedAt);
         await see(/odile@example\.com/);
         await tap(/address/);
         await see('Sign in to open the menu that was shared with you.');
@@ -63,7 +65,7 @@ describe('what 0.1.0 stored', () => {
         const stateOf = name =>
             JSON.parse(Object.entries(signedIn.storage).find(([key]) => key.endsWith(name))![1]).state;
         notifications.initial = {id: stateOf('tappedNotifications').ids[0], data: {link: '/manager/bookings'}};
-        await startFrom(signedIn);
+        await startFrom(signedIn, savedAt);
         await expectListed('Chez Odile');
         await see(/^1 menu within/);
         visible().getByRole('button', {name: 'Remove Meat'});

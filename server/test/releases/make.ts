@@ -8,6 +8,7 @@ import {readAddresses} from '../../src/places/addressFile';
 import {importAddresses} from '../../src/places/addressImport';
 import {SkippedTwins} from '../../src/restaurants/tables';
 import {writeBackup} from '../../src/workflows/backup/writing';
+import {TODAY} from '../support/cast';
 import {contentsOf, emptyTablesOf, rowCountsOf} from '../support/contents';
 import {hostsView, newPeople, SCENE_SETTINGS, useEverything} from '../support/scene';
 import {newStorage} from '../support/storage';
@@ -18,6 +19,29 @@ const storage = await newStorage(false);
 const server = await startTestServer({storage, env: SCENE_SETTINGS});
 const people = await newPeople(server);
 const {restaurant, invitation} = await useEverything(people);
+const {restaurant: other} = await people.otherManager.openWithMenu(
+    {name: 'Le Potager', services: ['takeaway'], lunchDays: [1, 2, 3, 4, 5], closedUntil: '2027-03-08'},
+    {
+        courses: [
+            {type: 'main', name: 'Dal de lentilles', dishTags: ['vegetarian'], diets: ['vegan', 'noGluten']},
+            {type: 'main', name: 'Sole meunière', dishTags: ['fish'], supplement: 4},
+        ],
+        formulaPrice: 12.5,
+        formulaKind: 'either',
+        mainPrice: 10,
+    },
+);
+const vote = await people.host.ok('POST', '/invitations', {
+    restaurantIds: [restaurant.id, other.id],
+    date: TODAY,
+    time: '13:00',
+});
+await people.otherManager.ok('PUT', `/invitations/${vote.token}/reply`, {
+    answer: 'in',
+    votes: [other.id],
+    plus: 1,
+    note: 'Sans gluten',
+});
 
 const addresses = join(storage.folder, 'addresses.csv');
 writeFileSync(addresses, 'code_insee;nom_voie;numero;lat;lon\n69381;Rue Terme;12;45.7691;4.8312\n');

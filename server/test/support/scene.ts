@@ -84,7 +84,7 @@ export async function useEverything(people: People) {
 /** What the host sees of a scene, to compare before and after a move. */
 export async function hostsView(host: Visitor, {restaurant, invitation}: Pick<Scene, 'restaurant' | 'invitation'>) {
     const paths = [
-        ...['', '/favourites', '/likes', '/bookings', '/passkeys'].map(list => `/me${list}`),
+        ...['', '/favourites', '/likes', '/bookings', '/invitations', '/tastes', '/passkeys'].map(list => `/me${list}`),
         '/push-key',
         `/restaurants/nearby?${searching()}`,
         `/restaurants/${restaurant.id}`,

@@ -23,8 +23,6 @@ import {useOpenRestaurant} from './useOpenRestaurant';
 import {useStayAtTop} from './useStayAtTop';
 
 const SUGGESTED_VOTE_PLACES = 3;
-/** A flick covers about this many while a page is on its way. */
-const SCREENS_READ_AHEAD = 3;
 
 export function MenuList({search, list: {query, listing}}: {search: Search; list: NearbyList}): ReactNode {
     const ordered = useListSearch(search);
@@ -90,7 +88,6 @@ export function MenuList({search, list: {query, listing}}: {search: Search; list
                 keyExtractor={idOf}
                 renderItem={renderCard}
                 onScroll={onScroll}
-                onEndReachedThreshold={SCREENS_READ_AHEAD}
                 contentContainerStyle={waiting.size > 0 && styles.abovePill}
                 onRefreshed={renewAll}
                 onCommitLayoutEffect={scrollToNewMenus}

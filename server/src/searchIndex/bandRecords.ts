@@ -14,15 +14,16 @@ export class BandRecords implements Records {
     ) {}
 
     /** Fills `distancesM`. */
-    measureFrom({x, y, z}: SpherePoint): this {
-        const {band, first, length, distancesM} = this;
-        const [xs, ys, zs] = [REAL.x, REAL.y, REAL.z].map(axis => band.reals.column(axis, first, first + length)) as [
-            Float64Array,
-            Float64Array,
-            Float64Array,
-        ];
-        for (let index = 0; index < length; index++) {
-            distancesM[index] = metresBetween({x, y, z}, {x: xs[index], y: ys[index], z: zs[index]} as SpherePoint);
+    measureFrom(centre: SpherePoint): this {
+        const {
+            band: {reals},
+            first,
+            length,
+            distancesM,
+        } = this;
+        for (let index = 0, row = first; index < length; index++, row++) {
+            const point = {x: reals.at(row, REAL.x), y: reals.at(row, REAL.y), z: reals.at(row, REAL.z)};
+            distancesM[index] = metresBetween(centre, point);
         }
         return this;
     }

@@ -2,17 +2,21 @@ import {distanceM, EARTH_RADIUS_M, RADIANS, radiusInMetres, type Circle} from '@
 import {bisect} from '../bisect';
 import type {RestaurantKey} from './band';
 
+const STRIPS_A_DEGREE = 20;
+
+const stripOf = (lat: number): number => Math.floor(lat * STRIPS_A_DEGREE);
+
 /** The restaurants that a load has yet to read. */
 export class UnreadRestaurants {
-    private readonly byLatitude: RestaurantKey[];
+    /** In strips of latitude, each from west to east: the cards of one answer then lie near one another in memory. */
+    private readonly sorted: RestaurantKey[];
     private readonly unread: Set<RestaurantKey>;
 
     constructor(restaurants: RestaurantKey[]) {
-        this.byLatitude = restaurants.sort((a, b) => a.lat - b.lat);
-        this.unread = new Set(this.byLatitude);
+        this.sorted = restaurants.sort((a, b) => stripOf(a.lat) - stripOf(b.lat) || a.lon - b.lon);
+        this.unread = new Set(this.sorted);
     }
 
-    /** From south to north, so that the cards of one answer come to lie near one another in memory. */
     all(): RestaurantKey[] {
         return [...this.unread];
     }
@@ -21,10 +25,12 @@ export class UnreadRestaurants {
         const radiusM = radiusInMetres(circle.radiusKm);
         // Distances are rounded, so a place can lie half a metre beyond the radius.
         const degrees = (radiusM + 1) / EARTH_RADIUS_M / RADIANS;
-        const indexOf = (lat: number): number => bisect(this.byLatitude, restaurant => restaurant.lat < lat);
-        return this.among(this.byLatitude.slice(indexOf(circle.lat - degrees), indexOf(circle.lat + degrees))).filter(
-            restaurant => distanceM(circle, restaurant) <= radiusM,
+        const [south, north] = [stripOf(circle.lat - degrees), stripOf(circle.lat + degrees)];
+        const strips = this.sorted.slice(
+            bisect(this.sorted, ({lat}) => stripOf(lat) < south),
+            bisect(this.sorted, ({lat}) => stripOf(lat) <= north),
         );
+        return this.among(strips).filter(restaurant => distanceM(circle, restaurant) <= radiusM);
     }
 
     among(restaurants: RestaurantKey[]): RestaurantKey[] {

@@ -68,10 +68,10 @@ test("an abandoned note is offered, and does not take the place of the invitatio
     const {host, url} = await planLunch(server);
     linking.initialUrl = url;
     await startApp(server, {as: host});
-    await tap(/^Change/);
+    await tap(/^Change time/);
     await type('Note (optional)', 'On second thoughts');
     await goBack();
-    await tap(/^Change/);
+    await tap(/^Change time/);
     await expectTyped('Note (optional)', 'Meet in the lobby');
     await see(/On second thoughts/);
     await tap('Use it');

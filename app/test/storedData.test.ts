@@ -24,7 +24,7 @@ const RELEASES = {'0.1.0': first, '0.2.0': latest};
 const {signedIn} = latest;
 const realNow = Date.now;
 const mapValues = (saved, change) =>
-    Object.fromEntries(Object.entries(saved).map(([key, text]) => [key, change(text)]));
+    Object.fromEntries(Object.entries(saved).map(([key, text]) => [key, key === 'installed' ? text : change(text)]));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -68,7 +68,7 @@ describe.each(Object.entries(RELEASES))('what %s stored', (_version, {savedAt, s
         await startFrom(signedIn, savedAt);
         await expectListed('Chez Odile');
         await see(/^1 menu within/);
-        visible().getByRole('button', {name: 'Remove Meat'});
+        visible().getByRole('button', {name: /^Remove Meat/});
         visible().getByRole('checkbox', {name: 'Favourite: Chez Odile', checked: true});
         visible().getByRole('checkbox', {name: 'Like: Chez Odile, 1 like', checked: true});
         await tap('Invite to lunch: Chez Odile');

@@ -45,6 +45,8 @@ try {
     await capture(nearby, 'nearby', /menus within/);
 
     await button(nearby, 'Filters').click();
+    // Any sooner, it would be ignored as the second of a double tap.
+    await nearby.waitForTimeout(2000);
     await nearby.getByRole('checkbox', {name: /^Vegetarian/}).click();
     await capture(nearby, 'filters', /^Show \d+ menu/);
 

@@ -25,7 +25,7 @@ function likelyWord(typed: string, texts: readonly string[]): string | undefined
     const [least, most] = [Math.max(MIN_LETTERS + 1, typed.length - 2), typed.length + 2];
     const alike = new RegExp(`${marked(typed.charAt(0))}[a-z]{${least - 1},${most - 1}}(?![a-z])`, 'g');
     const uses = new Map<string, number>();
-    for (const word of [LABEL_WORDS, ...texts].flatMap(text => text.match(alike) ?? [])) {
+    for (const word of texts.concat(LABEL_WORDS).join('|').match(alike) ?? []) {
         uses.set(word, (uses.get(word) ?? 0) + 1);
     }
     return [...uses]
@@ -41,12 +41,8 @@ export function correctWish(typed: string, texts: readonly string[]): string | u
         return texts.some(each => answersWish(each, wish));
     };
     const words = foldedWords(typed);
-    const corrected = words
-        .map(
-            word =>
-                (/^[a-z]+$/.test(word) && word.length >= MIN_LETTERS && !isAnswered(word) && likelyWord(word, texts)) ||
-                word,
-        )
-        .join(' ');
+    const mayBeSlip = (word: string): boolean =>
+        /^[a-z]+$/.test(word) && word.length >= MIN_LETTERS && (words.length === 1 || !isAnswered(word));
+    const corrected = words.map(word => (mayBeSlip(word) && likelyWord(word, texts)) || word).join(' ');
     return corrected !== words.join(' ') && isAnswered(corrected) ? corrected : undefined;
 }

@@ -118,7 +118,7 @@ test("a burst of one account's calls is spread out, and holds up no other accoun
 
     expect(started).toEqual([...Array(12).fill('flood'), 'bea']);
     await vi.advanceTimersByTimeAsync(1000);
-    expect(started).toHaveLength(13 + 200);
+    expect(started).toHaveLength(13 + 100);
 });
 
 test('an account has 20 sign-ins: the next ends the one that was used longest ago', async () => {

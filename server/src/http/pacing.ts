@@ -4,7 +4,7 @@ import {clientOf} from './request';
 import {limitEachAccount} from './turns';
 
 /** A few times what each takes to answer. */
-const SPACING_MS = {read: 5, write: 15};
+const SPACING_MS = {read: 10, write: 30};
 /** Twelve reads, which is about what the app asks for when it starts. */
 const BURST_MS = 12 * SPACING_MS.read;
 

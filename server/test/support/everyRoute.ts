@@ -126,11 +126,11 @@ export const EVERY_ROUTE: Record<string, [Statuses, ((stage: Stage) => Call | Pr
     'GET /me/restaurants': [members(200), () => ({query: {...firstPage().query, text: 'écaille'}})],
     'POST /restaurants': [
         only(200, 'owner', 'otherManager'),
-        ({caller}) => ({body: restaurantInput({name: `Chez ${caller.user?.displayName}`})}),
+        ({caller}) => ({body: restaurantInput({name: `Chez ${caller.user?.id}`})}),
     ],
     'PATCH /restaurants/:id': [
         only(200, 'owner'),
-        stage => ({...theRestaurant(stage), body: restaurantInput({name: 'Chez Alain'})}),
+        stage => ({...theRestaurant(stage), body: restaurantInput({name: `Chez ${stage.owner.user.id}`})}),
     ],
     'GET /photos/:name': [everyone(200), ({photo}) => ({params: {name: photo}, query: {size: 'card'}})],
     'POST /restaurants/:id/photos': [

@@ -11,6 +11,11 @@ function bandNumberOf(lat: number): number {
     return Math.floor(lat / BAND_DEGREES);
 }
 
+/** Of latitude. Distances are rounded, so a place can lie half a metre beyond the radius. */
+export function reachInDegrees(radiusM: number): number {
+    return (radiusM + 1) / EARTH_RADIUS_M / RADIANS;
+}
+
 /** Two, where they cross the antimeridian. */
 function rangesAround(lon: number, reach: number): {west: number; east: number}[] {
     const [west, east] = [lon - reach, lon + reach];
@@ -73,8 +78,7 @@ export class Layer {
         const distancesM: number[] = [];
         const {lat, lon} = circle;
         const [centre, radiusM] = [onSphere(circle), radiusInMetres(circle.radiusKm)];
-        // Distances are rounded, so a place can lie half a metre beyond the radius.
-        const radiusDegrees = (radiusM + 1) / EARTH_RADIUS_M / RADIANS;
+        const radiusDegrees = reachInDegrees(radiusM);
         const narrowest = Math.cos(Math.min(90, Math.abs(lat) + radiusDegrees) * RADIANS);
         for (let step = 0; step <= 2 * Math.ceil(radiusDegrees / BAND_DEGREES); step++) {
             const number = bandNumberOf(lat) + (step % 2 === 0 ? step / 2 : -(step + 1) / 2);

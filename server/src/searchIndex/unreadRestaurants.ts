@@ -1,6 +1,7 @@
-import {distanceM, EARTH_RADIUS_M, RADIANS, radiusInMetres, type Circle} from '@dailymenu/core/distance';
+import {distanceM, radiusInMetres, type Circle} from '@dailymenu/core/distance';
 import {bisect} from '../bisect';
 import type {RestaurantKey} from './band';
+import {reachInDegrees} from './layer';
 
 const STRIPS_A_DEGREE = 20;
 
@@ -23,8 +24,7 @@ export class UnreadRestaurants {
 
     within(circle: Circle): RestaurantKey[] {
         const radiusM = radiusInMetres(circle.radiusKm);
-        // Distances are rounded, so a place can lie half a metre beyond the radius.
-        const degrees = (radiusM + 1) / EARTH_RADIUS_M / RADIANS;
+        const degrees = reachInDegrees(radiusM);
         const [south, north] = [stripOf(circle.lat - degrees), stripOf(circle.lat + degrees)];
         const strips = this.sorted.slice(
             bisect(this.sorted, ({lat}) => stripOf(lat) < south),
